@@ -1,0 +1,143 @@
+import { type } from 'arktype';
+import { choice, oneOf, text } from '../api/fields';
+import type { Routes } from '../api/route';
+import { Membership } from '../businesses/contract';
+import { TIERS } from '../entitlements/tiers';
+import { mediaUrl } from '../media/contract';
+import { postcode } from '../postcodes/contract';
+import { countCharacters } from '../text/characters';
+import { ACCOUNT_TYPES, TRADE_ROLES } from './roles';
+
+export const PASSWORD_LENGTH = { min: 10, max: 128 } as const;
+
+const emailAddress = type('string.email <= 254');
+const email = type('string')
+  .describe('an email address')
+  .pipe((typed, ctx) => {
+    const address = typed.trim().toLowerCase();
+    const isValid = address.length <= 254 && emailAddress.allows(address);
+    return isValid ? address : ctx.error({ message: 'Enter an email address, like name@example.com.' });
+  });
+
+/** Passwords are checked exactly as typed: never trimmed, cut short or changed in case. */
+const existingPassword = type('string').pipe((typed, ctx) => {
+  if (typed === '') return ctx.error({ message: 'Enter your password.' });
+  return typed.length <= 2048 ? typed : ctx.error({ message: 'That is too long to be your password.' });
+});
+
+const newPassword = type('string')
+  .describe(`${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters`)
+  .pipe((typed, ctx) => {
+    if (typed.length > 2048 || countCharacters(typed) > PASSWORD_LENGTH.max) {
+      return ctx.error({ message: `Use ${PASSWORD_LENGTH.max} characters or fewer.` });
+    }
+    const isShort = countCharacters(typed) < PASSWORD_LENGTH.min;
+    return isShort ? ctx.error({ message: `Use at least ${PASSWORD_LENGTH.min} characters.` }) : typed;
+  });
+
+const code = type('string')
+  .describe('the six-digit code from the email')
+  .pipe((typed, ctx) => {
+    const digits = typed.replace(/[\s-]/g, '');
+    return /^\d{6}$/.test(digits) ? digits : ctx.error({ message: 'Enter the six digits from the email.' });
+  });
+
+const challengeId = type('string.uuid');
+
+export const Registration = type({
+  email,
+  password: newPassword,
+  acceptTerms: type('boolean').pipe(
+    (accepted, ctx) => accepted || ctx.error({ message: 'Accept the terms to register.' }),
+  ),
+});
+export const SignIn = type({ email, password: existingPassword });
+export const Verification = type({ challengeId, code });
+export const ForgottenPassword = type({ email });
+export const PasswordReset = type({ challengeId, code, password: newPassword });
+export const PasswordChange = type({
+  currentPassword: existingPassword,
+  password: newPassword,
+  endOtherSessions: 'boolean = true',
+});
+
+export const Profile = type({
+  accountType: choice('worker or business', ACCOUNT_TYPES),
+  displayName: text({ max: 60, required: 'Enter your name.' }),
+  tradeRoles: choice('a trade role', TRADE_ROLES)
+    .array()
+    .atMostLength(20)
+    .pipe((roles) => [...new Set(roles)]),
+  postcode,
+  photoUrl: mediaUrl.or('null'),
+});
+
+export const Me = type({
+  id: 'string',
+  email: 'string',
+  /** Null, like the name and the place, until profile setup. */
+  accountType: oneOf(ACCOUNT_TYPES).or('null'),
+  displayName: 'string | null',
+  tradeRoles: oneOf(TRADE_ROLES).array(),
+  postcode: 'string | null',
+  district: 'string | null',
+  lat: 'number | null',
+  lng: 'number | null',
+  photoUrl: 'string | null',
+  tier: oneOf(TIERS),
+  tierExpiresAt: 'string | null',
+  businessId: 'string | null',
+  business: Membership.or('null'),
+  createdAt: 'string',
+});
+export type Me = typeof Me.infer;
+
+/** What other people may know of someone: never their email, postcode or coordinates. */
+export const Person = type({
+  id: 'string',
+  displayName: 'string',
+  tradeRoles: oneOf(TRADE_ROLES).array(),
+  district: 'string | null',
+  photoUrl: 'string | null',
+});
+export type Person = typeof Person.infer;
+
+const Challenge = type({ challengeId: 'string' });
+const Session = type({ token: 'string' });
+
+export const accountContract = {
+  'POST /auth/register': {
+    summary: 'Start registering. The answer is the same whether or not the address has an account',
+    access: 'public',
+    body: Registration,
+    response: Challenge,
+  },
+  'POST /auth/verify': {
+    summary: 'Finish registering with the emailed code',
+    access: 'public',
+    body: Verification,
+    response: Session,
+  },
+  'POST /auth/resend': {
+    summary: 'Email a fresh code, which replaces the last one',
+    access: 'public',
+    body: type({ challengeId }),
+  },
+  'POST /auth/sign-in': { summary: 'Sign in', access: 'public', body: SignIn, response: Session },
+  'POST /auth/sign-out': { summary: 'End this session', access: 'signedIn' },
+  'POST /auth/forgot-password': {
+    summary: 'Email a reset code. The answer is the same whether or not the address has an account',
+    access: 'public',
+    body: ForgottenPassword,
+    response: Challenge,
+  },
+  'POST /auth/reset-password': {
+    summary: 'Set a new password with the emailed code, ending every other session',
+    access: 'public',
+    body: PasswordReset,
+    response: Session,
+  },
+  'POST /auth/change-password': { summary: 'Change my password', access: 'signedIn', body: PasswordChange },
+  'GET /me': { summary: 'My account', access: 'signedIn', response: Me },
+  'PATCH /me': { summary: 'Edit my profile', access: 'signedIn', body: Profile.partial(), response: Me },
+} as const satisfies Routes;

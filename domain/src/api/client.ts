@@ -1,0 +1,99 @@
+import type { Contract, ResponseOf, RouteKey } from './contract';
+import type { Problem } from './problem';
+import { API_PREFIX, type PathParams, splitRouteKey } from './route';
+
+type Sent<Key extends RouteKey, Part extends 'query' | 'body'> =
+  Contract[Key] extends Record<Part, { inferIn: infer Input }> ? Input : never;
+
+export type QueryOf<Key extends RouteKey> = Sent<Key, 'query'>;
+export type BodyOf<Key extends RouteKey> = Contract[Key] extends { upload: true }
+  ? FormData
+  : Sent<Key, 'body'>;
+
+export type RequestOf<Key extends RouteKey> = (unknown extends PathParams<Key>
+  ? unknown
+  : { params: PathParams<Key> }) &
+  ([BodyOf<Key>] extends [never] ? unknown : { body: BodyOf<Key> }) & {
+    query?: QueryOf<Key>;
+    signal?: AbortSignal;
+  };
+
+export type ApiClient = <Key extends RouteKey>(
+  key: Key,
+  ...request: object extends RequestOf<Key> ? [RequestOf<Key>?] : [RequestOf<Key>]
+) => Promise<ResponseOf<Key>>;
+
+/** The server answered, and said no. */
+export class RefusedError extends Error {
+  constructor(readonly problem: Problem) {
+    super(problem.detail);
+  }
+}
+
+/** No answer came from the server: no signal, a time-out, or a proxy's own error page. */
+export class UnreachableError extends Error {
+  constructor(cause: unknown) {
+    super("Can't reach the server. Check your signal and try again.", { cause });
+  }
+}
+
+interface ClientOptions {
+  /** The server's origin. Empty in a browser that the server itself serves. */
+  origin: string;
+  token?: string;
+  onRefused?: (problem: Problem) => void;
+}
+
+interface AnyRequest {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+function toUrl(origin: string, path: string, { params = {}, query = {} }: AnyRequest): string {
+  const filled = path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== '');
+  const search = new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]));
+  return `${origin}${API_PREFIX}${filled}${given.length > 0 ? `?${search}` : ''}`;
+}
+
+export function createClient({ origin, token, onRefused }: ClientOptions): ApiClient {
+  async function exchange(key: string, request: AnyRequest, signal: AbortSignal) {
+    const { method, path } = splitRouteKey(key);
+    const isJson = request.body !== undefined && !(request.body instanceof FormData);
+    const response = await fetch(toUrl(origin, path, request), {
+      method,
+      signal,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(request.body) : (request.body as FormData | undefined),
+    });
+    if (!response.ok && !response.headers.get('content-type')?.includes('problem+json')) {
+      throw new Error(`Something other than the API answered ${response.status}`);
+    }
+    return { ok: response.ok, body: response.status === 204 ? undefined : await response.json() };
+  }
+
+  return (async (key: string, request: AnyRequest = {}) => {
+    // Hermes has neither AbortSignal.any nor AbortSignal.timeout.
+    const stop = new AbortController();
+    const timer = setTimeout(
+      () => stop.abort(),
+      request.body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    );
+    request.signal?.addEventListener('abort', () => stop.abort());
+
+    const { ok, body } = await exchange(key, request, stop.signal)
+      .catch((cause: unknown) => Promise.reject(new UnreachableError(cause)))
+      .finally(() => clearTimeout(timer));
+    if (ok) return body;
+    onRefused?.(body as Problem);
+    throw new RefusedError(body as Problem);
+  }) as ApiClient;
+}

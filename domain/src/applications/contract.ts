@@ -1,0 +1,83 @@
+import { type } from 'arktype';
+import { Person } from '../accounts/contract';
+import { choice, choices, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
+import type { Routes } from '../api/route';
+import { Compliance, Credential } from '../credentials/contract';
+import { JobCard } from '../jobs/card';
+import { Application } from './application';
+import { APPLICATION_STATUSES, MAX_MESSAGE_CHARACTERS } from './transitions';
+
+export const ApplicationMessage = type({
+  message: text({
+    max: MAX_MESSAGE_CHARACTERS,
+    multiline: true,
+    required: 'Write a short message to the hirer.',
+  }),
+});
+
+export const CancelReason = type({
+  reason: text({ max: MAX_MESSAGE_CHARACTERS, multiline: true, required: 'Say why you are cancelling.' }),
+});
+
+export const MyApplication = Application.merge({ job: JobCard });
+export type MyApplication = typeof MyApplication.infer;
+
+export const Applicant = Application.merge({ applicant: Person, compliance: Compliance });
+export type Applicant = typeof Applicant.infer;
+
+export const ApplicantFile = Applicant.merge({
+  job: JobCard,
+  credentials: Credential.array(),
+  /** False once the hirer's access to references and scans has ended. */
+  canOpenScans: 'boolean',
+});
+export type ApplicantFile = typeof ApplicantFile.infer;
+
+const managing = { permission: 'manageApplicants', feature: 'manageApplicants' } as const;
+
+export const applicationContract = {
+  'POST /jobs/{id}/applications': {
+    summary: 'Apply for a job',
+    access: [{ relation: 'jobViewer', feature: 'apply' }],
+    body: ApplicationMessage,
+    response: Application,
+    status: 201,
+  },
+  'GET /jobs/{id}/applications': {
+    summary: "A job's applicants, earliest first. An applicant sees only their own",
+    access: [{ relation: 'jobHirer', ...managing }, { relation: 'jobApplicant' }],
+    query: type({ 'status?': choices('statuses', APPLICATION_STATUSES) }).merge(PageQuery),
+    response: pageOf(Applicant),
+  },
+  'GET /applications': {
+    summary: 'My applications, newest first',
+    access: 'signedIn',
+    query: PageQuery,
+    response: pageOf(MyApplication),
+  },
+  'GET /applications/{id}': {
+    summary: "An application with the applicant's credentials",
+    access: [{ relation: 'applicant' }, { relation: 'applicationHirer', ...managing }],
+    response: ApplicantFile,
+  },
+  'PATCH /applications/{id}': {
+    summary: 'Shortlist, accept, reject, withdraw or cancel. Withdrawing and cancelling need no plan',
+    access: [
+      { relation: 'applicant' },
+      {
+        relation: 'applicationHirer',
+        permission: 'manageApplicants',
+        when: (body) => body.status === 'cancelled',
+      },
+      { relation: 'applicationHirer', ...managing },
+    ],
+    body: CancelReason.partial().merge({ status: choice('a status', APPLICATION_STATUSES) }),
+    response: Application,
+  },
+  'POST /applications/{id}/reconfirm': {
+    summary: "Agree to a job's changed pay, place or dates",
+    access: [{ relation: 'applicant' }],
+    response: Application,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,24 @@
+import { type } from 'arktype';
+import { oneOf } from '../api/fields';
+import { BUDGET_UNITS, EMPLOYMENT_TYPES, JOB_STATUSES, SECTORS } from './kinds';
+
+/** The summary that every member may see. */
+export const JobCard = type({
+  id: 'string',
+  title: 'string',
+  sector: oneOf(SECTORS),
+  employmentType: oneOf(EMPLOYMENT_TYPES),
+  startDate: 'string',
+  endDate: 'string | null',
+  budgetPence: 'number.integer',
+  budgetUnit: oneOf(BUDGET_UNITS),
+  district: 'string',
+  /** The pin: to 0.01°. */
+  lat: 'number',
+  lng: 'number',
+  /** Null when there is nowhere to measure from. */
+  distanceMiles: 'number.integer | null',
+  status: oneOf(JOB_STATUSES),
+  publishedAt: 'string | null',
+});
+export type JobCard = typeof JobCard.infer;

@@ -1,0 +1,150 @@
+import { type } from 'arktype';
+import { choice, choices, day, MAX_PENCE, numeric, oneOf, orBlank, pence, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
+import type { Routes } from '../api/route';
+import { Application } from '../applications/application';
+import { Compliance } from '../credentials/contract';
+import { TRAVEL_MILES } from '../geo/distance';
+import { postcode } from '../postcodes/contract';
+import { JobCard } from './card';
+import {
+  BUDGET_UNITS,
+  EMPLOYMENT_TYPES,
+  EXPERIENCE_LEVELS,
+  JOB_SORTS,
+  JOB_STATUSES,
+  JOB_TYPES,
+  SECTORS,
+} from './kinds';
+
+export const JobFields = type({
+  title: text({ max: 100, required: 'Give the job a title.' }),
+  'description?': text({ max: 4000, multiline: true }),
+  sector: choice('a sector', SECTORS),
+  jobType: choice('a job type', JOB_TYPES),
+  employmentType: choice('an employment type', EMPLOYMENT_TYPES),
+  experience: choice('an experience level', EXPERIENCE_LEVELS),
+  postcode,
+  startDate: day,
+  'endDate?': orBlank(day),
+  budgetPence: pence,
+  budgetUnit: choice('what the budget covers', BUDGET_UNITS),
+  'places?': numeric('Places', 1, 99, 'whole number'),
+  /** Catalogue ids or any known names. */
+  'requiredCertTypes?': text({ max: 120, required: 'Name the ticket.' }).array().atMostLength(30),
+  'kitProvided?': 'boolean',
+  /** A new job is a draft unless this says `published`. */
+  'status?': choice('a status', JOB_STATUSES),
+});
+export type JobFields = typeof JobFields.infer;
+
+const Origin = type({
+  /** Where distances are measured from: the caller's home postcode if left out. */
+  'lat?': numeric('lat', -90, 90),
+  'lng?': numeric('lng', -180, 180),
+});
+
+export const JobFilters = Origin.merge({
+  maxMiles: numeric('maxMiles', TRAVEL_MILES.min, TRAVEL_MILES.max, 'whole number').default(
+    TRAVEL_MILES.usual,
+  ),
+  'q?': text({ max: 100 }),
+  'sector?': choices('sectors', SECTORS),
+  'jobType?': choices('job types', JOB_TYPES),
+  'employmentType?': choices('employment types', EMPLOYMENT_TYPES),
+  'experience?': choices('experience levels', EXPERIENCE_LEVELS),
+  'minBudgetPence?': numeric('minBudgetPence', 0, MAX_PENCE, 'whole number'),
+  'maxBudgetPence?': numeric('maxBudgetPence', 0, MAX_PENCE, 'whole number'),
+  budgetUnit: choice('a budget unit', BUDGET_UNITS).default('day'),
+});
+export type JobFilters = typeof JobFilters.infer;
+
+export const JobSearch = JobFilters.merge(PageQuery).merge({
+  sort: choice('an order', JOB_SORTS).default('nearest'),
+  /** Only the jobs under one map pin. */
+  'pinLat?': numeric('pinLat', -90, 90),
+  'pinLng?': numeric('pinLng', -180, 180),
+});
+export type JobSearch = typeof JobSearch.infer;
+
+export const JobPin = type({ lat: 'number', lng: 'number', count: 'number.integer' });
+export type JobPin = typeof JobPin.infer;
+
+const ViewedJob = JobCard.merge({ myApplication: Application.or('null') });
+
+export const FullJob = ViewedJob.merge({
+  locked: 'false',
+  businessId: 'string',
+  businessName: 'string',
+  description: 'string',
+  jobType: oneOf(JOB_TYPES),
+  experience: oneOf(EXPERIENCE_LEVELS),
+  postcode: 'string',
+  places: 'number.integer',
+  requiredCertTypes: 'string[]',
+  kitProvided: 'boolean',
+  /** The requirements, marked against the caller's own credentials. */
+  compliance: Compliance,
+  /** Null for anyone outside the business. */
+  applicantCount: 'number.integer | null',
+});
+export type FullJob = typeof FullJob.infer;
+
+/** A free member is sent the locked summary and nothing more. */
+export const Job = FullJob.or(ViewedJob.merge({ locked: 'true' }));
+export type Job = typeof Job.infer;
+
+export const OwnJob = JobCard.merge({
+  places: 'number.integer',
+  /** Leaves out withdrawn applications. */
+  applicantCount: 'number.integer',
+  /** Submitted, and not yet shortlisted, accepted or rejected. */
+  newCount: 'number.integer',
+  acceptedCount: 'number.integer',
+});
+export type OwnJob = typeof OwnJob.infer;
+
+const isOnlyClosing = (body: Readonly<Record<string, unknown>>) =>
+  body.status === 'closed' && Object.keys(body).length === 1;
+
+export const jobContract = {
+  'GET /jobs': {
+    summary: 'Search published jobs',
+    access: 'signedIn',
+    query: JobSearch,
+    response: pageOf(JobCard),
+  },
+  'GET /jobs/pins': {
+    summary: 'Every job that a search finds, counted by map pin',
+    access: 'signedIn',
+    query: JobFilters,
+    response: type({ items: JobPin.array() }),
+  },
+  'POST /jobs': {
+    summary: 'Post a job, or save it as a draft',
+    access: [{ permission: 'postJobs', feature: 'postJobs' }],
+    body: JobFields,
+    response: FullJob,
+    status: 201,
+  },
+  'GET /jobs/{id}': { summary: 'One job', access: [{ relation: 'jobViewer' }], query: Origin, response: Job },
+  'PATCH /jobs/{id}': {
+    summary: 'Edit, publish or close a job. Closing needs no plan',
+    access: [
+      { relation: 'jobHirer', permission: 'postJobs', when: isOnlyClosing },
+      { relation: 'jobHirer', permission: 'postJobs', feature: 'postJobs' },
+    ],
+    body: JobFields.partial(),
+    response: FullJob,
+  },
+  'DELETE /jobs/{id}': {
+    summary: 'Delete a draft',
+    access: [{ relation: 'jobHirer', permission: 'postJobs' }],
+  },
+  'GET /businesses/{id}/jobs': {
+    summary: "My business's jobs, newest first, with applicant counts",
+    access: [{ relation: 'businessMember' }],
+    query: PageQuery.merge({ 'status?': choice('a status', JOB_STATUSES) }),
+    response: pageOf(OwnJob),
+  },
+} as const satisfies Routes;

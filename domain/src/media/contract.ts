@@ -1,0 +1,36 @@
+import { type } from 'arktype';
+import { choice } from '../api/fields';
+import type { Routes } from '../api/route';
+import { MEDIA_PURPOSES } from './limits';
+
+/** A `url` from `POST /media`. A record takes only what its author uploaded for that purpose. */
+export const mediaUrl = type('string <= 300');
+
+export const MediaKind = type("'image' | 'pdf'");
+export type MediaKind = typeof MediaKind.infer;
+
+export const Media = type({ url: 'string', kind: MediaKind });
+export type Media = typeof Media.infer;
+
+const Size = type({ size: "'full' | 'thumb' = 'full'" });
+
+export const mediaContract = {
+  'POST /media': {
+    summary: 'Upload a photo, or a scan as a photo or PDF',
+    access: 'signedIn',
+    upload: true,
+    body: type({ purpose: choice('a purpose', MEDIA_PURPOSES) }),
+    response: Media,
+    status: 201,
+  },
+  'GET /photos/{id}': { summary: 'Download a photo', access: 'public', query: Size, response: 'file' },
+  'GET /scans/{id}': {
+    summary: "Download a scan: my own, or a current applicant's",
+    access: [
+      { relation: 'scanOwner' },
+      { relation: 'scanReviewer', permission: 'manageApplicants', feature: 'manageApplicants' },
+    ],
+    query: Size,
+    response: 'file',
+  },
+} as const satisfies Routes;

@@ -1,0 +1,6 @@
+export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+
+export const UPLOAD_TOO_LARGE = `That file is over ${MAX_UPLOAD_BYTES / 1024 / 1024} MB. Choose a smaller one.`;
+
+export const MEDIA_PURPOSES = { photo: 'Photo', scan: 'Scan' } as const;
+export type MediaPurpose = keyof typeof MEDIA_PURPOSES;

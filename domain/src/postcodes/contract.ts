@@ -1,0 +1,27 @@
+import { type } from 'arktype';
+import { text } from '../api/fields';
+import type { Routes } from '../api/route';
+
+/** A postcode or an outward code as typed. Whether it exists is for `PostcodeLookup` to say. */
+export const postcode = text({ max: 12, required: 'Enter a postcode.' });
+
+export const PostcodeRecord = type({
+  postcode: 'string',
+  latitude: 'number',
+  longitude: 'number',
+  admin_district: 'string',
+});
+export type PostcodeRecord = typeof PostcodeRecord.infer;
+
+export const postcodeContract = {
+  'GET /postcodes/{postcode}': {
+    summary: 'Look up a postcode or an outward code',
+    access: 'public',
+    response: PostcodeRecord,
+  },
+  'GET /postcode-areas/{area}': {
+    summary: "One postcode area's data file, for looking postcodes up in a browser",
+    access: 'public',
+    response: 'file',
+  },
+} as const satisfies Routes;

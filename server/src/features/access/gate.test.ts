@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { DAY_MS } from '../../platform/clock';
+import { addMember, addOwner, addSubscriber, addTeamMember, lapse } from '../../testing/members';
+import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
+import { identifyCaller } from './caller';
+
+const server = serverForFile();
+const identify = (member) => identifyCaller(server.services, member.token);
+
+test('a team member works on the business plan until it lapses, and then on their own', async () => {
+  const owner = await addOwner(server);
+  const member = await addTeamMember(server, owner, { postJobs: true });
+  expect(await identify(member)).toMatchObject({
+    tier: 'business',
+    business: { isOwner: false, permissions: { postJobs: true, manageApplicants: false } },
+  });
+  await lapse(server, owner);
+  expect(await identify(member)).toMatchObject({ tier: 'free', features: [] });
+});
+
+test('a session ends after 30 idle days, and use keeps it alive', async () => {
+  const [idle, active] = [await addSubscriber(server), await addSubscriber(server)];
+  server.setTime(TEST_START + 20 * DAY_MS);
+  await identify(active);
+  server.setTime(TEST_START + 31 * DAY_MS);
+  expect(await identify(idle)).toBeUndefined();
+  expect(await identify(active)).toMatchObject({ tier: 'subscriber' });
+});
+
+test('the gate answers before validation does', async () => {
+  const free = await addMember(server);
+  expect(await refusalOf(server.client()('POST /jobs', { body: {} }))).toMatchObject({
+    status: 401,
+    code: 'signed_out',
+  });
+  expect(await refusalOf(free.api('POST /jobs', { body: {} }))).toMatchObject({
+    status: 402,
+    code: 'plan_required',
+  });
+  const owner = await addOwner(server);
+  const problem = await refusalOf(owner.api('POST /jobs', { body: { title: ' ' } }));
+  expect(problem.errors).toContainEqual({ field: 'title', message: 'Give the job a title.' });
+});

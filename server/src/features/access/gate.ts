@@ -1,0 +1,53 @@
+import type { Access, AccessRule, Relation } from '@treejobs/domain/api/route';
+import { PERMISSIONS } from '@treejobs/domain/businesses/permissions';
+import { explainGate } from '@treejobs/domain/entitlements/tiers';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { type Caller, identifyCaller } from './caller';
+
+/** Whether the caller stands in a relation to the record with this id. False when there is no such record. */
+export type RelationCheck = (caller: Caller, id: string) => boolean | Promise<boolean>;
+export type Relations<Names extends Relation = Relation> = Record<Names, RelationCheck>;
+
+export type Gate = (
+  access: Access,
+  authorization: string | undefined,
+  recordId: string | undefined,
+  body: unknown,
+) => Promise<{ caller?: Caller; relation?: Relation }>;
+
+function unmet({ permission, feature }: AccessRule, caller: Caller): Refusal | undefined {
+  // A team member without the permission would gain nothing from a plan, so that is said first.
+  if (permission && caller.business?.permissions[permission] === false) {
+    return new Refusal(
+      'not_permitted',
+      `Ask the business's owner for the "${PERMISSIONS[permission]}" permission.`,
+    );
+  }
+  if (feature && !caller.features.includes(feature))
+    return new Refusal('plan_required', explainGate(feature));
+  if (permission && !caller.business) return new Refusal('not_permitted', 'Set up your business first.');
+  return undefined;
+}
+
+/** The one check of session, ownership, team permission and tier. Whatever no rule allows is refused. */
+export function createGate(services: Services, relations: Relations): Gate {
+  return async (access, authorization, recordId, body) => {
+    if (access === 'public') return {};
+
+    const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+    const caller = token ? await identifyCaller(services, token) : undefined;
+    if (!caller) throw new Refusal('signed_out', 'Sign in to carry on.');
+    if (access === 'signedIn') return { caller };
+
+    let refusal: Refusal | undefined;
+    for (const rule of access) {
+      const { relation, when } = rule;
+      if (when && !when(Object(body))) continue;
+      if (relation && !(recordId && (await relations[relation](caller, recordId)))) continue;
+      refusal = unmet(rule, caller);
+      if (!refusal) return { caller, relation };
+    }
+    throw refusal ?? notFound();
+  };
+}

@@ -1,0 +1,37 @@
+import { type Expression, expressionBuilder } from 'kysely';
+import { isProduction } from '../../platform/config';
+import type { Tables } from '../../platform/database/database';
+import type { Services } from '../../services';
+
+type Needs = Pick<Services, 'clock' | 'config'>;
+
+const query = expressionBuilder<Tables, never>();
+
+/** The entitlements that count right now. A test purchase never counts in production. */
+function livePlans({ clock, config }: Needs) {
+  return query
+    .selectFrom('entitlements')
+    .where('entitlements.expiresAt', '>', clock.now())
+    .$if(isProduction(config), (plans) => plans.where('entitlements.source', '!=', 'test'));
+}
+
+/** A subquery for the plan that a person works on: their own or their business's, whichever is higher. */
+export function bestPlan(services: Needs, userId: Expression<string>, businessId: Expression<string | null>) {
+  return livePlans(services)
+    .where((plan) =>
+      plan.or([
+        plan('entitlements.businessId', '=', businessId),
+        plan.and([plan('entitlements.userId', '=', userId), plan('entitlements.businessId', 'is', null)]),
+      ]),
+    )
+    .orderBy((plan) => plan('entitlements.tier', '=', 'business'), 'desc')
+    .orderBy('entitlements.expiresAt', 'desc')
+    .limit(1);
+}
+
+/** A condition that each query reads afresh, so that a lapse takes effect at once. */
+export function businessHasPlan(services: Needs, businessId: Expression<string>) {
+  return query.exists(
+    livePlans(services).select('entitlements.businessId').where('entitlements.businessId', '=', businessId),
+  );
+}

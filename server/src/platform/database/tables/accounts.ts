@@ -1,0 +1,37 @@
+import type { AccountType } from '@treejobs/domain/accounts/roles';
+import type { Permission } from '@treejobs/domain/businesses/permissions';
+import type { PaidTier, Period } from '@treejobs/domain/entitlements/tiers';
+import type { Flag, Instant, JsonText } from '../columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    accountType: AccountType | null;
+    displayName: string | null;
+    tradeRoles: JsonText;
+    postcode: string | null;
+    district: string | null;
+    lat: number | null;
+    lng: number | null;
+    photoId: string | null;
+    termsAcceptedAt: Instant;
+    createdAt: Instant;
+  };
+  sessions: { id: string; userId: string; createdAt: Instant; lastSeenAt: Instant };
+  businesses: { id: string; name: string; ownerId: string; createdAt: Instant };
+  /** The owner has a row too. */
+  teamMembers: { userId: string; businessId: string; joinedAt: Instant } & Record<Permission, Flag>;
+  entitlements: {
+    id: string;
+    /** Who bought it. It is theirs only while `businessId` is null. */
+    userId: string;
+    businessId: string | null;
+    tier: PaidTier;
+    period: Period;
+    source: 'test';
+    expiresAt: Instant;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,33 @@
+import type { AssessmentRoute, CredentialCategory } from '@treejobs/domain/credentials/kinds';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { MediaKind } from '@treejobs/domain/media/contract';
+import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import type { Instant } from '../columns';
+
+export interface CredentialTables {
+  media: {
+    id: string;
+    uploaderId: string;
+    purpose: MediaPurpose;
+    kind: MediaKind;
+    /** On disk, thumbnail included. */
+    bytes: number;
+    createdAt: Instant;
+  };
+  credentials: {
+    id: string;
+    ownerId: string;
+    ownerKind: 'user' | 'business';
+    category: CredentialCategory;
+    type: string;
+    writtenAs: string | null;
+    reference: string;
+    issuer: string | null;
+    route: AssessmentRoute;
+    issuedOn: CalendarDay | null;
+    expiresOn: CalendarDay | null;
+    lolerDueOn: CalendarDay | null;
+    scanId: string | null;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,70 @@
+import { type Contract, contract, type RouteKey } from '@treejobs/domain/api/contract';
+import { API_PREFIX, type Route, splitRouteKey } from '@treejobs/domain/api/route';
+import { type Type, type } from 'arktype';
+import type { FastifyInstance } from 'fastify';
+import type { Gate } from '../../features/access/gate';
+import type { Download, Handlers } from './handlers';
+import { toJsonSchema } from './json-schema';
+import { invalidInput, notFound } from './refusal';
+import { readUpload } from './upload';
+
+/** Drops undeclared keys, so that a handler can spread what it is given into a row. */
+function reader(schema: Type<object> | undefined): (input: unknown) => unknown {
+  if (!schema) return () => undefined;
+  const strict = schema.onUndeclaredKey('delete');
+  return (input) => {
+    const read = strict(input ?? {});
+    if (!(read instanceof type.errors)) return read;
+    throw invalidInput(
+      ...read.slice(0, 20).map(({ path, message }) => ({ field: String(path[0] ?? ''), message })),
+    );
+  };
+}
+
+/** `?sector=rail&sector=utility` means `?sector=rail,utility`, and an empty parameter was not given. */
+function tidyQuery(query: object): object {
+  return Object.fromEntries(
+    Object.entries(query).flatMap(([name, value]) => (value === '' ? [] : [[name, String(value)]])),
+  );
+}
+
+interface Mounting {
+  handlers: Handlers<Contract>;
+  gate: Gate;
+  isProduction: boolean;
+}
+
+/** Serves the contract: gate, then validation, then the handler, then only what the output schema names. */
+export function mountContract(app: FastifyInstance, { handlers, gate, isProduction }: Mounting): void {
+  for (const [key, route] of Object.entries(contract) as [RouteKey, Route][]) {
+    if (route.localOnly && isProduction) continue;
+    const { method, path } = splitRouteKey(key);
+    const { response } = route;
+    const status = route.status ?? (response ? 200 : 204);
+    const readQuery = reader(route.query);
+    const readBody = reader(route.body);
+    const handle = handlers[key] as (request: object) => unknown;
+
+    app.route<{ Params: Record<string, string> }>({
+      method,
+      url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'),
+      schema: response && response !== 'file' ? { response: { [status]: toJsonSchema(response) } } : {},
+      async handler(request, reply) {
+        const { params, ip } = request;
+        // PostgreSQL fails on a NUL where SQLite finds nothing.
+        if (Object.values(params).some((value) => value.includes('\0'))) throw notFound();
+
+        const admission = await gate(route.access, request.headers.authorization, params.id, request.body);
+        const upload = route.upload && (await readUpload(request));
+        const query = readQuery(tidyQuery(request.query as object));
+        const body = readBody(upload?.fields ?? request.body);
+        const answer = await handle({ ...admission, params, query, body, file: upload?.file, ip });
+
+        reply.status(status).header('cache-control', 'no-store');
+        if (response !== 'file') return reply.send(answer);
+        const download = answer as Download;
+        return reply.type(download.contentType).headers(download.headers).send(download.body);
+      },
+    });
+  }
+}

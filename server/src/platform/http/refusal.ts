@@ -1,0 +1,21 @@
+import type { FieldProblem, ProblemCode } from '@treejobs/domain/api/problem';
+
+/** Thrown to answer a request with a problem. The message is shown to the person as it is. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly extras: { errors?: FieldProblem[]; retryAfterSeconds?: number } = {},
+  ) {
+    super(detail);
+  }
+}
+
+export function invalidInput(...errors: FieldProblem[]): Refusal {
+  return new Refusal('invalid_input', errors.map(({ message }) => message).join(' '), { errors });
+}
+
+/** The same for a record that is missing and for one that isn't the caller's to see. */
+export function notFound(): Refusal {
+  return new Refusal('not_found', "That doesn't exist, or is no longer available.");
+}

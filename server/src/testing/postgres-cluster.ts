@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+
+/** The folder that holds PostgreSQL's server programs. Debian keeps it off the PATH. */
+export function findPostgres(): string | undefined {
+  const debian = existsSync(DEBIAN_HOME)
+    ? readdirSync(DEBIAN_HOME).map((version) => join(DEBIAN_HOME, version, 'bin'))
+    : [];
+  const folders = [...debian.reverse(), ...(process.env.PATH ?? '').split(delimiter)];
+  return folders.find((folder) => ['initdb', 'pg_ctl'].every((program) => existsSync(join(folder, program))));
+}
+
+export async function freePort(): Promise<number> {
+  const probe = createServer();
+  await new Promise<void>((listening) => probe.listen(0, '127.0.0.1', listening));
+  const { port } = probe.address() as AddressInfo;
+  await new Promise((closed) => probe.close(closed));
+  return port;
+}
+
+/** `initdb` refuses root, so root runs it as nobody. */
+function unprivileged() {
+  if (process.getuid?.() !== 0) return undefined;
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: idOf('-u'), gid: idOf('-g') };
+}
+
+/** A throwaway cluster on a loopback port. */
+export async function startPostgresCluster() {
+  const bin = findPostgres();
+  if (!bin) throw new Error('PostgreSQL is not installed.');
+  const folder = mkdtempSync(join(tmpdir(), 'treejobs-pg-'));
+  const user = unprivileged();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const run = (program: string, ...args: string[]) =>
+    execFileSync(join(bin, program), ['-D', join(folder, 'data'), ...args], {
+      ...user,
+      cwd: folder,
+      stdio: 'pipe',
+    });
+
+  const port = await freePort();
+  run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
+  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300`;
+  run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', settings, 'start');
+  return {
+    url: `postgres://treejobs@127.0.0.1:${port}/postgres`,
+    stop() {
+      run('pg_ctl', '--mode=immediate', 'stop');
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
