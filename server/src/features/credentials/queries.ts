@@ -1,0 +1,54 @@
+import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { replacedIds } from '@treejobs/domain/credentials/renewal';
+import { credentialStatus } from '@treejobs/domain/credentials/status';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { Db } from '../../platform/database/database';
+import { scanUrl } from '../media/attach';
+
+/** Oldest first. */
+export function credentialRows(db: Db, ownerIds: string[]) {
+  return db
+    .selectFrom('credentials')
+    .leftJoin('media', 'media.id', 'credentials.scanId')
+    .selectAll('credentials')
+    .select('media.kind as fileKind')
+    .where('credentials.ownerId', 'in', ownerIds)
+    .orderBy('credentials.createdAt')
+    .orderBy('credentials.id')
+    .execute();
+}
+type CredentialRow = Awaited<ReturnType<typeof credentialRows>>[number];
+
+/** Takes all of one owner's rows, because whether a record is replaced depends on the others. */
+export function toCredentials(rows: CredentialRow[], today: CalendarDay): Credential[] {
+  const replaced = replacedIds(rows);
+  return rows.map(({ scanId, createdAt: _, ...row }) => {
+    const type = credentialType(row.type);
+    return {
+      ...row,
+      label: type ? fullName(type) : (row.writtenAs ?? row.type),
+      status: credentialStatus(row, today),
+      isReplaced: replaced.has(row.id),
+      hasScan: scanId !== null,
+      fileUrl: scanUrl(scanId),
+    };
+  });
+}
+
+/** Each owner's records as the owner sees them, in one query. Every id given has an entry. */
+export async function credentialsOf(
+  db: Db,
+  ownerIds: string[],
+  today: CalendarDay,
+): Promise<Map<string, Credential[]>> {
+  const byOwner = new Map(ownerIds.map((id): [string, CredentialRow[]] => [id, []]));
+  for (const row of ownerIds.length > 0 ? await credentialRows(db, ownerIds) : []) {
+    byOwner.get(row.ownerId)?.push(row);
+  }
+  return new Map([...byOwner].map(([id, rows]) => [id, toCredentials(rows, today)]));
+}
+
+export function withoutPrivateFields(credential: Credential): Credential {
+  return { ...credential, reference: null, fileUrl: null, fileKind: null };
+}

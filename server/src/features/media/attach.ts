@@ -1,0 +1,34 @@
+import { API_PREFIX } from '@treejobs/domain/api/route';
+import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import type { Db } from '../../platform/database/database';
+import { invalidInput } from '../../platform/http/refusal';
+
+/** Relative to the server, so that they survive a change of address. */
+export function urlOfMedia(purpose: MediaPurpose, id: string): string {
+  return `${API_PREFIX}/${purpose}s/${id}`;
+}
+
+export const photoUrl = (id: string | null) => id && urlOfMedia('photo', id);
+export const scanUrl = (id: string | null) => id && urlOfMedia('scan', id);
+
+export async function isOwnMedia(db: Db, uploaderId: string, id: string, purpose: MediaPurpose) {
+  const row = await db
+    .selectFrom('media')
+    .select('id')
+    .where((eb) => eb.and({ id, uploaderId, purpose }))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** The id behind a URL that this person uploaded for this purpose. Any other URL is refused beside `field`. */
+export async function requireOwnMedia(
+  db: Db,
+  uploaderId: string,
+  url: string,
+  purpose: MediaPurpose,
+  field: string,
+): Promise<string> {
+  const id = /[\w-]*$/.exec(url)?.[0] ?? '';
+  if (url === urlOfMedia(purpose, id) && (await isOwnMedia(db, uploaderId, id, purpose))) return id;
+  throw invalidInput({ field, message: `That isn't a ${purpose} that you uploaded. Attach it again.` });
+}
