@@ -1,6 +1,6 @@
-import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
 import type { Logger } from 'pino';
 import type { Sessions } from './features/accounts/sessions';
+import type { PostcodeStore } from './features/postcodes/store';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import type { Db } from './platform/database/database';
@@ -12,5 +12,5 @@ export interface Services {
   log: Logger;
   db: Db;
   sessions: Sessions;
-  postcodes: PostcodeLookup;
+  postcodes: PostcodeStore;
 }

@@ -1,7 +1,27 @@
 import type { postcodeContract } from '@treejobs/domain/postcodes/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 
-export function postcodeHandlers(_services: Services): Handlers<typeof postcodeContract> {
-  return {} as never; // UNWRITTEN
+/** Short enough that an operator's addition reaches browsers within the hour. */
+const AREA_CACHING = 'public, max-age=3600';
+
+export function postcodeHandlers({ postcodes }: Services): Handlers<typeof postcodeContract> {
+  return {
+    async 'GET /postcodes/{postcode}'({ params }) {
+      const result = await postcodes.find(params.postcode);
+      if (!result.found) throw new Refusal('not_found', result.message);
+      return result.record;
+    },
+
+    'GET /postcode-areas/{area}'({ params }) {
+      const bytes = postcodes.areaFile(params.area.toUpperCase());
+      if (!bytes) throw new Refusal('not_found', 'There is no such postcode area.');
+      return {
+        body: Buffer.from(bytes),
+        contentType: 'application/octet-stream',
+        headers: { 'cache-control': AREA_CACHING },
+      };
+    },
+  };
 }
