@@ -4,3 +4,9 @@ export const UPLOAD_TOO_LARGE = `That file is over ${MAX_UPLOAD_BYTES / 1024 / 1
 
 export const MEDIA_PURPOSES = { photo: 'Photo', scan: 'Scan' } as const;
 export type MediaPurpose = keyof typeof MEDIA_PURPOSES;
+
+/** Above the 64-megapixel mode of phone cameras. */
+export const MAX_MEGAPIXELS = 70;
+
+/** What one person may keep, counted after conversion. */
+export const STORAGE_LIMIT = { megabytes: 500, files: 5000 } as const;

@@ -21,9 +21,12 @@ export function credentialRows(db: Db, ownerIds: string[]) {
 type CredentialRow = Awaited<ReturnType<typeof credentialRows>>[number];
 
 /** Takes all of one owner's rows, because whether a record is replaced depends on the others. */
-export function toCredentials(rows: CredentialRow[], today: CalendarDay): Credential[] {
+export function toCredentials(
+  rows: CredentialRow[],
+  today: CalendarDay,
+): (Credential & { createdAt: number })[] {
   const replaced = replacedIds(rows);
-  return rows.map(({ scanId, createdAt: _, ...row }) => {
+  return rows.map(({ scanId, ...row }) => {
     const type = credentialType(row.type);
     return {
       ...row,
@@ -51,4 +54,12 @@ export async function credentialsOf(
 
 export function withoutPrivateFields(credential: Credential): Credential {
   return { ...credential, reference: null, fileUrl: null, fileKind: null };
+}
+
+export function findOwnRow(db: Db, ownerId: string, id: string) {
+  return db
+    .selectFrom('credentials')
+    .selectAll()
+    .where((eb) => eb.and({ id, ownerId }))
+    .executeTakeFirst();
 }

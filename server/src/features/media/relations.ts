@@ -1,6 +1,7 @@
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { isOwnMedia } from './attach';
 
-export function mediaRelations(_services: Services): Relations<'scanOwner'> {
-  return {} as never; // UNWRITTEN
+export function mediaRelations({ db }: Pick<Services, 'db'>): Relations<'scanOwner'> {
+  return { scanOwner: (caller, id) => isOwnMedia(db, caller.id, id, 'scan') };
 }

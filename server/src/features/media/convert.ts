@@ -1,0 +1,78 @@
+import type { ProblemCode } from '@treejobs/domain/api/problem';
+import type { MediaKind } from '@treejobs/domain/media/contract';
+import { MAX_MEGAPIXELS, type MediaPurpose } from '@treejobs/domain/media/limits';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp, { type Sharp } from 'sharp';
+import { Refusal } from '../../platform/http/refusal';
+import type { MediaFiles } from './files';
+import { decodeHeic } from './heic';
+
+const MAX_PIXELS = MAX_MEGAPIXELS * 1_000_000;
+const THUMB_EDGE = 480;
+const PICTURES = ['jpg', 'png', 'apng', 'webp', 'avif', 'heic'];
+
+/** A photo may be a logo, so it keeps its transparency. A scan is paper, and opens anywhere once saved. */
+export const PICTURE_FORMATS = {
+  photo: { extension: 'webp', contentType: 'image/webp', edge: 2048, encode: (image: Sharp) => image.webp() },
+  scan: {
+    extension: 'jpg',
+    contentType: 'image/jpeg',
+    edge: 3000,
+    encode: (image: Sharp) => image.flatten({ background: 'white' }).jpeg({ quality: 85 }),
+  },
+};
+
+const WRONG_TYPE = {
+  photo: 'Choose a JPEG, PNG, WebP, HEIC or AVIF photo.',
+  scan: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or AVIF photo.',
+};
+
+function refuseFile(code: ProblemCode, message: string): Refusal {
+  return new Refusal(code, message, { errors: [{ field: 'file', message }] });
+}
+
+/** Nothing when the picture has too many pixels, which its header tells before any are decoded. */
+async function openPicture(bytes: Buffer, isHeic: boolean): Promise<Sharp | undefined> {
+  if (isHeic) {
+    const pixels = await decodeHeic(bytes, MAX_PIXELS);
+    if (!pixels) return undefined;
+    return sharp(pixels.data, { raw: { width: pixels.width, height: pixels.height, channels: 4 } });
+  }
+  const image = sharp(bytes, { autoOrient: true, limitInputPixels: false });
+  const { width, height } = await image.metadata();
+  return width * height > MAX_PIXELS ? undefined : image;
+}
+
+/** Encoding afresh is what drops the metadata: sharp writes none unless asked. */
+async function renderSizes(image: Sharp, purpose: MediaPurpose): Promise<MediaFiles> {
+  const { edge, encode } = PICTURE_FORMATS[purpose];
+  const render = (source: Sharp, longest: number) =>
+    encode(source.resize(longest, longest, { fit: 'inside', withoutEnlargement: true })).toBuffer();
+  const full = await render(image, edge);
+  return { full, thumb: await render(sharp(full), THUMB_EDGE) };
+}
+
+/** The files to keep for an upload. Its name and declared type are not asked: pickers get both wrong. */
+export async function convertUpload(
+  bytes: Buffer,
+  purpose: MediaPurpose,
+): Promise<MediaFiles & { kind: MediaKind }> {
+  const format = (await fileTypeFromBuffer(bytes))?.ext ?? '';
+  if (format === 'pdf' && purpose === 'scan') return { kind: 'pdf', full: bytes };
+  if (!PICTURES.includes(format)) {
+    throw refuseFile(
+      'unsupported_media_type',
+      `That kind of file can't be used here. ${WRONG_TYPE[purpose]}`,
+    );
+  }
+
+  const files = await openPicture(bytes, format === 'heic')
+    .then((image) => image && renderSizes(image, purpose))
+    .catch(() => {
+      throw refuseFile('invalid_input', "That picture can't be read. Take it again, or choose another.");
+    });
+  if (!files) {
+    throw refuseFile('too_large', `That picture is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+  }
+  return { kind: 'image', ...files };
+}

@@ -1,0 +1,32 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Services } from '../../services';
+
+const SIZES = ['full', 'thumb'] as const;
+export type MediaSize = (typeof SIZES)[number];
+
+/** A PDF has no thumbnail. */
+export type MediaFiles = { full: Buffer; thumb?: Buffer };
+
+/** Takes only ids that the server made. Their first two letters keep any one folder small. */
+export function mediaPath(dataDir: string, id: string, size: MediaSize): string {
+  return join(dataDir, 'media', id.slice(0, 2), `${id}.${size}`);
+}
+
+export async function writeMediaFiles(dataDir: string, id: string, files: MediaFiles): Promise<void> {
+  await mkdir(dirname(mediaPath(dataDir, id, 'full')), { recursive: true, mode: 0o700 });
+  for (const size of SIZES) {
+    const bytes = files[size];
+    if (bytes) await writeFile(mediaPath(dataDir, id, size), bytes, { mode: 0o600, flush: true });
+  }
+}
+
+/** Call once the rows are gone for good. A file that won't go is logged, as the change has already committed. */
+export async function removeMediaFiles(
+  { config, log }: Pick<Services, 'config' | 'log'>,
+  ids: string[],
+): Promise<void> {
+  for (const path of ids.flatMap((id) => SIZES.map((size) => mediaPath(config.dataDir, id, size)))) {
+    await rm(path, { force: true }).catch((err: unknown) => log.error({ err }, 'Could not remove an upload'));
+  }
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { Media } from '@treejobs/domain/media/contract';
+import { type MediaPurpose, STORAGE_LIMIT } from '@treejobs/domain/media/limits';
+import { DAY_MS } from '../../platform/clock';
+import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { urlOfMedia } from './attach';
+import { convertUpload } from './convert';
+import { removeMediaFiles, writeMediaFiles } from './files';
+import { deleteUnusedScans } from './unused-scans';
+
+/** How long a scan waits for the form that it was uploaded from to be saved. */
+const ABANDONED_AFTER_MS = 7 * DAY_MS;
+
+async function requireRoom(trx: Db, uploaderId: string, bytes: number): Promise<void> {
+  const used = await trx
+    .selectFrom('media')
+    .select(({ fn }) => [fn.countAll().as('files'), fn.sum('bytes').as('bytes')])
+    .where('uploaderId', '=', uploaderId)
+    .executeTakeFirstOrThrow();
+  const { megabytes, files } = STORAGE_LIMIT;
+  if (Number(used.files) < files && Number(used.bytes) + bytes <= megabytes * 1024 * 1024) return;
+  throw new Refusal(
+    'too_large',
+    `Your uploads are at the limit of ${megabytes} MB or ${files} files. Delete scans that you no longer need.`,
+  );
+}
+
+/** Converts and keeps an upload. The files are on disk before the row that points to them commits. */
+export async function storeMedia(
+  services: Pick<Services, 'db' | 'clock' | 'config' | 'log'>,
+  uploaderId: string,
+  purpose: MediaPurpose,
+  upload: Buffer,
+): Promise<Media & { id: string }> {
+  const { kind, ...files } = await convertUpload(upload, purpose);
+  const id = randomUUID();
+  const bytes = files.full.length + (files.thumb?.length ?? 0);
+  const createdAt = services.clock.now();
+
+  try {
+    await writeMediaFiles(services.config.dataDir, id, files);
+    const abandoned = await inTransaction(services, async ({ db }) => {
+      await lockRow(db, 'users', uploaderId);
+      const deleted = await deleteUnusedScans(db, uploaderId, {
+        uploadedBefore: createdAt - ABANDONED_AFTER_MS,
+      });
+      await requireRoom(db, uploaderId, bytes);
+      await db.insertInto('media').values({ id, uploaderId, purpose, kind, bytes, createdAt }).execute();
+      return deleted;
+    });
+    await removeMediaFiles(services, abandoned);
+  } catch (error) {
+    await removeMediaFiles(services, [id]);
+    throw error;
+  }
+  return { id, kind, url: urlOfMedia(purpose, id) };
+}
