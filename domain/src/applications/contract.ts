@@ -6,7 +6,7 @@ import type { Routes } from '../api/route';
 import { Compliance, Credential } from '../credentials/contract';
 import { JobCard } from '../jobs/card';
 import { Application } from './application';
-import { APPLICATION_STATUSES, MAX_MESSAGE_CHARACTERS } from './transitions';
+import { APPLICATION_STATUSES, MAX_MESSAGE_CHARACTERS, REASON_NEEDED } from './transitions';
 
 export const ApplicationMessage = type({
   message: text({
@@ -17,7 +17,7 @@ export const ApplicationMessage = type({
 });
 
 export const CancelReason = type({
-  reason: text({ max: MAX_MESSAGE_CHARACTERS, multiline: true, required: 'Say why you are cancelling.' }),
+  reason: text({ max: MAX_MESSAGE_CHARACTERS, multiline: true, required: REASON_NEEDED }),
 });
 
 export const MyApplication = Application.merge({ job: JobCard });

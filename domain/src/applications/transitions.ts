@@ -13,6 +13,7 @@ export const APPLICATION_STATUSES = {
 export type ApplicationStatus = keyof typeof APPLICATION_STATUSES;
 
 export const MAX_MESSAGE_CHARACTERS = 500;
+export const REASON_NEEDED = 'Say why you are cancelling.';
 
 /** Waiting on the hirer. Closing the job ends these. */
 export const OPEN_STATUSES: readonly ApplicationStatus[] = ['submitted', 'shortlisted'];
@@ -40,7 +41,7 @@ const isBeforeStart = (job: JobState, today: CalendarDay) =>
 const isNotOver = (job: JobState, today: CalendarDay) => !hasEnded(job, today);
 
 /** The life of an application: the server checks against this table and the app draws its buttons from it. */
-const TRANSITIONS: readonly Transition[] = [
+export const TRANSITIONS: readonly Transition[] = [
   { from: OPEN_STATUSES, to: 'rejected', by: ['hirer'], label: 'Reject' },
   { from: ['submitted'], to: 'shortlisted', by: ['hirer'], label: 'Shortlist', onlyWhile: takesApplications },
   { from: OPEN_STATUSES, to: 'accepted', by: ['hirer'], label: 'Accept', onlyWhile: takesApplications },

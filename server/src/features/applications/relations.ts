@@ -1,8 +1,37 @@
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { findApplication } from './records';
+import { businessSeesScans } from './scan-access';
 
 export function applicationRelations(
-  _services: Services,
+  services: Services,
 ): Relations<'jobApplicant' | 'applicant' | 'applicationHirer' | 'scanReviewer'> {
-  return {} as never; // UNWRITTEN
+  const { db } = services;
+  const partiesTo = (id: string) =>
+    db
+      .selectFrom('applications')
+      .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+      .select(['applications.applicantId', 'jobs.businessId'])
+      .where('applications.id', '=', id)
+      .executeTakeFirst();
+
+  return {
+    jobApplicant: async (caller, jobId) => (await findApplication(db, jobId, caller.id)) !== undefined,
+
+    applicant: async (caller, id) => (await partiesTo(id))?.applicantId === caller.id,
+
+    applicationHirer: async ({ business }, id) =>
+      business !== null && (await partiesTo(id))?.businessId === business.id,
+
+    async scanReviewer({ business }, scanId) {
+      if (!business) return false;
+      const credential = await db
+        .selectFrom('credentials')
+        .select('ownerId')
+        .where('scanId', '=', scanId)
+        .where('ownerKind', '=', 'user')
+        .executeTakeFirst();
+      return credential !== undefined && businessSeesScans(services, business.id, credential.ownerId);
+    },
+  };
 }

@@ -1,7 +1,27 @@
 import type { applicationContract } from '@treejobs/domain/applications/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { apply } from './apply';
+import { moveApplication, reconfirm } from './move';
+import { listApplicants, listMyApplications, viewApplication } from './views';
 
-export function applicationHandlers(_services: Services): Handlers<typeof applicationContract> {
-  return {} as never; // UNWRITTEN
+export function applicationHandlers(services: Services): Handlers<typeof applicationContract> {
+  return {
+    'POST /jobs/{id}/applications': ({ caller, params, body }) =>
+      apply(services, caller.id, params.id, body.message),
+
+    'GET /jobs/{id}/applications'({ caller, relation, params, query }) {
+      const applicantId = relation === 'jobHirer' ? undefined : caller.id;
+      return listApplicants(services, { jobId: params.id, applicantId }, query);
+    },
+
+    'GET /applications': ({ caller, query }) => listMyApplications(services.db, caller, query),
+
+    'GET /applications/{id}': ({ caller, params }) => viewApplication(services, caller, params.id),
+
+    'PATCH /applications/{id}': ({ relation, params, body }) =>
+      moveApplication(services, relation === 'applicationHirer' ? 'hirer' : 'applicant', params.id, body),
+
+    'POST /applications/{id}/reconfirm': ({ params }) => reconfirm(services, params.id),
+  };
 }

@@ -1,7 +1,34 @@
 import type { jobContract } from '@treejobs/domain/jobs/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { deleteDraft, editJob, postJob } from './edit';
+import { originOf } from './origin';
+import { findPins, searchJobs } from './search';
+import { listOwnJobs, viewJob, viewSavedJob } from './views';
 
-export function jobHandlers(_services: Services): Handlers<typeof jobContract> {
-  return {} as never; // UNWRITTEN
+export function jobHandlers(services: Services): Handlers<typeof jobContract> {
+  return {
+    'GET /jobs': ({ caller, query }) => searchJobs(services, caller, query),
+
+    'GET /jobs/pins': async ({ caller, query }) => ({ items: await findPins(services, caller, query) }),
+
+    async 'POST /jobs'({ caller, body }) {
+      if (!caller.business) throw new Error('The gate let someone with no business post a job');
+      const id = await postJob(services, { businessId: caller.business.id, postedBy: caller.id }, body);
+      return viewSavedJob(services, caller, id);
+    },
+
+    'GET /jobs/{id}': ({ caller, params, query }) =>
+      viewJob(services, caller, params.id, originOf(query, caller)),
+
+    async 'PATCH /jobs/{id}'({ caller, params, body }) {
+      await editJob(services, params.id, body);
+      return viewSavedJob(services, caller, params.id);
+    },
+
+    'DELETE /jobs/{id}': ({ params }) => deleteDraft(services, params.id),
+
+    'GET /businesses/{id}/jobs': ({ caller, params, query }) =>
+      listOwnJobs(services.db, params.id, caller.home, query),
+  };
 }

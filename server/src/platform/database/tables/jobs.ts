@@ -8,10 +8,12 @@ import type {
   JobType,
   Sector,
 } from '@treejobs/domain/jobs/kinds';
+import type { Position } from '../../nearby/position';
 import type { Flag, Instant, JsonText } from '../columns';
 
 export interface JobTables {
-  jobs: {
+  /** The position is the pin's, not the postcode's own. */
+  jobs: Position & {
     id: string;
     businessId: string;
     postedBy: string;
@@ -23,19 +25,22 @@ export interface JobTables {
     experience: Experience;
     postcode: string;
     district: string;
-    /** The pin, not the postcode's own position. */
-    lat: number;
-    lng: number;
     startDate: CalendarDay;
     endDate: CalendarDay | null;
     budgetPence: number;
     budgetUnit: BudgetUnit;
+    /** The budget as the filter compares it. */
+    comparablePence: number;
+    comparableUnit: BudgetUnit;
     places: number;
     requiredCertTypes: JsonText;
     kitProvided: Flag;
     status: JobStatus;
     publishedAt: Instant | null;
     createdAt: Instant;
+    /** What text search reads: the first for a free member, the second for one who may see details. */
+    cardWords: string;
+    allWords: string;
   };
   applications: {
     id: string;

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { Application } from '@treejobs/domain/applications/application';
+import { mayApply } from '@treejobs/domain/applications/transitions';
+import type { Db } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { isListed } from '../jobs/listing';
+import { lockJob } from '../jobs/lock';
+import { announce } from './notices';
+import { findApplication, toApplication } from './records';
+
+async function checkApplicant(db: Db, applicantId: string, hiringBusinessId: string): Promise<void> {
+  const { displayName, businessId } = await db
+    .selectFrom('users')
+    .leftJoin('teamMembers', 'teamMembers.userId', 'users.id')
+    .select(['users.displayName', 'teamMembers.businessId'])
+    .where('users.id', '=', applicantId)
+    .executeTakeFirstOrThrow();
+  if (businessId === hiringBusinessId) {
+    throw new Refusal('not_permitted', "You can't apply for your own business's job.");
+  }
+  if (!displayName) {
+    throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you apply.' });
+  }
+}
+
+export function apply(
+  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  applicantId: string,
+  jobId: string,
+  message: string,
+): Promise<Application> {
+  return inTransaction(services, async (inside) => {
+    const { db, clock } = inside;
+    const job = await lockJob(db, jobId);
+    await checkApplicant(db, applicantId, job.businessId);
+    if (!mayApply((await findApplication(db, jobId, applicantId))?.status)) {
+      throw new Refusal('already_applied', 'You have already applied for this job.');
+    }
+    if (!(await isListed(inside, jobId))) {
+      throw new Refusal('conflict', 'This job is no longer taking applications.');
+    }
+
+    // Sent again, an application keeps its row and takes its place in the queue afresh.
+    const sent = { message, status: 'submitted', createdAt: clock.now(), updatedAt: clock.now() } as const;
+    const application = await db
+      .insertInto('applications')
+      .values({ id: randomUUID(), jobId, applicantId, endedByClosure: 0, needsReconfirming: 0, ...sent })
+      .onConflict((conflict) => conflict.columns(['jobId', 'applicantId']).doUpdateSet(sent))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await announce(inside, 'applied', 'applicant', job, [application]);
+    return toApplication(application);
+  });
+}

@@ -1,0 +1,74 @@
+import type { Application } from '@treejobs/domain/applications/application';
+import { type ApplicationStatus, REASON_NEEDED, type Side } from '@treejobs/domain/applications/transitions';
+import type { Db, Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { lockJob } from '../jobs/lock';
+import { allowedMove } from './allowed-move';
+import { countApplicants } from './counts';
+import { announce } from './notices';
+import { toApplication } from './records';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+async function lockApplication(trx: Db, id: string) {
+  const read = () =>
+    trx.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const job = await lockJob(trx, (await read()).jobId);
+  // It may have changed while this transaction waited for the lock.
+  return { job, application: await read() };
+}
+
+function save({ db, clock }: Needs, id: string, changes: Partial<Row<'applications'>>) {
+  return db
+    .updateTable('applications')
+    .set({ ...changes, needsReconfirming: 0, updatedAt: clock.now() })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function checkPlaceIsFree(trx: Db, job: Row<'jobs'>): Promise<void> {
+  const { acceptedCount } = await countApplicants(trx, job.id);
+  if (acceptedCount < job.places) return;
+  const filled = job.places === 1 ? "This job's one place is" : `All ${job.places} places on this job are`;
+  throw new Refusal('conflict', `${filled} filled. Raise the number of places to accept someone else.`);
+}
+
+export function moveApplication(
+  services: Needs,
+  side: Side,
+  id: string,
+  { status: to, reason }: { status: ApplicationStatus; reason?: string },
+): Promise<Application> {
+  return inTransaction(services, async (inside) => {
+    const { job, application } = await lockApplication(inside.db, id);
+    const from = application.status;
+    // A double tap, or a retry after a lost reply.
+    if (from === to) return toApplication(application);
+
+    const { needsReason } = allowedMove({ from, to, side }, job, inside.clock.today());
+    if (needsReason && !reason) throw invalidInput({ field: 'reason', message: REASON_NEEDED });
+    if (to === 'accepted') await checkPlaceIsFree(inside.db, job);
+
+    const moved = await save(inside, id, { status: to, cancelReason: needsReason ? reason : null });
+    const event = from === 'accepted' && to === 'shortlisted' ? 'unaccepted' : to;
+    await announce(inside, event, side, job, [moved]);
+    return toApplication(moved);
+  });
+}
+
+export function reconfirm(services: Needs, id: string): Promise<Application> {
+  return inTransaction(services, async (inside) => {
+    const { job, application } = await lockApplication(inside.db, id);
+    if (application.status !== 'accepted') {
+      throw new Refusal('conflict', "You aren't booked for this job, so there is nothing to reconfirm.");
+    }
+    if (!application.needsReconfirming) return toApplication(application);
+
+    const agreed = await save(inside, id, {});
+    await announce(inside, 'reconfirmed', 'applicant', job, [agreed]);
+    return toApplication(agreed);
+  });
+}

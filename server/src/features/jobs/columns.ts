@@ -1,0 +1,52 @@
+import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
+import { readRequirements } from '@treejobs/domain/credentials/names';
+import { toPin } from '@treejobs/domain/geo/distance';
+import type { JobFields } from '@treejobs/domain/jobs/contract';
+import { EMPLOYMENT_TYPES, JOB_TYPES, SECTORS } from '@treejobs/domain/jobs/kinds';
+import { comparableBudget } from '@treejobs/domain/jobs/rules';
+import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
+import { toFlag } from '../../platform/database/columns';
+import type { Row } from '../../platform/database/database';
+import { invalidInput } from '../../platform/http/refusal';
+import { toPosition } from '../../platform/nearby/position';
+import { toSearchText } from '../../platform/nearby/words';
+import { locate } from '../postcodes/locate';
+
+type SearchColumn = 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords';
+
+/** A job without the columns that are worked out from the rest. */
+export type JobFacts = Omit<Row<'jobs'>, SearchColumn>;
+
+export function requirementsOf(job: Pick<JobFacts, 'requiredCertTypes'>): string[] {
+  return JSON.parse(job.requiredCertTypes);
+}
+
+export function withSearchColumns(job: JobFacts): Row<'jobs'> {
+  const budget = comparableBudget(job.budgetPence, job.budgetUnit);
+  const card = [job.title, SECTORS[job.sector], EMPLOYMENT_TYPES[job.employmentType], job.district];
+  const tickets = requirementsOf(job)
+    .flatMap((id) => credentialType(id) ?? [])
+    .map(fullName);
+  return {
+    ...job,
+    comparablePence: budget.pence,
+    comparableUnit: budget.unit,
+    cardWords: toSearchText(card.join(' ')),
+    allWords: toSearchText([...card, JOB_TYPES[job.jobType], ...tickets, job.description].join(' ')),
+  };
+}
+
+export async function placeColumns(postcodes: PostcodeLookup, typed: string) {
+  const place = await locate(postcodes, typed);
+  return { ...place, ...toPosition(toPin(place)) };
+}
+
+/** The two fields that are stored in another form than they are sent in. Each is left out if it was. */
+export function encodedColumns({ requiredCertTypes, kitProvided }: Partial<JobFields>) {
+  const read = requiredCertTypes && readRequirements(requiredCertTypes);
+  if (read && 'message' in read) throw invalidInput({ field: 'requiredCertTypes', message: read.message });
+  return {
+    ...(read && { requiredCertTypes: JSON.stringify(read.ids) }),
+    ...(kitProvided !== undefined && { kitProvided: toFlag(kitProvided) }),
+  };
+}

@@ -1,0 +1,26 @@
+import { type SqlBool, sql } from 'kysely';
+import type { Services } from '../../services';
+import { businessHasPlan } from '../entitlements/live-plans';
+
+type Needs = Pick<Services, 'clock' | 'config'>;
+
+/** The condition of both search indexes. */
+export const IS_PUBLISHED = sql<SqlBool>`status = 'published'`;
+
+/** What else a published job needs to be on the lists. Both are read afresh, so nothing has to expire it. */
+export function isCurrent(services: Needs) {
+  const hasPlan = businessHasPlan(services, sql.ref('jobs.businessId'));
+  // Left bare, both planners turn the test into a join, and may then start from the plans and not the index.
+  return sql<SqlBool>`("endDate" is null or "endDate" >= ${services.clock.today()}) and (${hasPlan}) is true`;
+}
+
+export async function isListed(services: Needs & Pick<Services, 'db'>, jobId: string): Promise<boolean> {
+  const job = await services.db
+    .selectFrom('jobs')
+    .select('id')
+    .where('id', '=', jobId)
+    .where(IS_PUBLISHED)
+    .where(isCurrent(services))
+    .executeTakeFirst();
+  return job !== undefined;
+}

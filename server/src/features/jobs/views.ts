@@ -1,0 +1,110 @@
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import { checkCompliance } from '@treejobs/domain/credentials/compliance';
+import type { Point } from '@treejobs/domain/geo/distance';
+import type { FullJob, Job, OwnJob } from '@treejobs/domain/jobs/contract';
+import type { JobStatus } from '@treejobs/domain/jobs/kinds';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { APPLICANT_COUNTS, countApplicants } from '../applications/counts';
+import { findApplication, toApplication } from '../applications/records';
+import { credentialsOf } from '../credentials/queries';
+import { CARD_COLUMNS, toCard } from './cards';
+import { requirementsOf } from './columns';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+async function readJob(db: Db, caller: Caller, id: string, origin: Point | null) {
+  const job = await db
+    .selectFrom('jobs')
+    .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
+    .selectAll('jobs')
+    .select('businesses.name as businessName')
+    .where('jobs.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const mine = await findApplication(db, id, caller.id);
+  return {
+    job,
+    summary: { ...toCard(job, origin), myApplication: mine ? toApplication(mine) : null },
+    isOwn: job.businessId === caller.business?.id,
+  };
+}
+
+async function toFullJob(
+  { db, clock }: Needs,
+  caller: Caller,
+  { job, summary, isOwn }: Awaited<ReturnType<typeof readJob>>,
+): Promise<FullJob> {
+  const today = clock.today();
+  const requiredCertTypes = requirementsOf(job);
+  const held = (await credentialsOf(db, [caller.id], today)).get(caller.id) ?? [];
+  return {
+    ...summary,
+    locked: false,
+    businessId: job.businessId,
+    businessName: job.businessName,
+    description: job.description,
+    jobType: job.jobType,
+    experience: job.experience,
+    postcode: job.postcode,
+    places: job.places,
+    requiredCertTypes,
+    kitProvided: job.kitProvided === 1,
+    compliance: checkCompliance(requiredCertTypes, held, { today, jobEndDate: job.endDate }),
+    applicantCount: isOwn ? (await countApplicants(db, job.id)).applicantCount : null,
+  };
+}
+
+export async function viewJob(
+  services: Needs,
+  caller: Caller,
+  id: string,
+  origin: Point | null,
+): Promise<Job> {
+  const read = await readJob(services.db, caller, id, origin);
+  const isBooked =
+    read.summary.myApplication?.status === 'accepted' && !hasEnded(read.job, services.clock.today());
+  const seesDetails = read.isOwn || isBooked || caller.features.includes('jobDetails');
+  return seesDetails ? toFullJob(services, caller, read) : { ...read.summary, locked: true };
+}
+
+/** A job as the member who has just saved it sees it. */
+export async function viewSavedJob(services: Needs, caller: Caller, id: string): Promise<FullJob> {
+  return toFullJob(services, caller, await readJob(services.db, caller, id, caller.home));
+}
+
+export async function listOwnJobs(
+  db: Db,
+  businessId: string,
+  origin: Point | null,
+  { status, ...paging }: PageQuery & { status?: JobStatus },
+): Promise<Page<OwnJob>> {
+  const page = db
+    .selectFrom('jobs')
+    .select([...CARD_COLUMNS, 'places', 'createdAt'])
+    .where((job) => job.and({ businessId, status }))
+    .$call(pagedByCreation('jobs', 'desc', paging));
+  const { items, nextCursor } = toPage(await page.execute(), paging.limit, ({ createdAt }) => createdAt);
+  if (items.length === 0) return { items: [], nextCursor };
+
+  const ids = items.map(({ id }) => id);
+  const counts = await db
+    .selectFrom('applications')
+    .select(['jobId', ...APPLICANT_COUNTS])
+    .where('jobId', 'in', ids)
+    .groupBy('jobId')
+    .execute();
+  const none = { applicantCount: 0, newCount: 0, acceptedCount: 0 };
+  return {
+    items: items.map((job) => ({
+      ...toCard(job, origin),
+      ...(counts.find(({ jobId }) => jobId === job.id) ?? none),
+      places: job.places,
+    })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,36 @@
+/** Distance and area as SQL over the `Position` columns. Both databases run it with no extension. */
+import { EARTH_RADIUS_MILES, type Point } from '@treejobs/domain/geo/distance';
+import { type SqlBool, sql } from 'kysely';
+import { bandOf, RADIANS, toPosition } from './position';
+
+/** PostgreSQL raises an error where a product underflows, as one with 1e-320° would. */
+const withoutDust = (value: number) => (Math.abs(value) < 1e-20 ? 0 : value);
+
+/** The cosine of the angle between a row and the origin: 1 on the spot, and less with every mile. */
+export function closenessTo(origin: Point) {
+  const { x, y, z } = toPosition(origin);
+  return sql<number>`(x * ${withoutDust(x)} + y * ${withoutDust(y)} + z * ${withoutDust(z)})`;
+}
+
+export const closenessAt = (miles: number) => Math.cos(miles / EARTH_RADIUS_MILES);
+
+export const milesAt = (closeness: number) =>
+  Math.acos(Math.max(-1, Math.min(1, closeness))) * EARTH_RADIUS_MILES;
+
+/** A box around a circle, as one short stretch of the position index for each band. */
+export function inBoxAround({ lat, lng }: Point, miles: number) {
+  // The margin keeps rounding from leaving out a row that the circle holds.
+  const angle = (miles + 0.001) / EARTH_RADIUS_MILES;
+  const south = bandOf(lat - angle / RADIANS);
+  const bands = Array.from({ length: bandOf(lat + angle / RADIANS) - south + 1 }, (_, step) => south + step);
+
+  const halfWidth = Math.asin(Math.sin(angle) / Math.cos(lat * RADIANS)) / RADIANS;
+  // False for a circle that crosses the date line, and for one that holds a pole, where the width is NaN.
+  const fits = Math.abs(lng) + halfWidth <= 180;
+  const [west, east] = fits ? [lng - halfWidth, lng + halfWidth] : [-180, 180];
+  return sql<SqlBool>`band in (${sql.join(bands)}) and lng between ${west} and ${east}`;
+}
+
+export function atPin({ lat, lng }: Point) {
+  return sql<SqlBool>`band = ${bandOf(lat)} and lng = ${lng} and lat = ${lat}`;
+}

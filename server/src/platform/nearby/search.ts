@@ -1,0 +1,103 @@
+/**
+ * Search by distance for any table with `Position` columns. The table needs two partial indexes over its
+ * listed rows, one leading on (band, lng) and one on (date, id). Both go on to hold the position, the id
+ * and every column that is filtered, so that a search reads no rows until it has chosen its page.
+ */
+import type { Point } from '@treejobs/domain/geo/distance';
+import { type Expression, type SqlBool, sql } from 'kysely';
+import type { Db, Tables } from '../database/database';
+import type { Keyset } from '../http/cursor';
+import { atPin, closenessAt, closenessTo, inBoxAround, milesAt } from './geometry';
+
+type Condition = Expression<SqlBool>;
+
+export interface Search {
+  table: keyof Tables;
+  dateColumn: string;
+  /** The indexes' own condition, written with literals so that the planners can match it. */
+  isIndexed: Condition;
+  filters: Condition[];
+  origin: Point;
+  maxMiles: number;
+  /** Only the rows under this pin. */
+  pin?: Point;
+}
+
+interface Paging {
+  after: Keyset | undefined;
+  count: number;
+}
+
+const FIRST_RING_MILES = 4;
+const RING_GROWTH = 3;
+/** Below this, so few of the newest rows are in range that sorting the whole area is quicker. */
+const WIDE_AREA_MILES = 20;
+
+/** The filter compares the rounded figure on a card: at 10 miles, 10.4 is in and 10.5 is out. */
+const reachOf = ({ maxMiles }: Search) => maxMiles + 0.5;
+
+const allOf = (conditions: Condition[]) => sql.join(conditions, sql` and `);
+
+function matchesWithin(search: Search, miles: number): Condition[] {
+  return [sql`${closenessTo(search.origin)} > ${closenessAt(miles)}`, ...search.filters];
+}
+
+/** The `from` and `where` of a query that reads the position index. */
+function fromArea(search: Search, miles: number, narrowing: Condition[]) {
+  const area = search.pin ? atPin(search.pin) : inBoxAround(search.origin, miles);
+  const conditions = [search.isIndexed, area, ...narrowing, ...matchesWithin(search, miles)];
+  return sql`from ${sql.table(search.table)} where ${allOf(conditions)}`;
+}
+
+/** Reads ever wider rings until the page is full. Rings never overlap, so their rows are already in order. */
+async function findNearest(db: Db, search: Search, { after, count }: Paging): Promise<Keyset[]> {
+  const closeness = closenessTo(search.origin);
+  const reach = reachOf(search);
+  const found: Keyset[] = [];
+  let miles = after ? milesAt(after.value) : 0;
+  let width = search.pin ? reach : FIRST_RING_MILES;
+  let beyond: Condition[] = after ? [sql`(${closeness}, id) < (${after.value}, ${after.id})`] : [];
+  do {
+    miles = Math.min(miles + width, reach);
+    const { rows } = await sql<Keyset>`select id, ${closeness} as value ${fromArea(search, miles, beyond)}
+      order by value desc, id desc limit ${count - found.length}`.execute(db);
+    found.push(...rows);
+    beyond = [sql`${closeness} <= ${closenessAt(miles)}`];
+    width *= RING_GROWTH;
+  } while (found.length < count && miles < reach);
+  return found;
+}
+
+async function findNewest(db: Db, search: Search, { after, count }: Paging): Promise<Keyset[]> {
+  const table = sql.table(search.table);
+  const date = sql.ref(search.dateColumn);
+  const reach = reachOf(search);
+  const older: Condition[] = after ? [sql`(${date}, id) < (${Math.trunc(after.value)}, ${after.id})`] : [];
+
+  if (!search.pin && search.maxMiles >= WIDE_AREA_MILES) {
+    // In an empty part of the country the walk would read every row, so it gives up after about as many
+    // as the area holds on a busy marketplace: one to the square mile.
+    const { rows } = await sql<Keyset>`select id, ${date} as value from (
+        select * from ${table} where ${allOf([search.isIndexed, ...older])}
+        order by ${date} desc, id desc limit ${(2 * search.maxMiles) ** 2}
+      ) as ${table} where ${allOf(matchesWithin(search, reach))}
+      order by ${date} desc, id desc limit ${count}`.execute(db);
+    if (rows.length === count) return rows;
+  }
+  // Adding zero keeps the planners off the date index.
+  const { rows } = await sql<Keyset>`select id, ${date} + 0 as value ${fromArea(search, reach, older)}
+    order by value desc, id desc limit ${count}`.execute(db);
+  return rows;
+}
+
+/** The next rows in order, each as its id and the value that a cursor needs to carry on after it. */
+export function findNearby(db: Db, search: Search, sort: 'nearest' | 'newest', paging: Paging) {
+  return sort === 'nearest' ? findNearest(db, search, paging) : findNewest(db, search, paging);
+}
+
+/** Everything that a search finds, counted by position. */
+export async function countByPin(db: Db, search: Search) {
+  const { rows } = await sql<Point & { count: number }>`select lat, lng, count(*) as count
+    ${fromArea(search, reachOf(search), [])} group by band, lng, lat`.execute(db);
+  return rows;
+}
