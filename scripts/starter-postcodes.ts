@@ -7,11 +7,18 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { FORMAT_VERSION } from '@treejobs/domain/postcodes/framing';
 import { formatPostcode, parsePostcode } from '@treejobs/domain/postcodes/shape';
-import { isInBritishIsles } from '../server/src/features/postcodes/bounds';
-import { createDataSetWriter, type DataSet, saveDataSet } from '../server/src/features/postcodes/data-set';
+import { readAdditions, withAdditions } from '../server/src/features/postcodes/additions';
+import {
+  createDataSetWriter,
+  type DataSet,
+  loadDataSet,
+  saveDataSet,
+} from '../server/src/features/postcodes/data-set';
 import { replaceFile, SHIPPED } from '../server/src/features/postcodes/files';
 import { createCountyFinder, type Town } from '../server/src/features/postcodes/nearest-county';
+import { isInBritishIsles } from '../server/src/features/postcodes/unit';
 import { packageFile } from '../server/src/platform/package-files';
+import { hasOfficialPhonePostcodes, PHONE_INDEX, writePhonePostcodes } from './phone-postcodes';
 
 /** The package is AGPL, so it is never installed. One file is taken: Code-Point Open, under the OGL. */
 const SOURCE = {
@@ -77,13 +84,13 @@ function convert(source: Buffer, towns: Town[]): DataSet {
   return writer.finish();
 }
 
-/** Builds generated/postcodes, unless it is up to date. */
-export async function ensureStarterPostcodes(): Promise<void> {
+/** Says whether anything had to be built. */
+async function buildIfStale(): Promise<boolean> {
   const additions = await readFile(packageFile('server/src/features/postcodes/additions.csv'), 'utf8');
   const stamp = [FORMAT_VERSION, SOURCE.sha512, additions].join('\n');
   const stampFile = join(dirname(SHIPPED.starter), 'built-from.txt');
   const isBuilt = [stampFile, ...Object.values(SHIPPED)].every(existsSync);
-  if (isBuilt && (await readFile(stampFile, 'utf8')) === stamp) return;
+  if (isBuilt && (await readFile(stampFile, 'utf8')) === stamp) return false;
 
   console.error('Building the starter postcodes. This happens once.');
   const towns = readTowns();
@@ -91,6 +98,15 @@ export async function ensureStarterPostcodes(): Promise<void> {
   await replaceFile(SHIPPED.towns, JSON.stringify(towns));
   await replaceFile(SHIPPED.additions, additions);
   await replaceFile(stampFile, stamp);
+  return true;
+}
+
+/** Builds the server's and the phones' starter data, unless it is up to date. Leaves official data alone. */
+export async function ensureStarterPostcodes(): Promise<void> {
+  const wasStale = await buildIfStale();
+  if (hasOfficialPhonePostcodes() || (!wasStale && existsSync(PHONE_INDEX))) return;
+  const additions = await readAdditions(SHIPPED.additions);
+  await writePhonePostcodes(withAdditions(await loadDataSet(SHIPPED.starter), additions));
 }
 
 if (process.argv[1] === packageFile('scripts/starter-postcodes.ts')) await ensureStarterPostcodes();
