@@ -1,34 +1,56 @@
-import { randomBytes } from 'node:crypto';
-import Fastify from 'fastify';
-import { pino } from 'pino';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
 import { mountApi } from './api';
-import { createSessions } from './features/accounts/sessions';
-import { openPostcodes } from './features/postcodes/store';
-import type { Clock } from './platform/clock';
+import { sweepAccounts } from './features/accounts/sweep';
+import { type Clock, HOUR_MS } from './platform/clock';
 import type { Config } from './platform/config';
-import { openDatabase } from './platform/database/database';
-import { sendProblem } from './platform/http/problems';
-import type { Services } from './services';
+import { createApp } from './platform/http/app';
+import { mailTasks } from './platform/mail/tasks';
+import { startTaskRunner } from './platform/tasks/runner';
+import { urlOf } from './platform/this-machine';
+import { openServices, type Services } from './services';
 
-export async function startServer(config: Config, clock: Clock) {
-  const log = pino({ level: 'error' });
-  const db = await openDatabase(config, log);
-  const sessions = await createSessions(randomBytes(32), clock);
-  const services: Services = { config, clock, log, db, sessions, postcodes: await openPostcodes(config) };
-  const app = Fastify();
-  app.setErrorHandler(sendProblem);
-  app.addHook(
-    'onError',
-    async (_q, _r, error) => void (error.constructor.name === 'Refusal' || console.error(error)),
-  ); // UNWRITTEN
-  await mountApi(app, services);
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  return {
-    url,
-    services,
-    async stop() {
-      await app.close();
-      await db.destroy();
-    },
-  };
+/** How long a stop waits for requests that are under way. */
+const GRACE_MS = 10_000;
+
+export interface Surroundings {
+  clock: Clock;
+  log: Logger;
+  /** Where local mode shows its email. */
+  print: (text: string) => void;
+  beforeListening?: (services: Services) => Promise<void>;
+}
+
+export async function startServer(config: Config, { clock, log, print, beforeListening }: Surroundings) {
+  const services = await openServices(config, clock, log);
+  const app = await createApp(services);
+  const tasks = startTaskRunner(services, mailTasks(services, print));
+  // By the time that a request is answered, the tasks that it queued have been committed.
+  app.addHook('onResponse', async ({ method }) => {
+    if (method !== 'GET') tasks.wake();
+  });
+
+  const sweep = () => sweepAccounts(services).catch((err: unknown) => log.error({ err }, 'Sweep failed'));
+  const sweeps = setInterval(sweep, HOUR_MS);
+
+  async function stop() {
+    clearInterval(sweeps);
+    const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    await app.close();
+    clearTimeout(patience);
+    await tasks.stop();
+    await services.db.destroy();
+  }
+
+  try {
+    await mountApi(app, services);
+    await sweep();
+    await beforeListening?.(services);
+    await app.listen({ host: config.host, port: config.port });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  const { port } = app.server.address() as AddressInfo;
+  return { url: urlOf(config.host, port), port, services, drainTasks: tasks.drain, stop };
 }

@@ -1,9 +1,13 @@
+import { mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
-import type { Sessions } from './features/accounts/sessions';
+import { createSessions, type Sessions } from './features/accounts/sessions';
 import type { PostcodeStore } from './features/postcodes/store';
+import { openPostcodes } from './features/postcodes/store';
 import type { Clock } from './platform/clock';
-import type { Config } from './platform/config';
-import type { Db } from './platform/database/database';
+import { type Config, isProduction } from './platform/config';
+import { type Db, openDatabase } from './platform/database/database';
+import { isDemoFolder } from './platform/demo-folder';
+import { type Keys, loadKeys } from './platform/keys';
 
 /** What a running server has. Each function takes only the parts that it uses. */
 export interface Services {
@@ -11,6 +15,29 @@ export interface Services {
   clock: Clock;
   log: Logger;
   db: Db;
+  keys: Keys;
   sessions: Sessions;
   postcodes: PostcodeStore;
+}
+
+function requireFitForProduction({ dataDir, smtpUrl }: Config): void {
+  if (isDemoFolder(dataDir)) {
+    throw new Error(
+      `${dataDir} is a demo's folder, and its passwords are public. Set TREEJOBS_DATA to another.`,
+    );
+  }
+  if (!smtpUrl) throw new Error('Production needs a mail server, to send people their codes. Set SMTP_URL.');
+}
+
+export async function openServices(config: Config, clock: Clock, log: Logger): Promise<Services> {
+  if (isProduction(config)) requireFitForProduction(config);
+  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const postcodes = await openPostcodes(config);
+  const keys = await loadKeys(config);
+  const sessions = await createSessions(keys.sessions, clock);
+  const db = await openDatabase(config, log).catch((cause: NodeJS.ErrnoException) => {
+    const where = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
+    throw new Error(`Can't open the database ${where}: ${cause.message || cause.code}`, { cause });
+  });
+  return { config, clock, log, db, keys, sessions, postcodes };
 }

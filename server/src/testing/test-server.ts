@@ -7,7 +7,9 @@ import type { Problem } from '@treejobs/domain/api/problem';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createClock } from '../platform/clock';
-import type { Config } from '../platform/config';
+import { type Config, readConfig } from '../platform/config';
+import { createLog } from '../platform/log';
+import { readLocalMail } from '../platform/mail/local-mailbox';
 import { startServer } from '../server';
 
 /** A Thursday in British Summer Time. */
@@ -30,25 +32,36 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
   let now = TEST_START;
   const dataDir = await mkdtemp(join(tmpdir(), 'treejobs-test-'));
   const config = {
-    dataDir,
+    ...readConfig({ PORT: '0', TREEJOBS_DATA: dataDir }),
     databaseUrl: await freshDatabaseUrl(),
-    isWorkSeekingFree: false,
-    plans: [],
     ...overrides,
   };
-  const running = await startServer(
-    config,
-    createClock(() => now),
+  const logged: string[] = [];
+  const log = createLog({
+    write(line) {
+      logged.push(line);
+      if (line.includes('Request failed')) console.error(line);
+    },
+  });
+  const removeFolder = () => rm(dataDir, { recursive: true, force: true });
+  const running = await startServer(config, { clock: createClock(() => now), log, print() {} }).catch(
+    (error: unknown) => removeFolder().then(() => Promise.reject(error)),
   );
   return {
     ...running,
+    logged,
+    /** Runs the tasks that are due, then gives every email sent to this address, oldest first. */
+    async mailTo(address: string) {
+      await running.drainTasks();
+      return (await readLocalMail(config.dataDir)).filter(({ to }) => to === address);
+    },
     client: (token?: string) => createClient({ origin: running.url, token }),
     setTime(instant: number | string) {
       now = new Date(instant).getTime();
     },
     async stop() {
       await running.stop();
-      await rm(dataDir, { recursive: true, force: true });
+      await removeFolder();
     },
   };
 }

@@ -1,7 +1,31 @@
 import type { accountContract } from '@treejobs/domain/accounts/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { resendCode, startChallenge } from './challenges';
+import { changePassword, resetPassword } from './password-changes';
+import { requireUncommon } from './passwords';
+import { readMe, updateProfile } from './profile';
+import { finishRegistering, signIn } from './sign-in';
 
-export function accountHandlers(_services: Services): Handlers<typeof accountContract> {
-  return {} as never; // UNWRITTEN
+export function accountHandlers(services: Services): Handlers<typeof accountContract> {
+  return {
+    'POST /auth/register'({ body, ip }) {
+      requireUncommon(body.password);
+      return startChallenge(services, 'register', body, ip);
+    },
+    'POST /auth/verify': ({ body, ip }) => finishRegistering(services, body, ip),
+    'POST /auth/resend': ({ body, ip }) => resendCode(services, body.challengeId, ip),
+    'POST /auth/sign-in': ({ body, ip }) => signIn(services, body, ip),
+    async 'POST /auth/sign-out'({ caller }) {
+      await services.db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+    },
+    'POST /auth/forgot-password': ({ body, ip }) => startChallenge(services, 'reset', body, ip),
+    'POST /auth/reset-password': ({ body, ip }) => resetPassword(services, body, ip),
+    'POST /auth/change-password': ({ caller, body, ip }) => changePassword(services, caller, body, ip),
+    'GET /me': ({ caller }) => readMe(services, caller),
+    async 'PATCH /me'({ caller, body }) {
+      await updateProfile(services, caller.id, body);
+      return readMe(services, caller);
+    },
+  };
 }

@@ -1,7 +1,21 @@
 import type { entitlementContract } from '@treejobs/domain/entitlements/contract';
+import { isProduction } from '../../platform/config';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { readEntitlement } from './entitlement';
+import { makeTestPurchase } from './test-purchase';
 
-export function entitlementHandlers(_services: Services): Handlers<typeof entitlementContract> {
-  return {} as never; // UNWRITTEN
+export function entitlementHandlers(services: Services): Handlers<typeof entitlementContract> {
+  const { config } = services;
+  return {
+    'GET /entitlements': ({ caller }) => readEntitlement(services, caller),
+    'GET /entitlements/plans': () => ({
+      plans: config.plans,
+      checkout: isProduction(config) ? 'unavailable' : 'test',
+    }),
+    async 'POST /entitlements/test-purchase'({ caller, body }) {
+      await makeTestPurchase(services, caller.id, body);
+      return readEntitlement(services, caller);
+    },
+  };
 }

@@ -1,34 +1,48 @@
 import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { PROBLEM_STATUS, type Problem } from '@treejobs/domain/api/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound, Refusal } from './refusal';
 
+export const PROBLEM_TYPE = 'application/problem+json';
+
 /** Fastify and its plugins refuse some requests before a handler sees them. */
 function toRefusal({ statusCode = 500, message }: FastifyError): Refusal {
-  if (statusCode === 404) return notFound();
+  // The file server answers 403 for a path that leaves its folder, and the router 414 for an overlong id.
+  if ([403, 404, 414].includes(statusCode)) return notFound();
   if (statusCode === 413) return new Refusal('too_large', message);
   if (statusCode === 415) return new Refusal('unsupported_media_type', message);
   if (statusCode < 500) return new Refusal('malformed_request', message);
   return new Refusal('server_error', 'Something went wrong at our end. Try again in a moment.');
 }
 
+function toProblem({ code, message, extras }: Refusal): Problem {
+  const status = PROBLEM_STATUS[code];
+  return { title: STATUS_CODES[status] ?? '', status, code, detail: message, errors: extras.errors };
+}
+
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
-  const { code, message, extras } = error instanceof Refusal ? error : toRefusal(error);
+  const refusal = error instanceof Refusal ? error : toRefusal(error);
+  const { code, extras } = refusal;
   if (code === 'server_error')
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   if (extras.retryAfterSeconds) reply.header('retry-after', extras.retryAfterSeconds);
 
-  const status = PROBLEM_STATUS[code];
-  const problem: Problem = {
-    title: STATUS_CODES[status] ?? '',
-    status,
-    code,
-    detail: message,
-    errors: extras.errors,
-  };
-  return reply
-    .status(status)
-    .header('cache-control', 'no-store')
-    .type('application/problem+json')
-    .send(problem);
+  const problem = toProblem(refusal);
+  return reply.status(problem.status).header('cache-control', 'no-store').type(PROBLEM_TYPE).send(problem);
+}
+
+/** Answers on the bare socket when Node can't make a request out of what arrived. */
+export function refuseUnreadable(error: NodeJS.ErrnoException, socket: Socket): void {
+  if (socket.writable) {
+    const problem = toProblem(
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new Refusal('too_large', "The request's address or headers are too long.")
+        : new Refusal('malformed_request', 'The request was not valid HTTP, or took too long to arrive.'),
+    );
+    const body = JSON.stringify(problem);
+    const headers = `content-type: ${PROBLEM_TYPE}\r\ncontent-length: ${Buffer.byteLength(body)}\r\nconnection: close`;
+    socket.write(`HTTP/1.1 ${problem.status} ${problem.title}\r\n${headers}\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }

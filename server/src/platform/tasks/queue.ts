@@ -4,6 +4,7 @@ import type { Db } from '../database/database';
 /** Each kind of background work, with what it is given. */
 export interface TaskPayloads {
   mail: { to: string; subject: string; text: string };
+  sealedMail: { sealed: string };
 }
 export type TaskKind = keyof TaskPayloads;
 

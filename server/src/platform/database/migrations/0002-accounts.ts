@@ -29,6 +29,26 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
 
   await db.schema
+    .createTable('challenges')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('purpose', 'text', required)
+    .addColumn('email', 'text', required)
+    .addColumn('passwordHash', 'text')
+    .addColumn('codeHash', 'text', required)
+    .addColumn('tries', 'integer', required)
+    .addColumn('sends', 'integer', required)
+    .addColumn('sentAt', 'bigint', required)
+    .execute();
+  await db.schema.createIndex('challengesByEmail').on('challenges').column('email').execute();
+
+  await db.schema
+    .createTable('throttles')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('count', 'integer', required)
+    .addColumn('endsAt', 'bigint', required)
+    .execute();
+
+  await db.schema
     .createTable('businesses')
     .addColumn('id', 'text', primaryKey)
     .addColumn('name', 'text', required)

@@ -20,6 +20,19 @@ export interface AccountTables {
     createdAt: Instant;
   };
   sessions: { id: string; userId: string; createdAt: Instant; lastSeenAt: Instant };
+  challenges: {
+    id: string;
+    purpose: 'register' | 'reset';
+    email: string;
+    /** A new member's password waits here until they prove that the address is theirs. */
+    passwordHash: string | null;
+    codeHash: string;
+    /** Guesses at the current code. */
+    tries: number;
+    sends: number;
+    sentAt: Instant;
+  };
+  throttles: { id: string; count: number; endsAt: Instant };
   businesses: { id: string; name: string; ownerId: string; createdAt: Instant };
   /** The owner has a row too. */
   teamMembers: { userId: string; businessId: string; joinedAt: Instant } & Record<Permission, Flag>;

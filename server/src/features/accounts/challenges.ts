@@ -1,0 +1,131 @@
+/**
+ * A challenge proves that someone reads an address's mail. One is made, and one email sent, whether or
+ * not the address has an account: only the words of the email differ.
+ */
+import { randomInt, randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import type { Db, Row } from '../../platform/database/database';
+import { Refusal } from '../../platform/http/refusal';
+import { enqueueSealedMail } from '../../platform/mail/tasks';
+import type { Services } from '../../services';
+import { digest } from './digest';
+import { ALREADY_REGISTERED, CODE_LIFE_MINUTES, NOT_REGISTERED, registrationCode, resetCode } from './emails';
+import { hashPassword } from './passwords';
+import { countAttempt, uncountAttempt } from './throttle';
+
+const CODE_LIFE_MS = CODE_LIFE_MINUTES * MINUTE_MS;
+/** Outlives its code, so that Resend still works for someone who came back late. */
+export const CHALLENGE_LIFE_MS = HOUR_MS;
+const MAX_TRIES = 5;
+const MAX_SENDS = 5;
+
+type Needs = Pick<Services, 'db' | 'clock' | 'keys'>;
+type Challenge = Row<'challenges'>;
+
+const PURPOSES = {
+  register: { needsAccount: false, withCode: registrationCode, otherwise: ALREADY_REGISTERED },
+  reset: { needsAccount: true, withCode: resetCode, otherwise: NOT_REGISTERED },
+};
+
+const wrongCode = (message: string) =>
+  new Refusal('wrong_code', message, { errors: [{ field: 'code', message }] });
+const spent = () => wrongCode('That code has been used or has run out. Go back and start again.');
+
+/** Queues the email and returns the columns that describe its code. */
+async function sendCode(services: Needs, trx: Db, about: Pick<Challenge, 'id' | 'purpose' | 'email'>) {
+  const { needsAccount, withCode, otherwise } = PURPOSES[about.purpose];
+  const user = await trx.selectFrom('users').select('id').where('email', '=', about.email).executeTakeFirst();
+  const canGoOn = needsAccount === (user !== undefined);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+
+  const mail = { to: about.email, ...(canGoOn ? withCode(code) : otherwise) };
+  await enqueueSealedMail(services, trx, mail, CODE_LIFE_MS);
+  const codeHash = digest(services.keys, about.id, canGoOn ? code : 'no code was sent');
+  return { codeHash, tries: 0, sentAt: services.clock.now() };
+}
+
+export async function startChallenge(
+  services: Needs,
+  purpose: Challenge['purpose'],
+  { email, password }: { email: string; password?: string },
+  ip: string,
+): Promise<{ challengeId: string }> {
+  await countAttempt(services, { action: 'codeEmail', email, ip });
+  const passwordHash = password === undefined ? null : await hashPassword(password);
+  const challenge = { id: randomUUID(), purpose, email, passwordHash, sends: 1 };
+  await services.db.transaction().execute(async (trx) => {
+    const code = await sendCode(services, trx, challenge);
+    await trx
+      .insertInto('challenges')
+      .values({ ...challenge, ...code })
+      .execute();
+  });
+  return { challengeId: challenge.id };
+}
+
+async function liveChallenge({ db, clock }: Needs, id: string): Promise<Challenge> {
+  return db
+    .selectFrom('challenges')
+    .selectAll()
+    .where('id', '=', id)
+    .where('sentAt', '>', clock.now() - CHALLENGE_LIFE_MS)
+    .executeTakeFirstOrThrow(spent);
+}
+
+export async function resendCode(services: Needs, challengeId: string, ip: string): Promise<void> {
+  const challenge = await liveChallenge(services, challengeId);
+  await countAttempt(services, { action: 'codeEmail', email: challenge.email, ip });
+  await services.db.transaction().execute(async (trx) => {
+    const code = await sendCode(services, trx, challenge);
+    await trx
+      .updateTable('challenges')
+      .set((row) => ({ ...code, sends: row('sends', '+', 1) }))
+      .where('id', '=', challengeId)
+      .where('sends', '<', MAX_SENDS)
+      .returning('id')
+      .executeTakeFirstOrThrow(
+        () =>
+          new Refusal(
+            'too_many_attempts',
+            `We have sent ${MAX_SENDS} emails. Look in your spam folder, or go back and check the address.`,
+          ),
+      );
+  });
+}
+
+/** Returns the challenge if the code is right. Follow it with `spendChallenge`. */
+export async function checkCode(
+  services: Needs,
+  purpose: Challenge['purpose'],
+  { challengeId, code }: { challengeId: string; code: string },
+  ip: string,
+): Promise<Challenge> {
+  const found = await liveChallenge(services, challengeId);
+  if (found.purpose !== purpose) throw spent();
+  if (services.clock.now() - found.sentAt >= CODE_LIFE_MS) {
+    throw wrongCode('That code has run out. Ask for a new one.');
+  }
+
+  const challenge = await services.db
+    .updateTable('challenges')
+    .set((row) => ({ tries: row('tries', '+', 1) }))
+    .where('id', '=', challengeId)
+    .returningAll()
+    .executeTakeFirstOrThrow(spent);
+  if (challenge.tries > MAX_TRIES) {
+    throw new Refusal('too_many_attempts', 'Too many wrong tries for that code. Ask for a new one.');
+  }
+
+  const attempt = { action: 'codeGuess', email: challenge.email, ip } as const;
+  await countAttempt(services, attempt);
+  if (challenge.codeHash !== digest(services.keys, challengeId, code)) {
+    throw wrongCode("That code isn't right. Use the one in the latest email.");
+  }
+  await uncountAttempt(services, attempt);
+  return challenge;
+}
+
+/** Of two requests with the right code, only one gets past this. */
+export async function spendChallenge(trx: Db, { id }: Challenge): Promise<void> {
+  await trx.deleteFrom('challenges').where('id', '=', id).returning('id').executeTakeFirstOrThrow(spent);
+}

@@ -1,0 +1,7 @@
+import { createHmac } from 'node:crypto';
+import type { Keys } from '../../platform/keys';
+
+/** Keyed, because a plain hash of a six-digit code or an IP address is undone by trying them all. */
+export function digest(keys: Keys, ...parts: string[]): string {
+  return createHmac('sha256', keys.digests).update(JSON.stringify(parts)).digest('base64url');
+}

@@ -1,0 +1,73 @@
+import type { PasswordChange, PasswordReset } from '@treejobs/domain/accounts/contract';
+import type { Db } from '../../platform/database/database';
+import { invalidInput, notFound } from '../../platform/http/refusal';
+import { enqueue } from '../../platform/tasks/queue';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { checkCode, spendChallenge } from './challenges';
+import { PASSWORD_CHANGED } from './emails';
+import { hashPassword, requireUncommon } from './passwords';
+import { withPassword } from './sign-in';
+import { forgiveAddress } from './throttle';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'keys' | 'sessions'>;
+
+function storeHash(trx: Db, email: string, passwordHash: string) {
+  return trx
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('email', '=', email)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function voidCodesAndTell({ clock }: Needs, trx: Db, email: string): Promise<void> {
+  // The rows stay: a stranger whose challenge vanished would learn that the account exists.
+  await trx.updateTable('challenges').set({ codeHash: '' }).where('email', '=', email).execute();
+  await enqueue(trx, clock.now(), 'mail', { to: email, ...PASSWORD_CHANGED });
+}
+
+export async function resetPassword(services: Needs, given: typeof PasswordReset.infer, ip: string) {
+  requireUncommon(given.password);
+  const challenge = await checkCode(services, 'reset', given, ip);
+  const { email } = challenge;
+  const passwordHash = await hashPassword(given.password);
+
+  const token = await services.db.transaction().execute(async (trx) => {
+    // The user's row is locked first, as it is when a password is changed.
+    const user = await storeHash(trx, email, passwordHash);
+    await spendChallenge(trx, challenge);
+    await voidCodesAndTell(services, trx, email);
+    await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    return services.sessions.start(trx, user.id);
+  });
+  await forgiveAddress(services, { action: 'passwordGuess', email, ip });
+  return { token };
+}
+
+export async function changePassword(
+  services: Needs,
+  caller: Caller,
+  { currentPassword, password, endOtherSessions }: typeof PasswordChange.infer,
+  ip: string,
+): Promise<void> {
+  requireUncommon(password);
+  const { email } = await services.db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', caller.id)
+    .executeTakeFirstOrThrow();
+  const passwordHash = await hashPassword(password);
+
+  const ifWrong = invalidInput({ field: 'currentPassword', message: "That isn't your current password." });
+  await withPassword(services, { email, password: currentPassword, ip }, ifWrong, async (trx) => {
+    await storeHash(trx, email, passwordHash);
+    await voidCodesAndTell(services, trx, email);
+    if (!endOtherSessions) return;
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', caller.id)
+      .where('id', '!=', caller.sessionId)
+      .execute();
+  });
+}

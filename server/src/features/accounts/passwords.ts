@@ -1,0 +1,23 @@
+import { hash, verify } from '@node-rs/argon2';
+import commonPasswords from 'fxa-common-password-list';
+import { invalidInput } from '../../platform/http/refusal';
+
+/** OWASP's minimum for argon2id, which is the library's default algorithm. */
+const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+export const hashPassword = (password: string): Promise<string> => hash(password, COST);
+
+/** Does the same work with no account as with one, so that the time taken gives nothing away. */
+export async function matchesPassword(passwordHash: string | undefined, typed: string): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, typed);
+  await hashPassword(typed);
+  return false;
+}
+
+export function requireUncommon(password: string): void {
+  if (!commonPasswords.test(password.trim().toLowerCase())) return;
+  throw invalidInput({
+    field: 'password',
+    message: 'That password is too common to be safe. Try three unrelated words.',
+  });
+}

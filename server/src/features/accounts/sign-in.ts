@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { SignIn, Verification } from '@treejobs/domain/accounts/contract';
+import { type Db, lockRow } from '../../platform/database/database';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { checkCode, spendChallenge } from './challenges';
+import { matchesPassword } from './passwords';
+import { countAttempt, uncountAttempt } from './throttle';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'keys' | 'sessions'>;
+
+export async function finishRegistering(services: Needs, given: typeof Verification.infer, ip: string) {
+  const challenge = await checkCode(services, 'register', given, ip);
+  const { email, passwordHash, sentAt } = challenge;
+  if (passwordHash === null) throw new Error('A registration has no password');
+
+  const user = { id: randomUUID(), email, passwordHash, tradeRoles: '[]', termsAcceptedAt: sentAt };
+  return services.db.transaction().execute(async (trx) => {
+    await spendChallenge(trx, challenge);
+    await trx
+      .insertInto('users')
+      .values({ ...user, createdAt: services.clock.now() })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('id')
+      // Safe to say: the code shows that the address is theirs.
+      .executeTakeFirstOrThrow(
+        () => new Refusal('conflict', 'You have already registered. Sign in instead.'),
+      );
+    return { token: await services.sessions.start(trx, user.id) };
+  });
+}
+
+const findUser = (db: Db, email: string) =>
+  db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
+
+/** Checks a password under the throttle, then does `act` while it is certain to be the password still. */
+export async function withPassword<Result>(
+  services: Needs,
+  { email, password, ip }: typeof SignIn.infer & { ip: string },
+  ifWrong: Refusal,
+  act: (trx: Db, userId: string) => Promise<Result>,
+): Promise<Result> {
+  const attempt = { action: 'passwordGuess', email, ip } as const;
+  await countAttempt(services, attempt);
+  const user = await findUser(services.db, email);
+  const isRight = await matchesPassword(user?.passwordHash, password);
+  if (!user || !isRight) throw ifWrong;
+  await uncountAttempt(services, attempt);
+
+  return services.db.transaction().execute(async (trx) => {
+    await lockRow(trx, 'users', user.id);
+    // A reset may have landed while the hash was being worked out.
+    if ((await findUser(trx, email))?.passwordHash !== user.passwordHash) throw ifWrong;
+    return act(trx, user.id);
+  });
+}
+
+export function signIn(services: Needs, given: typeof SignIn.infer, ip: string) {
+  const ifWrong = new Refusal('wrong_credentials', "That email address or password isn't right.");
+  return withPassword(services, { ...given, ip }, ifWrong, async (trx, userId) => ({
+    token: await services.sessions.start(trx, userId),
+  }));
+}

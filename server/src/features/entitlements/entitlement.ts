@@ -1,0 +1,27 @@
+import type { Entitlement } from '@treejobs/domain/entitlements/contract';
+import { featuresOf } from '@treejobs/domain/entitlements/tiers';
+import { sql } from 'kysely';
+import { toIso } from '../../platform/clock';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { bestPlan } from './live-plans';
+
+export async function readEntitlement(
+  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  { id, business }: Caller,
+): Promise<Entitlement> {
+  const { db, config } = services;
+  const best = bestPlan(services, sql.val(id), sql.val(business?.id ?? null));
+  const plan = await db
+    .selectFrom(best.select(['tier', 'period', 'expiresAt']).as('plan'))
+    .selectAll()
+    .executeTakeFirst();
+  const tier = plan?.tier ?? 'free';
+  return {
+    tier,
+    tierExpiresAt: toIso(plan?.expiresAt ?? null),
+    period: plan?.period ?? null,
+    features: featuresOf(tier, config.isWorkSeekingFree),
+    freeFeatures: featuresOf('free', config.isWorkSeekingFree),
+  };
+}

@@ -1,0 +1,40 @@
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import type { Services } from '../../services';
+import type { Db } from '../database/database';
+import { enqueue } from '../tasks/queue';
+import { PermanentFailure, type TaskHandlers } from '../tasks/runner';
+import { localSender } from './local-mailbox';
+import type { Mail } from './mail';
+import { smtpSender } from './smtp';
+
+/** For mail that holds a secret: it waits in the database encrypted, and is dropped once out of date. */
+export async function enqueueSealedMail(
+  { keys, clock }: Pick<Services, 'keys' | 'clock'>,
+  trx: Db,
+  mail: Mail,
+  lifeMs: number,
+): Promise<void> {
+  const sealed = await new EncryptJWT({ mail })
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .setExpirationTime(new Date(clock.now() + lifeMs))
+    .encrypt(keys.sealedMail);
+  await enqueue(trx, clock.now(), 'sealedMail', { sealed });
+}
+
+export function mailTasks(
+  { config, keys, clock }: Pick<Services, 'config' | 'keys' | 'clock'>,
+  print: (text: string) => void,
+): TaskHandlers<'mail' | 'sealedMail'> {
+  const send = config.smtpUrl
+    ? smtpSender(config.smtpUrl, config.mailFrom)
+    : localSender(config.dataDir, print);
+  return {
+    mail: send,
+    async sealedMail({ sealed }, taskId) {
+      const { payload } = await jwtDecrypt<{ mail: Mail }>(sealed, keys.sealedMail, {
+        currentDate: new Date(clock.now()),
+      }).catch(() => Promise.reject(new PermanentFailure('Out of date, or sealed with another signing key')));
+      await send(payload.mail, taskId);
+    },
+  };
+}
