@@ -1,4 +1,4 @@
-import type { Point } from '@treejobs/domain/geo/distance';
+import { type Point, toPin } from '@treejobs/domain/geo/distance';
 import Supercluster from 'supercluster';
 import {
   type Box,
@@ -84,8 +84,14 @@ export class Clusters {
   }
 }
 
+function isRounded(pin: Pin): boolean {
+  const { lat, lng } = toPin(pin);
+  return lat === pin.lat && lng === pin.lng;
+}
+
 /** Each level of the index costs as much as the last, so only pins closer than 0.01° pay for deeper ones. */
 function zoomThatParts(pins: readonly Pin[]): number {
+  if (pins.every(isRounded)) return NEIGHBOURHOOD_ZOOM;
   const places = pins.map(project).sort((a, b) => a.y - b.y || a.x - b.x);
   let nearest = CLUSTER_RADIUS / TILE / 2 ** NEIGHBOURHOOD_ZOOM;
   places.forEach((place, at) => {

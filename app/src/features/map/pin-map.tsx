@@ -46,7 +46,10 @@ export default function PinMap(props: Props) {
       testID="pin-map"
       style={[styles.frame, { backgroundColor: colours.mapSea }]}
       // A tab that is out of sight measures nothing; the map keeps its place until it is back.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
+      onLayout={({ nativeEvent }) => {
+        const { width, height } = nativeEvent.layout;
+        if (width > 0 && height > 0) setSize({ width, height });
+      }}
     >
       {size && <SizedMap {...props} size={size} />}
     </View>

@@ -9,7 +9,9 @@ import { TRAVEL_CIRCLE } from '../marker';
 import { ABROAD_PATH, BORDERS_PATH, ISLES_PATH, ORIGIN, PATH_WORLD, TOWNS, toPathUnits } from './data';
 import { fontSizeOf, type Label, placeLabels } from './labels';
 
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 const LONGEST_LABEL = 160;
 
 interface Props {

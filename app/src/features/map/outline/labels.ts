@@ -13,7 +13,7 @@ export interface Label {
   align: 'start' | 'middle' | 'end';
 }
 
-export const fontSizeOf = (town: Town) => (town.isCity ? 14 : 12);
+export const fontSizeOf = (town: Town) => (town.isCity ? 13 : 12);
 
 const DOT: Box = { left: -3, top: -3, right: 3, bottom: 3 };
 const HERE: Box = { left: -10, top: -10, right: 10, bottom: 10 };
@@ -23,24 +23,26 @@ const GAP = 3;
 function widthOf(town: Town): number {
   const narrow = town.name.replace(/[^iljtfr '-]/g, '').length;
   const wide = town.name.replace(/[^A-Zmw]/g, '').length;
-  return (town.name.length * 0.62 - narrow * 0.22 + wide * 0.2) * fontSizeOf(town) * (town.isCity ? 1.1 : 1);
+  return (town.name.length * 0.6 - narrow * 0.24 + wide * 0.2) * fontSizeOf(town) * (town.isCity ? 1.1 : 1);
 }
 
 function spotsAround(owner: Box, town: Town): Pick<Label, 'box' | 'align'>[] {
   const width = widthOf(town);
   const height = fontSizeOf(town) + 4;
-  const beside = (owner.top + owner.bottom - height) / 2;
   const spot = (left: number, top: number, align: Label['align']) => ({
     box: { left, top, right: left + width, bottom: top + height },
     align,
   });
-  const below = spot(-width / 2, owner.bottom + 1, 'middle');
-  const right = spot(owner.right + GAP, beside, 'start');
-  const others = [
-    spot(owner.left - GAP - width, beside, 'end'),
-    spot(-width / 2, owner.top - 1 - height, 'middle'),
+  const below = spot(-width / 2, owner.bottom, 'middle');
+  const above = spot(-width / 2, owner.top - height, 'middle');
+  // With no dot to point at the town, a name to one side of a marker would seem to be somewhere else.
+  if (owner !== DOT) return [below, above];
+  return [
+    spot(DOT.right + GAP, -height / 2, 'start'),
+    spot(DOT.left - GAP - width, -height / 2, 'end'),
+    below,
+    above,
   ];
-  return owner === DOT ? [right, below, ...others] : [below, right, ...others];
 }
 
 function overlap(a: Box, b: Box): boolean {
@@ -49,7 +51,7 @@ function overlap(a: Box, b: Box): boolean {
 
 /**
  * Names as many towns as have room, first come first served. Most work is in towns, so one that a marker
- * covers is named beside the marker instead of being dropped.
+ * covers is named under or over the marker instead of being dropped.
  */
 export function placeLabels(towns: Town[], extent: Box, zoom: number, markers: Marker[], here: XY): Label[] {
   const scale = worldWidth(zoom);
