@@ -50,7 +50,9 @@ function readList(
   const types: CredentialType[] = [];
   let series = '';
   for (const item of typed.split(separator).filter((part) => part.trim())) {
-    const read = readList(item, among, finer) ?? readList(series + item, among, finer);
+    // The 3 of "UA2.2/3" could be UA2.3 or UA3.
+    const inSeries = item.trim().length > 1 ? series + item : item;
+    const read = readList(item, among, finer) ?? readList(inSeries, among, finer);
     if (!read) return undefined;
     types.push(...read);
     series = SERIES.exec(item)?.[0] ?? series;

@@ -17,12 +17,12 @@ const MONTH_NAMES = [
 const YEAR_FIRST = /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/;
 const DAY_FIRST =
   /^(?<day>\d{1,2})(?:st|nd|rd|th)?[-/. ]+(?<month>\d{1,2}|[a-z]{3,9})[-/., ]+(?<year>\d{4}|\d{2})$/;
-const DIGITS_ONLY = /^(?<day>\d{2})(?<month>\d{2})(?<year>\d{4})$/;
+const UNSPACED = /^(?<day>\d{2})(?<month>\d{2}|[a-z]{3})(?<year>\d{4})$/;
 
 /** Reads a day as people in Britain type it: 31/07/2027, 31.7.27, 31st July 2027 or 2027-07-31. */
 export function parseTypedDay(typed: string): CalendarDay | undefined {
-  const text = typed.trim().toLowerCase();
-  const parts = (YEAR_FIRST.exec(text) ?? DAY_FIRST.exec(text) ?? DIGITS_ONLY.exec(text))?.groups;
+  const text = typed.trim().toLowerCase().replace(' of ', ' ');
+  const parts = (YEAR_FIRST.exec(text) ?? DAY_FIRST.exec(text) ?? UNSPACED.exec(text))?.groups;
   if (!parts?.year || !parts.month) return undefined;
 
   const { month: typedMonth } = parts;

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 
 const TIMEOUT_MS = 60_000;
+const library = createRequire(import.meta.url).resolve('heic-decode');
 
 /** Source text, because a worker's own file would need a different path in the bundle than in the sources. */
 const DECODER = `
@@ -25,7 +26,6 @@ interface Rgba {
  * WebAssembly memory never shrinks, so each picture gets a thread that ends with it.
  */
 export async function decodeHeic(buffer: Buffer, maxPixels: number): Promise<Rgba | null> {
-  const library = createRequire(import.meta.url).resolve('heic-decode');
   const worker = new Worker(DECODER, {
     eval: true,
     workerData: { library, buffer, maxPixels },
