@@ -133,8 +133,9 @@ function towns() {
   return [...groups.values()]
     .sort((a, b) => a.fromZoom - b.fromZoom || Number(b.isCity) - Number(a.isCity))
     .map(({ members, ...group }) => {
-      // Neighbours in the list are then neighbours on the ground, and the steps between them are short.
-      members.sort((a, b) => Math.round(a.lat * 4) - Math.round(b.lat * 4) || a.lng - b.lng);
+      // Cities stay largest first, to be named first. The many towns go by position, for short steps.
+      if (!group.isCity)
+        members.sort((a, b) => Math.round(a.lat * 4) - Math.round(b.lat * 4) || a.lng - b.lng);
       return { ...group, names: members.map(({ name }) => name), steps: pack(members) };
     });
 }

@@ -67,9 +67,10 @@ export function GoogleMap(props: SurfaceProps) {
     ref,
     () => ({
       moveTo(camera) {
-        if (!map) onMove(camera);
-        else if (camera.zoom === map.getZoom()) map.panTo(unproject(camera));
-        else map.setOptions(toGoogle(camera));
+        if (camera.zoom === map?.getZoom()) map.panTo(unproject(camera));
+        else map?.setOptions(toGoogle(camera));
+        // Without waiting for Google to settle, so that quick presses add up.
+        onMove(camera);
       },
     }),
     [map, onMove],

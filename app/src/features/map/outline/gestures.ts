@@ -67,7 +67,6 @@ export function createGestures({ motion, view, onTap, onHold }: Options): Gestur
     onStartShouldSetResponder: () => true,
     onMoveShouldSetResponderCapture: (event) => hasMoved(gripOf(event)),
     onResponderGrant(event) {
-      motion.stop();
       isTap = !hasMoved(gripOf(event));
       speed = { x: 0, y: 0 };
       onHold(true);
@@ -78,6 +77,8 @@ export function createGestures({ motion, view, onTap, onHold }: Options): Gestur
       const grip = gripOf(event);
       if (isTap && !hasMoved(grip)) return;
       isTap = false;
+      // Not on touching down, or a second tap on a cluster would halt the zoom that splits it.
+      motion.stop();
       if (grip.fingers === last.fingers) {
         const levels = grip.spread && last.spread ? Math.log2(grip.spread / last.spread) : 0;
         motion.jumpTo(motion.zoomed(levels, onMap(last), onMap(grip)));
