@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/text';
 import { radius, TARGET, useColours } from '@/ui/theme';
@@ -20,7 +21,7 @@ function shortCount(count: number): string {
   return `${count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000)}k`;
 }
 
-function diameterOf({ count }: Marker): number {
+function diameterOf(count: number): number {
   if (count < 10) return 40;
   return count < 100 ? 44 : TARGET;
 }
@@ -32,46 +33,59 @@ export function anchorOf({ clusterId }: Marker): XY {
 
 /** What the marker covers, in points from its place. */
 export function markerBox(marker: Marker): Box {
-  const half = diameterOf(marker) / 2;
+  const half = diameterOf(marker.count) / 2;
   return marker.clusterId === null
     ? { left: -half, top: -TIP + 4, right: half, bottom: 2 }
     : { left: -half, top: -half, right: half, bottom: half };
 }
 
 /** A cluster is a solid disc and a pin is a flag with a point, so they differ by more than colour. */
-export function MarkerFace({ marker }: { marker: NamedMarker }) {
+export function MarkerFace({ marker: { count, clusterId, isSelected } }: { marker: NamedMarker }) {
+  return <Face count={count} isCluster={clusterId !== null} isSelected={isSelected} />;
+}
+
+/** Takes plain values, since every frame of a zoom makes the markers afresh. */
+const Face = memo(function Face({
+  count,
+  isCluster,
+  isSelected,
+}: {
+  count: number;
+  isCluster: boolean;
+  isSelected: boolean;
+}) {
   const colours = useColours();
-  const count = (colour: 'onBrand' | 'onHiVis' | 'ink') => (
+  const figure = (colour: 'onBrand' | 'onHiVis' | 'ink') => (
     <Text variant="heading" colour={colour} allowFontScaling={false} selectable={false} style={styles.count}>
-      {shortCount(marker.count)}
+      {shortCount(count)}
     </Text>
   );
 
-  if (marker.clusterId !== null) {
-    const diameter = diameterOf(marker);
+  if (isCluster) {
+    const diameter = diameterOf(count);
     return (
       <View collapsable={false} style={styles.face}>
         <View style={[styles.halo, { width: diameter, height: diameter, backgroundColor: colours.brand }]} />
         <View
           style={[styles.disc, { width: diameter - 8, height: diameter - 8, backgroundColor: colours.brand }]}
         >
-          {count('onBrand')}
+          {figure('onBrand')}
         </View>
       </View>
     );
   }
 
-  const backgroundColor = marker.isSelected ? colours.hiVis : colours.surface;
-  const borderColor = marker.isSelected ? colours.onHiVis : colours.brand;
+  const backgroundColor = isSelected ? colours.hiVis : colours.surface;
+  const borderColor = isSelected ? colours.onHiVis : colours.brand;
   return (
     <View collapsable={false} style={styles.face}>
       <View style={[styles.head, { backgroundColor, borderColor }]}>
-        {count(marker.isSelected ? 'onHiVis' : 'ink')}
+        {figure(isSelected ? 'onHiVis' : 'ink')}
       </View>
       <View style={[styles.tail, { backgroundColor, borderColor }]} />
     </View>
   );
-}
+});
 
 interface ButtonProps {
   marker: NamedMarker;

@@ -45,8 +45,6 @@ function addScript(key: string, onLoad: () => void, onFailure: () => void) {
     language: 'en-GB',
   });
   script.src = `https://maps.googleapis.com/maps/api/js?${query}`;
-  // A key is restricted by referrer, which the page's own policy may withhold.
-  script.referrerPolicy = 'strict-origin-when-cross-origin';
   script.onerror = () => isWanted() && onFailure();
   document.head.append(script);
 }

@@ -3,7 +3,7 @@ import { memo, useMemo } from 'react';
 import { Platform } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { useColours } from '@/ui/theme';
-import { extentOf, project, type Sheet, toScreen, travelRing, worldWidth } from '../camera';
+import { extentOf, project, type Sheet, toScreen, travelRing, worldWidth, type XY } from '../camera';
 import type { Marker } from '../clusters';
 import { TRAVEL_CIRCLE } from '../marker';
 import { ABROAD_PATH, BORDERS_PATH, ISLES_PATH, ORIGIN, PATH_WORLD, TOWNS, toPathUnits } from './data';
@@ -49,20 +49,32 @@ export const Ground = memo(function Ground({ sheet, centre, radiusMiles, markers
           strokeWidth={TRAVEL_CIRCLE.strokeWeight / scale}
         />
       </G>
-      {labels.map((label) => (
-        <TownLabel key={`${label.town.name} ${label.town.x}`} label={label} sheet={sheet} />
-      ))}
+      {labels.map(({ town, place, hasDot, box, align }) => {
+        const { x, y } = toScreen(place, sheet, sheet);
+        const across = { start: box.left, middle: 0, end: box.right }[align];
+        return (
+          <G key={`${town.name} ${town.x}`} transform={`translate(${x} ${y})`}>
+            <TownLabel town={town} hasDot={hasDot} align={align} x={across} y={box.bottom - 4} />
+          </G>
+        );
+      })}
     </Svg>
   );
 });
 
-function TownLabel({ label: { town, place, hasDot, box, align }, sheet }: { label: Label; sheet: Sheet }) {
+/** Drawn from its own origin, so that a zoom moves it without setting the text again. */
+const TownLabel = memo(function TownLabel({
+  town,
+  hasDot,
+  align,
+  x,
+  y,
+}: Pick<Label, 'town' | 'hasDot' | 'align'> & XY) {
   const colours = useColours();
-  const { x, y } = toScreen(place, sheet, sheet);
   const ink = town.isCity ? colours.ink : colours.inkSoft;
   const text = {
-    x: x + { start: box.left, middle: 0, end: box.right }[align],
-    y: y + box.bottom - 4,
+    x,
+    y,
     textAnchor: align,
     fontFamily: FONT,
     fontSize: fontSizeOf(town),
@@ -71,7 +83,7 @@ function TownLabel({ label: { town, place, hasDot, box, align }, sheet }: { labe
   };
   return (
     <>
-      {hasDot && <Circle cx={x} cy={y} r={town.isCity ? 3 : 2} fill={ink} />}
+      {hasDot && <Circle r={town.isCity ? 3 : 2} fill={ink} />}
       <Text
         {...text}
         fill="none"
@@ -83,4 +95,4 @@ function TownLabel({ label: { town, place, hasDot, box, align }, sheet }: { labe
       <Text {...text} fill={ink} />
     </>
   );
-}
+});
