@@ -8,8 +8,6 @@ export type SourceRow = { postcode: string; point: Point; districtCode: string }
 
 export interface Layout {
   product: 'Code-Point Open' | 'ONS Postcode Directory';
-  /** How many cells a row needs. */
-  width: number;
   read(cell: (index: number) => string): SourceRow;
 }
 
@@ -38,8 +36,6 @@ const ONS_HEADINGS = {
 /** ONS writes "no location" as latitude 99.999999. */
 const ONS_NOWHERE = 99;
 
-const widthOf = (columns: Record<string, number>) => Math.max(...Object.values(columns)) + 1;
-
 function readGridReference(eastings: string, northings: string): Point | undefined {
   const [x, y] = [eastings, northings].map((cell) => Number(cell.replace(/,(?=\d{3})/g, '') || Number.NaN));
   if (x === 0 && y === 0) return undefined;
@@ -56,7 +52,6 @@ function readGridReference(eastings: string, northings: string): Point | undefin
 function codePoint(at: Record<keyof typeof CODE_POINT_HEADINGS, number>): Layout {
   return {
     product: 'Code-Point Open',
-    width: widthOf(at),
     read(cell) {
       const postcode = readFullPostcode(cell(at.postcode));
       const point = readGridReference(cell(at.eastings), cell(at.northings));
@@ -68,7 +63,6 @@ function codePoint(at: Record<keyof typeof CODE_POINT_HEADINGS, number>): Layout
 function onsDirectory(at: Record<keyof typeof ONS_HEADINGS, number>): Layout {
   return {
     product: 'ONS Postcode Directory',
-    width: widthOf(at),
     read(cell) {
       const ended = cell(at.terminated);
       if (/^\d{6}/.test(ended)) return 'terminated';
@@ -93,8 +87,10 @@ export function layoutFromHeader(row: string[]): Layout | undefined {
   return os && codePoint(os);
 }
 
-/** Code-Point Open comes with no header: a row starts with a postcode and a two-digit quality mark. */
-export function layoutFromData([postcode = '', quality = '']: string[]): Layout | undefined {
-  const isCodePoint = parsePostcode(postcode)?.inward && /^\d0$/.test(quality.trim());
-  return isCodePoint ? codePoint(CODE_POINT_AS_SHIPPED) : undefined;
+/** Code-Point Open has no header. Either sign will do, so that a damaged first row is not taken for a title. */
+export function layoutFromData(row: string[]): Layout | undefined {
+  const { postcode, eastings, northings } = CODE_POINT_AS_SHIPPED;
+  const hasPostcode = parsePostcode(row[postcode] ?? '')?.inward;
+  const hasGridReference = Number(row[eastings]) > 0 && Number(row[northings]) > 0;
+  return hasPostcode || hasGridReference ? codePoint(CODE_POINT_AS_SHIPPED) : undefined;
 }

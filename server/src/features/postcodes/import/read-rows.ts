@@ -1,6 +1,7 @@
 import { PassThrough, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
+import { plural } from '@treejobs/domain/text/plural';
 import { CsvError, parse } from 'csv-parse';
 import { isBlankRow } from '../columns';
 import type { SourceFile } from './download';
@@ -11,7 +12,7 @@ const MOST_TITLE_ROWS = 20;
 const LONGEST_ROW = 20_000;
 
 const NOT_POSTCODE_DATA =
-  'This is neither Code-Point Open nor the ONS Postcode Directory. Give the zip as downloaded, its unpacked folder, or one of its comma-separated files unchanged.';
+  'This is neither Code-Point Open nor the ONS Postcode Directory. Give the zip as downloaded, its unpacked folder, or one of its CSV files.';
 
 interface Listeners {
   onRow(row: SourceRow): void;
@@ -22,16 +23,23 @@ interface Listeners {
 export async function readRows(file: SourceFile, { onRow, onBytes }: Listeners): Promise<Layout['product']> {
   let layout: Layout | undefined;
   let line = 0;
+  let width = 0;
 
   function take(row: string[]): void {
     line++;
     if (isBlankRow(row)) return;
     // Headers recur where files were joined together.
     const announced = !/\d/.test(row[0] ?? '') || !layout ? layoutFromHeader(row) : undefined;
+    if (announced || !layout) width = row.length;
     layout = announced ?? layout ?? layoutFromData(row);
     if (!layout && line > MOST_TITLE_ROWS) throw new Error(NOT_POSTCODE_DATA);
     if (!layout || announced) return;
-    if (row.length < layout.width) throw new Error('The row is cut short. Download the file again.');
+    // A stray separator would move the wrong numbers into the coordinates.
+    if (row.length !== width) {
+      throw new Error(
+        `This row has ${plural(row.length, 'column')} and the first has ${width}. The file may be cut short or edited.`,
+      );
+    }
     onRow(layout.read((index) => row[index]?.trim() ?? ''));
   }
 
@@ -47,6 +55,7 @@ export async function readRows(file: SourceFile, { onRow, onBytes }: Listeners):
       /\.gz$/i.test(file.name) ? createGunzip() : new PassThrough(),
       parse({
         bom: true,
+        delimiter: [',', ';', '\t'],
         relax_column_count: true,
         max_record_size: LONGEST_ROW,
         record_delimiter: ['\r\n', '\n', '\r'],
