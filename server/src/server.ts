@@ -36,7 +36,10 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
   async function stop() {
     clearInterval(sweeps);
     const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+    // Node would keep a connection open after answering its last request.
+    const hangUps = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();
+    clearInterval(hangUps);
     clearTimeout(patience);
     await tasks.stop();
     await services.db.destroy();

@@ -16,7 +16,7 @@ import { startServer } from '../server';
 export const TEST_START = Date.parse('2027-07-01T09:00:00Z');
 
 /** An empty database on the run's PostgreSQL, or nothing when this run is on SQLite. */
-async function freshDatabaseUrl(): Promise<string | undefined> {
+export async function freshDatabaseUrl(): Promise<string | undefined> {
   const clusterUrl = inject('postgresUrl');
   if (!clusterUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;

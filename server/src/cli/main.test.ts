@@ -1,0 +1,71 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createClient } from '@treejobs/domain/api/client';
+import { expect, onTestFinished, test } from 'vitest';
+import { packageFile } from '../platform/package-files';
+import { scratchFolder, serverForTest } from '../testing/fixtures';
+import { freshDatabaseUrl } from '../testing/test-server';
+
+function treejobs(args, settings) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', ...args], {
+    cwd: packageFile('.'),
+    env: { PORT: '0', ...settings },
+  });
+  onTestFinished(() => child.kill('SIGKILL'));
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (text) => {
+      output += text;
+    });
+  }
+  const ended = once(child, 'close').then(([status]) => ({ status, output }));
+  return {
+    ended,
+    async client() {
+      await expect.poll(() => output, { timeout: 50_000 }).toMatch(/running at/);
+      return createClient({ origin: output.match(/running at (\S+)/)[1] });
+    },
+    stop: () => child.kill('SIGTERM') && ended,
+  };
+}
+
+test('serve prints its address, has no demo accounts and stops cleanly', async () => {
+  const TREEJOBS_DATA = join(await scratchFolder(), 'new/folder');
+  const DATABASE_URL = await freshDatabaseUrl();
+  const serve = treejobs(['serve'], { TREEJOBS_DATA, DATABASE_URL });
+  expect(await (await serve.client())('GET /site')).toMatchObject({ demoAccounts: [] });
+  expect(readdirSync(TREEJOBS_DATA).includes('treejobs.sqlite')).toBe(!DATABASE_URL);
+  expect(await serve.stop()).toMatchObject({
+    status: 0,
+    output: expect.stringContaining('http://127.0.0.1:'),
+  });
+});
+
+test('demo leaves DATABASE_URL alone, and its accounts still sign in after a restart', async () => {
+  const settings = { TREEJOBS_DATA: await scratchFolder(), DATABASE_URL: 'would be refused if read' };
+  for (const _start of ['first', 'second']) {
+    const demo = treejobs(['demo'], settings);
+    const api = await demo.client();
+    const [account] = (await api('GET /site')).demoAccounts;
+    expect(await api('POST /auth/sign-in', { body: account })).toHaveProperty('token');
+    await demo.stop();
+  }
+});
+
+test('demo does not touch a folder of real data', async () => {
+  const TREEJOBS_DATA = await scratchFolder();
+  writeFileSync(join(TREEJOBS_DATA, 'treejobs.sqlite'), '');
+  const { status, output } = await treejobs(['demo'], { TREEJOBS_DATA }).ended;
+  expect([status, output]).toEqual([1, expect.stringContaining("not a demo's")]);
+  expect(readdirSync(TREEJOBS_DATA)).toEqual(['treejobs.sqlite']);
+});
+
+test('a busy port gets a clear message and no stack trace', async () => {
+  const { port } = await serverForTest();
+  const TREEJOBS_DATA = await scratchFolder();
+  const { status, output } = await treejobs(['serve', '--port', String(port)], { TREEJOBS_DATA }).ended;
+  expect([status, output]).toEqual([1, expect.stringContaining(`Port ${port} is in use`)]);
+  expect(output).not.toMatch(/^\s+at /m);
+});
