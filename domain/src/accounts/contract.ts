@@ -6,9 +6,8 @@ import { TIERS } from '../entitlements/tiers';
 import { mediaUrl } from '../media/contract';
 import { postcode } from '../postcodes/contract';
 import { countCharacters } from '../text/characters';
+import { PASSWORD_LENGTH } from './password';
 import { ACCOUNT_TYPES, TRADE_ROLES } from './roles';
-
-export const PASSWORD_LENGTH = { min: 10, max: 128 } as const;
 
 const emailAddress = type('string.email <= 254');
 const email = type('string')

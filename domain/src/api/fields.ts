@@ -1,7 +1,7 @@
 /** Input fields, each declared once for the form and the server, with errors written for people. */
 import { type Out, type Type, type } from 'arktype';
 import { parseTypedDay } from '../dates/typed-day';
-import { formatPence, parsePounds } from '../money/pence';
+import { formatPence, MAX_PENCE, POUNDS_EXPECTED, parsePounds } from '../money/pence';
 import { countCharacters } from '../text/characters';
 import { idsOf, type Labels } from '../text/labels';
 
@@ -88,8 +88,6 @@ export function numeric(name: string, min: number, max: number, kind: 'number' |
     });
 }
 
-export const MAX_PENCE = 100_000_000;
-
 export const pence = type('number')
   .describe('a whole number of pence')
   .pipe((amount, ctx) => {
@@ -100,7 +98,7 @@ export const pence = type('number')
 
 /** Pounds as typed into a form, read into the pence that the API takes. */
 export const typedPounds = type('string').pipe(
-  (typed, ctx) => parsePounds(typed) ?? ctx.error({ message: 'Enter pounds, like 180 or 1,250.50.' }),
+  (typed, ctx) => parsePounds(typed) ?? ctx.error({ message: POUNDS_EXPECTED }),
   pence,
 );
 

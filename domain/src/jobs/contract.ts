@@ -1,10 +1,11 @@
 import { type } from 'arktype';
-import { choice, choices, day, MAX_PENCE, numeric, oneOf, orBlank, pence, text } from '../api/fields';
+import { choice, choices, day, numeric, oneOf, orBlank, pence, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { Application } from '../applications/application';
 import { Compliance } from '../credentials/contract';
 import { TRAVEL_MILES } from '../geo/distance';
+import { MAX_PENCE } from '../money/pence';
 import { postcode } from '../postcodes/contract';
 import { JobCard } from './card';
 import {

@@ -3,6 +3,9 @@ import { dinero, toUnits } from 'dinero.js';
 const GBP = { code: 'GBP', base: 10, exponent: 2 } as const;
 const POUNDS = /^£?\s*(?<pounds>[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.(?<pence>\d{1,2}))?$/;
 
+export const MAX_PENCE = 100_000_000;
+export const POUNDS_EXPECTED = 'Enter pounds, like 180 or 1,250.50.';
+
 /** Reads "£1,250.50" as 125050 without passing through a float. "12,50" and "1e3" are not amounts. */
 export function parsePounds(typed: string): number | undefined {
   const parts = POUNDS.exec(typed.trim())?.groups;

@@ -1,0 +1,1 @@
+export { MyApplicationsScreen as default } from '@/features/applications/my-applications-screen';

@@ -1,0 +1,1 @@
+export { ApplicantsScreen as default } from '@/features/applications/applicants-screen';

@@ -1,0 +1,1 @@
+export { ApplicantScreen as default } from '@/features/applications/applicant-detail';

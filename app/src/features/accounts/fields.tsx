@@ -1,0 +1,64 @@
+import { PASSWORD_LENGTH } from '@treejobs/domain/accounts/password';
+import { useAtomValue } from 'jotai';
+import type { FieldValues } from 'react-hook-form';
+import { useWrite } from '@/platform/api';
+import { PasswordField, TextField, type TextFieldProps } from '@/ui/form/text-field';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { WriteButton } from '@/ui/write-button';
+import { codeSentToAtom } from './sign-in';
+
+type Props<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'label'>;
+
+export function EmailField<Values extends FieldValues>(props: Props<Values>) {
+  return (
+    <TextField
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const hint = `At least ${PASSWORD_LENGTH.min} characters. Three random words work well.`;
+  return <PasswordField autoComplete="new-password" hint={hint} {...props} />;
+}
+
+export function CodeField<Values extends FieldValues>(props: Props<Values>) {
+  return (
+    <>
+      <Text>Look for a six-digit code sent to {useAtomValue(codeSentToAtom)}. It lasts ten minutes.</Text>
+      <TextField
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={{ fontSize: 24, letterSpacing: 6 }}
+        {...props}
+      />
+    </>
+  );
+}
+
+export function ResendCode({ challengeId }: { challengeId: string }) {
+  const resend = useWrite(async (api) => {
+    await api('POST /auth/resend', { body: { challengeId } });
+    toast('New code sent');
+  });
+  return (
+    <>
+      {resend.error && <Notice tone="bad" message={resend.error.message} />}
+      <WriteButton
+        kind="quiet"
+        label="Resend code"
+        isBusy={resend.isPending}
+        onPress={() => resend.mutate()}
+      />
+    </>
+  );
+}

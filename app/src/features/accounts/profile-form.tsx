@@ -1,0 +1,92 @@
+import { type AccountType, TRADE_ROLES } from '@treejobs/domain/accounts/roles';
+import { optionsOf } from '@treejobs/domain/text/labels';
+import { UploadControls } from '@/features/media/upload-controls';
+import { useUpload } from '@/features/media/use-upload';
+import { PostcodeField } from '@/features/postcodes/postcode-field';
+import { Avatar } from '@/ui/avatar';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { RestoredDraft, Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Column, Row } from '@/ui/layout';
+import { Body, Footer } from '@/ui/screen';
+import { useMe } from './me';
+
+interface Props {
+  accountType: AccountType;
+  /** Asks for a business's name too, and starts that business. */
+  isStartingBusiness?: boolean;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function ProfileForm({ accountType, isStartingBusiness, submitLabel, onSaved }: Props) {
+  const me = useMe();
+  const form = useApiForm({
+    schema: 'Profile',
+    draft: `profile/${accountType}`,
+    defaults: {
+      accountType,
+      displayName: me.displayName ?? '',
+      tradeRoles: me.tradeRoles,
+      postcode: me.postcode ?? '',
+      photoUrl: me.photoUrl,
+      ...(isStartingBusiness && { name: me.business?.name ?? '' }),
+    },
+    async save(api, { name, ...body }) {
+      // The business comes first, because a complete profile ends setup. An earlier try may have made it.
+      if (name) {
+        const id = (await api('GET /me')).businessId;
+        await (id
+          ? api('PATCH /businesses/{id}', { params: { id }, body: { name } })
+          : api('POST /businesses', { body: { name } }));
+      }
+      await api('PATCH /me', { body });
+      onSaved?.();
+    },
+  });
+  const { control } = form;
+  const photoUrl = form.watch('photoUrl');
+  const upload = useUpload('photo', (media) => form.setValue('photoUrl', media?.url ?? null));
+
+  return (
+    <>
+      <Body>
+        <RestoredDraft form={form} />
+        <Row gap="lg">
+          <Avatar name={form.watch('displayName')} photoUrl={photoUrl} size={80} />
+          <Column grow>
+            <UploadControls upload={upload} hasFile={photoUrl !== null} />
+          </Column>
+        </Row>
+        <TextField
+          control={control}
+          name="displayName"
+          label="Your name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        {isStartingBusiness && (
+          <TextField control={control} name="name" label="Business name" autoCapitalize="words" />
+        )}
+        <ChoiceField
+          control={control}
+          name="tradeRoles"
+          label="Trade roles"
+          hint="Choose any that you do yourself."
+          options={optionsOf(TRADE_ROLES)}
+        />
+        <PostcodeField
+          control={control}
+          name="postcode"
+          label="Home postcode"
+          hint="Distances are measured from here. Others see only your district."
+          autoComplete="postal-code"
+        />
+      </Body>
+      <Footer>
+        <Submit form={form} label={submitLabel} waitingFor={upload.waitingFor} />
+      </Footer>
+    </>
+  );
+}

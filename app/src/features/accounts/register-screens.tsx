@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useSetAtom } from 'jotai';
+import { setToken } from '@/platform/session';
+import { Submit } from '@/ui/form/submit';
+import { TickField } from '@/ui/form/tick-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Body, Screen } from '@/ui/screen';
+import { CodeField, EmailField, NewPasswordField, ResendCode } from './fields';
+import { codeSentToAtom } from './sign-in';
+
+export function RegisterScreen() {
+  const setCodeSentTo = useSetAtom(codeSentToAtom);
+  const form = useApiForm({
+    schema: 'Registration',
+    defaults: { email: '', password: '', acceptTerms: false },
+    async save(api, body) {
+      const { challengeId } = await api('POST /auth/register', { body });
+      setCodeSentTo(body.email);
+      router.push(`/verify/${challengeId}`);
+    },
+  });
+  return (
+    <Screen title="Create an account" parent="/welcome">
+      <Body>
+        <EmailField control={form.control} name="email" hint="Other members never see it." />
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          onSubmitEditing={form.submit}
+        />
+        <TickField
+          control={form.control}
+          name="acceptTerms"
+          label="I accept the terms"
+          hint="I'll give true details of my tickets, insurance and jobs, and post nothing abusive or unlawful."
+        />
+        <Submit form={form} label="Email me a code" />
+      </Body>
+    </Screen>
+  );
+}
+
+export function VerifyScreen() {
+  const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
+  const form = useApiForm({
+    schema: 'Verification',
+    defaults: { challengeId, code: '' },
+    save: async (api, body) => setToken((await api('POST /auth/verify', { body })).token),
+  });
+  return (
+    <Screen title="Check your email" parent="/register">
+      <Body>
+        <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
+        <Submit form={form} label="Continue" />
+        <ResendCode challengeId={challengeId} />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { AccountType } from '@treejobs/domain/accounts/roles';
+import { useState } from 'react';
+import { Button } from '@/ui/button';
+import { Body, Screen } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { ProfileForm } from './profile-form';
+import { useSignOut } from './sign-in';
+
+export default function SetupScreen() {
+  const [accountType, setAccountType] = useState<AccountType>();
+  const signOut = useSignOut();
+
+  if (accountType) {
+    return (
+      <Screen title="Set up your profile" onBack={() => setAccountType(undefined)}>
+        <ProfileForm
+          accountType={accountType}
+          isStartingBusiness={accountType === 'business'}
+          submitLabel="Finish"
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="What brings you here?">
+      <Body>
+        <RowGroup>
+          <ListRow
+            icon="axe"
+            title="I'm a worker"
+            details={['A climber, groundie, surveyor or plant operator looking for work']}
+            onPress={() => setAccountType('worker')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="business"
+            title="I'm a business"
+            details={['A tree firm, utility contractor or council with jobs to fill']}
+            onPress={() => setAccountType('business')}
+          />
+        </RowGroup>
+        <Text variant="detail">
+          Do both? Either will do: a worker can start a business later, and an owner can apply for jobs.
+        </Text>
+        <Button kind="quiet" label="Sign out" onPress={signOut} />
+      </Body>
+    </Screen>
+  );
+}

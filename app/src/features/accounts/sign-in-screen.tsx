@@ -1,0 +1,35 @@
+import { useAtomValue } from 'jotai';
+import { wasSessionEndedAtom } from '@/platform/session';
+import { Button } from '@/ui/button';
+import { PasswordField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Notice } from '@/ui/notice';
+import { Body, Screen } from '@/ui/screen';
+import { EmailField } from './fields';
+import { signIn } from './sign-in';
+
+export function SignInScreen() {
+  const wasSessionEnded = useAtomValue(wasSessionEndedAtom);
+  const form = useApiForm({ schema: 'SignIn', defaults: { email: '', password: '' }, save: signIn });
+  return (
+    <Screen title="Sign in" parent="/welcome">
+      <Body>
+        {wasSessionEnded && (
+          <Notice tone="info" message="Your session has ended. Sign in again: your drafts are kept." />
+        )}
+        <EmailField control={form.control} name="email" />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        {form.failure && <Notice tone="bad" message={form.failure.message} />}
+        <Button kind="primary" label="Sign in" isBusy={form.isSaving} onPress={form.submit} />
+        <Button kind="quiet" label="Forgotten your password?" href="/forgot-password" />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Applicant } from '@treejobs/domain/applications/contract';
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { PersonHeading } from '@/features/accounts/person-heading';
+import { ComplianceBadge, ComplianceReasons } from '@/features/credentials/requirements';
+import { useJob } from '@/features/jobs/queries';
+import { describeDates } from '@/features/jobs/wording';
+import { usePagedQuery } from '@/platform/api';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { ApplicantDetail } from './applicant-detail';
+import { ApplicationTag } from './status-tag';
+import { TransitionButtons } from './transition-buttons';
+
+const VIEWS = [
+  { id: '', label: 'All' },
+  { id: 'submitted', label: 'New' },
+  { id: 'shortlisted', label: 'Shortlisted' },
+  { id: 'accepted', label: 'Accepted' },
+];
+
+interface CardProps extends SelectableProps {
+  application: Applicant;
+  job: JobCard | undefined;
+}
+
+function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
+  const { id, applicant, compliance, message } = application;
+  // On a wide screen the buttons are beside the list, under the person's details.
+  const hasButtons = !useIsWide() && job;
+  return (
+    <Column role="group" aria-label={applicant.displayName} gap="md" style={useCardStyle(isSelected)}>
+      <Tappable
+        href={`/my-jobs/applicant/${id}`}
+        onPress={onPress}
+        aria-current={isSelected}
+        style={{ gap: space.md }}
+      >
+        <PersonHeading person={applicant} />
+        <Row wrap>
+          <ComplianceBadge compliance={compliance} />
+          <ApplicationTag application={application} />
+        </Row>
+        <ComplianceReasons compliance={compliance} />
+        <Text numberOfLines={2}>{message}</Text>
+      </Tappable>
+      {hasButtons && (
+        <TransitionButtons
+          key={id}
+          application={application}
+          job={job}
+          side="hirer"
+          isCompliant={compliance.ok}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function ApplicantsScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [status, setStatus] = useState('');
+  const job = useJob(id).data;
+  const query = usePagedQuery(
+    'GET /jobs/{id}/applications',
+    { params: { id }, query: { status } },
+    { isSaved: true },
+  );
+  const { selectedId, itemProps } = useSelection(query.data);
+
+  const header = (
+    <Column gap="md">
+      {job && (
+        <Column>
+          <Text variant="heading" level={2}>
+            {job.title}
+          </Text>
+          <Text variant="detail">{describeDates(job)} · Credentials are self-declared</Text>
+        </Column>
+      )}
+      <Segmented label="Show" options={VIEWS} value={status} onChange={setStatus} />
+    </Column>
+  );
+  const empty = status ? (
+    <EmptyState icon="people" title="Nobody here" message="No applicant is at this stage.">
+      <Button label="Show everyone" onPress={() => setStatus('')} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="people"
+      title="No applicants yet"
+      message="Each person who applies appears here, checked against the certifications that you asked for."
+    >
+      <Button label="View the job" href={`/jobs/${id}`} />
+    </EmptyState>
+  );
+  return (
+    <Screen title="Applicants" parent="/my-jobs">
+      <SplitView detail={selectedId && <ApplicantDetail key={selectedId} id={selectedId} />}>
+        <PagedList
+          query={query}
+          header={header}
+          empty={empty}
+          renderItem={(application) => (
+            <ApplicantCard application={application} job={job} {...itemProps(application.id)} />
+          )}
+        />
+      </SplitView>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { JobCard } from '@/features/jobs/job-card';
+import { JobDetail } from '@/features/jobs/job-detail';
+import { usePagedQuery } from '@/platform/api';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { SplitView, useSelection } from '@/ui/split-view';
+import { ApplicationTag } from './status-tag';
+
+const EMPTY = (
+  <EmptyState
+    icon="applications"
+    title="No applications yet"
+    message="Jobs that you apply for are listed here, with where each one stands."
+  >
+    <Button kind="primary" label="Find a job" href="/jobs" />
+  </EmptyState>
+);
+
+export function MyApplicationsScreen() {
+  const query = usePagedQuery('GET /applications', {}, { isSaved: true });
+  const { selectedId, itemProps } = useSelection(query.data?.map(({ job }) => job));
+  return (
+    <Screen title="My applications" parent="/me">
+      <SplitView detail={selectedId && <JobDetail key={selectedId} id={selectedId} />}>
+        <PagedList
+          query={query}
+          empty={EMPTY}
+          renderItem={(application) => (
+            <JobCard job={application.job} {...itemProps(application.jobId)}>
+              <ApplicationTag application={application} />
+            </JobCard>
+          )}
+        />
+      </SplitView>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Application } from '@treejobs/domain/applications/application';
+import { type Side, type Transition, transitionsFrom } from '@treejobs/domain/applications/transitions';
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import { useState } from 'react';
+import { useWrite } from '@/platform/api';
+import { today } from '@/platform/today';
+import { confirm } from '@/ui/confirm';
+import { Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { WriteButton } from '@/ui/write-button';
+
+const WITHDRAW = {
+  title: 'Withdraw your application?',
+  message:
+    'The hirer will be told, and can no longer open your scans. You can apply again while the job is open.',
+  yes: 'Withdraw application',
+};
+const NOT_COMPLIANT = {
+  title: "Accept someone who doesn't comply?",
+  message: 'A certification that this job requires is missing from their profile or has expired.',
+  yes: 'Accept anyway',
+};
+
+function CancelSheet({ id, onClose }: { id: string; onClose: () => void }) {
+  const form = useApiForm({
+    schema: 'CancelReason',
+    draft: `cancel/${id}`,
+    defaults: { reason: '' },
+    async save(api, { reason }) {
+      await api('PATCH /applications/{id}', { params: { id }, body: { status: 'cancelled', reason } });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Cancel this booking"
+      onClose={onClose}
+      footer={<Submit form={form} kind="danger" label="Send cancellation" />}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="The other side sees this. A cancellation can't be undone."
+        multiline
+        autoFocus
+      />
+    </Sheet>
+  );
+}
+
+interface Props {
+  application: Application;
+  job: JobCard;
+  side: Side;
+  isCompliant?: boolean;
+}
+
+/** Whatever the table of transitions lets this side do now. */
+export function TransitionButtons({ application: { id, status }, job, side, isCompliant }: Props) {
+  const [isCancelling, setCancelling] = useState(false);
+  const move = useWrite((api, to: Transition['to']) =>
+    api('PATCH /applications/{id}', { params: { id }, body: { status: to } }),
+  );
+
+  async function take({ to, needsReason }: Transition) {
+    if (needsReason) return setCancelling(true);
+    if (to === 'withdrawn' && !(await confirm(WITHDRAW))) return;
+    if (to === 'accepted' && isCompliant === false && !(await confirm(NOT_COMPLIANT))) return;
+    move.mutate(to);
+  }
+
+  const transitions = transitionsFrom(status, side, job, today());
+  if (transitions.length === 0) return null;
+  return (
+    <Column gap="sm">
+      {move.error && <Notice tone="bad" message={move.error.message} />}
+      <Row wrap>
+        {transitions.map((transition) => (
+          <WriteButton
+            key={transition.label}
+            grow
+            kind={transition.to === 'accepted' && isCompliant ? 'primary' : 'secondary'}
+            label={transition.label}
+            disabled={move.isPending}
+            isBusy={move.isPending && move.variables === transition.to}
+            onPress={() => take(transition)}
+          />
+        ))}
+      </Row>
+      {isCancelling && <CancelSheet id={id} onClose={() => setCancelling(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { CREDENTIAL_STATUSES, type CredentialStatus } from '@treejobs/domain/credentials/kinds';
+import { credentialStatus, dayStatus } from '@treejobs/domain/credentials/status';
+import { type CalendarDay, daysBetween, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { plural } from '@treejobs/domain/text/plural';
+import { today } from '@/platform/today';
+import { Tag } from '@/ui/tag';
+import type { Tone } from '@/ui/tone';
+
+export const STATUS_TONES: Record<CredentialStatus, Tone> = {
+  valid: 'good',
+  expiring: 'warn',
+  expired: 'bad',
+};
+
+/** Worked out here, not taken from the server, so that a list saved days ago is still right. */
+export const statusToday = (credential: Credential) => credentialStatus(credential, today());
+
+export function CredentialTag({ credential }: { credential: Credential }) {
+  if (credential.isReplaced) return <Tag tone="neutral" icon="renew" label="Replaced" />;
+  const status = statusToday(credential);
+  return <Tag tone={STATUS_TONES[status]} label={CREDENTIAL_STATUSES[status]} />;
+}
+
+function describeDeadline(day: CalendarDay, ahead: string, past: string): string {
+  const status = dayStatus(day, today());
+  if (status === 'expired') return `${past} ${formatDay(day)}`;
+  if (status === 'valid') return `${ahead} ${formatDay(day)}`;
+  const daysLeft = daysBetween(today(), day);
+  return daysLeft === 0
+    ? `${ahead} today`
+    : `${ahead} in ${plural(daysLeft, 'day')}, on ${formatDay(day, today())}`;
+}
+
+export function describeDates({
+  expiresOn,
+  lolerDueOn = null,
+}: {
+  expiresOn: CalendarDay | null;
+  lolerDueOn?: CalendarDay | null;
+}): string[] {
+  const lines = [
+    ...(expiresOn ? [describeDeadline(expiresOn, 'Expires', 'Expired')] : []),
+    ...(lolerDueOn ? [describeDeadline(lolerDueOn, 'LOLER due', 'LOLER was due')] : []),
+  ];
+  return lines.length > 0 ? lines : ['No expiry date'];
+}

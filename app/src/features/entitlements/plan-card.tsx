@@ -1,0 +1,80 @@
+import type { Entitlement, Plan } from '@treejobs/domain/entitlements/contract';
+import { FEATURE_IDS, FEATURES, type Feature, TIERS } from '@treejobs/domain/entitlements/tiers';
+import { formatPence } from '@treejobs/domain/money/pence';
+import type { ReactNode } from 'react';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row } from '@/ui/layout';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+
+const BENEFITS: Record<Feature, string> = {
+  jobDetails: 'Every job in full, marked against your tickets',
+  apply: 'Apply for as many jobs as you like',
+  trackCredentials: 'Tickets, insurance and kit in one place, with scans',
+  postJobs: 'Unlimited job posts',
+  manageApplicants: 'See who complies, open their scans, and take them on',
+};
+
+const AUDIENCE = {
+  subscriber: 'For climbers, groundies, surveyors and operators',
+  business: 'For firms, contractors and councils',
+};
+
+interface Props {
+  plan: Plan;
+  /** What a year costs when paid by the month. */
+  monthlyYearPence: number | undefined;
+  entitlement: Entitlement | undefined;
+  children: ReactNode;
+}
+
+export function PlanCard({
+  plan: { tier, period, pricePence },
+  monthlyYearPence = 0,
+  entitlement,
+  children,
+}: Props) {
+  const added = FEATURE_IDS.filter(
+    (id) => FEATURES[id].tier === tier && !entitlement?.freeFeatures.includes(id),
+  );
+  const benefits = [
+    ...(tier === 'business' ? ['Everything in Subscriber'] : []),
+    ...added.map((id) => BENEFITS[id]),
+  ];
+  const saving = period === 'yearly' ? monthlyYearPence - pricePence : 0;
+  // An operator who gives job-seeking away may leave a plan with nothing to sell.
+  if (benefits.length === 0) return null;
+  return (
+    <Card
+      role="group"
+      aria-label={`${TIERS[tier]} plan`}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
+    >
+      <Column>
+        <Row wrap>
+          <Text variant="title" level={2}>
+            {TIERS[tier]}
+          </Text>
+          {entitlement?.tier === tier && <Tag tone="good" label="Your plan" />}
+        </Row>
+        <Text variant="detail">{AUDIENCE[tier]}</Text>
+      </Column>
+      <Row wrap>
+        <Text>
+          <Text variant="display">{formatPence(pricePence)}</Text>
+          {period === 'monthly' ? ' a month' : ' a year'}
+        </Text>
+        {saving > 0 && <Tag tone="good" icon="plan" label={`Save ${formatPence(saving)}`} />}
+      </Row>
+      <Column gap="sm" style={{ flexGrow: 1 }}>
+        {benefits.map((benefit) => (
+          <Row key={benefit} style={{ alignItems: 'flex-start' }}>
+            <Icon name="check" colour="brand" />
+            <Text>{benefit}</Text>
+          </Row>
+        ))}
+      </Column>
+      {children}
+    </Card>
+  );
+}

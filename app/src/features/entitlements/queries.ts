@@ -1,0 +1,50 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Entitlement } from '@treejobs/domain/entitlements/contract';
+import type { Feature } from '@treejobs/domain/entitlements/tiers';
+import { useEffect, useRef } from 'react';
+import { useApi } from '@/platform/session';
+import { localEntitlements } from './entitlements';
+
+export const ENTITLEMENT_KEY = ['entitlement'];
+
+export const useEntitlements = () => localEntitlements(useApi());
+
+/** The saved entitlement stands in while the server is slow, but not past its expiry. */
+function asOfNow(entitlement: Entitlement): Entitlement {
+  const { tierExpiresAt, freeFeatures } = entitlement;
+  if (tierExpiresAt === null || Date.parse(tierExpiresAt) > Date.now()) return entitlement;
+  return { tier: 'free', tierExpiresAt: null, period: null, features: freeFeatures, freeFeatures };
+}
+
+/** Undefined only on a fresh install, until the first answer. */
+export function useEntitlement(refetchOnMount = false): Entitlement | undefined {
+  const { getProfile } = useEntitlements();
+  const { data } = useQuery({
+    queryKey: ENTITLEMENT_KEY,
+    queryFn: getProfile,
+    refetchOnMount,
+    meta: { isSaved: true },
+  });
+  return data && asOfNow(data);
+}
+
+/** Nothing shows as locked until the plan is known. The server has the last word either way. */
+export function useIsLocked(feature: Feature): boolean {
+  return useEntitlement()?.features.includes(feature) === false;
+}
+
+/** Where an action leads: to Plans, if it is locked. */
+export function useGatedHref(feature: Feature, href: string): string {
+  return useIsLocked(feature) ? '/plans' : href;
+}
+
+/** Refreshes the entitlement at launch, and what is on screen whenever it turns out to have changed. */
+export function useRefreshOnPlanChange(): void {
+  const queries = useQueryClient();
+  const features = useEntitlement(true)?.features.join();
+  const previous = useRef(features);
+  useEffect(() => {
+    if (previous.current !== undefined && previous.current !== features) void queries.invalidateQueries();
+    previous.current = features;
+  }, [features, queries]);
+}

@@ -1,0 +1,147 @@
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { BUDGET_UNITS, EXPERIENCE_LEVELS, JOB_TYPES } from '@treejobs/domain/jobs/kinds';
+import { takesApplications } from '@treejobs/domain/jobs/rules';
+import { formatPence } from '@treejobs/domain/money/pence';
+import { useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/features/accounts/me';
+import { ApplyFooter } from '@/features/applications/apply-footer';
+import { MyApplicationCard } from '@/features/applications/my-application-card';
+import { RequirementList } from '@/features/credentials/requirements';
+import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
+import { CanopyPanel } from '@/ui/canopy-panel';
+import { Details } from '@/ui/details';
+import { Icon } from '@/ui/icon';
+import { IconTile } from '@/ui/icon-tile';
+import { Column, Row } from '@/ui/layout';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Body, Screen } from '@/ui/screen';
+import { Fact, ListRow, RowGroup, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { HirerActions, HirerFooter } from './hirer-actions';
+import { JobStatusTag } from './job-status-tag';
+import { useJob, useListedCard } from './queries';
+import { describeDates, describeKind, describePlace, SECTOR_ICONS } from './wording';
+
+function Summary({ job, isOurs }: { job: JobCard; isOurs: boolean }) {
+  return (
+    <Column gap="md">
+      <Row wrap>
+        <IconTile icon={SECTOR_ICONS[job.sector]} size={32} />
+        <Text variant="label" colour="inkSoft">
+          {describeKind(job)}
+        </Text>
+        {(isOurs || !takesApplications(job, today())) && <JobStatusTag job={job} />}
+      </Row>
+      <Text variant="title" level={2}>
+        {job.title}
+      </Text>
+      <Text colour="inkSoft">
+        <Text variant="display" colour="brand">
+          {formatPence(job.budgetPence)}
+        </Text>{' '}
+        {BUDGET_UNITS[job.budgetUnit]}
+      </Text>
+      <Row wrap gap="lg" style={{ rowGap: 4 }}>
+        <Fact icon="pin">{describePlace(job)}</Fact>
+        <Fact icon="calendar">{describeDates(job)}</Fact>
+      </Row>
+    </Column>
+  );
+}
+
+function LockedPanel() {
+  return (
+    <CanopyPanel>
+      <Icon name="lock" size={28} colour="hiVis" />
+      <Text variant="heading" level={3} colour="onCanopy">
+        Full details are locked
+      </Text>
+      <Text colour="onCanopySoft">
+        Subscribers see who's hiring, the description, whether kit is provided, and which of the required
+        tickets they already hold.
+      </Text>
+      <Button kind="primary" label="Upgrade to unlock" href="/plans" />
+    </CanopyPanel>
+  );
+}
+
+function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
+  const { requirements } = job.compliance;
+  const heldCount = requirements.filter(({ state }) => state === 'held').length;
+  return (
+    <>
+      <Details
+        entries={{
+          Hirer: job.businessName,
+          Postcode: job.postcode,
+          'Job type': JOB_TYPES[job.jobType],
+          Experience: EXPERIENCE_LEVELS[job.experience],
+          Kit: job.kitProvided ? 'Provided' : 'Bring your own',
+          Places: String(job.places),
+        }}
+      />
+      {job.description !== '' && (
+        <Section title="The work">
+          <Text selectable>{job.description}</Text>
+        </Section>
+      )}
+      <Section title="Required certifications">
+        {requirements.length === 0 && <Text colour="inkSoft">None asked for.</Text>}
+        {requirements.length > 0 && isOurs && (
+          <RowGroup>
+            {requirements.map(({ type, label }) => (
+              <ListRow key={type} title={label} />
+            ))}
+          </RowGroup>
+        )}
+        {requirements.length > 0 && !isOurs && (
+          <>
+            <Text variant="detail">
+              You hold {heldCount} of {requirements.length}.
+            </Text>
+            <RequirementList requirements={requirements} isMine />
+          </>
+        )}
+      </Section>
+    </>
+  );
+}
+
+export function JobDetail({ id }: { id: string }) {
+  const { businessId } = useMe();
+  const query = useJob(id);
+  const listed = useListedCard(id);
+  const job = shownData(query);
+
+  if (!job) {
+    return (
+      <Body>
+        {listed && <Summary job={listed} isOurs={false} />}
+        <Awaiting query={query} />
+      </Body>
+    );
+  }
+  const ours = !job.locked && job.businessId === businessId ? job : undefined;
+  return (
+    <>
+      <Body onRefresh={query.refetch}>
+        <Summary job={job} isOurs={!!ours} />
+        {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
+        {ours && <HirerActions job={ours} />}
+        {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
+      </Body>
+      {ours ? <HirerFooter job={ours} /> : <ApplyFooter job={job} />}
+    </>
+  );
+}
+
+export function JobScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Job" parent="/jobs">
+      <JobDetail key={id} id={id} />
+    </Screen>
+  );
+}

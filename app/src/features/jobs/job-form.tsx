@@ -1,0 +1,196 @@
+import { REQUIRABLE_TYPES } from '@treejobs/domain/credentials/catalogue';
+import { searchTypes } from '@treejobs/domain/credentials/names';
+import { toTypedDay } from '@treejobs/domain/dates/typed-day';
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import {
+  BUDGET_UNITS,
+  EMPLOYMENT_TYPES,
+  EXPERIENCE_LEVELS,
+  JOB_TYPES,
+  type JobStatus,
+  SECTORS,
+} from '@treejobs/domain/jobs/kinds';
+import { scheduleProblem } from '@treejobs/domain/jobs/rules';
+import { toTypedPounds } from '@treejobs/domain/money/pence';
+import { optionsOf } from '@treejobs/domain/text/labels';
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { toPickOption } from '@/features/credentials/pick-option';
+import { PostcodeField } from '@/features/postcodes/postcode-field';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { DateField } from '@/ui/form/date-field';
+import { FieldPair } from '@/ui/form/field';
+import { SelectField } from '@/ui/form/select-field';
+import { RestoredDraft, Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { TickField } from '@/ui/form/tick-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Card } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, goBack } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { WriteButton } from '@/ui/write-button';
+
+const CERTIFICATIONS = REQUIRABLE_TYPES.map(toPickOption);
+const searchCertifications = (typed: string) => searchTypes(typed, REQUIRABLE_TYPES).map(toPickOption);
+
+function toValues(start: Partial<FullJob>) {
+  return {
+    title: start.title ?? '',
+    description: start.description ?? '',
+    sector: start.sector ?? '',
+    jobType: start.jobType ?? '',
+    employmentType: start.employmentType ?? 'dayRate',
+    experience: start.experience ?? '',
+    postcode: start.postcode ?? '',
+    startDate: start.startDate ? toTypedDay(start.startDate) : '',
+    endDate: start.endDate ? toTypedDay(start.endDate) : '',
+    budgetPence: start.budgetPence ? toTypedPounds(start.budgetPence) : '',
+    budgetUnit: start.budgetUnit ?? 'day',
+    places: String(start.places ?? 1),
+    requiredCertTypes: start.requiredCertTypes ?? [],
+    kitProvided: start.kitProvided ?? false,
+  };
+}
+
+interface Props {
+  /** With an id this is edited. Without one it is what a new job starts from. */
+  start: Partial<FullJob>;
+  draft: string;
+}
+
+export function JobForm({ start, draft }: Props) {
+  const { id } = start;
+  const isLive = start.status === 'published';
+  const hasApplicants = (start.applicantCount ?? 0) > 0;
+  const saveAs = useRef<JobStatus>('draft');
+
+  const form = useApiForm({
+    schema: 'Job',
+    draft,
+    defaults: toValues(start),
+    check: (fields) => [scheduleProblem(fields) ?? []].flat(),
+    async save(api, fields) {
+      const body = { ...fields, status: saveAs.current };
+      const job = await (id
+        ? api('PATCH /jobs/{id}', { params: { id }, body })
+        : api('POST /jobs', { body }));
+      const published = isLive ? 'Changes saved' : 'Job published';
+      toast(job.status === 'draft' ? 'Draft saved' : published);
+      if (id) goBack(`/jobs/${id}`);
+      else router.replace(`/jobs/${job.id}`);
+    },
+  });
+  const { control } = form;
+  const submitAs = (status: JobStatus) => () => {
+    saveAs.current = status;
+    void form.submit();
+  };
+
+  return (
+    <>
+      <Body>
+        <RestoredDraft form={form} />
+        {hasApplicants && (
+          <Notice
+            tone="info"
+            message="If you change the pay, place or dates, anyone you've accepted is asked to reconfirm."
+          />
+        )}
+        <Section title="The work">
+          <Card gap="lg">
+            <TextField
+              control={control}
+              name="title"
+              label="Title"
+              placeholder="Climber for a two-day ash dismantle"
+            />
+            <FieldPair>
+              <SelectField control={control} name="sector" label="Sector" options={optionsOf(SECTORS)} />
+              <SelectField control={control} name="jobType" label="Job type" options={optionsOf(JOB_TYPES)} />
+            </FieldPair>
+            <TextField
+              control={control}
+              name="description"
+              label="Description"
+              hint="The trees, the access, who else is on site."
+              multiline
+            />
+          </Card>
+        </Section>
+        <Section title="Where and when">
+          <Card gap="lg">
+            <PostcodeField control={control} name="postcode" label="Site postcode" />
+            <FieldPair>
+              <DateField control={control} name="startDate" label="Start date" />
+              <DateField
+                control={control}
+                name="endDate"
+                label="End date"
+                opensAt={form.watch('startDate')}
+                hint={form.watch('budgetUnit') === 'year' ? 'Leave blank for a permanent post' : undefined}
+              />
+            </FieldPair>
+          </Card>
+        </Section>
+        <Section title="Pay">
+          <Card gap="lg">
+            <ChoiceField
+              control={control}
+              name="employmentType"
+              label="Employment type"
+              options={optionsOf(EMPLOYMENT_TYPES)}
+            />
+            <TextField
+              control={control}
+              name="budgetPence"
+              label="Budget"
+              before={<Text>£</Text>}
+              inputMode="decimal"
+            />
+            <ChoiceField control={control} name="budgetUnit" label="Paid" options={optionsOf(BUDGET_UNITS)} />
+          </Card>
+        </Section>
+        <Section title="Who you need">
+          <Card gap="lg">
+            <ChoiceField
+              control={control}
+              name="experience"
+              label="Experience"
+              options={optionsOf(EXPERIENCE_LEVELS)}
+            />
+            <SelectField
+              control={control}
+              name="requiredCertTypes"
+              label="Required certifications"
+              placeholder="None"
+              hint={
+                hasApplicants
+                  ? 'These are fixed now that people have applied.'
+                  : 'Each applicant is checked against these.'
+              }
+              disabled={hasApplicants}
+              options={CERTIFICATIONS}
+              search={searchCertifications}
+            />
+            <TextField
+              control={control}
+              name="places"
+              label="Places"
+              hint="How many people you need."
+              inputMode="numeric"
+            />
+            <TickField control={control} name="kitProvided" label="Kit is provided" />
+          </Card>
+        </Section>
+      </Body>
+      <Footer>
+        <Submit form={form} label={isLive ? 'Save changes' : 'Publish'} onPress={submitAs('published')}>
+          {!isLive && <WriteButton label="Save draft" disabled={form.isSaving} onPress={submitAs('draft')} />}
+        </Submit>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import { JOB_STATUSES } from '@treejobs/domain/jobs/kinds';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { today } from '@/platform/today';
+import { Tag } from '@/ui/tag';
+
+export function JobStatusTag({ job }: { job: JobCard }) {
+  if (job.status === 'draft') return <Tag tone="warn" icon="edit" label={JOB_STATUSES.draft} />;
+  if (job.status === 'closed') return <Tag tone="neutral" icon="lock" label={JOB_STATUSES.closed} />;
+  if (hasEnded(job, today())) return <Tag tone="neutral" icon="clock" label="Ended" />;
+  return <Tag tone="good" label={JOB_STATUSES.published} />;
+}

@@ -1,0 +1,121 @@
+import type { Membership } from '@treejobs/domain/businesses/contract';
+import type { OwnJob } from '@treejobs/domain/jobs/contract';
+import type { JobStatus } from '@treejobs/domain/jobs/kinds';
+import { takesApplications } from '@treejobs/domain/jobs/rules';
+import { plural } from '@treejobs/domain/text/plural';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/features/accounts/me';
+import { NoBusiness } from '@/features/businesses/no-business';
+import { useGatedHref, useIsLocked } from '@/features/entitlements/queries';
+import { usePagedQuery } from '@/platform/api';
+import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { SplitView, useSelection } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
+import { JobCard } from './job-card';
+import { JobDetail } from './job-detail';
+import { JobStatusTag } from './job-status-tag';
+
+const SHELVES: { id: JobStatus; label: string; none: string; why: string }[] = [
+  {
+    id: 'published',
+    label: 'Published',
+    none: 'No jobs published',
+    why: 'Post one, and workers in range see it straight away.',
+  },
+  {
+    id: 'draft',
+    label: 'Drafts',
+    none: 'No drafts',
+    why: 'A job saved as a draft waits here, seen only by your team.',
+  },
+  {
+    id: 'closed',
+    label: 'Closed',
+    none: 'No closed jobs',
+    why: 'Jobs that you close are kept here with their applicants.',
+  },
+];
+
+function Counts({ job }: { job: OwnJob }) {
+  if (job.status === 'draft') return <JobStatusTag job={job} />;
+  return (
+    <>
+      {!takesApplications(job, today()) && <JobStatusTag job={job} />}
+      <Tag tone="neutral" icon="people" label={plural(job.applicantCount, 'applicant')} />
+      {job.newCount > 0 && <Tag tone="info" icon="clock" label={`${job.newCount} new`} />}
+      {job.acceptedCount > 0 && <Tag tone="good" label={`${job.acceptedCount} of ${job.places} filled`} />}
+    </>
+  );
+}
+
+function BusinessJobs({ business }: { business: Membership }) {
+  const { status } = useLocalSearchParams<{ status?: string }>();
+  const shelf = SHELVES.find(({ id }) => id === status) ?? (SHELVES[0] as (typeof SHELVES)[number]);
+  const query = usePagedQuery(
+    'GET /businesses/{id}/jobs',
+    { params: { id: business.id }, query: { status: shelf.id } },
+    { isSaved: true },
+  );
+  const { selectedId, itemProps } = useSelection(query.data);
+  const hasNoPlan = useIsLocked('postJobs');
+  const postHref = useGatedHref('postJobs', '/my-jobs/new');
+  const mayPost = business.permissions.postJobs;
+
+  const header = (
+    <Column gap="md">
+      {hasNoPlan && (
+        <Notice tone="warn" message="Workers see your jobs only while the business is on the Business plan.">
+          <Button label="See plans" href="/plans" />
+        </Notice>
+      )}
+      <Segmented
+        label="Show"
+        options={SHELVES}
+        value={shelf.id}
+        onChange={(id) => router.setParams({ status: id })}
+      />
+    </Column>
+  );
+  const empty = (
+    <EmptyState icon="posts" title={shelf.none} message={shelf.why}>
+      {mayPost && <Button kind="primary" icon="plus" label="Post a job" href={postHref} />}
+    </EmptyState>
+  );
+  return (
+    <Screen
+      title="My jobs"
+      parent="/me"
+      action={mayPost && <Button kind="primary" icon="plus" label="Post" href={postHref} />}
+    >
+      <SplitView detail={selectedId && <JobDetail key={selectedId} id={selectedId} />}>
+        <PagedList
+          query={query}
+          header={header}
+          empty={empty}
+          renderItem={(job) => (
+            <JobCard job={job} {...itemProps(job.id)}>
+              <Counts job={job} />
+            </JobCard>
+          )}
+        />
+      </SplitView>
+    </Screen>
+  );
+}
+
+export function MyJobsScreen() {
+  const { business } = useMe();
+  if (business) return <BusinessJobs business={business} />;
+  return (
+    <Screen title="My jobs" parent="/me">
+      <NoBusiness />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import { EMPLOYMENT_TYPES, SECTORS, type Sector } from '@treejobs/domain/jobs/kinds';
+import { plural } from '@treejobs/domain/text/plural';
+import { today } from '@/platform/today';
+import type { IconName } from '@/ui/icon';
+
+export const SECTOR_ICONS: Record<Sector, IconName> = {
+  domestic: 'home',
+  commercial: 'shop',
+  localAuthority: 'council',
+  utility: 'power',
+  rail: 'rail',
+  highways: 'road',
+  waterways: 'water',
+  forestry: 'forest',
+  construction: 'site',
+  estates: 'leaf',
+  consultancy: 'survey',
+};
+
+export const describeKind = (job: JobCard) =>
+  `${SECTORS[job.sector]} · ${EMPLOYMENT_TYPES[job.employmentType]}`;
+
+export const describeDates = (job: JobCard) => formatDayRange(job.startDate, job.endDate, today());
+
+export function describePlace({ district, distanceMiles }: JobCard): string {
+  if (distanceMiles === null) return district;
+  return `${distanceMiles === 0 ? 'Under a mile' : plural(distanceMiles, 'mile')} · ${district}`;
+}

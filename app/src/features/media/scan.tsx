@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import type { MediaKind } from '@treejobs/domain/media/contract';
+import { useEffect, useState } from 'react';
+import { Image, ScrollView, useWindowDimensions } from 'react-native';
+import { files, type PrivateImage } from '@/platform/files';
+import { useSession } from '@/platform/session';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/form/field';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { radius, useColours } from '@/ui/theme';
+
+const FAILED = "That scan didn't load. Check your signal, or your access to it may have ended.";
+
+function ScanImage({
+  url,
+  label,
+  height,
+  width,
+}: {
+  url: string;
+  label: string;
+  height: number;
+  width?: number;
+}) {
+  const token = useSession()?.token ?? '';
+  const backgroundColor = useColours().sunken;
+  const [source, setSource] = useState<PrivateImage | 'failed'>();
+
+  useEffect(() => {
+    const loading = files.privateImage(url, token);
+    loading.then(setSource, () => setSource('failed'));
+    return () => void loading.then(files.release, () => undefined);
+  }, [url, token]);
+
+  if (source === 'failed') return <FieldError message={FAILED} />;
+  return (
+    <Image
+      source={source}
+      aria-label={label}
+      resizeMode="contain"
+      onError={() => setSource('failed')}
+      style={{ width: width ?? '100%', height, backgroundColor, borderRadius: radius.md }}
+    />
+  );
+}
+
+function ScanSheet({ url, name, onClose }: { url: string; name: string; onClose: () => void }) {
+  const [isZoomed, setZoomed] = useState(false);
+  const height = useWindowDimensions().height * 0.6;
+  const zoom = (
+    <Button icon="search" label={isZoomed ? 'Zoom out' : 'Zoom in'} onPress={() => setZoomed(!isZoomed)} />
+  );
+  return (
+    <Sheet title={name} onClose={onClose} footer={zoom}>
+      <ScrollView horizontal contentContainerStyle={{ minWidth: '100%' }}>
+        <ScanImage
+          url={url}
+          label={`Scan of ${name}`}
+          height={isZoomed ? 1200 : height}
+          width={isZoomed ? 1200 : undefined}
+        />
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+interface Props {
+  url: string;
+  kind: MediaKind;
+  /** What it is a scan of. */
+  name: string;
+  hasPreview?: boolean;
+}
+
+/** Opens a private scan: a picture in a sheet, and a PDF in the device's own viewer. */
+export function Scan({ url, kind, name, hasPreview }: Props) {
+  const token = useSession()?.token ?? '';
+  const [isOpen, setOpen] = useState(false);
+  const pdf = useMutation({ mutationFn: () => files.openPdf(url, token) });
+  const isPdf = kind === 'pdf';
+  const label = isPdf ? 'Open PDF' : 'View scan';
+  return (
+    <Column gap="sm">
+      {hasPreview && !isPdf && (
+        <ScanImage url={`${url}?size=thumb`} label={`Preview of ${name}`} height={200} />
+      )}
+      <Button
+        icon={isPdf ? 'document' : 'photo'}
+        label={label}
+        aria-label={`${label}: ${name}`}
+        isBusy={pdf.isPending}
+        onPress={() => (isPdf ? pdf.mutate() : setOpen(true))}
+      />
+      {pdf.isError && <FieldError message={FAILED} />}
+      {isOpen && <ScanSheet url={url} name={name} onClose={() => setOpen(false)} />}
+    </Column>
+  );
+}

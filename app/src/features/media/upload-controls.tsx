@@ -1,0 +1,47 @@
+import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import { HAS_SEPARATE_CAMERA, type PickSource } from '@/platform/pickers';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/form/field';
+import type { IconName } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { WriteButton } from '@/ui/write-button';
+import type { Upload } from './use-upload';
+
+interface Choice {
+  source: PickSource;
+  label: string;
+  icon: IconName;
+}
+
+const CAMERA: Choice = { source: 'camera', label: 'Take a photo', icon: 'camera' };
+const LIBRARY: Choice = { source: 'library', label: 'Choose a photo', icon: 'photo' };
+const CHOICES: Record<MediaPurpose, Choice[]> = HAS_SEPARATE_CAMERA
+  ? {
+      photo: [CAMERA, LIBRARY],
+      scan: [CAMERA, LIBRARY, { source: 'document', label: 'Choose a PDF', icon: 'document' }],
+    }
+  : { photo: [LIBRARY], scan: [{ source: 'document', label: 'Choose a photo or PDF', icon: 'scan' }] };
+
+export function UploadControls({ upload, hasFile }: { upload: Upload; hasFile: boolean }) {
+  if (upload.isSending) return <Button label="Uploading" isBusy />;
+  if (upload.error) {
+    return (
+      <Notice tone="bad" title="Upload failed" message={upload.error.message}>
+        <WriteButton icon="renew" label="Retry" onPress={upload.retry} />
+        <Button label="Leave it out" onPress={upload.giveUp} />
+      </Notice>
+    );
+  }
+  return (
+    <Column gap="sm">
+      <Row wrap>
+        {CHOICES[upload.purpose].map(({ source, ...button }) => (
+          <WriteButton key={source} {...button} onPress={() => upload.pick(source)} />
+        ))}
+        {hasFile && <Button kind="quiet" label="Remove" onPress={upload.remove} />}
+      </Row>
+      <FieldError message={upload.pickError?.message} />
+    </Column>
+  );
+}

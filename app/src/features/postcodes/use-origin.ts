@@ -1,0 +1,50 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Point } from '@treejobs/domain/geo/distance';
+import { useMe } from '@/features/accounts/me';
+import { devicePosition } from '@/platform/location';
+import { usePreference } from '@/platform/use-preference';
+
+const POSITION_KEY = ['device-position'];
+const POSITION_LIFE_MS = 5 * 60_000;
+
+/**
+ * Where distances are measured from: the device, once its owner has allowed that, and otherwise the
+ * home postcode. Nothing waits for a fix, and permission is asked for only by `switchToDevice`.
+ */
+export function useOrigin() {
+  const me = useMe();
+  const queries = useQueryClient();
+  const [prefersHome, setPrefersHome] = usePreference('measure-from-home', false);
+
+  const { data: position } = useQuery({
+    queryKey: POSITION_KEY,
+    queryFn: () => devicePosition({ mayAsk: false }),
+    enabled: !prefersHome,
+    staleTime: POSITION_LIFE_MS,
+    networkMode: 'always',
+    meta: { isSaved: true, isLocal: true },
+  });
+  const asking = useMutation({
+    mutationFn: () => devicePosition({ mayAsk: true }),
+    onSuccess(found) {
+      queries.setQueryData(POSITION_KEY, found);
+      setPrefersHome(false);
+    },
+  });
+
+  const here = prefersHome ? null : position;
+  const point: Point = here ?? { lat: me.lat ?? 0, lng: me.lng ?? 0 };
+  return {
+    point,
+    isDevice: Boolean(here),
+    name: here ? 'here' : (me.postcode ?? ''),
+    isLocating: asking.isPending,
+    wasDenied: asking.data === null,
+    switchToDevice: () => asking.mutate(),
+    switchToHome() {
+      asking.reset();
+      setPrefersHome(true);
+    },
+  };
+}
+export type Origin = ReturnType<typeof useOrigin>;

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Rings } from '@/ui/rings';
+import { Text } from '@/ui/text';
+import { space, useColours, useIsWide } from '@/ui/theme';
+import { Wordmark } from './wordmark';
+
+const PROMISES = [
+  'Day work and posts near you, with the rate up front',
+  'Tickets and insurance logged once',
+  'Hirers see who complies at a glance',
+];
+
+export function Hero() {
+  const isWide = useIsWide();
+  const padding = isWide ? 56 : space.xl;
+  const size = isWide ? 980 : 520;
+  const panel = {
+    backgroundColor: useColours().canopy,
+    padding,
+    paddingTop: useSafeAreaInsets().top + padding,
+  };
+  return (
+    <Column
+      role={isWide ? 'banner' : undefined}
+      gap="xxl"
+      style={[
+        panel,
+        { flexGrow: 1, flexShrink: isWide ? 1 : 0, justifyContent: 'space-between', overflow: 'hidden' },
+      ]}
+    >
+      <View style={{ position: 'absolute', top: -size * 0.3, right: -size * 0.38, zIndex: -1 }}>
+        <Rings size={size} count={isWide ? 22 : 14} colour="canopyRaised" />
+      </View>
+      <Wordmark />
+      <Column gap="md">
+        <Text
+          variant="display"
+          colour="onCanopy"
+          level={isWide ? undefined : 1}
+          style={isWide && { fontSize: 64, lineHeight: 66 }}
+        >
+          Where tree work{'\n'}gets staffed.
+        </Text>
+        {PROMISES.map((promise) => (
+          <Row key={promise}>
+            <Icon name="check" colour="hiVis" />
+            <Text colour="onCanopySoft">{promise}</Text>
+          </Row>
+        ))}
+      </Column>
+    </Column>
+  );
+}

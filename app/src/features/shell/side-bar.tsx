@@ -1,0 +1,74 @@
+import type { Me } from '@treejobs/domain/accounts/contract';
+import { router, usePathname } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/icon';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { radius, space, useColours } from '@/ui/theme';
+import { DemoStrip } from './demo-strip';
+import { type Destination, TABS } from './tabs';
+import { Wordmark } from './wordmark';
+
+const PERSONAL: Destination[] = [
+  { href: '/applications', label: 'My applications', icon: 'applications' },
+  { href: '/credentials', label: 'Credentials', icon: 'ticket' },
+];
+const BUSINESS: Destination[] = [{ href: '/my-jobs', label: 'My jobs', icon: 'posts' }];
+
+function SideLink({ href, label, icon }: Destination) {
+  const isCurrent = `${usePathname()}/`.startsWith(`${href}/`);
+  const backgroundColor = useColours().hiVis;
+  const ink = isCurrent ? 'onHiVis' : 'onCanopy';
+
+  function open() {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(href);
+  }
+
+  return (
+    <Tappable
+      href={href}
+      onPress={open}
+      aria-current={isCurrent ? 'page' : undefined}
+      style={[styles.link, isCurrent && { backgroundColor }]}
+    >
+      <Icon name={icon} size={22} colour={ink} />
+      <Text variant="strong" colour={ink}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function SideBar({ me }: { me: Me }) {
+  const { canopy, canopyRaised } = useColours();
+  const paddingTop = useSafeAreaInsets().top;
+  return (
+    <View role="navigation" aria-label="Main" style={{ width: 232, backgroundColor: canopy, paddingTop }}>
+      <ScrollView contentContainerStyle={{ padding: space.md, gap: 2 }}>
+        <View style={{ padding: space.sm, paddingTop: space.xs, marginBottom: space.md }}>
+          <Wordmark />
+        </View>
+        {TABS.map((tab) => (
+          <SideLink key={tab.href} {...tab} />
+        ))}
+        <View style={{ height: 1, margin: space.md, backgroundColor: canopyRaised }} />
+        {[...(me.business ? BUSINESS : []), ...PERSONAL].map((shortcut) => (
+          <SideLink key={shortcut.href} {...shortcut} />
+        ))}
+      </ScrollView>
+      <DemoStrip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+});

@@ -1,0 +1,19 @@
+import { Redirect, Stack } from 'expo-router';
+import { View } from 'react-native';
+import { useSession } from '@/platform/session';
+import { useIsWide } from '@/ui/theme';
+import { Hero } from './hero';
+import { returnPath } from './return-path';
+
+export function SignedOutLayout() {
+  const isWide = useIsWide();
+  if (useSession()) return <Redirect href={returnPath.get()} />;
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {isWide && <Hero />}
+      <View style={isWide ? { width: 500 } : { flex: 1 }}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { Row } from '@/ui/layout';
+import { Rings } from '@/ui/rings';
+import { Text } from '@/ui/text';
+
+export function Wordmark() {
+  return (
+    <Row>
+      <Rings size={34} count={3} colour="hiVis" weight={2.5} />
+      <Text variant="title" colour="onCanopy">
+        Tree Jobs
+      </Text>
+    </Row>
+  );
+}

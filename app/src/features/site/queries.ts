@@ -1,0 +1,3 @@
+import { useApiQuery } from '@/platform/api';
+
+export const useSite = () => useApiQuery('GET /site', {}, { isSaved: true });

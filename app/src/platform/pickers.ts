@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { files } from './files';
+
+export type PickSource = 'camera' | 'library' | 'document';
+
+export interface PickedFile {
+  body: Blob;
+  name: string;
+}
+
+const IMAGE_OPTIONS = { mediaTypes: 'images', quality: 0.85 } as const;
+
+/** A browser's own file chooser already offers the camera, where there is one. */
+export const HAS_SEPARATE_CAMERA = Platform.OS !== 'web';
+
+async function launch(source: PickSource) {
+  if (source === 'camera') {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) throw new Error("Allow the camera in your phone's settings, or choose a photo instead.");
+    return launchCameraAsync(IMAGE_OPTIONS);
+  }
+  if (source === 'document')
+    return getDocumentAsync({ type: ['application/pdf', 'image/*', '.heic'], base64: false });
+  // In a browser the image picker throws away a HEIC photo that arrives with no type.
+  if (Platform.OS === 'web') return getDocumentAsync({ type: ['image/*', '.heic'], base64: false });
+  return launchImageLibraryAsync(IMAGE_OPTIONS);
+}
+
+/** Undefined when the person changes their mind. The server judges the type, from the content. */
+export async function pickFile(source: PickSource): Promise<PickedFile | undefined> {
+  const [asset] = (await launch(source)).assets ?? [];
+  return (
+    asset && { body: files.toUpload(asset), name: 'name' in asset ? asset.name : (asset.fileName ?? 'photo') }
+  );
+}

@@ -1,0 +1,78 @@
+import { type DehydratedState, dehydrate, hydrate, QueryCache, QueryClient } from '@tanstack/react-query';
+import { UnreachableError } from '@treejobs/domain/api/client';
+import { getDefaultStore } from 'jotai';
+import { isServerSilentAtom } from './online';
+import type { Store } from './storage';
+
+/** Change it with any change to a response's shape, so that a new build never draws an old one. */
+const CACHE_KEY = 'queries-1';
+const KEEP_MS = 14 * 86_400_000;
+const SAVE_DELAY_MS = 250;
+const MAX_SAVED_QUERIES = 80;
+const MAX_SAVED_PAGES = 3;
+
+export function createQueryClient(store?: Store): QueryClient {
+  const setSilent = (isSilent: boolean) => getDefaultStore().set(isServerSilentAtom, isSilent);
+  const client = new QueryClient({
+    queryCache: new QueryCache({
+      // A query that the device answers itself says nothing about the server.
+      onSuccess: (_data, { meta }) => meta?.isLocal || setSilent(false),
+      onError: (error) => setSilent(error instanceof UnreachableError),
+    }),
+    defaultOptions: {
+      queries: {
+        gcTime: KEEP_MS,
+        retry: (failures, error) => error instanceof UnreachableError && failures < 1,
+        refetchInterval: ({ state }) => state.error instanceof UnreachableError && 15_000,
+      },
+      hydrate: { queries: { gcTime: KEEP_MS } },
+      // A write must fail at once with no signal, not wait unseen and go out later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+  // Restored before the first render, so that saved screens draw without a flash of skeletons.
+  const saved = store?.read<DehydratedState>(CACHE_KEY);
+  if (saved) hydrate(client, saved);
+  return client;
+}
+
+function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] }) {
+  if (!data.pages) return data;
+  return {
+    pages: data.pages.slice(0, MAX_SAVED_PAGES),
+    pageParams: data.pageParams?.slice(0, MAX_SAVED_PAGES),
+  };
+}
+
+function snapshot(client: QueryClient): DehydratedState {
+  const { queries } = dehydrate(client, {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.isSaved === true && state.data !== undefined,
+    serializeData: firstPagesOnly,
+  });
+  const newest = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MAX_SAVED_QUERIES);
+  const settled = { status: 'success', error: null, fetchFailureReason: null } as const;
+  return {
+    mutations: [],
+    queries: newest.map((query) => ({ ...query, state: { ...query.state, ...settled } })),
+  };
+}
+
+/** Saves queries marked `isSaved` as they change. The function returned stops that. */
+export function saveQueries(client: QueryClient, store: Store): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    clearTimeout(timer);
+    timer = setTimeout(() => store.write(CACHE_KEY, snapshot(client)), SAVE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+export function forgetQueries(store: Store): void {
+  store.remove(CACHE_KEY);
+}

@@ -1,0 +1,51 @@
+import { createClient } from '@treejobs/domain/api/client';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { forgetQueries } from './query-cache';
+import { SERVER_ORIGIN } from './server-origin';
+import { accountStore } from './storage';
+import { tokenVault } from './token-vault';
+
+const state = getDefaultStore();
+const tokenAtom = atom(tokenVault.read());
+tokenVault.watch(() => state.set(tokenAtom, tokenVault.read()));
+
+/** True when the server ended the last session, so that Sign in can say why it is showing. */
+export const wasSessionEndedAtom = atom(false);
+
+function subjectOf(token: string): string {
+  const claims = token.split('.')[1] ?? '';
+  return JSON.parse(atob(claims.replaceAll('-', '+').replaceAll('_', '/'))).sub;
+}
+
+const sessionAtom = atom((get) => {
+  const token = get(tokenAtom);
+  if (!token) return undefined;
+  const userId = subjectOf(token);
+  return { token, userId, store: accountStore(userId) };
+});
+
+const apiAtom = atom((get) => {
+  const token = get(tokenAtom) ?? undefined;
+  return createClient({
+    origin: SERVER_ORIGIN,
+    token,
+    onRefused({ code }) {
+      // A late answer to an earlier session must not end the current one.
+      if (code !== 'signed_out' || state.get(tokenAtom) !== token) return;
+      setToken(null);
+      state.set(wasSessionEndedAtom, true);
+    },
+  });
+});
+
+/** The cache goes with the session. Drafts stay, for when the same person signs back in. */
+export function setToken(token: string | null): void {
+  const ending = state.get(sessionAtom);
+  if (ending) forgetQueries(ending.store);
+  tokenVault.write(token);
+  state.set(tokenAtom, token);
+  state.set(wasSessionEndedAtom, false);
+}
+
+export const useSession = () => useAtomValue(sessionAtom);
+export const useApi = () => useAtomValue(apiAtom);

@@ -1,0 +1,26 @@
+import { createMMKV } from 'react-native-mmkv';
+
+export interface Store {
+  read<Value>(key: string): Value | undefined;
+  write(key: string, value: unknown): void;
+  remove(key: string): void;
+  wipe(): void;
+}
+
+const mmkv = createMMKV({ id: 'treejobs' });
+
+/** What the device keeps for one account. The next person to sign in sees none of it. */
+export function accountStore(userId: string): Store {
+  const prefix = `${userId}/`;
+  return {
+    read(key) {
+      const json = mmkv.getString(prefix + key);
+      return json === undefined ? undefined : JSON.parse(json);
+    },
+    write: (key, value) => mmkv.set(prefix + key, JSON.stringify(value)),
+    remove: (key) => void mmkv.remove(prefix + key),
+    wipe() {
+      for (const key of mmkv.getAllKeys()) if (key.startsWith(prefix)) mmkv.remove(key);
+    },
+  };
+}

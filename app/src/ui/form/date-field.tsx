@@ -1,0 +1,33 @@
+import { formatDay } from '@treejobs/domain/dates/calendar-day';
+import { parseTypedDay, toTypedDay } from '@treejobs/domain/dates/typed-day';
+import { type FieldValues, useController } from 'react-hook-form';
+import { CalendarButton } from './calendar-button';
+import type { FieldProps } from './field';
+import { TextField } from './text-field';
+
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  /** Where the calendar opens while the field is empty, as typed in another field. */
+  opensAt?: string;
+}
+
+/** Typed day first, whatever the device's language, or picked from the platform's calendar. */
+export function DateField<Values extends FieldValues>({ opensAt = '', hint, ...props }: Props<Values>) {
+  const { field } = useController(props);
+  const day = parseTypedDay(field.value);
+  const calendar = (
+    <CalendarButton
+      day={day ?? parseTypedDay(opensAt)}
+      onPick={(picked) => field.onChange(toTypedDay(picked))}
+    />
+  );
+  return (
+    <TextField
+      {...props}
+      hint={day ? formatDay(day) : hint}
+      placeholder="DD/MM/YYYY"
+      keyboardType="numbers-and-punctuation"
+      autoComplete="off"
+      after={calendar}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { type ApiClient, RefusedError, UnreachableError } from '@treejobs/domain/api/client';
+import type { FieldProblem } from '@treejobs/domain/api/problem';
+import { useEffect, useRef, useState } from 'react';
+import { type DefaultValues, type FieldErrors, type FieldValues, type Path, useForm } from 'react-hook-form';
+import { useWrite } from '@/platform/api';
+import { useSession } from '@/platform/session';
+import type { Parsed, SchemaName } from './schemas';
+
+interface Options<Name extends SchemaName, Values> {
+  schema: Name;
+  defaults: Values;
+  /** Keeps what is typed on the device, under this name, until it is saved or thrown away. */
+  draft?: string;
+  /** Rules that span fields. */
+  check?: (parsed: Parsed<Name>) => FieldProblem[];
+  save: (api: ApiClient, parsed: Parsed<Name>) => Promise<unknown>;
+}
+
+const loadSchemas = () => import('./schemas').catch((cause) => Promise.reject(new UnreachableError(cause)));
+
+async function parse(
+  schema: SchemaName,
+  values: unknown,
+): Promise<{ value?: unknown; problems: FieldProblem[] }> {
+  const result = await (await loadSchemas()).schemas[schema]['~standard'].validate(values);
+  if (!result.issues) return { value: result.value, problems: [] };
+  return { problems: result.issues.map(({ path, message }) => ({ field: String(path?.[0]), message })) };
+}
+
+/** A form that checks with the server's own schema and shows the server's errors beside their fields. */
+export function useApiForm<Name extends SchemaName, Values extends FieldValues>(
+  options: Options<Name, Values>,
+) {
+  const { schema, defaults, draft, check, save } = options;
+  const store = useSession()?.store;
+  const draftKey = draft && `draft/${draft}`;
+  const [restored, setRestored] = useState(() => (draftKey ? store?.read<Values>(draftKey) : undefined));
+  const [failure, setFailure] = useState<Error>();
+  const isSubmitting = useRef(false);
+  const write = useWrite(save);
+
+  const form = useForm<Values, unknown, Parsed<Name>>({
+    defaultValues: { ...defaults, ...restored } as DefaultValues<Values>,
+    async resolver(values) {
+      const { value, problems } = await parse(schema, values);
+      const found = value ? (check?.(value as Parsed<Name>) ?? []) : problems;
+      if (found.length === 0) return { values: value as Parsed<Name>, errors: {} };
+      const errors = Object.fromEntries(
+        found.map(({ field, message }) => [field, { type: 'invalid', message }]),
+      );
+      return { values: {}, errors: errors as FieldErrors<Values> };
+    },
+  });
+
+  useEffect(() => void loadSchemas().catch(() => undefined), []);
+  useEffect(() => {
+    if (!draftKey) return;
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => store?.write(draftKey, values),
+    });
+  }, [form, store, draftKey]);
+
+  function showFailure(error: Error) {
+    const problems = error instanceof RefusedError ? (error.problem.errors ?? []) : [];
+    const shown = problems.filter(({ field }) => field in defaults);
+    for (const { field, message } of shown)
+      form.setError(field as Path<Values>, { message }, { shouldFocus: true });
+    if (shown.length === 0) setFailure(error);
+  }
+
+  function forgetDraft() {
+    if (draftKey) store?.remove(draftKey);
+  }
+
+  return {
+    control: form.control,
+    watch: form.watch,
+    setValue: form.setValue,
+    isSaving: form.formState.isSubmitting,
+    invalidCount: Object.keys(form.formState.errors).length,
+    /** Why the last save failed, when no field is to blame. */
+    failure,
+    wasRestored: restored !== undefined,
+    discardDraft() {
+      form.reset(defaults);
+      forgetDraft();
+      setRestored(undefined);
+    },
+    async submit() {
+      // Enter and a tap can both land before the button has been redrawn as busy.
+      if (isSubmitting.current) return;
+      isSubmitting.current = true;
+      setFailure(undefined);
+      await form
+        .handleSubmit((parsed) => write.mutateAsync(parsed).then(forgetDraft))()
+        .catch(showFailure);
+      isSubmitting.current = false;
+    },
+  };
+}

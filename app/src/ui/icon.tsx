@@ -1,0 +1,142 @@
+import back from 'lucide-react-native/icons/arrow-left';
+import axe from 'lucide-react-native/icons/axe';
+import shop from 'lucide-react-native/icons/building';
+import business from 'lucide-react-native/icons/building-2';
+import calendar from 'lucide-react-native/icons/calendar';
+import camera from 'lucide-react-native/icons/camera';
+import level from 'lucide-react-native/icons/chart-no-axes-column-increasing';
+import check from 'lucide-react-native/icons/check';
+import down from 'lucide-react-native/icons/chevron-down';
+import forward from 'lucide-react-native/icons/chevron-right';
+import checkCircle from 'lucide-react-native/icons/circle-check';
+import me from 'lucide-react-native/icons/circle-user-round';
+import cross from 'lucide-react-native/icons/circle-x';
+import survey from 'lucide-react-native/icons/clipboard-check';
+import posts from 'lucide-react-native/icons/clipboard-list';
+import clock from 'lucide-react-native/icons/clock';
+import copy from 'lucide-react-native/icons/copy';
+import water from 'lucide-react-native/icons/droplets';
+import show from 'lucide-react-native/icons/eye';
+import hide from 'lucide-react-native/icons/eye-off';
+import document from 'lucide-react-native/icons/file-text';
+import site from 'lucide-react-native/icons/hard-hat';
+import home from 'lucide-react-native/icons/house';
+import ticket from 'lucide-react-native/icons/id-card';
+import photo from 'lucide-react-native/icons/image';
+import info from 'lucide-react-native/icons/info';
+import key from 'lucide-react-native/icons/key-round';
+import council from 'lucide-react-native/icons/landmark';
+import leaf from 'lucide-react-native/icons/leaf';
+import list from 'lucide-react-native/icons/list';
+import locate from 'lucide-react-native/icons/locate-fixed';
+import lock from 'lucide-react-native/icons/lock';
+import signOut from 'lucide-react-native/icons/log-out';
+import map from 'lucide-react-native/icons/map';
+import pin from 'lucide-react-native/icons/map-pin';
+import messages from 'lucide-react-native/icons/message-circle';
+import minus from 'lucide-react-native/icons/minus';
+import feed from 'lucide-react-native/icons/newspaper';
+import scan from 'lucide-react-native/icons/paperclip';
+import edit from 'lucide-react-native/icons/pencil';
+import plus from 'lucide-react-native/icons/plus';
+import renew from 'lucide-react-native/icons/refresh-cw';
+import search from 'lucide-react-native/icons/search';
+import applications from 'lucide-react-native/icons/send';
+import shield from 'lucide-react-native/icons/shield-check';
+import filter from 'lucide-react-native/icons/sliders-horizontal';
+import plan from 'lucide-react-native/icons/sparkles';
+import star from 'lucide-react-native/icons/star';
+import market from 'lucide-react-native/icons/store';
+import road from 'lucide-react-native/icons/traffic-cone';
+import rail from 'lucide-react-native/icons/train-track';
+import trash from 'lucide-react-native/icons/trash';
+import forest from 'lucide-react-native/icons/tree-pine';
+import jobs from 'lucide-react-native/icons/trees';
+import alert from 'lucide-react-native/icons/triangle-alert';
+import undo from 'lucide-react-native/icons/undo-2';
+import people from 'lucide-react-native/icons/users';
+import power from 'lucide-react-native/icons/utility-pole';
+import offline from 'lucide-react-native/icons/wifi-off';
+import kit from 'lucide-react-native/icons/wrench';
+import close from 'lucide-react-native/icons/x';
+import { type Colour, useColours } from './theme';
+
+// One import each: the package's index would bring all 1,500 icons into the bundle.
+const ICONS = {
+  alert,
+  applications,
+  back,
+  business,
+  calendar,
+  camera,
+  check,
+  checkCircle,
+  clock,
+  close,
+  copy,
+  cross,
+  document,
+  down,
+  edit,
+  feed,
+  filter,
+  forward,
+  hide,
+  home,
+  info,
+  jobs,
+  key,
+  kit,
+  level,
+  list,
+  locate,
+  lock,
+  map,
+  market,
+  me,
+  messages,
+  minus,
+  offline,
+  people,
+  photo,
+  pin,
+  plan,
+  plus,
+  posts,
+  renew,
+  scan,
+  search,
+  shield,
+  show,
+  signOut,
+  star,
+  ticket,
+  trash,
+  undo,
+  axe,
+  shop,
+  council,
+  power,
+  rail,
+  road,
+  water,
+  forest,
+  site,
+  leaf,
+  survey,
+};
+export type IconName = keyof typeof ICONS;
+
+/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+export function Icon({
+  name,
+  size = 20,
+  colour = 'ink',
+}: {
+  name: IconName;
+  size?: number;
+  colour?: Colour;
+}) {
+  const Glyph = ICONS[name];
+  return <Glyph size={size} color={useColours()[colour]} style={{ flexShrink: 0 }} aria-hidden />;
+}

@@ -1,0 +1,59 @@
+import { RefusedError } from '@treejobs/domain/api/client';
+import type { ReactNode } from 'react';
+import { isRefusal } from '@/platform/api';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Skeleton } from './skeleton';
+
+export interface Loading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isPaused: boolean;
+  refetch(): Promise<unknown>;
+}
+
+/** Saved data outlasts a lost signal, but not the server saying that it is no longer ours to see. */
+export function shownData<Data>({ data, error }: Loading<Data>): Data | undefined {
+  return error instanceof RefusedError && error.problem.status < 500 ? undefined : data;
+}
+
+/** What stands in for data that isn't here: a skeleton, or why not and what to do. */
+export function Awaiting({ query }: { query: Loading<unknown> }) {
+  const { error, isPaused } = query;
+  if (isRefusal(error, 'plan_required')) {
+    return (
+      <EmptyState icon="lock" title="This needs a plan" message={error.message}>
+        <Button kind="primary" label="See plans" href="/plans" />
+      </EmptyState>
+    );
+  }
+  if (isRefusal(error, 'not_found') || isRefusal(error, 'not_permitted')) {
+    return <EmptyState icon="search" title="Not available" message={query.error?.message ?? ''} />;
+  }
+  if (isPaused) {
+    return (
+      <EmptyState
+        icon="offline"
+        title="You're offline"
+        message="This will load when you have a signal again."
+      />
+    );
+  }
+  if (!query.error) return <Skeleton />;
+  return (
+    <EmptyState icon="alert" title="That didn't load" message={query.error.message}>
+      <Button icon="renew" label="Try again" onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: Loading<Data>;
+  children: (data: Data) => ReactNode;
+}) {
+  const data = shownData(query);
+  return data === undefined ? <Awaiting query={query} /> : children(data);
+}

@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { Awaiting, type Loading, shownData } from './loaded';
+import { usePullToRefresh } from './pull-to-refresh';
+import { space, useColours } from './theme';
+
+export interface Paging<Item> extends Loading<Item[]> {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): Promise<unknown>;
+}
+
+interface Props<Item> {
+  query: Paging<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+  /** The list goes back to its top when this changes. */
+  topFor?: string;
+}
+
+/** The one endless list: skeleton, error, empty state, pull to refresh and the next page. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  topFor,
+}: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  const pull = usePullToRefresh(query.refetch);
+  const { bottom } = useSafeAreaInsets();
+  const { brand } = useColours();
+  const items = shownData(query);
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the change itself is the reason to scroll
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topFor]);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const footer = query.isFetchNextPageError ? (
+    <Button icon="renew" label="Couldn't load more. Try again" onPress={loadMore} />
+  ) : (
+    query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={brand} />
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={{ paddingBottom: space.md }}>{renderItem(item)}</View>}
+      ListHeaderComponent={header && <View style={{ paddingBottom: space.md }}>{header}</View>}
+      ListEmptyComponent={items ? empty : <Awaiting query={query} />}
+      ListFooterComponent={<View style={{ paddingBottom: bottom + space.xl }}>{footer}</View>}
+      contentContainerStyle={{ padding: space.lg }}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      {...pull}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // New items belong at the top, in view, not scrolled away above what was first before.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

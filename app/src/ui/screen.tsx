@@ -1,0 +1,120 @@
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShowingSavedData } from '@/platform/online';
+import { setPageTitle } from '@/platform/page-title';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { usePullToRefresh } from './pull-to-refresh';
+import { Text } from './text';
+import { space, TARGET, useColours, useIsWide } from './theme';
+
+const READING_WIDTH = 720;
+
+/** Someone who arrived by a link has no screen behind them, so each screen names its parent. */
+export function goBack(parent: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+function OfflineBanner() {
+  const backgroundColor = useColours().warnTint;
+  if (!useIsShowingSavedData()) return null;
+  return (
+    <Row role="status" style={[styles.banner, { backgroundColor }]}>
+      <Icon name="offline" size={16} colour="warn" />
+      <Text variant="label" colour="warn">
+        Offline. Showing what was saved on this device.
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  title: string;
+  /** Where Back leads when there is no history. Tabs have none. */
+  parent?: string;
+  /** For a step inside one screen, in place of `parent`. */
+  onBack?: () => void;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** Under the title, still in the header. */
+  toolbar?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, parent, onBack, action, toolbar, children }: Props) {
+  const colours = useColours();
+  const isWide = useIsWide();
+  const { top, left, right } = useSafeAreaInsets();
+  useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+
+  const back = parent ? () => goBack(parent) : onBack;
+  const ink = isWide ? 'ink' : 'onCanopy';
+  const paint = isWide
+    ? { backgroundColor: colours.surface, borderBottomWidth: 1, borderColor: colours.line }
+    : { backgroundColor: colours.canopy };
+  const page = { backgroundColor: colours.ground, paddingLeft: left, paddingRight: right };
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, page]}>
+      <Column gap="sm" style={[styles.header, paint, { paddingTop: top + space.sm }]}>
+        <Row gap="xs" style={styles.titleRow}>
+          {back && <IconButton label="Back" icon="back" colour={ink} onPress={back} style={styles.back} />}
+          <Text
+            variant={back && !isWide ? 'heading' : 'title'}
+            level={1}
+            colour={ink}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          {action}
+        </Row>
+        {toolbar}
+      </Column>
+      <OfflineBanner />
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling content, at a width that reads well. */
+export function Body({ children, onRefresh }: { children: ReactNode; onRefresh?: () => Promise<unknown> }) {
+  const pull = usePullToRefresh(onRefresh);
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return (
+    <ScrollView
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.column, styles.body, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Keeps the main action under the thumb, clear of the home bar and above the keyboard. */
+export function Footer({ children }: { children: ReactNode }) {
+  const { surface, line } = useColours();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  return (
+    <View style={{ backgroundColor: surface, borderTopWidth: 1, borderColor: line }}>
+      <Column gap="sm" style={[styles.column, { paddingTop: space.md, paddingBottom }]}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  titleRow: { minHeight: TARGET },
+  back: { marginLeft: -space.md },
+  banner: { justifyContent: 'center', paddingVertical: space.sm, paddingHorizontal: space.lg },
+  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
+  body: { paddingTop: space.lg, gap: space.lg },
+});

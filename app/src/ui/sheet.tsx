@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Footer } from './screen';
+import { Text } from './text';
+import { radius, space, useColours, useIsWide } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Stays in view above the scrolling content. The sheet then keeps one height as the content changes. */
+  toolbar?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of a phone, and is a dialog on a wide screen. Render it only while it is open. */
+export function Sheet({ title, onClose, toolbar, footer, children }: Props) {
+  const { scrim, surface } = useColours();
+  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  const backdrop = { backgroundColor: scrim, paddingTop: top + space.xxl };
+  const content = {
+    gap: space.lg,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.lg + (footer ? 0 : bottom),
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdrop, isWide && styles.centred]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: surface },
+            isWide && styles.dialog,
+            !!toolbar && styles.tall,
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text variant="heading" level={2} style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+            {children}
+          </ScrollView>
+          {footer && <Footer>{footer}</Footer>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 600,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  dialog: { borderRadius: radius.lg, marginBottom: space.xxl },
+  tall: { height: 720 },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

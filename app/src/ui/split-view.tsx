@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColours, useIsWide } from './theme';
+
+const LIST_WIDTH = 420;
+
+/**
+ * Which item of a list is open. On a wide screen it is in the address and opens beside the list,
+ * starting with the first; on a phone nothing is, and an item's own link opens it.
+ */
+export function useSelection(items: { id: string }[] = []) {
+  const isWide = useIsWide();
+  const { open } = useLocalSearchParams<{ open?: string }>();
+  const selectedId = isWide ? (items.find(({ id }) => id === open) ?? items[0])?.id : undefined;
+  return {
+    selectedId,
+    itemProps: (id: string) => ({
+      isSelected: id === selectedId,
+      onPress: isWide ? () => router.setParams({ open: id }) : undefined,
+    }),
+  };
+}
+export type SelectableProps = Partial<ReturnType<ReturnType<typeof useSelection>['itemProps']>>;
+
+export function SplitView({ detail, children }: { detail: ReactNode; children: ReactNode }) {
+  const borderColor = useColours().line;
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      <View
+        style={
+          detail ? { width: LIST_WIDTH, maxWidth: '48%', borderRightWidth: 1, borderColor } : { flex: 1 }
+        }
+      >
+        {children}
+      </View>
+      {detail && <View style={{ flex: 1 }}>{detail}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { Ref } from 'react';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { TARGET } from './theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+  /** Makes it a link. Given `onPress` too, that handles a plain tap and the address serves a new tab. */
+  href?: string;
+  onPress?: () => void;
+}
+
+const isWeb = Platform.OS === 'web';
+
+/** Everything that can be tapped: big enough for a glove, and it shows that it was pressed. */
+export function Tappable({ href, onPress, style, disabled, ...rest }: TappableProps) {
+  function press(event?: GestureResponderEvent) {
+    if (href && isWeb) {
+      const { metaKey, ctrlKey, shiftKey } = event as unknown as MouseEvent;
+      if (metaKey || ctrlKey || shiftKey) return;
+      event?.preventDefault();
+    }
+    if (onPress) onPress();
+    else if (href) router.push(href);
+  }
+
+  // React Native for Web gives the space bar to buttons alone, but it is how a keyboard ticks a box.
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || disabled || !('aria-checked' in rest)) return;
+    event.preventDefault();
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role={href ? 'link' : 'button'}
+      {...(isWeb && { href: disabled ? undefined : href, onKeyDown })}
+      {...rest}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed, hovered }) => [
+        { minHeight: TARGET, minWidth: TARGET },
+        style,
+        hovered && { opacity: 0.92 },
+        pressed && { opacity: 0.65 },
+        disabled && { opacity: 0.5 },
+      ]}
+    />
+  );
+}
