@@ -1,0 +1,63 @@
+import type { applicationContract } from '@treejobs/domain/applications/contract';
+import type { ApplicationStatus } from '@treejobs/domain/applications/transitions';
+import { applyTo, move, postJob } from '../../jobs';
+import type { AccessCases } from '../cases';
+import { type Cast, type Role, SIGNED_IN, WITH_NO_PLAN, WORKER } from '../cast';
+
+async function application({ owner, worker }: Cast, status: ApplicationStatus = 'submitted') {
+  return move(owner, await applyTo(worker, await postJob(owner)), status);
+}
+
+const moving = (from: ApplicationStatus, status: ApplicationStatus) => async (cast: Cast) => ({
+  params: { id: (await application(cast, from)).id },
+  body: { status, reason: 'The van is off the road' },
+});
+
+const HIRERS: Role[] = ['owner', 'manager'];
+const NOT_HIRING = { not_permitted: ['poster'], plan_required: ['lapsedOwner'] } satisfies Record<
+  string,
+  Role[]
+>;
+
+export const cases: AccessCases<typeof applicationContract> = {
+  'POST /jobs/{id}/applications': {
+    request: async ({ owner }) => ({ params: { id: (await postJob(owner)).id }, body: { message: 'Hello' } }),
+    allowed: ['stranger', 'otherBusiness', 'worker'],
+    refused: { plan_required: WITH_NO_PLAN, not_permitted: [...HIRERS, 'poster'] },
+  },
+  'GET /jobs/{id}/applications': {
+    request: async (cast) => ({ params: { id: (await application(cast)).jobId } }),
+    allowed: [...HIRERS, ...WORKER],
+    refused: NOT_HIRING,
+  },
+  'GET /applications': { allowed: SIGNED_IN },
+  'GET /applications/{id}': {
+    request: async (cast) => ({ params: { id: (await application(cast)).id } }),
+    allowed: [...HIRERS, ...WORKER],
+    refused: NOT_HIRING,
+  },
+  'PATCH /applications/{id}': [
+    {
+      about: 'accepting',
+      request: moving('submitted', 'accepted'),
+      allowed: HIRERS,
+      refused: { ...NOT_HIRING, not_permitted: ['poster', ...WORKER] },
+    },
+    {
+      about: 'withdrawing',
+      request: moving('submitted', 'withdrawn'),
+      allowed: WORKER,
+      refused: { ...NOT_HIRING, not_permitted: ['poster', ...HIRERS] },
+    },
+    {
+      about: 'cancelling',
+      request: moving('accepted', 'cancelled'),
+      allowed: [...HIRERS, 'lapsedOwner', ...WORKER],
+      refused: { not_permitted: ['poster'] },
+    },
+  ],
+  'POST /applications/{id}/reconfirm': {
+    request: async (cast) => ({ params: { id: (await application(cast, 'accepted')).id } }),
+    allowed: WORKER,
+  },
+};

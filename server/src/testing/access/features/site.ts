@@ -1,0 +1,8 @@
+import type { siteContract } from '@treejobs/domain/site/contract';
+import type { AccessCases } from '../cases';
+import { EVERYONE } from '../cast';
+
+export const cases: AccessCases<typeof siteContract> = {
+  'GET /site': { allowed: EVERYONE },
+  'GET /catalogue': { allowed: EVERYONE },
+};
