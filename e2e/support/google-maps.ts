@@ -8,21 +8,14 @@ import type { Page } from '@playwright/test';
  * - `stalled` never answers.
  * - `unreachable` fails at once.
  */
-export type GoogleBehaviour = 'working' | 'refused' | 'blank' | 'stalled' | 'unreachable';
-
-export const GOOGLE_KEY = 'test-maps-key';
+type GoogleBehaviour = 'working' | 'refused' | 'blank' | 'stalled' | 'unreachable';
 
 /**
- * Gives the site a key and answers for Google in the browser, so no request leaves it. The stand-in follows
- * the API's published types: it shows how the app copes, not that Google would accept the calls.
+ * Answers for Google in the browser, so no request leaves it. The stand-in follows the API's published
+ * types: it shows how the app copes, not that Google would accept the calls.
  */
 export async function mockGoogleMaps(page: Page, behaviour: GoogleBehaviour) {
   const google = { behaviour, keysAsked: [] as (string | null)[] };
-
-  await page.route('**/api/v1/site', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), googleMapsWebKey: GOOGLE_KEY } });
-  });
 
   await page.route('https://maps.googleapis.com/**', async (route) => {
     const query = new URL(route.request().url()).searchParams;
@@ -79,7 +72,7 @@ function standIn(behaviour: GoogleBehaviour, callback: string) {
     };
   }
 
-  function OverlayView() {
+  function createOverlay() {
     let map: ReturnType<typeof createMap> | null = null;
     const overlay = {
       onAdd() {},
@@ -97,15 +90,17 @@ function standIn(behaviour: GoogleBehaviour, callback: string) {
     };
     return overlay;
   }
-  OverlayView.preventMapHitsFrom = (element: HTMLElement) => {
+  createOverlay.preventMapHitsFrom = (element: HTMLElement) => {
     for (const name of ['click', 'dblclick'])
       element.addEventListener(name, (event) => event.stopPropagation());
   };
 
-  function Circle() {
+  function createCircle() {
     return { setMap() {} };
   }
 
-  Object.assign(window, { google: { maps: { Map: createMap, OverlayView, Circle } } });
+  Object.assign(window, {
+    google: { maps: { Map: createMap, OverlayView: createOverlay, Circle: createCircle } },
+  });
   Reflect.get(window, callback)();
 }

@@ -35,7 +35,7 @@ interface Props {
 
 const GOOGLE_MAX_ZOOM = 20;
 /** The share of the map's height that stays in view above the caller's panel. */
-const ABOVE_PANEL = 0.4;
+const ABOVE_PANEL = 0.33;
 
 /** Clustered pins around a travel circle: on Google Maps where there is a key, otherwise on the outline. */
 export default function PinMap(props: Props) {
