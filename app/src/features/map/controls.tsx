@@ -11,7 +11,7 @@ interface Props {
 
 export function Controls({ canZoomIn, canZoomOut, onZoom, onRecentre }: Props) {
   const colours = useColours();
-  const card = [styles.card, { backgroundColor: colours.surface, borderColor: colours.line }];
+  const card = [styles.card, { backgroundColor: colours.surface, borderColor: colours.control }];
   return (
     <View style={styles.controls}>
       <View style={card}>

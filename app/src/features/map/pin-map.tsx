@@ -1,7 +1,7 @@
 import type { Point } from '@treejobs/domain/geo/distance';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TARGET, useColours } from '@/ui/theme';
+import { TARGET, useColours, useIsWide } from '@/ui/theme';
 import {
   type Camera,
   confine,
@@ -34,8 +34,8 @@ interface Props {
 }
 
 const GOOGLE_MAX_ZOOM = 20;
-/** The share of the map's height that stays in view above the caller's panel. */
-const ABOVE_PANEL = 0.33;
+/** A tapped pin moves clear of the caller's panel: over the bottom on a phone, down the left on a wide screen. */
+const CLEAR_OF_PANEL = { shareOfHeight: 0.33, fromLeft: 460 };
 
 /** Clustered pins around a travel circle: on Google Maps where there is a key, otherwise on the outline. */
 export default function PinMap(props: Props) {
@@ -61,6 +61,7 @@ function SizedMap(props: Props & { size: Size }) {
   const { lat, lng } = props.centre;
   const centre = useMemo(() => ({ lat, lng }), [lat, lng]);
   const clusters = useMemo(() => new Clusters(pins), [pins]);
+  const isWide = useIsWide();
   const hasGoogle = useHasGoogleMaps();
   const Surface = hasGoogle ? GoogleMap : OutlineMap;
   const maxZoom = hasGoogle ? GOOGLE_MAX_ZOOM : clusters.splitZoom;
@@ -101,8 +102,10 @@ function SizedMap(props: Props & { size: Size }) {
       return moveTo(clusters.splitView(clusterId, size));
     }
     onSelect(point);
-    const hiddenBy = toScreen(place, camera, size).y - size.height * ABOVE_PANEL;
-    if (hiddenBy > 0) moveTo(panBy(camera, 0, hiddenBy));
+    const at = toScreen(place, camera, size);
+    const right = isWide ? Math.min(0, at.x - CLEAR_OF_PANEL.fromLeft) : 0;
+    const down = isWide ? 0 : Math.max(0, at.y - size.height * CLEAR_OF_PANEL.shareOfHeight);
+    if (right || down) moveTo(panBy(camera, right, down));
   }
   // The same function on every frame of a drag, so that the markers need not render again.
   const latestPress = useRef(pressMarker);
