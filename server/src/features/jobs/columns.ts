@@ -9,10 +9,10 @@ import { toFlag } from '../../platform/database/columns';
 import type { Row } from '../../platform/database/database';
 import { invalidInput } from '../../platform/http/refusal';
 import { toPosition } from '../../platform/nearby/position';
-import { toSearchText } from '../../platform/nearby/words';
+import { type Signature, toSearchText, toSignature } from '../../platform/nearby/words';
 import { locate } from '../postcodes/locate';
 
-type SearchColumn = 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords';
+type SearchColumn = 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords' | keyof Signature;
 
 /** A job without the columns that are worked out from the rest. */
 export type JobFacts = Omit<Row<'jobs'>, SearchColumn>;
@@ -27,12 +27,14 @@ export function withSearchColumns(job: JobFacts): Row<'jobs'> {
   const tickets = requirementsOf(job)
     .flatMap((id) => credentialType(id) ?? [])
     .map(fullName);
+  const allWords = toSearchText([...card, JOB_TYPES[job.jobType], ...tickets, job.description].join(' '));
   return {
     ...job,
     comparablePence: budget.pence,
     comparableUnit: budget.unit,
     cardWords: toSearchText(card.join(' ')),
-    allWords: toSearchText([...card, JOB_TYPES[job.jobType], ...tickets, job.description].join(' ')),
+    allWords,
+    ...toSignature(allWords),
   };
 }
 

@@ -58,7 +58,7 @@ function toSearch(services: Needs, caller: Caller, filters: JobFilters): Search 
     filters: [
       ...choiceFilters(filters),
       ...budgetFilters(filters),
-      ...hasEveryWord(words, filters.q ?? ''),
+      ...hasEveryWord('jobs', words, filters.q ?? ''),
       isCurrent(services),
     ],
   };

@@ -32,6 +32,7 @@ const FIRST_RING_MILES = 4;
 const RING_GROWTH = 3;
 /** Below this, so few of the newest rows are in range that sorting the whole area is quicker. */
 const WIDE_AREA_MILES = 20;
+const LONGEST_WALK_ROWS = 20_000;
 
 /** The filter compares the rounded figure on a card: at 10 miles, 10.4 is in and 10.5 is out. */
 const reachOf = ({ maxMiles }: Search) => maxMiles + 0.5;
@@ -77,9 +78,10 @@ async function findNewest(db: Db, search: Search, { after, count }: Paging): Pro
   if (!search.pin && search.maxMiles >= WIDE_AREA_MILES) {
     // In an empty part of the country the walk would read every row, so it gives up after about as many
     // as the area holds on a busy marketplace: one to the square mile.
+    const patience = Math.min((2 * search.maxMiles) ** 2, LONGEST_WALK_ROWS);
     const { rows } = await sql<Keyset>`select id, ${date} as value from (
         select * from ${table} where ${allOf([search.isIndexed, ...older])}
-        order by ${date} desc, id desc limit ${(2 * search.maxMiles) ** 2}
+        order by ${date} desc, id desc limit ${patience}
       ) as ${table} where ${allOf(matchesWithin(search, reach))}
       order by ${date} desc, id desc limit ${count}`.execute(db);
     if (rows.length === count) return rows;

@@ -1,6 +1,8 @@
 import { type Kysely, sql } from 'kysely';
 import { partOf, primaryKey, refersTo, required } from './columns';
 
+const SIGNATURE = ['sig0', 'sig1', 'sig2', 'sig3', 'sig4', 'sig5', 'sig6', 'sig7'];
+
 /** Held by both search indexes, so that filtering reads no rows. */
 const SEARCHED = [
   'x',
@@ -14,6 +16,7 @@ const SEARCHED = [
   'comparableUnit',
   'comparablePence',
   'businessId',
+  ...SIGNATURE,
 ];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -47,6 +50,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('kitProvided', 'integer', required)
     .addColumn('publishedAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
+    .$call((table) => SIGNATURE.reduce((wider, name) => wider.addColumn(name, 'bigint', required), table))
     .addColumn('cardWords', 'text', required)
     .addColumn('allWords', 'text', required)
     .addColumn('description', 'text', required)

@@ -9,39 +9,41 @@ import type {
   Sector,
 } from '@treejobs/domain/jobs/kinds';
 import type { Position } from '../../nearby/position';
+import type { Signature } from '../../nearby/words';
 import type { Flag, Instant, JsonText } from '../columns';
 
 export interface JobTables {
   /** The position is the pin's, not the postcode's own. */
-  jobs: Position & {
-    id: string;
-    businessId: string;
-    postedBy: string;
-    title: string;
-    description: string;
-    sector: Sector;
-    jobType: JobType;
-    employmentType: EmploymentType;
-    experience: Experience;
-    postcode: string;
-    district: string;
-    startDate: CalendarDay;
-    endDate: CalendarDay | null;
-    budgetPence: number;
-    budgetUnit: BudgetUnit;
-    /** The budget as the filter compares it. */
-    comparablePence: number;
-    comparableUnit: BudgetUnit;
-    places: number;
-    requiredCertTypes: JsonText;
-    kitProvided: Flag;
-    status: JobStatus;
-    publishedAt: Instant | null;
-    createdAt: Instant;
-    /** What text search reads: the first for a free member, the second for one who may see details. */
-    cardWords: string;
-    allWords: string;
-  };
+  jobs: Position &
+    Signature & {
+      id: string;
+      businessId: string;
+      postedBy: string;
+      title: string;
+      description: string;
+      sector: Sector;
+      jobType: JobType;
+      employmentType: EmploymentType;
+      experience: Experience;
+      postcode: string;
+      district: string;
+      startDate: CalendarDay;
+      endDate: CalendarDay | null;
+      budgetPence: number;
+      budgetUnit: BudgetUnit;
+      /** The budget as the filter compares it. */
+      comparablePence: number;
+      comparableUnit: BudgetUnit;
+      places: number;
+      requiredCertTypes: JsonText;
+      kitProvided: Flag;
+      status: JobStatus;
+      publishedAt: Instant | null;
+      createdAt: Instant;
+      /** What text search reads: the first for a free member, the second for one who may see details. */
+      cardWords: string;
+      allWords: string;
+    };
   applications: {
     id: string;
     jobId: string;
