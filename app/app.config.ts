@@ -1,4 +1,12 @@
+import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+
+if (
+  process.env.EAS_BUILD_PROFILE === 'production' &&
+  !existsSync(`${__dirname}/generated/postcodes/OFFICIAL`)
+) {
+  throw new Error('A store build needs official postcode data. See docs/postcodes.md.');
+}
 
 const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GOOGLE_MAPS_ANDROID_KEY };
 

@@ -11,7 +11,7 @@ const NEWTOWN = 'SY16';
 const MAP_FAILED = "The map didn't load, so here is the list.";
 
 const map = (page: Page) => page.getByRole('region', { name: 'Map', exact: true });
-const panel = (page: Page) => page.getByRole('region', { name: 'Jobs at this pin' });
+const panel = (page: Page) => page.getByRole('region', { name: 'jobs at this pin' });
 
 async function postJobs(site: Site, postcodes: Record<string, string>) {
   const hirer = await owner(site);

@@ -11,11 +11,21 @@ export const inDays = (days: number) => addDays(londonDay(Date.now()), days);
 export async function freeMember(site: Site, profile = {}) {
   const email = `${randomUUID()}@example.com`;
   const anyone = createClient({ origin: site.url });
-  const { challengeId } = await anyone('POST /auth/register', { body: { email, password: PASSWORD, acceptTerms: true } });
-  const { token } = await anyone('POST /auth/verify', { body: { challengeId, code: await site.codeSentTo(email) } });
+  const { challengeId } = await anyone('POST /auth/register', {
+    body: { email, password: PASSWORD, acceptTerms: true },
+  });
+  const { token } = await anyone('POST /auth/verify', {
+    body: { challengeId, code: await site.codeSentTo(email) },
+  });
   const api = createClient({ origin: site.url, token });
   const me = await api('PATCH /me', {
-    body: { accountType: 'worker', displayName: 'Wyn Worker', tradeRoles: ['climber'], postcode: 'SY23 1AA', ...profile },
+    body: {
+      accountType: 'worker',
+      displayName: 'Wyn Worker',
+      tradeRoles: ['climber'],
+      postcode: 'SY23 1AA',
+      ...profile,
+    },
   });
   return { ...me, token, api };
 }

@@ -28,7 +28,9 @@ export async function startSite(command: 'serve' | 'demo', settings: Record<stri
   });
 
   async function mailTo(address: string): Promise<{ subject: string; text: string }[]> {
-    const lines = (await readFile(join(dataDir, 'mail.jsonl'), 'utf8').catch(() => '')).split('\n').slice(0, -1);
+    const lines = (await readFile(join(dataDir, 'mail.jsonl'), 'utf8').catch(() => ''))
+      .split('\n')
+      .slice(0, -1);
     return lines.map((line) => JSON.parse(line)).filter(({ to }) => to === address);
   }
 
@@ -37,7 +39,9 @@ export async function startSite(command: 'serve' | 'demo', settings: Record<stri
     mailTo,
     /** The code in the nth email to this address, once that has been sent. */
     async codeSentTo(address: string, nth = 1): Promise<string> {
-      await expect.poll(async () => (await mailTo(address)).length, { intervals: [25] }).toBeGreaterThanOrEqual(nth);
+      await expect
+        .poll(async () => (await mailTo(address)).length, { intervals: [25] })
+        .toBeGreaterThanOrEqual(nth);
       return /\b\d{6}\b/.exec((await mailTo(address))[nth - 1].text)[0];
     },
     async stop() {

@@ -1,4 +1,10 @@
-import { type BrowserContextOptions, test as base, expect, type Page } from '@playwright/test';
+import {
+  type BrowserContextOptions,
+  test as base,
+  expect,
+  type FileChooser,
+  type Page,
+} from '@playwright/test';
 import { type Site, startSite } from './site';
 
 export { expect };
@@ -28,13 +34,15 @@ export const test = base.extend<Fixtures>({
     await use(async (person, path, options) => {
       const localStorage = person ? [{ name: 'treejobs-session', value: person.token }] : [];
       const storageState = { cookies: [], origins: [{ origin: site.url, localStorage }] };
-      const page = await browser.newPage({ baseURL: site.url, storageState, ...options });
+      const page = await (
+        await browser.newContext({ baseURL: site.url, storageState, ...options })
+      ).newPage();
       pages.push(page);
       page.on('pageerror', (error) => crashes.push(error));
       await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => page.context().close()));
     expect(crashes).toEqual([]);
   },
 });
@@ -54,5 +62,30 @@ export async function pick(page: Page, label: string, search: string, option: st
   await button(page, new RegExp(`^${label}:`)).click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('searchbox').fill(search);
-  await sheet.getByRole('radio', { name: option }).or(sheet.getByRole('checkbox', { name: option })).first().click();
+  await sheet
+    .getByRole('radio', { name: option })
+    .or(sheet.getByRole('checkbox', { name: option }))
+    .first()
+    .click();
+}
+
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
+  await chooser.setFiles(file);
+}
+
+export async function signIn(page: Page, email: string, password: string) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export async function signOut(page: Page) {
+  await link(page, 'Me').click();
+  await button(page, /^Sign out/).click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
 }

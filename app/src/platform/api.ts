@@ -44,8 +44,10 @@ export function useApiQuery<Key extends RouteKey>(
   });
 }
 
-type ListKey = { [Key in RouteKey]: ResponseOf<Key> extends Page<unknown> ? Key : never }[RouteKey];
-type ItemOf<Key extends ListKey> = ResponseOf<Key> extends Page<infer Item> ? Item : never;
+export type ListKey = { [Key in RouteKey]: ResponseOf<Key> extends Page<unknown> ? Key : never }[RouteKey];
+export type ItemOf<Key extends ListKey> = { id: string } & (ResponseOf<Key> extends Page<infer Item>
+  ? Item
+  : never);
 
 export function usePagedQuery<Key extends ListKey>(
   key: Key,

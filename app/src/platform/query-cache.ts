@@ -36,8 +36,8 @@ export function createQueryClient(store?: Store): QueryClient {
   return client;
 }
 
-function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] }) {
-  if (!data.pages) return data;
+function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] } | null) {
+  if (!data?.pages) return data;
   return {
     pages: data.pages.slice(0, MAX_SAVED_PAGES),
     pageParams: data.pageParams?.slice(0, MAX_SAVED_PAGES),

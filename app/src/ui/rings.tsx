@@ -9,7 +9,7 @@ function ringPath(ring: number, count: number): string {
   const reach = 45 * age + (count > 4 ? Math.sin(ring * 2.4) * (11 / count) : 0);
   const points = Array.from({ length: POINTS }, (_, step) => {
     const angle = (step / POINTS) * 2 * Math.PI;
-    const distance = reach * (1 + 0.035 * Math.sin(3 * angle + age * 2) + 0.018 * Math.sin(5 * angle + 1));
+    const distance = reach * (1 + 0.022 * Math.sin(3 * angle + age * 2) + 0.01 * Math.sin(5 * angle + 1));
     const drift = 6 * (1 - age);
     return `${(50 - drift + distance * Math.cos(angle)).toFixed(2)} ${(50 + drift + distance * Math.sin(angle)).toFixed(2)}`;
   });

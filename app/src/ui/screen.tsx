@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShowingSavedData } from '@/platform/online';
 import { setPageTitle } from '@/platform/page-title';
@@ -18,6 +18,9 @@ export function goBack(parent: string): void {
   if (router.canGoBack()) router.back();
   else router.replace(parent);
 }
+
+/** The header is canopy green on a phone and plain on a wide screen. */
+export const useHeaderButtonKind = () => (useIsWide() ? 'secondary' : 'onCanopy');
 
 function OfflineBanner() {
   const backgroundColor = useColours().warnTint;
@@ -87,6 +90,8 @@ export function Body({ children, onRefresh }: { children: ReactNode; onRefresh?:
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   return (
     <ScrollView
+      // So that a keyboard can scroll it when nothing inside takes focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       refreshControl={onRefresh && <RefreshControl {...pull} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.body, { paddingBottom }]}

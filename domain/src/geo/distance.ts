@@ -6,6 +6,9 @@ export interface Point {
 export const EARTH_RADIUS_MILES = 3958.7613;
 export const TRAVEL_MILES = { min: 5, max: 200, usual: 50 } as const;
 
+export const NEARBY_SORTS = { nearest: 'Nearest', newest: 'Newest' } as const;
+export type NearbySort = keyof typeof NEARBY_SORTS;
+
 const RADIANS = Math.PI / 180;
 
 export function greatCircleMiles(from: Point, to: Point): number {

@@ -4,19 +4,11 @@ import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { Application } from '../applications/application';
 import { Compliance } from '../credentials/contract';
-import { TRAVEL_MILES } from '../geo/distance';
+import { NearbyFilters, NearbyPaging, Origin, Pins } from '../geo/contract';
 import { MAX_PENCE } from '../money/pence';
 import { postcode } from '../postcodes/contract';
 import { JobCard } from './card';
-import {
-  BUDGET_UNITS,
-  EMPLOYMENT_TYPES,
-  EXPERIENCE_LEVELS,
-  JOB_SORTS,
-  JOB_STATUSES,
-  JOB_TYPES,
-  SECTORS,
-} from './kinds';
+import { BUDGET_UNITS, EMPLOYMENT_TYPES, EXPERIENCE_LEVELS, JOB_STATUSES, JOB_TYPES, SECTORS } from './kinds';
 
 export const JobFields = type({
   title: text({ max: 100, required: 'Give the job a title.' }),
@@ -39,17 +31,7 @@ export const JobFields = type({
 });
 export type JobFields = typeof JobFields.infer;
 
-const Origin = type({
-  /** Where distances are measured from: the caller's home postcode if left out. */
-  'lat?': numeric('lat', -90, 90),
-  'lng?': numeric('lng', -180, 180),
-});
-
-export const JobFilters = Origin.merge({
-  maxMiles: numeric('maxMiles', TRAVEL_MILES.min, TRAVEL_MILES.max, 'whole number').default(
-    TRAVEL_MILES.usual,
-  ),
-  'q?': text({ max: 100 }),
+export const JobFilters = NearbyFilters.merge({
   'sector?': choices('sectors', SECTORS),
   'jobType?': choices('job types', JOB_TYPES),
   'employmentType?': choices('employment types', EMPLOYMENT_TYPES),
@@ -60,16 +42,8 @@ export const JobFilters = Origin.merge({
 });
 export type JobFilters = typeof JobFilters.infer;
 
-export const JobSearch = JobFilters.merge(PageQuery).merge({
-  sort: choice('an order', JOB_SORTS).default('nearest'),
-  /** Only the jobs under one map pin. */
-  'pinLat?': numeric('pinLat', -90, 90),
-  'pinLng?': numeric('pinLng', -180, 180),
-});
+export const JobSearch = JobFilters.merge(NearbyPaging);
 export type JobSearch = typeof JobSearch.infer;
-
-export const JobPin = type({ lat: 'number', lng: 'number', count: 'number.integer' });
-export type JobPin = typeof JobPin.infer;
 
 const ViewedJob = JobCard.merge({ myApplication: Application.or('null') });
 
@@ -119,7 +93,7 @@ export const jobContract = {
     summary: 'Every job that a search finds, counted by map pin',
     access: 'signedIn',
     query: JobFilters,
-    response: type({ items: JobPin.array() }),
+    response: Pins,
   },
   'POST /jobs': {
     summary: 'Post a job, or save it as a draft',

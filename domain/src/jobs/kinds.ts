@@ -50,6 +50,3 @@ export type BudgetUnit = keyof typeof BUDGET_UNITS;
 
 export const JOB_STATUSES = { draft: 'Draft', published: 'Published', closed: 'Closed' } as const;
 export type JobStatus = keyof typeof JOB_STATUSES;
-
-export const JOB_SORTS = { nearest: 'Nearest', newest: 'Newest' } as const;
-export type JobSort = keyof typeof JOB_SORTS;

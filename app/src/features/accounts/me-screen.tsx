@@ -8,9 +8,13 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 import { useMe } from './me';
 import { PersonHeading } from './person-heading';
 import { useSignOut } from './sign-in';
+
+const DATA_CREDIT =
+  'Postcodes contain Ordnance Survey and National Statistics data © Crown copyright and database right, and Royal Mail data © Royal Mail copyright and database right. Place names from GeoNames (CC BY 4.0).';
 
 function BusinessSection({ business, isOwner }: { business: Membership; isOwner: boolean }) {
   const postHref = useGatedHref('postJobs', '/my-jobs/new');
@@ -77,6 +81,7 @@ export function MeScreen() {
             <ListRow icon="signOut" title="Sign out" details={[me.email]} onPress={signOut} />
           </RowGroup>
         </Section>
+        <Text variant="detail">{DATA_CREDIT}</Text>
       </Body>
     </Screen>
   );

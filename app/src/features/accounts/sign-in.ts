@@ -18,7 +18,8 @@ export function useSignOut() {
   const store = useSession()?.store;
   const api = useApi();
   return async () => {
-    const message = 'Unsaved drafts and everything kept for offline use will be removed from this device.';
+    const message =
+      'Drafts, unsent messages and everything kept for offline use will be removed from this device.';
     if (!(await confirm({ title: 'Sign out?', message, yes: 'Sign out', no: 'Stay signed in' }))) return;
     // With no signal the token is still dropped here, and its session ends by going unused.
     void api('POST /auth/sign-out').catch(() => undefined);

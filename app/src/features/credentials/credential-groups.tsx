@@ -1,24 +1,26 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import { CREDENTIAL_CATEGORIES } from '@treejobs/domain/credentials/kinds';
-import { idsOf } from '@treejobs/domain/text/labels';
 import type { ReactElement } from 'react';
 import { RowGroup, Section } from '@/ui/section';
 import { statusToday } from './status';
 
 const URGENCY = { expired: 0, expiring: 1, valid: 2 };
+const ATTENTION = 'Needs attention';
+const REPLACED = 'Replaced';
 
-/** By kind, with what needs attention first in each, and replaced records last of all. */
+function groupOf(credential: Credential): string {
+  if (credential.isReplaced) return REPLACED;
+  return statusToday(credential) === 'valid' ? CREDENTIAL_CATEGORIES[credential.category] : ATTENTION;
+}
+
+/** What needs attention first, then the rest by kind, and replaced records last of all. */
 export function groupCredentials(credentials: Credential[]): { title: string; items: Credential[] }[] {
   const sorted = [...credentials].sort(
     (a, b) => URGENCY[statusToday(a)] - URGENCY[statusToday(b)] || a.label.localeCompare(b.label),
   );
-  return [
-    ...idsOf(CREDENTIAL_CATEGORIES).map((id) => ({
-      title: CREDENTIAL_CATEGORIES[id],
-      items: sorted.filter(({ category, isReplaced }) => category === id && !isReplaced),
-    })),
-    { title: 'Replaced', items: sorted.filter(({ isReplaced }) => isReplaced) },
-  ].filter(({ items }) => items.length > 0);
+  return [ATTENTION, ...Object.values(CREDENTIAL_CATEGORIES), REPLACED]
+    .map((title) => ({ title, items: sorted.filter((credential) => groupOf(credential) === title) }))
+    .filter(({ items }) => items.length > 0);
 }
 
 interface Props {

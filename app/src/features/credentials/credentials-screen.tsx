@@ -6,7 +6,6 @@ import { Body, Screen } from '@/ui/screen';
 import { ListRow } from '@/ui/section';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
-import { CredentialAlerts } from './credential-alerts';
 import { CredentialDetail } from './credential-detail';
 import { CredentialGroups, groupCredentials } from './credential-groups';
 import { useMyCredentials } from './queries';
@@ -42,7 +41,6 @@ export function CredentialsScreen() {
                 empty
               ) : (
                 <>
-                  <CredentialAlerts />
                   <CredentialGroups
                     credentials={credentials}
                     renderRow={(credential) => (
@@ -51,7 +49,11 @@ export function CredentialsScreen() {
                         href={`/credentials/${credential.id}`}
                         {...itemProps(credential.id)}
                         title={credential.label}
-                        details={[...describeDates(credential), !credential.hasScan && 'No scan attached']}
+                        details={[
+                          [...describeDates(credential), ...(credential.hasScan ? [] : ['No scan'])].join(
+                            ' · ',
+                          ),
+                        ]}
                         status={<CredentialTag credential={credential} />}
                       />
                     )}

@@ -1,7 +1,7 @@
 import type { Compliance, Requirement } from '@treejobs/domain/credentials/contract';
 import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
@@ -22,9 +22,10 @@ interface Props {
 }
 
 export function RequirementList({ requirements, isMine }: Props) {
+  const problemsFirst = [...requirements].sort((a, b) => Number(!problemWith(a)) - Number(!problemWith(b)));
   return (
     <RowGroup>
-      {requirements.map((requirement) => {
+      {problemsFirst.map((requirement) => {
         const { type, label, state, credentialId, lapsesBeforeJobEnds, hasScan } = requirement;
         const problem = problemWith(requirement);
         const fixHref = `/credentials/new?${credentialId ? `renews=${credentialId}` : `type=${type}`}`;
@@ -45,6 +46,20 @@ export function RequirementList({ requirements, isMine }: Props) {
         );
       })}
     </RowGroup>
+  );
+}
+
+/** The worker's side of the badge. */
+export function HeldTag({ compliance: { ok, requirements } }: { compliance: Compliance }) {
+  if (requirements.length === 0) return null;
+  const heldCount = requirements.filter(({ state }) => state === 'held').length;
+  const label = ok
+    ? 'You hold everything required'
+    : `You hold ${heldCount} of ${requirements.length} required`;
+  return (
+    <Row>
+      <Tag tone={ok ? 'good' : 'warn'} icon={ok ? 'shield' : 'alert'} label={label} />
+    </Row>
   );
 }
 

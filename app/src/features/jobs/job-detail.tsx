@@ -7,7 +7,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { ApplyFooter } from '@/features/applications/apply-footer';
 import { MyApplicationCard } from '@/features/applications/my-application-card';
-import { RequirementList } from '@/features/credentials/requirements';
+import { HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { CanopyPanel } from '@/ui/canopy-panel';
@@ -69,7 +69,6 @@ function LockedPanel() {
 
 function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
   const { requirements } = job.compliance;
-  const heldCount = requirements.filter(({ state }) => state === 'held').length;
   return (
     <>
       <Details
@@ -96,14 +95,7 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
             ))}
           </RowGroup>
         )}
-        {requirements.length > 0 && !isOurs && (
-          <>
-            <Text variant="detail">
-              You hold {heldCount} of {requirements.length}.
-            </Text>
-            <RequirementList requirements={requirements} isMine />
-          </>
-        )}
+        {requirements.length > 0 && !isOurs && <RequirementList requirements={requirements} isMine />}
       </Section>
     </>
   );
@@ -128,6 +120,7 @@ export function JobDetail({ id }: { id: string }) {
     <>
       <Body onRefresh={query.refetch}>
         <Summary job={job} isOurs={!!ours} />
+        {!job.locked && !ours && <HeldTag compliance={job.compliance} />}
         {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
         {ours && <HirerActions job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}

@@ -1,7 +1,7 @@
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import type { Page } from '@treejobs/domain/api/paging';
 import type { JobCard } from '@treejobs/domain/jobs/card';
-import { useOrigin } from '@/features/postcodes/use-origin';
+import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery } from '@/platform/api';
 
 export function useJob(id: string) {

@@ -35,7 +35,7 @@ interface Props {
 
 const GOOGLE_MAX_ZOOM = 20;
 /** A tapped pin moves clear of the caller's panel: over the bottom on a phone, down the left on a wide screen. */
-const CLEAR_OF_PANEL = { shareOfHeight: 0.33, fromLeft: 460 };
+const CLEAR_OF_PANEL = { shareOfHeight: 0.3, fromLeft: 460 };
 
 /** Clustered pins around a travel circle: on Google Maps where there is a key, otherwise on the outline. */
 export default function PinMap(props: Props) {

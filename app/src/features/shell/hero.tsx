@@ -40,7 +40,7 @@ export function Hero() {
           variant="display"
           colour="onCanopy"
           level={isWide ? undefined : 1}
-          style={isWide && { fontSize: 64, lineHeight: 66 }}
+          style={isWide && { fontSize: 64, lineHeight: 66, marginBottom: space.md }}
         >
           Where tree work{'\n'}gets staffed.
         </Text>

@@ -24,7 +24,8 @@ export function DateField<Values extends FieldValues>({ opensAt = '', hint, ...p
     <TextField
       {...props}
       hint={day ? formatDay(day) : hint}
-      placeholder="DD/MM/YYYY"
+      placeholder="dd/mm/yyyy"
+      style={{ paddingRight: 0, marginRight: -8 }}
       keyboardType="numbers-and-punctuation"
       autoComplete="off"
       after={calendar}

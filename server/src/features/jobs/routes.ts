@@ -1,8 +1,8 @@
 import type { jobContract } from '@treejobs/domain/jobs/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { originOf } from '../../platform/nearby/query';
 import type { Services } from '../../services';
 import { deleteDraft, editJob, postJob } from './edit';
-import { originOf } from './origin';
 import { findPins, searchJobs } from './search';
 import { listOwnJobs, viewJob, viewSavedJob } from './views';
 

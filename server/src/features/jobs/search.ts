@@ -1,19 +1,18 @@
 import type { Page } from '@treejobs/domain/api/paging';
-import { toPin } from '@treejobs/domain/geo/distance';
+import type { Pin } from '@treejobs/domain/geo/contract';
 import type { JobCard } from '@treejobs/domain/jobs/card';
-import type { JobFilters, JobPin, JobSearch } from '@treejobs/domain/jobs/contract';
+import type { JobFilters, JobSearch } from '@treejobs/domain/jobs/contract';
 import { comparableBudget } from '@treejobs/domain/jobs/rules';
 import { expressionBuilder } from 'kysely';
 import type { Tables } from '../../platform/database/database';
-import { readCursor, toPage } from '../../platform/http/cursor';
 import { invalidInput } from '../../platform/http/refusal';
-import { countByPin, findNearby, type Search } from '../../platform/nearby/search';
+import { nearbyPage, requireOrigin } from '../../platform/nearby/query';
+import { countByPin, type Search } from '../../platform/nearby/search';
 import { hasEveryWord } from '../../platform/nearby/words';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { cardsById } from './cards';
 import { IS_PUBLISHED, isCurrent } from './listing';
-import { originOf, pointIn } from './origin';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
 
@@ -40,20 +39,13 @@ function budgetFilters({ minBudgetPence: min, maxBudgetPence: max, budgetUnit }:
 }
 
 function toSearch(services: Needs, caller: Caller, filters: JobFilters): Search {
-  const origin = originOf(filters, caller);
-  if (!origin) {
-    throw invalidInput({
-      field: 'lat',
-      message: 'Add your home postcode to your profile, or share your location, to find jobs near you.',
-    });
-  }
   // Matching locked text would let a free member read it a word at a time.
   const words = caller.features.includes('jobDetails') ? 'allWords' : 'cardWords';
   return {
     table: 'jobs',
     dateColumn: 'publishedAt',
     isIndexed: IS_PUBLISHED,
-    origin,
+    origin: requireOrigin(filters, caller),
     maxMiles: filters.maxMiles,
     filters: [
       ...choiceFilters(filters),
@@ -64,18 +56,11 @@ function toSearch(services: Needs, caller: Caller, filters: JobFilters): Search 
   };
 }
 
-export async function searchJobs(services: Needs, caller: Caller, query: JobSearch): Promise<Page<JobCard>> {
-  const pin = pointIn(query, 'pinLat', 'pinLng');
-  const search = { ...toSearch(services, caller, query), pin: pin && toPin(pin) };
-  const paging = { after: readCursor(query.cursor), count: query.limit + 1 };
-  const found = await findNearby(services.db, search, query.sort, paging);
-
-  const { items, nextCursor } = toPage(found, query.limit, ({ value }) => value);
-  const ids = items.map(({ id }) => id);
-  const cards = await cardsById(services.db, ids, search.origin);
-  return { items: ids.flatMap((id) => cards.get(id) ?? []), nextCursor };
+export function searchJobs(services: Needs, caller: Caller, query: JobSearch): Promise<Page<JobCard>> {
+  const search = toSearch(services, caller, query);
+  return nearbyPage(services.db, search, query, (ids) => cardsById(services.db, ids, search.origin));
 }
 
-export function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<JobPin[]> {
+export function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<Pin[]> {
   return countByPin(services.db, toSearch(services, caller, filters));
 }

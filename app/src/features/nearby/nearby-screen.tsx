@@ -1,0 +1,178 @@
+import type { RequestOf } from '@treejobs/domain/api/client';
+import { NEARBY_SORTS, type NearbySort } from '@treejobs/domain/geo/distance';
+import { optionsOf } from '@treejobs/domain/text/labels';
+import { pluralOf } from '@treejobs/domain/text/plural';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ListKey, usePagedQuery } from '@/platform/api';
+import { useDebounced } from '@/platform/use-debounced';
+import { usePreference } from '@/platform/use-preference';
+import { Button } from '@/ui/button';
+import { SearchInput } from '@/ui/input';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { Screen, useHeaderButtonKind } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { SplitView, useSelection } from '@/ui/split-view';
+import { space, useIsWide } from '@/ui/theme';
+import { NothingNearby } from './nothing-nearby';
+import { OriginControl } from './origin-control';
+import { ResultsMap } from './results-map';
+import type { Search, Subject } from './subject';
+import { useOrigin } from './use-origin';
+
+export interface Filtering {
+  maxMiles: number;
+  /** The other filters, as the list route takes them. */
+  query: object;
+  count: number;
+  travel(maxMiles: number): void;
+  clear(): void;
+  renderSheet(close: () => void): ReactElement;
+}
+
+interface ResultsProps<Key extends ListKey> {
+  subject: Subject<Key>;
+  search: Search & { sort?: NearbySort };
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+function Results<Key extends ListKey>({ subject, search, header, empty }: ResultsProps<Key>) {
+  const request = { query: search } as unknown as RequestOf<Key>;
+  const query = usePagedQuery(subject.listRoute, request, { isSaved: !search.q, meanwhile: 'previous' });
+  const { selectedId, itemProps } = useSelection(query.data);
+  return (
+    <SplitView detail={selectedId && subject.renderDetail(selectedId)}>
+      <PagedList
+        query={query}
+        topFor={JSON.stringify(search)}
+        header={header}
+        empty={empty}
+        renderItem={(item) => subject.renderCard(item, itemProps(item.id))}
+      />
+    </SplitView>
+  );
+}
+
+interface Props<Key extends ListKey> {
+  title: string;
+  parent?: string;
+  subject: Subject<Key>;
+  filtering: Filtering;
+  /** Adding one of these, for those who may. */
+  create?: { short: string; label: string; href: string };
+  /** More buttons beside the title. */
+  action?: ReactNode;
+  /** Above the results. */
+  top?: ReactNode;
+}
+
+/** The one search by distance: text, filters, order, an endless list and a map. */
+export function NearbyScreen<Key extends ListKey>({
+  title,
+  parent,
+  subject,
+  filtering,
+  create,
+  action,
+  top,
+}: Props<Key>) {
+  const origin = useOrigin();
+  const isWide = useIsWide();
+  const kind = useHeaderButtonKind();
+  const [sort, setSort] = usePreference<NearbySort>(`sort/${subject.noun}`, 'nearest');
+  const [view, setView] = useState<'list' | 'map' | 'mapFailed'>('list');
+  const [isFiltering, setFiltering] = useState(false);
+  const [typed, setTyped] = useState('');
+
+  const { maxMiles, count } = filtering;
+  const search = { ...filtering.query, ...origin.point, maxMiles, q: useDebounced(typed.trim()) };
+  const isMap = view === 'map';
+
+  const actions = (
+    <Row>
+      {action}
+      {create && (
+        <Button
+          kind="primary"
+          icon="plus"
+          iconOnly={!isWide && !!action}
+          label={create.short}
+          aria-label={create.label}
+          href={create.href}
+        />
+      )}
+      {subject.pinsRoute && (
+        <Button
+          kind={kind}
+          icon={isMap ? 'list' : 'map'}
+          iconOnly={!isWide && !!action && !!create}
+          label={isMap ? 'List' : 'Map'}
+          onPress={() => setView(isMap ? 'list' : 'map')}
+        />
+      )}
+    </Row>
+  );
+  const toolbar = (
+    <Row style={{ paddingBottom: space.xs }}>
+      <Column grow>
+        <SearchInput label={`Search ${pluralOf(subject.noun)}`} value={typed} onChangeText={setTyped} />
+      </Column>
+      <Button
+        kind={kind}
+        icon="filter"
+        label={count > 0 ? `Filters (${count})` : 'Filters'}
+        onPress={() => setFiltering(true)}
+      />
+    </Row>
+  );
+  const header = (
+    <Column gap="md">
+      {top}
+      {view === 'mapFailed' && <Notice tone="warn" message="The map didn't load, so here is the list." />}
+      <OriginControl origin={origin} maxMiles={maxMiles}>
+        {subject.hasNewest && (
+          <Segmented label="Order" options={optionsOf(NEARBY_SORTS)} value={sort} onChange={setSort} />
+        )}
+      </OriginControl>
+    </Column>
+  );
+
+  function clearSearch() {
+    setTyped('');
+    filtering.clear();
+  }
+  const empty = (
+    <NothingNearby
+      subject={subject}
+      origin={origin}
+      maxMiles={maxMiles}
+      onTravel={filtering.travel}
+      onClear={search.q || count > 0 ? clearSearch : undefined}
+    >
+      {create && <Button kind="primary" label={create.label} href={create.href} />}
+    </NothingNearby>
+  );
+
+  return (
+    <Screen title={title} parent={parent} action={actions} toolbar={toolbar}>
+      {isMap && subject.pinsRoute ? (
+        <ResultsMap
+          subject={subject}
+          pinsRoute={subject.pinsRoute}
+          search={search}
+          onUnavailable={() => setView('mapFailed')}
+        />
+      ) : (
+        <Results
+          subject={subject}
+          search={subject.hasNewest ? { ...search, sort } : search}
+          header={header}
+          empty={empty}
+        />
+      )}
+      {isFiltering && filtering.renderSheet(() => setFiltering(false))}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import type { Origin } from './use-origin';
+
+/** Says where distances are measured from, and switches between home and the device. */
+export function OriginControl({
+  origin,
+  maxMiles,
+  children,
+}: {
+  origin: Origin;
+  maxMiles: number;
+  children: ReactNode;
+}) {
+  const { isDevice } = origin;
+  return (
+    <>
+      {origin.wasDenied && (
+        <Notice
+          tone="info"
+          message="We couldn't get your location, so distances are from your home postcode."
+        />
+      )}
+      <Row wrap>
+        <Row style={{ flexGrow: 1, flexBasis: 150 }}>
+          <Button
+            iconOnly
+            icon={isDevice ? 'home' : 'locate'}
+            label={isDevice ? 'Use my home postcode' : 'Use my location'}
+            isBusy={origin.isLocating}
+            onPress={isDevice ? origin.switchToHome : origin.switchToDevice}
+          />
+          <Text variant="detail">
+            Within {maxMiles} miles{'\n'}of <Text variant="label">{origin.name}</Text>
+          </Text>
+        </Row>
+        {children}
+      </Row>
+    </>
+  );
+}

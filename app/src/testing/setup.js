@@ -1,0 +1,19 @@
+/** Stand-ins for the native modules alone. Requests go to a real server. */
+import { runInThisContext } from 'node:vm';
+import '@shopify/flash-list/jestSetup';
+
+// Expo's own fetch is native code, so Node's takes its place.
+Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch'), writable: true });
+
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return { getItem: (key) => items.get(key) ?? null, setItem: (key, value) => items.set(key, value) };
+});
