@@ -10,6 +10,8 @@ if (
 
 const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GOOGLE_MAPS_ANDROID_KEY };
 
+const CAMERA_USE = "Scan a contact's QR code, and photograph certificates, kit and work.";
+
 const config: ExpoConfig = {
   name: 'Tree Jobs',
   slug: 'treejobs',
@@ -19,15 +21,18 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'uk.treejobs.app', supportsTablet: true },
   android: { package: 'uk.treejobs.app' },
   web: { output: 'single' },
-  extra: { hasGoogleMapsKey: { ios: Boolean(mapsKeys.ios), android: Boolean(mapsKeys.android) } },
+  extra: {
+    eas: { projectId: process.env.EAS_PROJECT_ID },
+    hasGoogleMapsKey: { ios: Boolean(mapsKeys.ios), android: Boolean(mapsKeys.android) },
+  },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a profile photo or a picture of a certificate.',
-        cameraPermission: 'Take a profile photo or a picture of a certificate.',
+        photosPermission: 'Choose photos of your certificates, your kit and your work.',
+        cameraPermission: CAMERA_USE,
         microphonePermission: false,
       },
     ],
@@ -40,6 +45,8 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKeys.ios, androidGoogleMapsApiKey: mapsKeys.android }],
+    ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false }],
+    'expo-notifications',
     '@react-native-community/datetimepicker',
   ],
 };

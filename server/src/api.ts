@@ -6,15 +6,35 @@ import { applicationRelations } from './features/applications/relations';
 import { applicationHandlers } from './features/applications/routes';
 import { businessRelations } from './features/businesses/relations';
 import { businessHandlers } from './features/businesses/routes';
+import { connectionRelations } from './features/connections/relations';
+import { connectionHandlers } from './features/connections/routes';
+import { cpdRelations } from './features/cpd/relations';
+import { cpdHandlers } from './features/cpd/routes';
 import { credentialRelations } from './features/credentials/relations';
 import { credentialHandlers } from './features/credentials/routes';
+import { directoryRelations } from './features/directory/relations';
+import { directoryHandlers } from './features/directory/routes';
 import { entitlementHandlers } from './features/entitlements/routes';
 import { jobRelations } from './features/jobs/relations';
 import { jobHandlers } from './features/jobs/routes';
+import { listingRelations } from './features/listings/relations';
+import { listingHandlers } from './features/listings/routes';
 import { mediaRelations } from './features/media/relations';
 import { mediaHandlers } from './features/media/routes';
+import { messageRelations } from './features/messages/relations';
+import { messageHandlers } from './features/messages/routes';
+import { notificationRelations } from './features/notifications/relations';
+import { notificationHandlers } from './features/notifications/routes';
 import { postcodeHandlers } from './features/postcodes/routes';
+import { postRelations } from './features/posts/relations';
+import { postHandlers } from './features/posts/routes';
+import { ratingRelations } from './features/ratings/relations';
+import { ratingHandlers } from './features/ratings/routes';
 import { siteHandlers } from './features/site/routes';
+import { teamRelations } from './features/teams/relations';
+import { teamHandlers } from './features/teams/routes';
+import { tipSiteRelations } from './features/tip-sites/relations';
+import { tipSiteHandlers } from './features/tip-sites/routes';
 import { isProduction } from './platform/config';
 import { mountContract } from './platform/http/mount';
 import type { Services } from './services';
@@ -30,6 +50,16 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...credentialRelations(services),
       ...jobRelations(services),
       ...applicationRelations(services),
+      ...notificationRelations(services),
+      ...cpdRelations(services),
+      ...teamRelations(services),
+      ...directoryRelations(services),
+      ...ratingRelations(services),
+      ...connectionRelations(services),
+      ...listingRelations(services),
+      ...messageRelations(services),
+      ...tipSiteRelations(services),
+      ...postRelations(services),
     }),
     handlers: {
       ...siteHandlers(services),
@@ -41,6 +71,16 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...credentialHandlers(services),
       ...jobHandlers(services),
       ...applicationHandlers(services),
+      ...notificationHandlers(services),
+      ...cpdHandlers(services),
+      ...teamHandlers(services),
+      ...directoryHandlers(services),
+      ...ratingHandlers(services),
+      ...connectionHandlers(services),
+      ...listingHandlers(services),
+      ...messageHandlers(services),
+      ...tipSiteHandlers(services),
+      ...postHandlers(services),
     },
   });
 }

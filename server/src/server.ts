@@ -1,12 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { mountApi } from './api';
-import { sweepAccounts } from './features/accounts/sweep';
-import { type Clock, HOUR_MS } from './platform/clock';
+import { startBackground } from './background';
+import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { createApp } from './platform/http/app';
-import { mailTasks } from './platform/mail/tasks';
-import { startTaskRunner } from './platform/tasks/runner';
 import { urlOf } from './platform/this-machine';
 import { openServices, type Services } from './services';
 
@@ -24,17 +22,13 @@ export interface Surroundings {
 export async function startServer(config: Config, { clock, log, print, beforeListening }: Surroundings) {
   const services = await openServices(config, clock, log);
   const app = await createApp(services);
-  const tasks = startTaskRunner(services, mailTasks(services, print));
+  const tasks = await startBackground(services, print);
   // By the time that a request is answered, the tasks that it queued have been committed.
   app.addHook('onResponse', async ({ method }) => {
     if (method !== 'GET') tasks.wake();
   });
 
-  const sweep = () => sweepAccounts(services).catch((err: unknown) => log.error({ err }, 'Sweep failed'));
-  const sweeps = setInterval(sweep, HOUR_MS);
-
   async function stop() {
-    clearInterval(sweeps);
     const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     // Node would keep a connection open after answering its last request.
     const hangUps = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -47,7 +41,6 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
 
   try {
     await mountApi(app, services);
-    await sweep();
     await beforeListening?.(services);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {

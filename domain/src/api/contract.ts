@@ -1,12 +1,22 @@
 import { accountContract } from '../accounts/contract';
 import { applicationContract } from '../applications/contract';
 import { businessContract } from '../businesses/contract';
+import { connectionContract } from '../connections/contract';
+import { cpdContract } from '../cpd/contract';
 import { credentialContract } from '../credentials/contract';
+import { directoryContract } from '../directory/contract';
 import { entitlementContract } from '../entitlements/contract';
 import { jobContract } from '../jobs/contract';
+import { listingContract } from '../listings/contract';
 import { mediaContract } from '../media/contract';
+import { messageContract } from '../messages/contract';
+import { notificationContract } from '../notifications/contract';
 import { postcodeContract } from '../postcodes/contract';
+import { postContract } from '../posts/contract';
+import { ratingContract } from '../ratings/contract';
 import { siteContract } from '../site/contract';
+import { teamContract } from '../teams/contract';
+import { tipSiteContract } from '../tip-sites/contract';
 
 /** Every route of the API. Validation, the access gate, the typed client and OpenAPI all read this. */
 export const contract = {
@@ -19,6 +29,16 @@ export const contract = {
   ...credentialContract,
   ...jobContract,
   ...applicationContract,
+  ...notificationContract,
+  ...cpdContract,
+  ...teamContract,
+  ...directoryContract,
+  ...ratingContract,
+  ...connectionContract,
+  ...listingContract,
+  ...messageContract,
+  ...tipSiteContract,
+  ...postContract,
 };
 
 export type Contract = typeof contract;

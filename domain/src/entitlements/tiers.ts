@@ -21,8 +21,14 @@ export const FEATURES = {
   jobDetails: { tier: 'subscriber', action: 'see full job details', isWorkSeeking: true },
   apply: { tier: 'subscriber', action: 'apply for jobs', isWorkSeeking: true },
   trackCredentials: { tier: 'subscriber', action: 'track credentials', isWorkSeeking: true },
+  messageHirers: { tier: 'subscriber', action: 'message hirers', isWorkSeeking: true },
+  messaging: { tier: 'subscriber', action: 'send messages' },
+  connections: { tier: 'subscriber', action: 'make connections' },
+  sellKit: { tier: 'subscriber', action: 'list kit' },
   postJobs: { tier: 'business', action: 'post jobs' },
   manageApplicants: { tier: 'business', action: 'manage applicants' },
+  manageTeam: { tier: 'business', action: 'run a team' },
+  businessCredentials: { tier: 'business', action: "keep a business's credentials" },
 } as const satisfies Record<string, FeatureRule>;
 export type Feature = keyof typeof FEATURES;
 

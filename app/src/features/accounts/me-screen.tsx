@@ -1,11 +1,11 @@
 import type { Membership } from '@treejobs/domain/businesses/contract';
-import { PERMISSIONS } from '@treejobs/domain/businesses/permissions';
-import { idsOf } from '@treejobs/domain/text/labels';
 import { CredentialAlerts } from '@/features/credentials/credential-alerts';
 import { PlanPanel } from '@/features/entitlements/plan-panel';
 import { useGatedHref } from '@/features/entitlements/queries';
+import { useUnreadNotifications } from '@/features/notifications/unread';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/layout';
+import { CountBadge } from '@/ui/count-badge';
+import { Card, Row } from '@/ui/layout';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -16,9 +16,8 @@ import { useSignOut } from './sign-in';
 const DATA_CREDIT =
   'Postcodes contain Ordnance Survey and National Statistics data © Crown copyright and database right, and Royal Mail data © Royal Mail copyright and database right. Place names from GeoNames (CC BY 4.0).';
 
-function BusinessSection({ business, isOwner }: { business: Membership; isOwner: boolean }) {
+function BusinessSection({ business }: { business: Membership }) {
   const postHref = useGatedHref('postJobs', '/my-jobs/new');
-  const granted = idsOf(PERMISSIONS).flatMap((id) => (business.permissions[id] ? [PERMISSIONS[id]] : []));
   return (
     <Section title={business.name}>
       <RowGroup>
@@ -29,15 +28,12 @@ function BusinessSection({ business, isOwner }: { business: Membership; isOwner:
           href="/my-jobs"
         />
         {business.permissions.postJobs && <ListRow icon="plus" title="Post a job" href={postHref} />}
-        {isOwner ? (
-          <ListRow icon="business" title="Business name" href="/business" />
-        ) : (
-          <ListRow
-            icon="people"
-            title="Team member"
-            details={[`Your permissions: ${granted.join(', ') || 'none yet'}`]}
-          />
-        )}
+        <ListRow
+          icon="business"
+          title="Business hub"
+          details={['Team, credentials and business card']}
+          href="/business"
+        />
       </RowGroup>
     </Section>
   );
@@ -45,16 +41,28 @@ function BusinessSection({ business, isOwner }: { business: Membership; isOwner:
 
 export function MeScreen() {
   const me = useMe();
+  const unread = useUnreadNotifications();
   const signOut = useSignOut();
   return (
     <Screen title="Me">
       <Body>
         <Card>
           <PersonHeading person={{ ...me, displayName: me.displayName ?? '' }} isLarge />
-          <Button icon="edit" label="Edit profile" href="/profile" />
+          <Row wrap>
+            <Button grow icon="edit" label="Edit profile" href="/profile" />
+            <Button grow label="Public profile" href={`/people/${me.id}`} />
+          </Row>
         </Card>
+        <RowGroup>
+          <ListRow
+            icon="bell"
+            title="Notifications"
+            status={<CountBadge count={unread} />}
+            href="/notifications"
+          />
+        </RowGroup>
         <PlanPanel />
-        {me.business && <BusinessSection business={me.business} isOwner={me.business.ownerId === me.id} />}
+        {me.business && <BusinessSection business={me.business} />}
         <Section title="My work">
           <RowGroup>
             <ListRow
@@ -65,6 +73,8 @@ export function MeScreen() {
               href="/credentials"
             />
             <ListRow icon="applications" title="My applications" href="/applications" />
+            <ListRow icon="learn" title="CPD log" href="/cpd" />
+            <ListRow icon="chipper" title="My listings" href="/listings/mine" />
             {!me.business && (
               <ListRow
                 icon="business"
@@ -75,8 +85,20 @@ export function MeScreen() {
             )}
           </RowGroup>
         </Section>
+        <Section title="People">
+          <RowGroup>
+            <ListRow icon="contact" title="Connections" href="/connections" />
+            <ListRow
+              icon="search"
+              title="Directory"
+              details={['Find workers and businesses']}
+              href="/directory"
+            />
+          </RowGroup>
+        </Section>
         <Section title="Account">
           <RowGroup>
+            <ListRow icon="bell" title="Notification settings" href="/notifications/settings" />
             <ListRow icon="key" title="Change password" href="/password" />
             <ListRow icon="signOut" title="Sign out" details={[me.email]} onPress={signOut} />
           </RowGroup>

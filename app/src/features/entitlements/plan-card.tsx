@@ -10,9 +10,15 @@ import { Text } from '@/ui/text';
 const BENEFITS: Record<Feature, string> = {
   jobDetails: 'Every job in full, marked against your tickets',
   apply: 'Apply for as many jobs as you like',
-  trackCredentials: 'Tickets, insurance and kit in one place, with scans',
+  trackCredentials: 'Tickets, insurance, kit and CPD, with reminders',
+  messageHirers: 'Talk to hirers directly',
+  messaging: 'Chat that holds up on one bar of signal',
+  connections: 'Swap contacts with a QR code',
+  sellKit: 'Hire out or sell your kit',
   postJobs: 'Unlimited job posts',
   manageApplicants: 'See who complies, open their scans, and take them on',
+  manageTeam: 'Team accounts, with permissions for each member',
+  businessCredentials: 'Your insurance and accreditations, shown on every job',
 };
 
 const AUDIENCE = {

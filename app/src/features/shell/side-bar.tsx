@@ -2,6 +2,9 @@ import type { Me } from '@treejobs/domain/accounts/contract';
 import { router, usePathname } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadMessages } from '@/features/messages/unread';
+import { useUnreadNotifications } from '@/features/notifications/unread';
+import { CountBadge, withUnread } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -11,12 +14,17 @@ import { type Destination, TABS } from './tabs';
 import { Wordmark } from './wordmark';
 
 const PERSONAL: Destination[] = [
+  { href: '/notifications', label: 'Notifications', icon: 'bell' },
+  { href: '/directory', label: 'Directory', icon: 'search' },
   { href: '/applications', label: 'My applications', icon: 'applications' },
   { href: '/credentials', label: 'Credentials', icon: 'ticket' },
 ];
-const BUSINESS: Destination[] = [{ href: '/my-jobs', label: 'My jobs', icon: 'posts' }];
+const BUSINESS: Destination[] = [
+  { href: '/my-jobs', label: 'My jobs', icon: 'posts' },
+  { href: '/business', label: 'Business hub', icon: 'business' },
+];
 
-function SideLink({ href, label, icon }: Destination) {
+function SideLink({ href, label, icon, unread = 0 }: Destination & { unread?: number }) {
   const isCurrent = `${usePathname()}/`.startsWith(`${href}/`);
   const backgroundColor = useColours().hiVis;
   const ink = isCurrent ? 'onHiVis' : 'onCanopy';
@@ -30,6 +38,7 @@ function SideLink({ href, label, icon }: Destination) {
     <Tappable
       href={href}
       onPress={open}
+      aria-label={withUnread(label, unread)}
       aria-current={isCurrent ? 'page' : undefined}
       style={[styles.link, isCurrent && { backgroundColor }]}
     >
@@ -37,12 +46,17 @@ function SideLink({ href, label, icon }: Destination) {
       <Text variant="strong" colour={ink}>
         {label}
       </Text>
+      <CountBadge count={unread} style={{ marginLeft: 'auto' }} />
     </Tappable>
   );
 }
 
 export function SideBar({ me }: { me: Me }) {
   const { canopy, canopyRaised } = useColours();
+  const unread: Record<string, number> = {
+    '/messages': useUnreadMessages(),
+    '/notifications': useUnreadNotifications(),
+  };
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View role="navigation" aria-label="Main" style={{ width: 232, backgroundColor: canopy, paddingTop }}>
@@ -51,11 +65,11 @@ export function SideBar({ me }: { me: Me }) {
           <Wordmark />
         </View>
         {TABS.map((tab) => (
-          <SideLink key={tab.href} {...tab} />
+          <SideLink key={tab.href} {...tab} unread={unread[tab.href]} />
         ))}
         <View style={{ height: 1, margin: space.md, backgroundColor: canopyRaised }} />
         {[...(me.business ? BUSINESS : []), ...PERSONAL].map((shortcut) => (
-          <SideLink key={shortcut.href} {...shortcut} />
+          <SideLink key={shortcut.href} {...shortcut} unread={unread[shortcut.href]} />
         ))}
       </ScrollView>
       <DemoStrip />

@@ -5,6 +5,9 @@ import { lazy, Suspense, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { MeContext } from '@/features/accounts/me';
 import { useRefreshOnPlanChange } from '@/features/entitlements/queries';
+import { useLiveConnection } from '@/features/messages/use-live-connection';
+import { usePush } from '@/features/notifications/use-push';
+import { useOfflineReadiness } from '@/features/offline/use-offline-readiness';
 import { useApiQuery } from '@/platform/api';
 import { createQueryClient, saveQueries } from '@/platform/query-cache';
 import { useSession, wasSessionEndedAtom } from '@/platform/session';
@@ -21,6 +24,9 @@ function Shell() {
   const query = useApiQuery('GET /me', {}, { isSaved: true });
   const isWide = useIsWide();
   useRefreshOnPlanChange();
+  useLiveConnection();
+  usePush();
+  useOfflineReadiness();
 
   const me = query.data;
   if (!me) {

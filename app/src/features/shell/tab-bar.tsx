@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadMessages } from '@/features/messages/unread';
+import { useUnreadNotifications } from '@/features/notifications/unread';
+import { CountBadge, withUnread } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -10,6 +13,10 @@ import { TABS } from './tabs';
 
 export function TabBar({ currentHref }: { currentHref: string }) {
   const { surface, line, hiVis } = useColours();
+  const unread: Record<string, number> = {
+    '/messages': useUnreadMessages(),
+    '/me': useUnreadNotifications(),
+  };
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <View role="navigation" aria-label="Main" style={{ backgroundColor: surface, paddingBottom }}>
@@ -23,11 +30,13 @@ export function TabBar({ currentHref }: { currentHref: string }) {
               href={href}
               onPress={() => router.navigate(href)}
               aria-current={isCurrent ? 'page' : undefined}
+              aria-label={withUnread(label, unread[href] ?? 0)}
               accessibilityState={{ selected: isCurrent }}
               style={styles.tab}
             >
               <View style={[styles.marker, isCurrent && { backgroundColor: hiVis }]}>
                 <Icon name={icon} size={22} colour={isCurrent ? 'onHiVis' : 'inkSoft'} />
+                <CountBadge count={unread[href] ?? 0} style={styles.badge} />
               </View>
               <Text
                 variant="tab"
@@ -48,5 +57,6 @@ export function TabBar({ currentHref }: { currentHref: string }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  badge: { position: 'absolute', top: -2, left: 30 },
   marker: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.md },
 });

@@ -1,36 +1,33 @@
 /**
- * The only module of the app that loads arktype. Forms import it on demand, which keeps the
- * validators in one chunk of their own and out of the first screen's bundle.
+ * The only way into arktype from the app. Forms import this on demand, which keeps the validators in one
+ * chunk of their own and out of the first screen's bundle. Nothing else imports a feature's `form-schemas`.
  */
-import {
-  ForgottenPassword,
-  PasswordChange,
-  PasswordReset,
-  Profile,
-  Registration,
-  SignIn,
-  Verification,
-} from '@treejobs/domain/accounts/contract';
-import { typedPounds } from '@treejobs/domain/api/fields';
-import { ApplicationMessage, CancelReason } from '@treejobs/domain/applications/contract';
-import { BusinessName } from '@treejobs/domain/businesses/contract';
-import { CredentialFields } from '@treejobs/domain/credentials/contract';
-import { JobFields } from '@treejobs/domain/jobs/contract';
+import { formSchemas as accounts } from '@/features/accounts/form-schemas';
+import { formSchemas as applications } from '@/features/applications/form-schemas';
+import { formSchemas as businesses } from '@/features/businesses/form-schemas';
+import { formSchemas as connections } from '@/features/connections/form-schemas';
+import { formSchemas as cpd } from '@/features/cpd/form-schemas';
+import { formSchemas as credentials } from '@/features/credentials/form-schemas';
+import { formSchemas as jobs } from '@/features/jobs/form-schemas';
+import { formSchemas as listings } from '@/features/listings/form-schemas';
+import { formSchemas as posts } from '@/features/posts/form-schemas';
+import { formSchemas as ratings } from '@/features/ratings/form-schemas';
+import { formSchemas as teams } from '@/features/teams/form-schemas';
+import { formSchemas as tipSites } from '@/features/tip-sites/form-schemas';
 
 export const schemas = {
-  Registration,
-  SignIn,
-  Verification,
-  ForgottenPassword,
-  PasswordReset,
-  PasswordChange,
-  /** The business's name is in the form only while one is being started. */
-  Profile: Profile.merge(BusinessName.partial()),
-  BusinessName,
-  ApplicationMessage,
-  CancelReason,
-  Credential: CredentialFields,
-  Job: JobFields.merge({ budgetPence: typedPounds }),
+  ...accounts,
+  ...businesses,
+  ...applications,
+  ...credentials,
+  ...jobs,
+  ...cpd,
+  ...teams,
+  ...ratings,
+  ...connections,
+  ...listings,
+  ...tipSites,
+  ...posts,
 };
 
 export type SchemaName = keyof typeof schemas;

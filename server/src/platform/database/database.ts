@@ -5,11 +5,35 @@ import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { AccountTables } from './tables/accounts';
+import type { ConnectionTables } from './tables/connections';
+import type { CpdTables } from './tables/cpd';
 import type { CredentialTables } from './tables/credentials';
+import type { DirectoryTables } from './tables/directory';
 import type { JobTables } from './tables/jobs';
+import type { ListingTables } from './tables/listings';
+import type { MessageTables } from './tables/messages';
+import type { NotificationTables } from './tables/notifications';
+import type { PostTables } from './tables/posts';
+import type { RatingTables } from './tables/ratings';
 import type { TaskTables } from './tables/tasks';
+import type { TeamTables } from './tables/teams';
+import type { TipSiteTables } from './tables/tip-sites';
 
-export interface Tables extends TaskTables, AccountTables, CredentialTables, JobTables {}
+export interface Tables
+  extends TaskTables,
+    AccountTables,
+    CredentialTables,
+    JobTables,
+    NotificationTables,
+    CpdTables,
+    TeamTables,
+    DirectoryTables,
+    RatingTables,
+    ConnectionTables,
+    ListingTables,
+    MessageTables,
+    TipSiteTables,
+    PostTables {}
 
 /**
  * The database or a transaction on it. Inside a transaction use only its handle: SQLite has one
@@ -33,8 +57,12 @@ export async function openDatabase(
   return db;
 }
 
+type LockableTable = {
+  [Table in keyof Tables]: Tables[Table] extends { id: string; createdAt: number } ? Table : never;
+}[keyof Tables];
+
 /** Holds a row until the transaction ends. It is a write because SQLite has no FOR UPDATE. */
-export async function lockRow(trx: Db, table: 'users' | 'businesses' | 'jobs', id: string): Promise<void> {
+export async function lockRow(trx: Db, table: LockableTable, id: string): Promise<void> {
   await trx
     .updateTable(table)
     .set((row) => ({ createdAt: row.ref('createdAt') }))

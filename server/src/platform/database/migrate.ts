@@ -3,6 +3,16 @@ import * as tasks from './migrations/0001-tasks';
 import * as accounts from './migrations/0002-accounts';
 import * as credentials from './migrations/0003-credentials';
 import * as jobs from './migrations/0004-jobs';
+import * as notifications from './migrations/0005-notifications';
+import * as cpd from './migrations/0006-cpd';
+import * as teams from './migrations/0007-teams';
+import * as directory from './migrations/0008-directory';
+import * as ratings from './migrations/0009-ratings';
+import * as connections from './migrations/0010-connections';
+import * as listings from './migrations/0011-listings';
+import * as messages from './migrations/0012-messages';
+import * as tipSites from './migrations/0013-tip-sites';
+import * as posts from './migrations/0014-posts';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -10,6 +20,16 @@ const MIGRATIONS = {
   '0002-accounts': accounts,
   '0003-credentials': credentials,
   '0004-jobs': jobs,
+  '0005-notifications': notifications,
+  '0006-cpd': cpd,
+  '0007-teams': teams,
+  '0008-directory': directory,
+  '0009-ratings': ratings,
+  '0010-connections': connections,
+  '0011-listings': listings,
+  '0012-messages': messages,
+  '0013-tip-sites': tipSites,
+  '0014-posts': posts,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {

@@ -1,0 +1,3 @@
+import { BusinessName } from '@treejobs/domain/businesses/contract';
+
+export const formSchemas = { BusinessName };

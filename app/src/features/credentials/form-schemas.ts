@@ -1,0 +1,3 @@
+import { CredentialFields } from '@treejobs/domain/credentials/contract';
+
+export const formSchemas = { Credential: CredentialFields };

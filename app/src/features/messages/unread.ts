@@ -1,0 +1,1 @@
+export const useUnreadMessages = (): number => 0; // UNWRITTEN

@@ -1,0 +1,1 @@
+export function useLiveConnection(): void {} // UNWRITTEN

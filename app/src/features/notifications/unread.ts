@@ -1,0 +1,1 @@
+export const useUnreadNotifications = (): number => 0; // UNWRITTEN

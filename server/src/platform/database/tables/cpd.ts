@@ -1,0 +1,1 @@
+export type CpdTables = Record<never, never>; // UNWRITTEN

@@ -1,0 +1,1 @@
+export type ListingTables = Record<never, never>; // UNWRITTEN

@@ -1,0 +1,1 @@
+export type TipSiteTables = Record<never, never>; // UNWRITTEN
