@@ -29,7 +29,11 @@ function project(platform) {
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transform: {
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
+      '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
   };
 }
