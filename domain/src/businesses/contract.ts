@@ -7,6 +7,18 @@ export const BusinessName = type({ name: text({ max: 80, required: "Enter your b
 export const Business = type({ id: 'string', name: 'string', ownerId: 'string' });
 export type Business = typeof Business.infer;
 
+/** How a business appears in lists. All of it is public. */
+export const BusinessSummary = type({
+  id: 'string',
+  name: 'string',
+  logoUrl: 'string | null',
+  cardSlug: 'string',
+  areaText: 'string',
+  services: 'string[]',
+  district: 'string | null',
+});
+export type BusinessSummary = typeof BusinessSummary.infer;
+
 /** The business that someone works for, and what they may do there. */
 export const Membership = Business.merge({
   permissions: {

@@ -74,7 +74,7 @@ export async function addOwner(server: TestServer, name = 'Test Trees Ltd') {
   const businessId = randomUUID();
   await db
     .insertInto('businesses')
-    .values({ id: businessId, name, ownerId: member.id, createdAt: clock.now() })
+    .values({ id: businessId, name, ownerId: member.id, cardSlug: businessId, createdAt: clock.now() })
     .execute();
   await seat(server, member.id, businessId, {});
   await addPlan(server, member.id, businessId, 'business');

@@ -2,6 +2,7 @@ import type { AccountType } from '@treejobs/domain/accounts/roles';
 import type { Permission } from '@treejobs/domain/businesses/permissions';
 import type { PaidTier, Period } from '@treejobs/domain/entitlements/tiers';
 import type { Flag, Instant, JsonText } from '../columns';
+import type { CardColumns } from './teams';
 
 export interface AccountTables {
   users: {
@@ -33,7 +34,7 @@ export interface AccountTables {
     sentAt: Instant;
   };
   throttles: { id: string; count: number; endsAt: Instant };
-  businesses: { id: string; name: string; ownerId: string; createdAt: Instant };
+  businesses: { id: string; name: string; ownerId: string; createdAt: Instant } & CardColumns;
   /** The owner has a row too. */
   teamMembers: { userId: string; businessId: string; joinedAt: Instant } & Record<Permission, Flag>;
   entitlements: {

@@ -1,1 +1,33 @@
-export type TeamTables = Record<never, never>; // UNWRITTEN
+import type { Permission } from '@treejobs/domain/businesses/permissions';
+import type { Generated } from 'kysely';
+import type { Position } from '../../nearby/position';
+import type { Signature } from '../../nearby/words';
+import type { Flag, Instant, JsonText } from '../columns';
+
+/** The position is the centre of the outward code, since kit is stolen from yards. Null without one. */
+export type CardColumns = { [Name in keyof Position]: number | null } & {
+  [Name in keyof Signature]: Generated<number>;
+} & {
+  cardSlug: string;
+  logoId: string | null;
+  services: Generated<JsonText>;
+  areaText: Generated<string>;
+  phone: string | null;
+  email: string | null;
+  website: string | null;
+  outwardCode: string | null;
+  district: string | null;
+  /** What text search reads. */
+  words: Generated<string>;
+};
+
+export interface TeamTables {
+  /** A row goes once it is accepted, declined or revoked. */
+  teamInvitations: {
+    id: string;
+    businessId: string;
+    email: string;
+    createdAt: Instant;
+    expiresAt: Instant;
+  } & Record<Permission, Flag>;
+}

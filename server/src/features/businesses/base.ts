@@ -1,0 +1,38 @@
+import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
+import { toPosition } from '../../platform/nearby/position';
+import type { Services } from '../../services';
+import { locate } from '../postcodes/locate';
+import { searchColumns } from './columns';
+
+const outwardOf = (postcode: string) => postcode.replace(/ .*/, '');
+
+/** Where a business is based. Whatever is typed, only its outward code is kept. */
+export async function baseColumns(postcodes: PostcodeLookup, typed: string) {
+  const outwardCode = outwardOf((await locate(postcodes, typed)).postcode);
+  const { district, lat, lng } = await locate(postcodes, outwardCode);
+  return { outwardCode, district, ...toPosition({ lat, lng }) };
+}
+
+/** Bases this person's business where they live, unless it has a base already. */
+export async function adoptOwnersBase(
+  { db, postcodes }: Pick<Services, 'db' | 'postcodes'>,
+  ownerId: string,
+) {
+  const business = await db
+    .selectFrom('teamMembers as seat')
+    .innerJoin('businesses', 'businesses.id', 'seat.businessId')
+    .innerJoin('users', 'users.id', 'businesses.ownerId')
+    .select(['businesses.id', 'name', 'services', 'areaText', 'users.postcode'])
+    .where((eb) => eb.and({ 'seat.userId': ownerId, 'businesses.ownerId': ownerId }))
+    .where('businesses.outwardCode', 'is', null)
+    .executeTakeFirst();
+  const outwardCode = business?.postcode && outwardOf(business.postcode);
+  if (!outwardCode || !(await postcodes.find(outwardCode)).found) return;
+
+  const base = await baseColumns(postcodes, outwardCode);
+  await db
+    .updateTable('businesses')
+    .set({ ...base, ...searchColumns({ ...business, ...base }) })
+    .where('id', '=', business.id)
+    .execute();
+}
