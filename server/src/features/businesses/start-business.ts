@@ -9,16 +9,11 @@ import { slugsFor } from './slug';
 
 const EVERY_PERMISSION = { postJobs: 1, manageApplicants: 1, message: 1, editCredentials: 1 } as const;
 
-type Needs = Pick<Services, 'db' | 'clock' | 'postcodes'>;
-
-/** A business starts out where its owner lives, if the postcode data still knows the place. */
-async function ownersBase({ db, postcodes }: Needs, ownerId: string) {
-  const owner = await db.selectFrom('users').select('postcode').where('id', '=', ownerId).executeTakeFirst();
-  const [outward] = owner?.postcode?.split(' ') ?? [];
-  return outward && (await postcodes.find(outward)).found ? baseColumns(postcodes, outward) : NOWHERE;
-}
-
-export async function startBusiness(services: Needs, ownerId: string, name: string): Promise<Business> {
+export function startBusiness(
+  { db, clock, postcodes }: Pick<Services, 'db' | 'clock' | 'postcodes'>,
+  ownerId: string,
+  name: string,
+): Promise<Business> {
   const card = { name, services: '[]', areaText: '', district: null };
   const business = { id: randomUUID(), ownerId, createdAt: clock.now(), ...card, ...searchColumns(card) };
   return db.transaction().execute(async (trx) => {
