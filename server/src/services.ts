@@ -8,6 +8,7 @@ import { type Config, isProduction } from './platform/config';
 import { type Db, openDatabase } from './platform/database/database';
 import { isDemoFolder } from './platform/demo-folder';
 import { type Keys, loadKeys } from './platform/keys';
+import { createLive, type Live } from './platform/live/live';
 
 /** What a running server has. Each function takes only the parts that it uses. */
 export interface Services {
@@ -18,6 +19,7 @@ export interface Services {
   keys: Keys;
   sessions: Sessions;
   postcodes: PostcodeStore;
+  live: Live;
 }
 
 function requireFitForProduction({ dataDir, smtpUrl }: Config): void {
@@ -39,5 +41,5 @@ export async function openServices(config: Config, clock: Clock, log: Logger): P
     const where = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
     throw new Error(`Can't open the database ${where}: ${cause.message || cause.code}`, { cause });
   });
-  return { config, clock, log, db, keys, sessions, postcodes };
+  return { config, clock, log, db, keys, sessions, postcodes, live: createLive() };
 }
