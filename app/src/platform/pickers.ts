@@ -15,7 +15,8 @@ const IMAGE_OPTIONS = { mediaTypes: 'images', quality: 0.85 } as const;
 /** A browser's own file chooser already offers the camera, where there is one. */
 export const HAS_SEPARATE_CAMERA = Platform.OS !== 'web';
 
-async function launch(source: PickSource) {
+async function launch(source: PickSource, limit: number) {
+  const multiple = limit > 1;
   if (source === 'camera') {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new Error("Allow the camera in your phone's settings, or choose a photo instead.");
@@ -24,14 +25,23 @@ async function launch(source: PickSource) {
   if (source === 'document')
     return getDocumentAsync({ type: ['application/pdf', 'image/*', '.heic'], base64: false });
   // In a browser the image picker throws away a HEIC photo that arrives with no type.
-  if (Platform.OS === 'web') return getDocumentAsync({ type: ['image/*', '.heic'], base64: false });
-  return launchImageLibraryAsync(IMAGE_OPTIONS);
+  if (Platform.OS === 'web') return getDocumentAsync({ type: ['image/*', '.heic'], multiple, base64: false });
+  return launchImageLibraryAsync({
+    ...IMAGE_OPTIONS,
+    allowsMultipleSelection: multiple,
+    selectionLimit: limit,
+    orderedSelection: true,
+  });
 }
 
-/** Undefined when the person changes their mind. The server judges the type, from the content. */
-export async function pickFile(source: PickSource): Promise<PickedFile | undefined> {
-  const [asset] = (await launch(source)).assets ?? [];
-  return (
-    asset && { body: files.toUpload(asset), name: 'name' in asset ? asset.name : (asset.fileName ?? 'photo') }
-  );
+/**
+ * Empty when the person changes their mind. Not every chooser keeps to the limit, a browser's among them.
+ * The server judges the type, from the content.
+ */
+export async function pickFiles(source: PickSource, limit: number): Promise<PickedFile[]> {
+  const { assets } = await launch(source, limit);
+  return (assets ?? []).map((asset) => ({
+    body: files.toUpload(asset),
+    name: 'name' in asset ? asset.name : (asset.fileName ?? 'photo'),
+  }));
 }

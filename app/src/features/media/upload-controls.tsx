@@ -7,6 +7,7 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { WriteButton } from '@/ui/write-button';
 import type { Upload } from './use-upload';
+import type { QueuedUpload } from './use-upload-queue';
 
 interface Choice {
   source: PickSource;
@@ -23,25 +24,39 @@ const CHOICES: Record<MediaPurpose, Choice[]> = HAS_SEPARATE_CAMERA
     }
   : { photo: [LIBRARY], scan: [{ source: 'document', label: 'Choose a photo or PDF', icon: 'scan' }] };
 
+export function PickButtons({
+  purpose,
+  onPick,
+}: {
+  purpose: MediaPurpose;
+  onPick(source: PickSource): void;
+}) {
+  return CHOICES[purpose].map(({ source, ...button }) => (
+    <WriteButton key={source} {...button} onPress={() => onPick(source)} />
+  ));
+}
+
+export function UploadFailure({ title, upload }: { title: string; upload: QueuedUpload }) {
+  if (!upload.error) return null;
+  return (
+    <Notice tone="bad" title={title} message={upload.error.message}>
+      <WriteButton icon="renew" label="Retry" onPress={upload.retry} />
+      <Button label="Leave it out" onPress={upload.giveUp} />
+    </Notice>
+  );
+}
+
 export function UploadControls({ upload, hasFile }: { upload: Upload; hasFile: boolean }) {
-  if (upload.isSending) return <Button label="Uploading" isBusy />;
-  if (upload.error) {
-    return (
-      <Notice tone="bad" title="Upload failed" message={upload.error.message}>
-        <WriteButton icon="renew" label="Retry" onPress={upload.retry} />
-        <Button label="Leave it out" onPress={upload.giveUp} />
-      </Notice>
-    );
-  }
+  const [current] = upload.queue;
+  if (current?.error) return <UploadFailure title="Upload failed" upload={current} />;
+  if (current) return <Button label="Uploading" isBusy />;
   return (
     <Column gap="sm">
       <Row wrap>
-        {CHOICES[upload.purpose].map(({ source, ...button }) => (
-          <WriteButton key={source} {...button} onPress={() => upload.pick(source)} />
-        ))}
+        <PickButtons purpose={upload.purpose} onPick={upload.pick} />
         {hasFile && <Button kind="quiet" label="Remove" onPress={upload.remove} />}
       </Row>
-      <FieldError message={upload.pickError?.message} />
+      <FieldError message={upload.pickError} />
     </Column>
   );
 }

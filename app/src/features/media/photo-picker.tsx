@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Field } from '@/ui/form/field';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
+import { radius, space, useColours } from '@/ui/theme';
+import { Photo } from './photo';
+import { PickButtons, UploadFailure } from './upload-controls';
+import type { Photos } from './use-photos';
+
+const TILE = 104;
+
+function Tile({ removal, onRemove, children }: { removal: string; onRemove(): void; children: ReactNode }) {
+  const { sunken, canopy } = useColours();
+  return (
+    <View style={[styles.tile, { backgroundColor: sunken }]}>
+      {children}
+      <Tappable aria-label={removal} onPress={onRemove} style={styles.remove}>
+        <View style={[styles.cross, { backgroundColor: canopy }]}>
+          <Icon name="close" size={18} colour="onCanopy" />
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+/** `error` is the form's own complaint about the photos. */
+export function PhotoPicker({ photos, error }: { photos: Photos; error?: string }) {
+  const { urls, queue, room, max } = photos;
+  const { brand } = useColours();
+  const sending = queue.filter((upload) => !upload.error);
+  return (
+    <Field label={`Photos (${max - room} of ${max})`} error={photos.pickError ?? error}>
+      {urls.length + sending.length > 0 && (
+        <Row wrap>
+          {urls.map((url, index) => (
+            <Tile key={url} removal={`Remove photo ${index + 1}`} onRemove={() => photos.remove(url)}>
+              <Photo url={url} size="thumb" label={`Photo ${index + 1}`} style={StyleSheet.absoluteFill} />
+            </Tile>
+          ))}
+          {sending.map(({ key, name, giveUp }) => (
+            <Tile key={key} removal={`Stop uploading ${name}`} onRemove={giveUp}>
+              <ActivityIndicator aria-label={`Uploading ${name}`} color={brand} />
+            </Tile>
+          ))}
+        </Row>
+      )}
+      {queue.map((upload) => (
+        <UploadFailure key={upload.key} title={`Upload failed: ${upload.name}`} upload={upload} />
+      ))}
+      {room > 0 && (
+        <Row wrap>
+          <PickButtons purpose="photo" onPick={photos.pick} />
+        </Row>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: TILE, height: TILE, borderRadius: radius.md, overflow: 'hidden', justifyContent: 'center' },
+  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.xs },
+  cross: { padding: space.xs, borderRadius: radius.round },
+});

@@ -1,0 +1,51 @@
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/ui/button';
+import { radius, space, useColours } from '@/ui/theme';
+import { Photo } from './photo';
+import { PhotoPager, photoLabel } from './photo-pager';
+
+function Zoomable({ url, label }: { url: string; label: string }) {
+  const photo = <Photo url={url} size="full" label={label} isWhole style={styles.fill} />;
+  // A browser zooms its own page, and Android's scroll view can't zoom.
+  if (Platform.OS !== 'ios') return photo;
+  return (
+    <ScrollView maximumZoomScale={4} centerContent contentContainerStyle={styles.fill}>
+      {photo}
+    </ScrollView>
+  );
+}
+
+/** Full screen. Escape and Android's back close it. Render it only while it is open. */
+export function PhotoViewer({ urls, first, onClose }: { urls: string[]; first: number; onClose(): void }) {
+  const { top, bottom, right } = useSafeAreaInsets();
+  const backdrop = { backgroundColor: useColours().canopy, paddingTop: top, paddingBottom: bottom };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="Photos"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.fill, backdrop]}>
+        <Button
+          kind="onCanopy"
+          iconOnly
+          icon="close"
+          label="Close"
+          onPress={onClose}
+          style={[styles.close, { top: top + space.sm, right: right + space.sm }]}
+        />
+        <PhotoPager urls={urls} first={first} ownsKeys>
+          {(url, index) => <Zoomable url={url} label={photoLabel(index, urls.length)} />}
+        </PhotoPager>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  close: { position: 'absolute', zIndex: 1, borderRadius: radius.round },
+});

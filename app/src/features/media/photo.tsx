@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useIsOffline } from '@/platform/online';
+import { SERVER_ORIGIN } from '@/platform/server-origin';
+import { Icon } from '@/ui/icon';
+import { useColours } from '@/ui/theme';
+import { Picture } from './picture';
+
+interface Props {
+  url: string;
+  size: 'thumb' | 'full';
+  /** Empty where the words beside it say all that there is to say. */
+  label: string;
+  /** Shows all of it, where it would be cropped to fill the box. */
+  isWhole?: boolean;
+  /** Gives it its size: it has none of its own, so nothing jumps when it loads. */
+  style: StyleProp<ViewStyle>;
+}
+
+export function Photo({ url, size, label, isWhole, style }: Props) {
+  const { sunken } = useColours();
+  const thumb = `${SERVER_ORIGIN}${url}?size=thumb`;
+  const uri = size === 'thumb' ? thumb : SERVER_ORIGIN + url;
+  const fit = isWhole ? 'contain' : 'cover';
+  const [failedUri, setFailedUri] = useState<string>();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!isOffline) setFailedUri(undefined);
+  }, [isOffline]);
+
+  return (
+    <View style={[styles.box, !isWhole && { backgroundColor: sunken }, style]}>
+      {failedUri === uri && <Icon name="photo" size={32} colour="control" />}
+      {/* The thumbnail is usually cached, and stands in underneath while the full size loads. */}
+      {size === 'full' && <Picture uri={thumb} label="" fit={fit} />}
+      {failedUri !== uri && <Picture uri={uri} label={label} fit={fit} onError={() => setFailedUri(uri)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,84 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
+import type { Media } from '@treejobs/domain/media/contract';
+import { MAX_UPLOAD_BYTES, type MediaPurpose, UPLOAD_TOO_LARGE } from '@treejobs/domain/media/limits';
+import { plural } from '@treejobs/domain/text/plural';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type PickedFile, type PickSource, pickFiles } from '@/platform/pickers';
+import { useApi } from '@/platform/session';
+
+interface Entry extends PickedFile {
+  key: number;
+  error?: Error;
+}
+
+export interface QueuedUpload extends Entry {
+  retry(): void;
+  giveUp(): void;
+}
+
+let nextKey = 0;
+
+async function send(api: ApiClient, purpose: MediaPurpose, file: PickedFile, signal: AbortSignal) {
+  if (file.body.size > MAX_UPLOAD_BYTES) throw new Error(UPLOAD_TOO_LARGE);
+  const body = new FormData();
+  body.append('purpose', purpose);
+  body.append('file', file.body, file.name);
+  return api('POST /media', { body, signal });
+}
+
+/**
+ * Uploads files as soon as they are picked, and holds on to any that fail so that they can be retried.
+ * They go one at a time, which keeps their order and gives each the whole of a weak signal.
+ */
+export function useUploadQueue(purpose: MediaPurpose, onUploaded: (media: Media) => void) {
+  const api = useApi();
+  const [entries, setEntries] = useState<Entry[]>([]);
+  const [pickError, setPickError] = useState<string>();
+  const sending = entries.find((entry) => !entry.error);
+
+  /** Takes an entry out, and puts what it has become at the back. */
+  const replace = (entry: Entry, ...next: Entry[]) =>
+    setEntries((all) => [...all.filter(({ key }) => key !== entry.key), ...next]);
+
+  const settle = useEffectEvent((entry: Entry, outcome: Media | Error) => {
+    if (outcome instanceof Error) return replace(entry, { ...entry, error: outcome });
+    replace(entry);
+    onUploaded(outcome);
+  });
+
+  useEffect(() => {
+    if (!sending) return;
+    const stop = new AbortController();
+    void send(api, purpose, sending, stop.signal)
+      .catch((error: Error) => error)
+      .then((outcome) => stop.signal.aborted || settle(sending, outcome));
+    return () => stop.abort();
+  }, [api, purpose, sending]);
+
+  const waiting = sending && 'Wait for the upload to finish.';
+  return {
+    purpose,
+    pickError,
+    queue: entries.map(
+      (entry): QueuedUpload => ({
+        ...entry,
+        retry: () => replace(entry, { ...entry, error: undefined }),
+        giveUp: () => replace(entry),
+      }),
+    ),
+    /** Saving now would quietly leave a file out. */
+    waitingFor: entries.some(({ error }) => error) ? 'Retry the upload or leave it out, then save.' : waiting,
+    async pick(source: PickSource, room = 1) {
+      setPickError(undefined);
+      try {
+        const files = await pickFiles(source, room);
+        const added = files.slice(0, room).map((file) => ({ ...file, key: nextKey++ }));
+        setEntries((all) => [...all, ...added]);
+        if (files.length > room)
+          setPickError(`There was room for only ${plural(room, purpose)}, so the rest were left out.`);
+      } catch (error) {
+        setPickError((error as Error).message);
+      }
+    },
+  };
+}
