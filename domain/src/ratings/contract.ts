@@ -1,6 +1,101 @@
+import { type } from 'arktype';
+import { oneOf, orBlank, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { APPLICATION_STATUSES } from '../applications/transitions';
+import { JOB_TYPES } from '../jobs/kinds';
+import { MAX_COMMENT_CHARACTERS, MAX_STARS } from './rules';
 
-// UNWRITTEN
 export type RatingRelation = never;
 
-export const ratingContract = {} as const satisfies Routes;
+export const RatingSummary = type({
+  /** To one decimal place. Null until the first rating. */
+  average: 'number | null',
+  count: 'number.integer',
+});
+export type RatingSummary = typeof RatingSummary.infer;
+
+export const RatingFields = type({
+  stars: type('number')
+    .describe(`a whole number from 1 to ${MAX_STARS}`)
+    .pipe((stars, ctx) =>
+      Number.isInteger(stars) && stars >= 1 && stars <= MAX_STARS
+        ? stars
+        : ctx.error({ message: `Choose from 1 to ${MAX_STARS} stars.` }),
+    ),
+  'comment?': orBlank(text({ max: MAX_COMMENT_CHARACTERS, multiline: true })),
+});
+export type RatingFields = typeof RatingFields.infer;
+
+const Verdict = type({ stars: 'number.integer', comment: 'string | null' });
+
+export const Rating = Verdict.merge({
+  id: 'string',
+  applicationId: 'string',
+  raterId: 'string',
+  /** The worker, or the business. */
+  rateeId: 'string',
+  createdAt: 'string',
+});
+export type Rating = typeof Rating.infer;
+
+/** A rating as others read it. A business's are open to anyone, so they never name the worker. */
+export const Review = Verdict.merge({
+  id: 'string',
+  /** The business's name, or the worker's trade. */
+  from: 'string',
+  jobType: oneOf(JOB_TYPES),
+  createdAt: 'string',
+});
+export type Review = typeof Review.infer;
+
+const Reviews = type({ items: Review.array(), nextCursor: 'string | null', summary: RatingSummary });
+
+/** An application, as one side of it needs it for rating the other. Its id is the application's. */
+export const Booking = type({
+  id: 'string',
+  status: oneOf(APPLICATION_STATUSES),
+  job: { id: 'string', title: 'string', startDate: 'string', endDate: 'string | null' },
+  ratee: { id: 'string', kind: "'user' | 'business'", name: 'string', photoUrl: 'string | null' },
+  /** What the caller's side has said. */
+  given: Verdict.or('null'),
+});
+export type Booking = typeof Booking.infer;
+
+const EITHER_SIDE = [
+  { relation: 'applicant' },
+  { relation: 'applicationHirer', permission: 'manageApplicants' },
+] as const;
+
+export const ratingContract = {
+  'POST /applications/{id}/rating': {
+    summary: 'Rate the other side of a finished job, once. It needs no plan',
+    access: EITHER_SIDE,
+    body: RatingFields,
+    response: Rating,
+    status: 201,
+  },
+  'GET /applications/{id}/rating': {
+    summary: 'Whom my side of an application rates, and what it has said',
+    access: EITHER_SIDE,
+    response: Booking,
+  },
+  'GET /ratings/due': {
+    summary: 'Finished jobs that I or my business have yet to rate, newest first',
+    access: 'signedIn',
+    query: PageQuery.merge({ 'jobId?': text({ max: 64 }) }),
+    response: pageOf(Booking),
+  },
+  'GET /users/{id}/ratings': {
+    summary: 'What businesses have said of a worker, newest first',
+    access: 'signedIn',
+    query: PageQuery,
+    response: Reviews,
+  },
+  'GET /businesses/{id}/ratings': {
+    summary: 'What workers have said of a business, newest first and without their names',
+    access: 'public',
+    query: PageQuery,
+    response: Reviews,
+  },
+} as const satisfies Routes;

@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { RatingFields } from '@treejobs/domain/ratings/contract';
+
+export const formSchemas = { RatingFields };

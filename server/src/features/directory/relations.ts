@@ -3,5 +3,5 @@ import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
 export function directoryRelations(_services: Services): Relations<DirectoryRelation> {
-  return {}; // UNWRITTEN
+  return {};
 }

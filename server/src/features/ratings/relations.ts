@@ -3,5 +3,5 @@ import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
 export function ratingRelations(_services: Services): Relations<RatingRelation> {
-  return {}; // UNWRITTEN
+  return {};
 }

@@ -53,6 +53,8 @@ export interface JobTables {
     endedByClosure: Flag;
     cancelReason: string | null;
     needsReconfirming: Flag;
+    /** When both sides were asked for a rating. */
+    ratingOfferedAt: Instant | null;
     createdAt: Instant;
     updatedAt: Instant;
   };

@@ -1,1 +1,17 @@
-export type RatingTables = Record<never, never>; // UNWRITTEN
+import type { Side } from '@treejobs/domain/applications/transitions';
+import type { Instant } from '../columns';
+
+export interface RatingTables {
+  ratings: {
+    id: string;
+    applicationId: string;
+    /** The side that gave it. */
+    side: Side;
+    raterId: string;
+    /** A user when the hirer gave it, and a business when the applicant did. */
+    rateeId: string;
+    stars: number;
+    comment: string | null;
+    createdAt: Instant;
+  };
+}

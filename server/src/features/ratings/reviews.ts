@@ -1,0 +1,48 @@
+import { TRADE_ROLES, type TradeRole } from '@treejobs/domain/accounts/roles';
+import type { PageQuery } from '@treejobs/domain/api/paging';
+import type { Side } from '@treejobs/domain/applications/transitions';
+import type { Review } from '@treejobs/domain/ratings/contract';
+import { toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import { ratingSummaries, UNRATED } from './summaries';
+
+function tradeOf(tradeRoles: string): string {
+  const [first]: TradeRole[] = JSON.parse(tradeRoles);
+  return first ? TRADE_ROLES[first] : 'Worker';
+}
+
+/** What one side of the market has said of a member of the other. */
+export async function listReviews(db: Db, by: Side, rateeId: string, paging: PageQuery) {
+  // This is also what keeps a worker's ratings off the route that is open to anyone.
+  await db
+    .selectFrom(by === 'hirer' ? 'users' : 'businesses')
+    .select('id')
+    .where('id', '=', rateeId)
+    .executeTakeFirstOrThrow(notFound);
+  const rows = await db
+    .selectFrom('ratings')
+    .innerJoin('applications', 'applications.id', 'ratings.applicationId')
+    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+    .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
+    .innerJoin('users', 'users.id', 'applications.applicantId')
+    .select(['ratings.id', 'ratings.stars', 'ratings.comment', 'ratings.createdAt'])
+    .select(['jobs.jobType', 'businesses.name', 'users.tradeRoles'])
+    .where('ratings.rateeId', '=', rateeId)
+    .$call(pagedByCreation('ratings', 'desc', paging))
+    .execute();
+  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  return {
+    items: items.map(
+      ({ name, tradeRoles, createdAt, ...rating }): Review => ({
+        ...rating,
+        from: by === 'hirer' ? name : tradeOf(tradeRoles),
+        createdAt: toIso(createdAt),
+      }),
+    ),
+    nextCursor,
+    summary: (await ratingSummaries(db, [rateeId])).get(rateeId) ?? UNRATED,
+  };
+}
