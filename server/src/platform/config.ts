@@ -6,6 +6,7 @@ import type { DemoAccount } from '@treejobs/domain/site/contract';
 import { idsOf } from '@treejobs/domain/text/labels';
 import ipaddr from 'ipaddr.js';
 import { packageFile } from './package-files';
+import { urlOf } from './this-machine';
 
 export interface Config {
   host: string;
@@ -18,6 +19,11 @@ export interface Config {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** Expo's push service. Local mode has none unless it is given one. */
+  expoPushUrl?: string;
+  expoAccessToken?: string;
+  /** The only hosts that a browser's push subscription may name. `*.` stands for any subdomain. */
+  webPushHosts: string[];
   signingKey?: string;
   googleMapsWebKey?: string;
   isWorkSeekingFree: boolean;
@@ -28,7 +34,19 @@ export interface Config {
 
 export const isProduction = (config: Config) => config.publicUrl !== undefined;
 
+/** The full address of one of the app's screens, for an email or a QR code. */
+export const siteUrl = ({ publicUrl, host, port }: Config, path: string) =>
+  `${publicUrl ?? urlOf(host, port)}${path}`;
+
 export const MIN_KEY_LENGTH = 32;
+
+/** The push services of Chrome, Firefox, Safari and Edge. */
+const WEB_PUSH_HOSTS = [
+  'fcm.googleapis.com',
+  'updates.push.services.mozilla.com',
+  '*.push.apple.com',
+  '*.notify.windows.com',
+];
 
 const DEFAULT_PENCE = {
   subscriber: { monthly: 799, yearly: 7900 },
@@ -95,13 +113,22 @@ const isProxy = (name: string) =>
   ipaddr.IPv4.isValidFourPartDecimal(name) ||
   ipaddr.IPv6.isValid(name);
 
-const proxies: Format<string[]> = {
-  expected: 'IP addresses or ranges separated by commas, like 10.0.0.5,172.16.0.0/12',
+const listOf = (expected: string, isValid: (name: string) => boolean): Format<string[]> => ({
+  expected,
   read(text) {
-    const names = text.split(/[\s,]+/).filter(Boolean);
-    return names.every(isProxy) ? names : undefined;
+    const names = text
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean);
+    return names.every(isValid) ? names : undefined;
   },
-};
+});
+
+const proxies = listOf('IP addresses or ranges separated by commas, like 10.0.0.5,172.16.0.0/12', isProxy);
+
+const hosts = listOf('host names separated by commas, like fcm.googleapis.com,*.push.apple.com', (name) =>
+  /^(\*\.)?[\w.-]+(:\d+)?$/.test(name),
+);
 
 /** Reports every bad setting at once, by name. It never repeats a value, which may hold a password. */
 export function readConfig(env: NodeJS.ProcessEnv): Config {
@@ -125,6 +152,9 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     databaseUrl: setting('DATABASE_URL', postgresUrl),
     smtpUrl: setting('SMTP_URL', smtpUrl),
     mailFrom: setting('TREEJOBS_MAIL_FROM', sender) ?? `Tree Jobs <no-reply@${mailDomain}>`,
+    expoPushUrl: setting('EXPO_BASE_URL', origin) ?? (publicUrl && 'https://exp.host'),
+    expoAccessToken: setting('EXPO_ACCESS_TOKEN', anyText),
+    webPushHosts: setting('TREEJOBS_WEB_PUSH_HOSTS', hosts) ?? WEB_PUSH_HOSTS,
     signingKey: setting('TREEJOBS_SIGNING_KEY', key),
     googleMapsWebKey: setting('TREEJOBS_GOOGLE_MAPS_WEB_KEY', anyText),
     isWorkSeekingFree: setting('TREEJOBS_FREE_FOR_WORKERS', onOrOff) ?? false,

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { type Config, MIN_KEY_LENGTH } from './config';
 
 /** One key for each use, all derived from the signing key. */
-export type Keys = Record<'sessions' | 'digests' | 'sealedMail', Uint8Array<ArrayBuffer>>;
+export type Keys = Record<'sessions' | 'digests' | 'sealedMail' | 'webPush', Uint8Array<ArrayBuffer>>;
 
 async function keptKey(dataDir: string): Promise<string> {
   const file = join(dataDir, 'signing-key');
@@ -18,5 +18,10 @@ async function keptKey(dataDir: string): Promise<string> {
 export async function loadKeys({ signingKey, dataDir }: Config): Promise<Keys> {
   const secret = signingKey ?? (await keptKey(dataDir));
   const derive = (use: keyof Keys) => new Uint8Array(hkdfSync('sha256', secret, '', use, 32));
-  return { sessions: derive('sessions'), digests: derive('digests'), sealedMail: derive('sealedMail') };
+  return {
+    sessions: derive('sessions'),
+    digests: derive('digests'),
+    sealedMail: derive('sealedMail'),
+    webPush: derive('webPush'),
+  };
 }

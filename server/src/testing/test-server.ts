@@ -11,6 +11,10 @@ import { type Config, readConfig } from '../platform/config';
 import { createLog } from '../platform/log';
 import { readLocalMail } from '../platform/mail/local-mailbox';
 import { startServer } from '../server';
+import { startExpoMock } from './expo-mock';
+
+/** Expo's SDK reads its address once, so every server in a process shares one mock. */
+const sharedExpo = startExpoMock();
 
 /** A Thursday in British Summer Time. */
 export const TEST_START = Date.parse('2027-07-01T09:00:00Z');
@@ -31,9 +35,12 @@ export async function freshDatabaseUrl(): Promise<string | undefined> {
 export async function startTestServer(overrides: Partial<Config> = {}) {
   let now = TEST_START;
   const dataDir = await mkdtemp(join(tmpdir(), 'treejobs-test-'));
+  const expo = await sharedExpo;
   const config = {
     ...readConfig({ PORT: '0', TREEJOBS_DATA: dataDir }),
     databaseUrl: await freshDatabaseUrl(),
+    expoPushUrl: expo.url,
+    webPushHosts: [],
     ...overrides,
   };
   const logged: string[] = [];
@@ -50,6 +57,12 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
   return {
     ...running,
     logged,
+    expo,
+    /** Runs the tasks that are due, then gives every push that Expo has taken for this token. */
+    async pushesTo(pushToken: string) {
+      await running.drainTasks();
+      return expo.sentTo(pushToken);
+    },
     /** Runs the tasks that are due, then gives every email sent to this address, oldest first. */
     async mailTo(address: string) {
       await running.drainTasks();

@@ -1,13 +1,11 @@
-/** Who is told what about an application. Every notice leaves through `deliver`, in the change's transaction. */
+/** Who is told what about an application, in the change's own transaction. */
 import type { Side } from '@treejobs/domain/applications/transitions';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
-import type { Db, Row } from '../../platform/database/database';
-import { enqueue } from '../../platform/tasks/queue';
-import type { Services } from '../../services';
-
-type Needs = Pick<Services, 'db' | 'clock'>;
+import type { Row } from '../../platform/database/database';
+import { membersWith } from '../notifications/members-with';
+import { type NotifyNeeds, notify } from '../notifications/notify';
 
 interface Facts {
   /** Whoever the reader is dealing with: the business or the applicant. */
@@ -46,54 +44,50 @@ const NOTICES = {
 
 export type ApplicationEvent = keyof typeof NOTICES;
 
-function deliver({ db, clock }: Needs, reader: { email: string }, subject: string, body: string) {
-  const text = `${body}\n\nOpen Tree Jobs to see the application.`;
-  return enqueue(db, clock.now(), 'mail', { to: reader.email, subject, text });
-}
-
-/** The member who posted the job or, once they have left the business, its owner. */
-function hirerOf(db: Db, { businessId, postedBy }: Row<'jobs'>) {
-  return db
-    .selectFrom('businesses')
-    .leftJoin('teamMembers as poster', (join) =>
-      join.onRef('poster.businessId', '=', 'businesses.id').on('poster.userId', '=', postedBy),
-    )
-    .innerJoin('users', (join) =>
-      join.on(({ eb, fn }) => eb('users.id', '=', fn.coalesce('poster.userId', 'businesses.ownerId'))),
-    )
-    .select(['users.email', 'businesses.name'])
-    .where('businesses.id', '=', businessId)
-    .executeTakeFirstOrThrow();
-}
-
 /** Tells the other side of each of a job's applications what one side did. */
 export async function announce(
-  services: Needs,
+  services: NotifyNeeds,
   event: ApplicationEvent,
   by: Side,
   job: Row<'jobs'>,
   applications: Row<'applications'>[],
 ): Promise<void> {
-  if (applications.length === 0) return;
+  // Only a job's closing or change concerns several at once, and those read the same for all.
+  const [first] = applications;
+  if (!first) return;
   const { db, clock } = services;
-  const ids = applications.map(({ id }) => id);
-  const applicants = await db
-    .selectFrom('applications')
-    .innerJoin('users', 'users.id', 'applications.applicantId')
-    .select(['users.email', 'users.displayName as name', 'applications.cancelReason'])
-    .where('applications.id', 'in', ids)
-    .execute();
-  const hirer = await hirerOf(db, job);
-
   const [heading, body] = NOTICES[event];
   const terms = [
     `When: ${formatDayRange(job.startDate, job.endDate, clock.today())}`,
     `Where: ${job.postcode}, ${job.district}`,
     `Pay: ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`,
   ].join('\n');
-  for (const applicant of applicants) {
-    const [actor, reader] = by === 'hirer' ? [hirer, applicant] : [applicant, hirer];
-    const facts = { who: actor.name ?? '', title: job.title, terms, reason: applicant.cancelReason };
-    await deliver(services, reader, `${heading}: ${job.title}`, body(facts));
+  const wording = (who: string) => ({
+    title: `${heading}: ${job.title}`,
+    body: body({ who, title: job.title, terms, reason: first.cancelReason }),
+  });
+
+  if (by === 'hirer') {
+    const { name } = await db
+      .selectFrom('businesses')
+      .select('name')
+      .where('id', '=', job.businessId)
+      .executeTakeFirstOrThrow();
+    const applicantIds = applications.map(({ applicantId }) => applicantId);
+    return notify(services, applicantIds, {
+      topic: 'applicationStatus',
+      ...wording(name),
+      href: `/jobs/${job.id}`,
+    });
   }
+  const { displayName } = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', first.applicantId)
+    .executeTakeFirstOrThrow();
+  return notify(services, await membersWith(db, job.businessId, 'manageApplicants'), {
+    topic: 'applicants',
+    ...wording(displayName ?? ''),
+    href: `/my-jobs/applicant/${first.id}`,
+  });
 }

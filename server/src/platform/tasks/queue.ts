@@ -1,29 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
+import type { Push } from '../push/push';
 
 /** Each kind of background work, with what it is given. */
 export interface TaskPayloads {
   mail: { to: string; subject: string; text: string };
   sealedMail: { sealed: string };
+  notificationMail: { notificationId: string };
+  push: { deviceId: string; push: Push; resends?: number };
+  pushReceipt: TaskPayloads['push'] & { ticketId: string };
 }
 export type TaskKind = keyof TaskPayloads;
 
 /** Pass the transaction that makes the change, so that the two commit together or not at all. */
 export async function enqueue<Kind extends TaskKind>(
   trx: Db,
-  now: number,
+  runAt: number,
   kind: Kind,
-  payload: TaskPayloads[Kind],
+  ...payloads: TaskPayloads[Kind][]
 ): Promise<void> {
+  if (payloads.length === 0) return;
+  const task = { kind, attempts: 0, runAt, createdAt: runAt };
   await trx
     .insertInto('tasks')
-    .values({
-      id: randomUUID(),
-      kind,
-      payload: JSON.stringify(payload),
-      attempts: 0,
-      runAt: now,
-      createdAt: now,
-    })
+    .values(payloads.map((payload) => ({ ...task, id: randomUUID(), payload: JSON.stringify(payload) })))
     .execute();
 }

@@ -1,0 +1,27 @@
+/** What a notification can be about. People choose push and email for each. */
+export const TOPICS = {
+  applicationStatus: 'Your applications',
+  applicants: 'Applicants',
+  messages: 'Messages',
+  reminders: 'Expiry reminders',
+  team: 'Your team',
+  ratings: 'Ratings',
+  connections: 'Connections',
+} as const;
+export type Topic = keyof typeof TOPICS;
+
+export interface Channels {
+  push: boolean;
+  email: boolean;
+}
+
+/** A chat message has its own unread count, so it is pushed but never listed or emailed. */
+export const canBeEmailed = (topic: Topic) => topic !== 'messages';
+
+/** A lapsed ticket stops someone working, so its email does not wait for push to be missing. */
+export const isEmailedBesidePush = (topic: Topic) => topic === 'reminders';
+
+export const defaultChannels = (topic: Topic): Channels => ({
+  push: true,
+  email: canBeEmailed(topic) && topic !== 'connections',
+});

@@ -1,0 +1,66 @@
+import type { Expo, ExpoPushErrorReceipt } from 'expo-server-sdk';
+import type { Config } from '../config';
+import { PermanentFailure } from '../tasks/runner';
+import { DeviceGone, PUSH_LIFE_SECONDS, PUSH_TIMEOUT_MS, type Push } from './push';
+
+/** Expo's own messages quote the token, which is kept out of the log. */
+function toFailure({ details }: ExpoPushErrorReceipt): Error {
+  const code = details?.error ?? 'no reason given';
+  const description = `Expo refused the push: ${code}`;
+  if (code === 'DeviceNotRegistered') return new DeviceGone(description);
+  // Anything else is a rate limit, an outage or credentials that the operator can mend.
+  return code === 'MessageTooBig' ? new PermanentFailure(description) : new Error(description);
+}
+
+async function openClient({ expoPushUrl, expoAccessToken }: Config): Promise<Expo> {
+  if (!expoPushUrl) throw new PermanentFailure('Local mode pushes to phones only when EXPO_BASE_URL is set');
+  // The SDK takes its address from here and nowhere else, as it is imported.
+  process.env.EXPO_BASE_URL = expoPushUrl;
+  const sdk = await import('expo-server-sdk');
+  return new sdk.Expo({ accessToken: expoAccessToken });
+}
+
+/** The SDK has no time limit of its own, and a call that hangs would hold up other tasks. */
+function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Expo took too long to answer')), PUSH_TIMEOUT_MS);
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function expoPusher(config: Config) {
+  let opened: Promise<Expo> | undefined;
+  const client = () => {
+    opened ??= openClient(config);
+    return opened;
+  };
+  return {
+    /** Answers a ticket's id, which means only that Expo has queued the push. */
+    async send(token: string, { id, title, body, href }: Push): Promise<string> {
+      const expo = await client();
+      const [ticket] = await inTime(
+        expo.sendPushNotificationsAsync([
+          {
+            to: token,
+            title,
+            body,
+            data: { id, href },
+            sound: 'default',
+            priority: 'high',
+            ttl: PUSH_LIFE_SECONDS,
+          },
+        ]),
+      );
+      if (ticket?.status === 'ok') return ticket.id;
+      throw toFailure(ticket as ExpoPushErrorReceipt);
+    },
+
+    /** Whether Apple or Google took the push. Throws while Expo can't say. */
+    async receiptFor(ticketId: string): Promise<Error | undefined> {
+      const expo = await client();
+      const receipt = (await inTime(expo.getPushNotificationReceiptsAsync([ticketId])))[ticketId];
+      if (!receipt) throw new Error('Expo has no receipt for the push yet');
+      return receipt.status === 'ok' ? undefined : toFailure(receipt);
+    },
+  };
+}
