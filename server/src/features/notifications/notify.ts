@@ -7,7 +7,7 @@ import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import { reachOf } from './reach';
 
-export type NotifyNeeds = Pick<Services, 'db' | 'clock'>;
+export type NotifyNeeds = Pick<Services, 'db' | 'clock' | 'live'>;
 
 export interface Notice extends Omit<Push, 'id'> {
   /** Nobody is told twice under one key, for as long as the inbox keeps the first. */
@@ -37,7 +37,7 @@ function pushesTo(deviceIds: string[], { id, topic, title, body, href }: Push) {
   return deviceIds.map((deviceId) => ({ deviceId, push }));
 }
 
-async function notifySome({ db, clock }: NotifyNeeds, userIds: string[], { key, ...notice }: Notice) {
+async function notifySome({ db, clock, live }: NotifyNeeds, userIds: string[], { key, ...notice }: Notice) {
   const now = clock.now();
   const deliveries = [...(await reachOf(db, userIds, notice.topic))].map(
     ([userId, { deviceIds, wantsEmail }]) => {
@@ -67,6 +67,11 @@ async function notifySome({ db, clock }: NotifyNeeds, userIds: string[], { key, 
   await enqueue(db, now, 'push', ...fresh.flatMap(({ deviceIds, row }) => pushesTo(deviceIds, row)));
   const emails = fresh.flatMap(({ isEmailed, row }) => (isEmailed ? [{ notificationId: row.id }] : []));
   await enqueue(db, now, 'notificationMail', ...emails);
+  live.publish(
+    db,
+    fresh.map(({ row }) => row.userId),
+    { type: 'refresh' },
+  );
 }
 
 /**
