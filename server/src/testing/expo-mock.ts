@@ -55,7 +55,8 @@ export async function startExpoMock() {
     if (path !== '/--/api/v2/push/send') return [404, {}];
     const messages = body as Message[];
     const outage = messages.map(({ to }) => faults.get(to)).find((fault) => fault && 'status' in fault);
-    if (outage && 'status' in outage) return [outage.status, { errors: [{ code: 'INTERNAL_SERVER_ERROR', message: 'Try later' }] }];
+    if (outage && 'status' in outage)
+      return [outage.status, { errors: [{ code: 'INTERNAL_SERVER_ERROR', message: 'Try later' }] }];
     return [200, { data: messages.map(ticketFor) }];
   }
 
