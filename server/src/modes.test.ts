@@ -47,7 +47,7 @@ describe('local mode', () => {
   test('sends nothing that would push a phone on to https, and names Google only with a key', async () => {
     const { headers } = await health(local);
     expect(headers).not.toHaveProperty('strict-transport-security');
-    expect(headers['content-security-policy']).toContain("script-src 'self';");
+    expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
     expect(headers['content-security-policy']).not.toMatch(/upgrade-insecure|google/);
     const keyed = await health(await serverForTest({ googleMapsWebKey: 'a-key' }));
     expect(keyed.headers['content-security-policy']).toContain('https://maps.googleapis.com');

@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { Nickname, PastedInvite } from '@treejobs/domain/connections/contract';
+
+export const formSchemas = { Nickname, PastedInvite };

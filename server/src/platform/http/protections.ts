@@ -22,9 +22,12 @@ function contentPolicy({ googleMapsWebKey }: Config) {
   const forMaps = (...sources: string[]) => (googleMapsWebKey ? sources : []);
   const maps = forMaps(...GOOGLE_MAPS_HOSTS);
   return {
+    // 'self' also covers this server's WebSocket, service worker and manifest.
     defaultSrc: ["'self'"],
     scriptSrc: [
       "'self'",
+      // The QR decoder is WebAssembly. This allows that, and not eval.
+      "'wasm-unsafe-eval'",
       ...forMaps('https://maps.googleapis.com', 'https://maps.gstatic.com', "'unsafe-eval'"),
     ],
     // react-native-web writes its styles into the page.

@@ -1,1 +1,15 @@
-export type ConnectionTables = Record<never, never>; // UNWRITTEN
+import type { Flag, Instant } from '../columns';
+
+export interface ConnectionTables {
+  /** Two people who connect get a row each. */
+  connections: {
+    id: string;
+    ownerId: string;
+    contactId: string;
+    nickname: string | null;
+    createdAt: Instant;
+  };
+  /** A declined request stays, so that its sender can't ask again straight away. */
+  connectionRequests: { id: string; fromId: string; toId: string; isDeclined: Flag; createdAt: Instant };
+  connectionInvites: { codeHash: string; inviterId: string; usedById: string | null; createdAt: Instant };
+}
