@@ -1,7 +1,44 @@
 import type { connectionContract } from '@treejobs/domain/connections/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { acceptInvite, createInvite, viewInvite } from './invites';
+import { askOrAccept, listRequests, readStanding } from './requests';
+import { listConnections, viewConnection } from './views';
 
-export function connectionHandlers(_services: Services): Handlers<typeof connectionContract> {
-  return {}; // UNWRITTEN
+export function connectionHandlers(services: Services): Handlers<typeof connectionContract> {
+  const { db } = services;
+  return {
+    'GET /connections': ({ caller, query }) => listConnections(db, caller.id, query),
+
+    async 'PATCH /connections/{id}'({ params, body }) {
+      const row = await db
+        .updateTable('connections')
+        .set(body)
+        .where('id', '=', params.id)
+        .returningAll()
+        .executeTakeFirstOrThrow(notFound);
+      return viewConnection(db, row);
+    },
+
+    async 'DELETE /connections/{id}'({ params }) {
+      await db.deleteFrom('connections').where('id', '=', params.id).execute();
+    },
+
+    'GET /users/{id}/connection': ({ caller, params }) => readStanding(services, caller.id, params.id),
+
+    'POST /users/{id}/connection': ({ caller, params }) => askOrAccept(services, caller.id, params.id),
+
+    'GET /connection-requests': ({ caller, query }) => listRequests(services, caller.id, query),
+
+    async 'DELETE /connection-requests/{id}'({ params }) {
+      await db.updateTable('connectionRequests').set({ isDeclined: 1 }).where('id', '=', params.id).execute();
+    },
+
+    'POST /invites': ({ caller }) => createInvite(services, caller.id),
+
+    'GET /invites/{code}': ({ caller, params }) => viewInvite(services, caller.id, params.code),
+
+    'POST /invites/{code}/accept': ({ caller, params }) => acceptInvite(services, caller.id, params.code),
+  };
 }

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { ConnectionRequest, Standing } from '@treejobs/domain/connections/contract';
+import { DAY_MS, toIso } from '../../platform/clock';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { inTransaction } from '../../platform/database/transaction';
+import { toPage } from '../../platform/http/cursor';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { peopleById } from '../accounts/people';
+import { areContacts, connectPair, lockPair } from './contacts';
+import { refusePastDailyLimit, requireName } from './guards';
+import { announce } from './notices';
+import { requirePerson } from './views';
+
+export const REQUEST_LIFE_MS = 30 * DAY_MS;
+export const MAX_REQUESTS_A_DAY = 50;
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+function requestsWithin({ db, clock }: Needs, spanMs: number) {
+  return db
+    .selectFrom('connectionRequests')
+    .selectAll()
+    .where('createdAt', '>', clock.now() - spanMs);
+}
+
+function findRequest(services: Needs, fromId: string, toId: string) {
+  return requestsWithin(services, REQUEST_LIFE_MS)
+    .where('fromId', '=', fromId)
+    .where('toId', '=', toId)
+    .executeTakeFirst();
+}
+
+/** To its sender, a declined request looks like one that has not been answered. */
+export async function readStanding(services: Needs, myId: string, theirId: string): Promise<Standing> {
+  if (await areContacts(services.db, myId, theirId)) return { status: 'connected' };
+  if ((await findRequest(services, theirId, myId))?.isDeclined === 0) return { status: 'waiting' };
+  return { status: (await findRequest(services, myId, theirId)) ? 'requested' : 'none' };
+}
+
+async function sendRequest(services: Services, fromId: string, toId: string): Promise<void> {
+  const { db, clock } = services;
+  const recent = await requestsWithin(services, DAY_MS).where('fromId', '=', fromId).execute();
+  const madeAt = recent.map((row) => row.createdAt);
+  refusePastDailyLimit(madeAt, MAX_REQUESTS_A_DAY, 'requests to connect', clock.now());
+
+  const fresh = { isDeclined: 0, createdAt: clock.now() } as const;
+  await db
+    .insertInto('connectionRequests')
+    .values({ id: randomUUID(), fromId, toId, ...fresh })
+    .onConflict((conflict) => conflict.columns(['fromId', 'toId']).doUpdateSet(fresh))
+    .execute();
+  await announce(services, 'asked', fromId, toId);
+}
+
+/** Connects the two if the other has already agreed, and otherwise asks them, once. */
+export async function askOrAccept(services: Services, myId: string, theirId: string): Promise<Standing> {
+  if (myId === theirId) throw new Refusal('conflict', "You can't connect with yourself.");
+  return inTransaction(services, async (inside) => {
+    const { db } = inside;
+    await lockPair(db, myId, theirId);
+    await requireName(db, myId);
+    await requirePerson(db, theirId);
+    if (await areContacts(db, myId, theirId)) return { status: 'connected' };
+
+    const hasAsked = (await findRequest(inside, theirId, myId)) !== undefined;
+    // Someone whom I removed still has me on their list, so there is nothing to ask them.
+    if (hasAsked || (await areContacts(db, theirId, myId))) {
+      await connectPair(inside, myId, theirId);
+      if (hasAsked) await announce(inside, 'accepted', myId, theirId);
+      return { status: 'connected' };
+    }
+    if (!(await findRequest(inside, myId, theirId))) await sendRequest(inside, myId, theirId);
+    return { status: 'requested' };
+  });
+}
+
+export async function listRequests(
+  services: Needs,
+  toId: string,
+  query: PageQuery,
+): Promise<Page<ConnectionRequest>> {
+  const rows = await requestsWithin(services, REQUEST_LIFE_MS)
+    .where('toId', '=', toId)
+    .where('isDeclined', '=', 0)
+    .$call(pagedByCreation('connectionRequests', 'desc', query))
+    .execute();
+  const { items, nextCursor } = toPage(rows, query.limit, (row) => row.createdAt);
+  const people = await peopleById(
+    services.db,
+    items.map((row) => row.fromId),
+  );
+  return {
+    items: items.flatMap(({ id, fromId, createdAt }) => {
+      const from = people.get(fromId);
+      return from ? [{ id, from, createdAt: toIso(createdAt) }] : [];
+    }),
+    nextCursor,
+  };
+}

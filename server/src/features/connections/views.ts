@@ -1,0 +1,44 @@
+import type { Person } from '@treejobs/domain/accounts/contract';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { Connection } from '@treejobs/domain/connections/contract';
+import { toIso } from '../../platform/clock';
+import type { Db, Row } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import { peopleById } from '../accounts/people';
+
+export async function requirePerson(db: Db, id: string): Promise<Person> {
+  const person = (await peopleById(db, [id])).get(id);
+  if (!person) throw notFound();
+  return person;
+}
+
+function toConnection(row: Row<'connections'>, contact: Person): Connection {
+  return { ...row, contact, createdAt: toIso(row.createdAt) };
+}
+
+export async function viewConnection(db: Db, row: Row<'connections'>): Promise<Connection> {
+  return toConnection(row, await requirePerson(db, row.contactId));
+}
+
+export async function listConnections(db: Db, ownerId: string, query: PageQuery): Promise<Page<Connection>> {
+  const rows = await db
+    .selectFrom('connections')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .$call(pagedByCreation('connections', 'desc', query))
+    .execute();
+  const { items, nextCursor } = toPage(rows, query.limit, (row) => row.createdAt);
+  const people = await peopleById(
+    db,
+    items.map((row) => row.contactId),
+  );
+  return {
+    items: items.flatMap((row) => {
+      const contact = people.get(row.contactId);
+      return contact ? [toConnection(row, contact)] : [];
+    }),
+    nextCursor,
+  };
+}
