@@ -4,6 +4,8 @@ export interface Store {
   read<Value>(key: string): Value | undefined;
   write(key: string, value: unknown): void;
   remove(key: string): void;
+  /** The keys that start with this. */
+  keys(start: string): string[];
   wipe(): void;
 }
 
@@ -19,6 +21,8 @@ export function accountStore(userId: string): Store {
     },
     write: (key, value) => mmkv.set(prefix + key, JSON.stringify(value)),
     remove: (key) => void mmkv.remove(prefix + key),
+    keys: (start) =>
+      mmkv.getAllKeys().flatMap((key) => (key.startsWith(prefix + start) ? [key.slice(prefix.length)] : [])),
     wipe() {
       for (const key of mmkv.getAllKeys()) if (key.startsWith(prefix)) mmkv.remove(key);
     },

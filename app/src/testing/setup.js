@@ -1,10 +1,26 @@
 /** Stand-ins for the native modules alone. Requests go to a real server. */
 import { runInThisContext } from 'node:vm';
+import { timeoutManager } from '@tanstack/react-query';
 import '@shopify/flash-list/jestSetup';
 
 // Expo's own fetch is native code, so Node's takes its place.
 Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch'), writable: true });
 
+// The cache's timers run for days, and would keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+// Android's dialogs, left open.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: () => new Promise(() => undefined),
+    dismiss: async () => true,
+  }));
+}
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
