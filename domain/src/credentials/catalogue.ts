@@ -10,6 +10,9 @@ export type { CredentialType };
 /** The type of a record that the catalogue lacks. It goes by its holder's wording and meets no requirement. */
 export const OTHER_TYPE = 'other';
 
+/** The one requirement for which a job may set a minimum sum. */
+export const PUBLIC_LIABILITY = 'public_liability';
+
 /** Equipment comes last, so a name that is both a ticket and a machine means the ticket. */
 export const CREDENTIAL_TYPES: readonly CredentialType[] = [
   ...CHAINSAW_TYPES,

@@ -1,14 +1,15 @@
 import type { CalendarDay } from '../dates/calendar-day';
-import { credentialType, fullName } from './catalogue';
+import { credentialType, fullName, PUBLIC_LIABILITY } from './catalogue';
 import type { Compliance, Credential, Requirement } from './contract';
 import { byExpiry, dayStatus } from './status';
 
-type Held = Pick<Credential, 'id' | 'type' | 'route' | 'expiresOn' | 'hasScan'>;
+type Held = Pick<Credential, 'id' | 'type' | 'route' | 'expiresOn' | 'hasScan' | 'sumInsuredPence'>;
 
-interface Days {
+interface Terms {
   today: CalendarDay;
   /** Null for an open-ended job. */
   jobEndDate: CalendarDay | null;
+  minPublicLiabilityPence?: number | null;
 }
 
 function meets({ type, route }: Held, requiredId: string): boolean {
@@ -26,31 +27,38 @@ function bestFirst(a: Held, b: Held): number {
   );
 }
 
-function checkRequirement(
-  id: string,
-  credentials: readonly Held[],
-  { today, jobEndDate }: Days,
-): Requirement {
-  const [best] = credentials.filter((held) => meets(held, id)).sort(bestFirst);
+function checkRequirement(id: string, credentials: readonly Held[], terms: Terms): Requirement {
+  const { today, jobEndDate, minPublicLiabilityPence = null } = terms;
+  const minSumPence = id === PUBLIC_LIABILITY ? minPublicLiabilityPence : null;
+  const sumOf = (held: Held) => held.sumInsuredPence ?? 0;
+
+  const records = credentials.filter((held) => meets(held, id)).sort(bestFirst);
+  const inDate = records.filter((held) => dayStatus(held.expiresOn, today) !== 'expired');
+  const enough = inDate.find((held) => sumOf(held) >= (minSumPence ?? 0));
+  const [largest] = inDate.sort((a, b) => sumOf(b) - sumOf(a));
+  const best = enough ?? largest ?? records[0];
+  const shortfall = largest ? 'tooLow' : best ? 'expired' : 'missing';
+
   const expiresOn = best?.expiresOn ?? null;
-  const isInDate = dayStatus(expiresOn, today) !== 'expired';
   const required = credentialType(id);
   return {
     type: id,
     label: required ? fullName(required) : id,
-    state: !best ? 'missing' : isInDate ? 'held' : 'expired',
+    state: enough ? 'held' : shortfall,
     credentialId: best?.id ?? null,
     expiresOn,
     hasScan: best?.hasScan ?? false,
-    lapsesBeforeJobEnds: isInDate && jobEndDate !== null && dayStatus(expiresOn, jobEndDate) === 'expired',
+    minSumPence,
+    sumInsuredPence: best?.sumInsuredPence ?? null,
+    lapsesBeforeJobEnds: !!enough && jobEndDate !== null && dayStatus(expiresOn, jobEndDate) === 'expired',
   };
 }
 
 export function checkCompliance(
   requiredTypeIds: readonly string[],
   credentials: readonly Held[],
-  days: Days,
+  terms: Terms,
 ): Compliance {
-  const requirements = requiredTypeIds.map((id) => checkRequirement(id, credentials, days));
+  const requirements = requiredTypeIds.map((id) => checkRequirement(id, credentials, terms));
   return { ok: requirements.every(({ state }) => state === 'held'), requirements };
 }

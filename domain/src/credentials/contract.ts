@@ -3,7 +3,27 @@ import { choice, day, oneOf, orBlank, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { MediaKind, mediaUrl } from '../media/contract';
+import { formatCover, MAX_COVER_PENCE, MIN_COVER_PENCE, parseCover } from './cover';
 import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, CREDENTIAL_STATUSES, REQUIREMENT_STATES } from './kinds';
+
+/** The caller works for the business that holds this credential, or the credential with this scan. */
+export type TeamCredentialRelation = 'credentialTeam' | 'scanTeam';
+
+/** A sum insured, or null for none. Text always means pounds, as people write them. */
+export const cover = type('number | string | null')
+  .describe('a whole number of pence, or pounds as text such as "5m"')
+  .pipe((typed, ctx) => {
+    if (typed === null || String(typed).trim() === '') return null;
+    const pence = typeof typed === 'number' ? typed : parseCover(typed);
+    if (pence === undefined || !Number.isInteger(pence) || pence < MIN_COVER_PENCE) {
+      return ctx.error({ message: 'Enter the whole sum, like 5m or £5,000,000.' });
+    }
+    return pence > MAX_COVER_PENCE
+      ? ctx.error({ message: `Enter ${formatCover(MAX_COVER_PENCE)} or less.` })
+      : pence;
+  });
+
+const OwnerKind = type("'user' | 'business'");
 
 export const CredentialFields = type({
   /** A catalogue id or any known name. */
@@ -17,6 +37,13 @@ export const CredentialFields = type({
   'route?': choice('how it was assessed', ASSESSMENT_ROUTES),
   'issuedOn?': orBlank(day),
   'expiresOn?': orBlank(day),
+  /** The last refresher course, for a ticket that never expires. */
+  'refreshedOn?': orBlank(day),
+  'sumInsuredPence?': cover,
+  'serialNumber?': orBlank(text({ max: 80 })),
+  /** Who made the last thorough examination, and when. */
+  'examiner?': orBlank(text({ max: 80 })),
+  'examinedOn?': orBlank(day),
   'lolerDueOn?': orBlank(day),
   'fileUrl?': mediaUrl.or('null'),
 });
@@ -25,7 +52,7 @@ export type CredentialFields = typeof CredentialFields.infer;
 export const Credential = type({
   id: 'string',
   ownerId: 'string',
-  ownerKind: "'user' | 'business'",
+  ownerKind: OwnerKind,
   category: oneOf(CREDENTIAL_CATEGORIES),
   /** A catalogue id, or `other`. */
   type: 'string',
@@ -36,13 +63,20 @@ export const Credential = type({
   route: oneOf(ASSESSMENT_ROUTES),
   issuedOn: 'string | null',
   expiresOn: 'string | null',
+  refreshedOn: 'string | null',
+  /** Advice only: it changes neither `status` nor the compliance badge. */
+  refresherDueOn: 'string | null',
+  sumInsuredPence: 'number.integer | null',
+  examinedOn: 'string | null',
   lolerDueOn: 'string | null',
   status: oneOf(CREDENTIAL_STATUSES),
   /** A later record of the same thing has taken its place. */
   isReplaced: 'boolean',
   hasScan: 'boolean',
-  /** These three are null for anyone but the owner and a hirer whose access has not ended. */
+  /** The rest are null for anyone but the owner and a hirer whose access has not ended. */
   reference: 'string | null',
+  serialNumber: 'string | null',
+  examiner: 'string | null',
   fileUrl: 'string | null',
   fileKind: MediaKind.or('null'),
 });
@@ -56,6 +90,9 @@ export const Requirement = type({
   credentialId: 'string | null',
   expiresOn: 'string | null',
   hasScan: 'boolean',
+  /** The least cover that the job accepts, and what the record that counts covers. */
+  minSumPence: 'number.integer | null',
+  sumInsuredPence: 'number.integer | null',
   /** Held today, but it runs out before the job ends. */
   lapsesBeforeJobEnds: 'boolean',
 });
@@ -64,33 +101,52 @@ export type Requirement = typeof Requirement.infer;
 export const Compliance = type({ ok: 'boolean', requirements: Requirement.array() });
 export type Compliance = typeof Compliance.infer;
 
+const NewCredential = CredentialFields.merge({ 'ownerKind?': OwnerKind });
+
+const forBusiness = { permission: 'editCredentials', feature: 'businessCredentials' } as const;
+const isForBusiness = (body: Readonly<Record<string, unknown>>) => body.ownerKind === 'business';
+const adding = [
+  { feature: 'trackCredentials', when: (body: Readonly<Record<string, unknown>>) => !isForBusiness(body) },
+  { ...forBusiness, when: isForBusiness },
+] as const;
+
 export const credentialContract = {
   'GET /credentials': {
-    summary: 'My credentials, which stay readable after a plan lapses',
+    summary: "My credentials or my business's, which stay readable after a plan lapses",
     access: 'signedIn',
-    query: PageQuery,
+    query: PageQuery.merge({ 'ownerKind?': OwnerKind }),
     response: pageOf(Credential),
   },
   'POST /credentials': {
     summary: 'Add a credential. To renew one, add its replacement',
-    access: [{ feature: 'trackCredentials' }],
-    body: CredentialFields,
+    access: adding,
+    body: NewCredential,
     response: Credential,
     status: 201,
   },
+  'POST /credentials/batch': {
+    summary: 'Add each ticket that `type` lists, such as CS30/31/38/39, or none. They share the other fields',
+    access: adding,
+    body: NewCredential,
+    response: type({ items: Credential.array() }),
+    status: 201,
+  },
   'GET /credentials/{id}': {
-    summary: 'One of my credentials',
-    access: [{ relation: 'credentialOwner' }],
+    summary: "One of my credentials, or of my business's",
+    access: [{ relation: 'credentialOwner' }, { relation: 'credentialTeam' }],
     response: Credential,
   },
   'PATCH /credentials/{id}': {
     summary: 'Edit a credential',
-    access: [{ relation: 'credentialOwner', feature: 'trackCredentials' }],
+    access: [
+      { relation: 'credentialOwner', feature: 'trackCredentials' },
+      { relation: 'credentialTeam', ...forBusiness },
+    ],
     body: CredentialFields.partial(),
     response: Credential,
   },
   'DELETE /credentials/{id}': {
     summary: 'Delete a credential and its scan',
-    access: [{ relation: 'credentialOwner' }],
+    access: [{ relation: 'credentialOwner' }, { relation: 'credentialTeam', ...forBusiness }],
   },
 } as const satisfies Routes;

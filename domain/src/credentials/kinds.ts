@@ -9,6 +9,8 @@ export const CREDENTIAL_CATEGORIES = {
 } as const;
 export type CredentialCategory = keyof typeof CREDENTIAL_CATEGORIES;
 
+export type OwnerKind = 'user' | 'business';
+
 export const CREDENTIAL_STATUSES = { valid: 'Valid', expiring: 'Expiring', expired: 'Expired' } as const;
 export type CredentialStatus = keyof typeof CREDENTIAL_STATUSES;
 
@@ -20,5 +22,10 @@ export const ASSESSMENT_ROUTES = {
 } as const;
 export type AssessmentRoute = keyof typeof ASSESSMENT_ROUTES;
 
-export const REQUIREMENT_STATES = { held: 'Held', expired: 'Expired', missing: 'Missing' } as const;
+export const REQUIREMENT_STATES = {
+  held: 'Held',
+  tooLow: 'Not enough cover',
+  expired: 'Expired',
+  missing: 'Missing',
+} as const;
 export type RequirementState = keyof typeof REQUIREMENT_STATES;

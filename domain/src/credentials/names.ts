@@ -105,6 +105,12 @@ export function askWhich(typed: string, candidates: CredentialType[]): string {
 
 export const QUALIFICATIONS = CREDENTIAL_TYPES.filter(({ category }) => category !== 'equipment');
 
+/** The tickets and cards in a list such as "CS30/31/38/39". Nothing, unless it certainly names several. */
+export function listedTypes(typed: string): CredentialType[] {
+  const match = matchName(typed, QUALIFICATIONS);
+  return match.kind === 'exact' && match.types.length > 1 ? match.types : [];
+}
+
 /** A job's required certifications as catalogue ids, in the order given and each once. */
 export function readRequirements(names: string[]): { ids: string[] } | { message: string } {
   const ids: string[] = [];

@@ -1,39 +1,55 @@
 import type { FieldProblem } from '../api/problem';
 import type { CalendarDay } from '../dates/calendar-day';
+import { idsOf } from '../text/labels';
 import { credentialType, shortName } from './catalogue';
-import type { CredentialCategory } from './kinds';
+import type { CredentialFields } from './contract';
 
 export const MAX_CREDENTIALS = 500;
 
-interface Checked {
-  /** A catalogue id, or `other`. */
+type Checked = Partial<CredentialFields> & {
+  /** A catalogue id, or `other`. Only `other` needs a category, since a catalogue type has its own. */
   type: string;
-  /** Read only for `other`, since a catalogue type has its own. */
-  category?: CredentialCategory;
-  issuedOn?: CalendarDay | null;
-  expiresOn?: CalendarDay | null;
-  lolerDueOn?: CalendarDay | null;
-}
+};
+
+const PAST_DAYS = { issuedOn: 'issue date', refreshedOn: 'refresher', examinedOn: 'examination' } as const;
+
+const KIT_ONLY = {
+  lolerDueOn: 'a LOLER inspection date',
+  examinedOn: 'an examination date',
+  examiner: 'an examiner',
+  serialNumber: 'a serial number',
+} as const;
 
 /** The rules that span fields, for the form and the server alike. */
 export function credentialProblems(fields: Checked, today: CalendarDay): FieldProblem[] {
-  const { issuedOn, expiresOn, lolerDueOn } = fields;
+  const { issuedOn, expiresOn, refreshedOn, examinedOn, lolerDueOn } = fields;
   const type = credentialType(fields.type);
   const category = type?.category ?? fields.category;
   const problems: FieldProblem[] = [];
+  const refuse = (field: keyof Checked, message: string) => problems.push({ field, message });
 
-  if (issuedOn && issuedOn > today) {
-    problems.push({ field: 'issuedOn', message: "The issue date can't be in the future." });
+  for (const field of idsOf(PAST_DAYS)) {
+    if ((fields[field] ?? '') > today) refuse(field, `The ${PAST_DAYS[field]} can't be in the future.`);
   }
   if (!expiresOn && (type?.mustExpire || category === 'insurance')) {
-    const name = type ? shortName(type) : 'Insurance';
-    problems.push({ field: 'expiresOn', message: `${name} runs out, so enter its expiry date.` });
+    refuse('expiresOn', `${type ? shortName(type) : 'Insurance'} runs out, so enter its expiry date.`);
   }
   if (issuedOn && expiresOn && expiresOn < issuedOn) {
-    problems.push({ field: 'expiresOn', message: "The expiry date can't be before the issue date." });
+    refuse('expiresOn', "The expiry date can't be before the issue date.");
   }
-  if (lolerDueOn && category !== 'equipment') {
-    problems.push({ field: 'lolerDueOn', message: 'Only equipment has a LOLER inspection date.' });
+  if (refreshedOn && !type?.isRefreshed) {
+    refuse('refreshedOn', 'This has no refresher. Renew it instead.');
+  } else if (issuedOn && refreshedOn && refreshedOn < issuedOn) {
+    refuse('refreshedOn', "The refresher can't be before the issue date.");
+  }
+  if (examinedOn && lolerDueOn && lolerDueOn <= examinedOn) {
+    refuse('lolerDueOn', 'The next inspection must come after the last one.');
+  }
+  if (fields.sumInsuredPence && category !== 'insurance') {
+    refuse('sumInsuredPence', 'Only insurance has a sum insured.');
+  }
+  for (const field of idsOf(KIT_ONLY)) {
+    if (fields[field] && category !== 'equipment') refuse(field, `Only equipment has ${KIT_ONLY[field]}.`);
   }
   return problems;
 }

@@ -3,7 +3,7 @@ import { choice, choices, day, numeric, oneOf, orBlank, pence, text } from '../a
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { Application } from '../applications/application';
-import { Compliance } from '../credentials/contract';
+import { Compliance, cover } from '../credentials/contract';
 import { NearbyFilters, NearbyPaging, Origin, Pins } from '../geo/contract';
 import { MAX_PENCE } from '../money/pence';
 import { postcode } from '../postcodes/contract';
@@ -25,6 +25,8 @@ export const JobFields = type({
   'places?': numeric('Places', 1, 99, 'whole number'),
   /** Catalogue ids or any known names. */
   'requiredCertTypes?': text({ max: 120, required: 'Name the ticket.' }).array().atMostLength(30),
+  /** Giving one adds public liability insurance to the requirements. */
+  'minPublicLiabilityPence?': cover,
   'kitProvided?': 'boolean',
   /** A new job is a draft unless this says `published`. */
   'status?': choice('a status', JOB_STATUSES),
@@ -57,6 +59,7 @@ export const FullJob = ViewedJob.merge({
   postcode: 'string',
   places: 'number.integer',
   requiredCertTypes: 'string[]',
+  minPublicLiabilityPence: 'number.integer | null',
   kitProvided: 'boolean',
   /** The requirements, marked against the caller's own credentials. */
   compliance: Compliance,

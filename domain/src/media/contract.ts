@@ -25,9 +25,10 @@ export const mediaContract = {
   },
   'GET /photos/{id}': { summary: 'Download a photo', access: 'public', query: Size, response: 'file' },
   'GET /scans/{id}': {
-    summary: "Download a scan: my own, or a current applicant's",
+    summary: "Download a scan: my own, my business's or a current applicant's",
     access: [
       { relation: 'scanOwner' },
+      { relation: 'scanTeam', permission: 'editCredentials' },
       { relation: 'scanReviewer', permission: 'manageApplicants', feature: 'manageApplicants' },
     ],
     query: Size,

@@ -1,4 +1,5 @@
 import type { Compliance, Requirement } from '@treejobs/domain/credentials/contract';
+import { formatCover } from '@treejobs/domain/credentials/cover';
 import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { Column, Row } from '@/ui/layout';
@@ -6,18 +7,32 @@ import { ListRow, RowGroup } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
-function problemWith({ state, expiresOn, lapsesBeforeJobEnds }: Requirement): string | undefined {
+function describeCover({ minSumPence, sumInsuredPence, state }: Requirement): string | undefined {
+  const noSum = state === 'tooLow' && 'no sum insured given';
+  const covers = sumInsuredPence ? `covers ${formatCover(sumInsuredPence)}` : noSum;
+  const asks = minSumPence && `job asks for ${formatCover(minSumPence)}`;
+  return [covers, asks].filter(Boolean).join(', ') || undefined;
+}
+
+function problemWith(requirement: Requirement): string | undefined {
+  const { state, expiresOn, lapsesBeforeJobEnds } = requirement;
   if (state === 'missing') return 'missing';
+  if (state === 'tooLow') return describeCover(requirement);
   const day = expiresOn ? formatDay(expiresOn) : '';
   if (state === 'expired') return `expired ${day}`;
   return lapsesBeforeJobEnds ? `runs out ${day}, before the job ends` : undefined;
 }
 
-const capitalised = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+const capitalised = (words?: string) => words && words.charAt(0).toUpperCase() + words.slice(1);
+
+function formThatFixes({ type, state, credentialId }: Requirement): string {
+  if (state === 'tooLow') return `/credentials/${credentialId}/edit`;
+  return `/credentials/new?${credentialId ? `renews=${credentialId}` : `type=${type}`}`;
+}
 
 interface Props {
   requirements: Requirement[];
-  /** Given, a missing or expired one leads to the form that puts it right. */
+  /** Given, one that falls short leads to the form that puts it right. */
   isMine?: boolean;
 }
 
@@ -26,9 +41,9 @@ export function RequirementList({ requirements, isMine }: Props) {
   return (
     <RowGroup>
       {problemsFirst.map((requirement) => {
-        const { type, label, state, credentialId, lapsesBeforeJobEnds, hasScan } = requirement;
+        const { type, label, state, lapsesBeforeJobEnds, hasScan } = requirement;
         const problem = problemWith(requirement);
-        const fixHref = `/credentials/new?${credentialId ? `renews=${credentialId}` : `type=${type}`}`;
+        const cover = state !== 'tooLow' && capitalised(describeCover(requirement));
         const heldTone = lapsesBeforeJobEnds ? 'warn' : 'good';
         const scan = hasScan ? 'Scan attached' : 'No scan attached';
         return (
@@ -37,11 +52,11 @@ export function RequirementList({ requirements, isMine }: Props) {
             title={label}
             details={
               state === 'missing'
-                ? [isMine && 'Have it? Add it now']
-                : [problem && capitalised(problem), !isMine && scan]
+                ? [cover, isMine && 'Have it? Add it now']
+                : [cover, capitalised(problem), !isMine && scan]
             }
             status={<Tag tone={state === 'held' ? heldTone : 'bad'} label={REQUIREMENT_STATES[state]} />}
-            href={isMine && problem ? fixHref : undefined}
+            href={isMine && problem ? formThatFixes(requirement) : undefined}
           />
         );
       })}

@@ -1,4 +1,5 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
+import { formatCover } from '@treejobs/domain/credentials/cover';
 import { CREDENTIAL_STATUSES, type CredentialStatus } from '@treejobs/domain/credentials/kinds';
 import { credentialStatus, dayStatus } from '@treejobs/domain/credentials/status';
 import { type CalendarDay, daysBetween, formatDay } from '@treejobs/domain/dates/calendar-day';
@@ -16,8 +17,12 @@ export const STATUS_TONES: Record<CredentialStatus, Tone> = {
 /** Worked out here, not taken from the server, so that a list saved days ago is still right. */
 export const statusToday = (credential: Credential) => credentialStatus(credential, today());
 
+export const isRefresherDue = ({ refresherDueOn }: Credential) =>
+  dayStatus(refresherDueOn, today()) === 'expired';
+
 export function CredentialTag({ credential }: { credential: Credential }) {
   if (credential.isReplaced) return <Tag tone="neutral" icon="renew" label="Replaced" />;
+  if (isRefresherDue(credential)) return <Tag tone="info" icon="learn" label="Refresher due" />;
   const status = statusToday(credential);
   return <Tag tone={STATUS_TONES[status]} label={CREDENTIAL_STATUSES[status]} />;
 }
@@ -32,16 +37,27 @@ function describeDeadline(day: CalendarDay, ahead: string, past: string): string
     : `${ahead} in ${plural(daysLeft, 'day')}, on ${formatDay(day, today())}`;
 }
 
-export function describeDates({
-  expiresOn,
-  lolerDueOn = null,
-}: {
-  expiresOn: CalendarDay | null;
-  lolerDueOn?: CalendarDay | null;
-}): string[] {
+export function describeDates({ expiresOn, lolerDueOn, refresherDueOn }: Credential): string[] {
   const lines = [
     ...(expiresOn ? [describeDeadline(expiresOn, 'Expires', 'Expired')] : []),
     ...(lolerDueOn ? [describeDeadline(lolerDueOn, 'LOLER due', 'LOLER was due')] : []),
+    ...(refresherDueOn
+      ? [describeDeadline(refresherDueOn, 'Refresh by', 'Still valid. Refresher advised from')]
+      : []),
   ];
   return lines.length > 0 ? lines : ['No expiry date'];
+}
+
+/** The sum insured, if there is one, and then the dates. */
+export function describeStanding(credential: Credential): string[] {
+  const { sumInsuredPence } = credential;
+  return [
+    ...(sumInsuredPence ? [`${formatCover(sumInsuredPence)} cover`] : []),
+    ...describeDates(credential),
+  ];
+}
+
+/** The holder's own name for it, where that says more than the label does. */
+export function ownWording({ writtenAs, label }: Credential): string | null {
+  return writtenAs && !label.toLowerCase().includes(writtenAs.toLowerCase()) ? writtenAs : null;
 }

@@ -6,13 +6,14 @@ const AERIAL = [...GROUND, 'cs38', 'cs39'];
 /** Unit numbers are only hints: 202 is cross-cutting in the 2012 series and small felling in the current one. */
 export const CHAINSAW_TYPES = entries(
   'csCode',
-  { leastRoute: 'independent' },
+  { leastRoute: 'independent', isRefreshed: true },
   {
     cs30: {
       code: 'CS30',
       label: 'Chainsaw maintenance and cross-cutting',
       aliases: ['0020-03', '0039-20', '0039 unit 201', 'CS30.1 and CS30.2', 'Maintenance and cross-cutting'],
       hints: ['201', '202', 'CS30.1', 'CS30.2', 'Chainsaw', 'Cross-cutting'],
+      isGroundChainsaw: true,
     },
     cs31: {
       code: 'CS31',
@@ -29,6 +30,7 @@ export const CHAINSAW_TYPES = entries(
       ],
       hints: ['202', '203', 'Chainsaw', 'Felling'],
       needs: ['cs30'],
+      isGroundChainsaw: true,
     },
     cs30_31: {
       code: 'CS30/31',
@@ -37,6 +39,7 @@ export const CHAINSAW_TYPES = entries(
       hints: ['201', '202', '203', 'Chainsaw'],
       covers: GROUND,
       isCombined: true,
+      isGroundChainsaw: true,
     },
     cs32: {
       code: 'CS32',
@@ -50,6 +53,7 @@ export const CHAINSAW_TYPES = entries(
       ],
       hints: ['301', 'Felling'],
       needs: GROUND,
+      isGroundChainsaw: true,
     },
     cs33: {
       code: 'CS33',
@@ -57,6 +61,7 @@ export const CHAINSAW_TYPES = entries(
       aliases: ['Large fell', 'Large trees'],
       hints: ['Felling'],
       needs: ['cs32'],
+      isGroundChainsaw: true,
     },
     cs34: {
       code: 'CS34',
@@ -64,6 +69,7 @@ export const CHAINSAW_TYPES = entries(
       aliases: ['Single windblown', 'Individual windblown trees'],
       hints: ['302', '0021-02', 'Windblown', 'Windblow'],
       needs: [...GROUND, 'cs32'],
+      isGroundChainsaw: true,
     },
     cs35: {
       code: 'CS35',
@@ -71,6 +77,7 @@ export const CHAINSAW_TYPES = entries(
       aliases: ['Multiple windblown'],
       hints: ['302', '0021-02', 'Windblown', 'Windblow'],
       needs: [...GROUND, 'cs32'],
+      isGroundChainsaw: true,
     },
     cs38: {
       code: 'CS38',
@@ -118,6 +125,11 @@ export const CHAINSAW_TYPES = entries(
       hints: ['305'],
       needs: GROUND,
     },
-    assisted_fell: { label: 'Assisted felling', hints: ['304', '0021-04', 'Felling'], needs: ['cs31'] },
+    assisted_fell: {
+      label: 'Assisted felling',
+      hints: ['304', '0021-04', 'Felling'],
+      needs: ['cs31'],
+      isGroundChainsaw: true,
+    },
   },
 );

@@ -18,6 +18,10 @@ export interface CredentialType {
   /** One certificate for exactly the tickets that it covers. A job asks for those instead. */
   isCombined?: true;
   mustExpire?: true;
+  /** It never lapses, but the trade expects refresher training. */
+  isRefreshed?: true;
+  /** Training on any one of these refreshes the others. */
+  isGroundChainsaw?: true;
   /** Each issuer grants its own, so one does not renew another's. */
   isPerIssuer?: true;
   /** The least assessment that meets a job's requirement. Without one, any route does. */

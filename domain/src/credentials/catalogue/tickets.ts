@@ -34,14 +34,23 @@ const MACHINERY = entries(
   'ticket',
   { leastRoute: 'integrated' },
   {
-    chipper: { label: 'Woodchipper', aliases: ['Manually fed woodchipper', 'Woodchipper operator'] },
-    stump_grinder: { label: 'Stump grinder', aliases: ['Stump grinding', 'Stump grinder operator'] },
+    chipper: {
+      label: 'Woodchipper',
+      aliases: ['Manually fed woodchipper', 'Woodchipper operator'],
+      isRefreshed: true,
+    },
+    stump_grinder: {
+      label: 'Stump grinder',
+      aliases: ['Stump grinding', 'Stump grinder operator'],
+      isRefreshed: true,
+    },
     brushcutter: {
       label: 'Brushcutter and trimmer',
       aliases: ['0014-26', 'Trimmer', 'Strimmer'],
       hints: ['201'],
+      isRefreshed: true,
     },
-    mewp_nptc: { label: 'NPTC MEWP operator', aliases: ['NPTC MEWP'], hints: ['MEWP'] },
+    mewp_nptc: { label: 'NPTC MEWP operator', aliases: ['NPTC MEWP'], hints: ['MEWP'], isRefreshed: true },
     fmo: { code: 'FMO', label: 'Forest machine operator' },
     pa1: { code: 'PA1', label: 'Pesticides foundation', hints: ['Pesticides', 'Spraying'] },
     pa6: {
@@ -90,6 +99,7 @@ const SURVEYING = entries(
       label: 'Professional tree inspection',
       hints: ['Tree inspection', 'Tree survey'],
       leastRoute: 'integrated',
+      isRefreshed: true,
     },
     qtra: { code: 'QTRA', label: 'Quantified tree risk assessment' },
     traq: { code: 'TRAQ', label: 'Tree risk assessment qualification' },
@@ -107,7 +117,13 @@ const SITE_AND_ROAD = entries(
   'ticket',
   {},
   {
-    fisa_refresher: { label: 'FISA refresher', hints: ['FISA'], mustExpire: true, leastRoute: 'integrated' },
+    fisa_refresher: {
+      label: 'FISA refresher',
+      hints: ['FISA'],
+      mustExpire: true,
+      leastRoute: 'integrated',
+      isGroundChainsaw: true,
+    },
     rolo: { code: 'ROLO', label: 'Register of land-based operatives' },
     sssts: { code: 'SSSTS', label: 'Site supervision safety training' },
     smsts: { code: 'SMSTS', label: 'Site management safety training' },

@@ -1,7 +1,15 @@
-import type { CpdRelation } from '@treejobs/domain/cpd/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
-export function cpdRelations(_services: Services): Relations<CpdRelation> {
-  return {}; // UNWRITTEN
+export function cpdRelations({ db }: Pick<Services, 'db'>): Relations<'cpdAuthor'> {
+  return {
+    async cpdAuthor(caller, id) {
+      const entry = await db
+        .selectFrom('cpdEntries')
+        .select('userId')
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return entry?.userId === caller.id;
+    },
+  };
 }

@@ -1,7 +1,23 @@
 import type { cpdContract } from '@treejobs/domain/cpd/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { addEntry, editEntry, listEntries } from './entries';
+import { exportLog } from './export';
+import { cpdByMonth, cpdTotals } from './totals';
 
-export function cpdHandlers(_services: Services): Handlers<typeof cpdContract> {
-  return {}; // UNWRITTEN
+export function cpdHandlers(services: Services): Handlers<typeof cpdContract> {
+  const { db, clock } = services;
+  return {
+    'GET /cpd': ({ caller, query }) => listEntries(db, caller.id, query),
+    'GET /cpd/summary': async ({ caller }) => {
+      const today = clock.today();
+      return { ...(await cpdTotals(db, caller.id, today)), months: await cpdByMonth(db, caller.id, today) };
+    },
+    'GET /cpd/export': ({ caller }) => exportLog(db, caller.id),
+    'POST /cpd': ({ caller, body }) => addEntry(services, caller.id, body),
+    'PATCH /cpd/{id}': ({ params, body }) => editEntry(services, params.id, body),
+    'DELETE /cpd/{id}': async ({ params }) => {
+      await db.deleteFrom('cpdEntries').where('id', '=', params.id).execute();
+    },
+  };
 }

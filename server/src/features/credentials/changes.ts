@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
 import type { CredentialFields } from '@treejobs/domain/credentials/contract';
+import { listedTypes } from '@treejobs/domain/credentials/names';
 import { resolveType } from '@treejobs/domain/credentials/resolve-type';
 import { credentialProblems, MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
-import { type Db, lockRow, type Row } from '../../platform/database/database';
+import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { requireOwnMedia, scanUrl } from '../media/attach';
+import { mediaIdOf, notOwnMedia, requireOwnMedia, scanHolderId, scanUrl } from '../media/attach';
 import { removeMediaFiles } from '../media/files';
 import { deleteUnusedScans } from '../media/unused-scans';
+import { type Holder, lockHolder } from './holder';
 import { findOwnRow } from './queries';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log'>;
@@ -26,6 +28,11 @@ const BLANK = {
   route: 'independent',
   issuedOn: null,
   expiresOn: null,
+  refreshedOn: null,
+  sumInsuredPence: null,
+  serialNumber: null,
+  examiner: null,
+  examinedOn: null,
   lolerDueOn: null,
   scanId: null,
 } as const;
@@ -41,23 +48,33 @@ function nameAfter(before: Stored, edit: Edit) {
   return named;
 }
 
-async function scanAfter(db: Db, { ownerId, scanId }: Stored, fileUrl: Edit['fileUrl']) {
+async function scanAfter(db: Db, { ownerId, userId }: Holder, { scanId }: Stored, fileUrl: Edit['fileUrl']) {
   if (fileUrl === undefined || fileUrl === scanUrl(scanId)) return scanId;
-  return fileUrl ? requireOwnMedia(db, ownerId, fileUrl, 'scan', 'fileUrl') : null;
+  if (!fileUrl) return null;
+  // Or someone who has left a business could get its scan back by putting it on a record of their own.
+  const holderId = await scanHolderId(db, mediaIdOf(fileUrl));
+  if (holderId && holderId !== ownerId) throw notOwnMedia('scan', 'fileUrl');
+  return requireOwnMedia(db, userId, fileUrl, 'scan', 'fileUrl');
 }
 
 /** The record as it stands after an edit, checked as a whole. */
-async function applyEdit({ db, clock }: Needs, before: Stored, { fileUrl, ...edit }: Edit): Promise<Stored> {
+async function applyEdit(
+  { db, clock }: Needs,
+  holder: Holder,
+  before: Stored,
+  { fileUrl, ...edit }: Edit,
+): Promise<Stored> {
   const after = { ...before, ...edit, ...nameAfter(before, edit) };
   const problems = credentialProblems(after, clock.today());
   if (problems.length > 0) throw invalidInput(...problems);
-  return { ...after, scanId: await scanAfter(db, before, fileUrl) };
+  return { ...after, scanId: await scanAfter(db, holder, before, fileUrl) };
 }
 
-export function addCredential(services: Needs, ownerId: string, fields: CredentialFields): Promise<string> {
+export function addCredential(services: Needs, holder: Holder, fields: CredentialFields): Promise<string> {
+  const { ownerId, ownerKind } = holder;
   return inTransaction(services, async (inside) => {
     const { db, clock } = inside;
-    await lockRow(db, 'users', ownerId);
+    await lockHolder(db, holder);
     const held = await db
       .selectFrom('credentials')
       .select(({ fn }) => [fn.countAll().as('count'), fn.max('createdAt').as('latest')])
@@ -69,41 +86,56 @@ export function addCredential(services: Needs, ownerId: string, fields: Credenti
 
     // Never the same twice, since the order of adding settles which of two undated records is the renewal.
     const createdAt = Math.max(clock.now(), Number(held.latest) + 1);
-    const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind: 'user', createdAt } as const;
+    const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind, createdAt };
     await db
       .insertInto('credentials')
-      .values(await applyEdit(inside, blank, fields))
+      .values(await applyEdit(inside, holder, blank, fields))
       .execute();
     return blank.id;
+  });
+}
+
+/** Adds every ticket in a list, or none of them. Each keeps the list as its holder's wording. */
+export function addListedCredentials(
+  services: Needs,
+  holder: Holder,
+  fields: CredentialFields,
+): Promise<string[]> {
+  const listed = listedTypes(fields.type).map(({ id }) => ({ writtenAs: fields.type, ...fields, type: id }));
+  return inTransaction(services, async (inside) => {
+    const ids: string[] = [];
+    for (const one of listed.length > 0 ? listed : [fields])
+      ids.push(await addCredential(inside, holder, one));
+    return ids;
   });
 }
 
 /** Changes a record, then removes the scan that it had if nothing uses that any more. */
 async function changeCredential(
   services: Needs,
-  ownerId: string,
+  holder: Holder,
   id: string,
   change: (inside: Needs, before: Stored) => Promise<unknown>,
 ): Promise<void> {
   const unused = await inTransaction(services, async (inside) => {
-    await lockRow(inside.db, 'users', ownerId);
-    const before = await findOwnRow(inside.db, ownerId, id);
+    await lockHolder(inside.db, holder);
+    const before = await findOwnRow(inside.db, holder.ownerId, id);
     if (!before) throw notFound();
     await change(inside, before);
-    return before.scanId ? deleteUnusedScans(inside.db, ownerId, { id: before.scanId }) : [];
+    return before.scanId ? deleteUnusedScans(inside.db, { id: before.scanId }) : [];
   });
   await removeMediaFiles(services, unused);
 }
 
-export function editCredential(services: Needs, ownerId: string, id: string, edit: Edit): Promise<void> {
-  return changeCredential(services, ownerId, id, async (inside, before) => {
-    const after = await applyEdit(inside, before, edit);
+export function editCredential(services: Needs, holder: Holder, id: string, edit: Edit): Promise<void> {
+  return changeCredential(services, holder, id, async (inside, before) => {
+    const after = await applyEdit(inside, holder, before, edit);
     await inside.db.updateTable('credentials').set(after).where('id', '=', id).execute();
   });
 }
 
-export function deleteCredential(services: Needs, ownerId: string, id: string): Promise<void> {
-  return changeCredential(services, ownerId, id, ({ db }) =>
+export function deleteCredential(services: Needs, holder: Holder, id: string): Promise<void> {
+  return changeCredential(services, holder, id, ({ db }) =>
     db.deleteFrom('credentials').where('id', '=', id).execute(),
   );
 }

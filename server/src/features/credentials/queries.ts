@@ -1,5 +1,6 @@
 import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
+import { refresherDueOn } from '@treejobs/domain/credentials/refresher';
 import { replacedIds } from '@treejobs/domain/credentials/renewal';
 import { credentialStatus } from '@treejobs/domain/credentials/status';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
@@ -32,6 +33,7 @@ export function toCredentials(
       ...row,
       label: type ? fullName(type) : (row.writtenAs ?? row.type),
       status: credentialStatus(row, today),
+      refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),
       isReplaced: replaced.has(row.id),
       hasScan: scanId !== null,
       fileUrl: scanUrl(scanId),
@@ -39,7 +41,7 @@ export function toCredentials(
   });
 }
 
-/** Each owner's records as the owner sees them, in one query. Every id given has an entry. */
+/** Each person's or business's records as the owner sees them, in one query. Every id given has an entry. */
 export async function credentialsOf(
   db: Db,
   ownerIds: string[],
@@ -53,7 +55,14 @@ export async function credentialsOf(
 }
 
 export function withoutPrivateFields(credential: Credential): Credential {
-  return { ...credential, reference: null, fileUrl: null, fileKind: null };
+  return {
+    ...credential,
+    reference: null,
+    serialNumber: null,
+    examiner: null,
+    fileUrl: null,
+    fileKind: null,
+  };
 }
 
 export function findOwnRow(db: Db, ownerId: string, id: string) {

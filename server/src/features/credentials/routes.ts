@@ -1,20 +1,29 @@
+import type { Relation } from '@treejobs/domain/api/route';
 import type { credentialContract } from '@treejobs/domain/credentials/contract';
 import { readCursor, toPage } from '../../platform/http/cursor';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { addCredential, deleteCredential, editCredential } from './changes';
+import type { Caller } from '../access/caller';
+import { addCredential, addListedCredentials, deleteCredential, editCredential } from './changes';
+import { type Holder, holderFor } from './holder';
 import { credentialRows, toCredentials } from './queries';
+
+const holderBy = (caller: Caller, relation: Relation | undefined) =>
+  holderFor(caller, relation === 'credentialTeam' ? 'business' : 'user');
 
 export function credentialHandlers(services: Services): Handlers<typeof credentialContract> {
   const { db, clock } = services;
 
   /** An owner's records are few, and all are needed to tell which are replaced. */
-  const readAll = async (ownerId: string) =>
-    toCredentials(await credentialRows(db, [ownerId]), clock.today());
+  async function readAll(caller: Caller, { ownerId, ownerKind }: Holder) {
+    const held = toCredentials(await credentialRows(db, [ownerId]), clock.today());
+    const opensScans = ownerKind === 'user' || caller.business?.permissions.editCredentials;
+    return opensScans ? held : held.map((credential) => ({ ...credential, fileUrl: null, fileKind: null }));
+  }
 
-  async function readOne(ownerId: string, id: string) {
-    const credential = (await readAll(ownerId)).find((held) => held.id === id);
+  async function readOne(caller: Caller, holder: Holder, id: string) {
+    const credential = (await readAll(caller, holder)).find((held) => held.id === id);
     if (!credential) throw notFound();
     return credential;
   }
@@ -22,18 +31,28 @@ export function credentialHandlers(services: Services): Handlers<typeof credenti
   return {
     'GET /credentials': async ({ caller, query }) => {
       const last = readCursor(query.cursor);
-      const unread = (await readAll(caller.id)).filter(
+      const unread = (await readAll(caller, holderFor(caller, query.ownerKind))).filter(
         ({ createdAt, id }) => !last || createdAt < last.value || (createdAt === last.value && id < last.id),
       );
       return toPage(unread.reverse(), query.limit, ({ createdAt }) => createdAt);
     },
-    'POST /credentials': async ({ caller, body }) =>
-      readOne(caller.id, await addCredential(services, caller.id, body)),
-    'GET /credentials/{id}': ({ caller, params }) => readOne(caller.id, params.id),
-    'PATCH /credentials/{id}': async ({ caller, params, body }) => {
-      await editCredential(services, caller.id, params.id, body);
-      return readOne(caller.id, params.id);
+    'POST /credentials': async ({ caller, body: { ownerKind, ...fields } }) => {
+      const holder = holderFor(caller, ownerKind);
+      return readOne(caller, holder, await addCredential(services, holder, fields));
     },
-    'DELETE /credentials/{id}': ({ caller, params }) => deleteCredential(services, caller.id, params.id),
+    'POST /credentials/batch': async ({ caller, body: { ownerKind, ...fields } }) => {
+      const holder = holderFor(caller, ownerKind);
+      const ids = await addListedCredentials(services, holder, fields);
+      return { items: (await readAll(caller, holder)).filter(({ id }) => ids.includes(id)) };
+    },
+    'GET /credentials/{id}': ({ caller, relation, params }) =>
+      readOne(caller, holderBy(caller, relation), params.id),
+    'PATCH /credentials/{id}': async ({ caller, relation, params, body }) => {
+      const holder = holderBy(caller, relation);
+      await editCredential(services, holder, params.id, body);
+      return readOne(caller, holder, params.id);
+    },
+    'DELETE /credentials/{id}': ({ caller, relation, params }) =>
+      deleteCredential(services, holderBy(caller, relation), params.id),
   };
 }

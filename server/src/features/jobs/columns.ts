@@ -1,4 +1,4 @@
-import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
+import { credentialType, fullName, PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
 import { readRequirements } from '@treejobs/domain/credentials/names';
 import { toPin } from '@treejobs/domain/geo/distance';
 import type { JobFields } from '@treejobs/domain/jobs/contract';
@@ -19,6 +19,15 @@ export type JobFacts = Omit<Row<'jobs'>, SearchColumn>;
 
 export function requirementsOf(job: Pick<JobFacts, 'requiredCertTypes'>): string[] {
   return JSON.parse(job.requiredCertTypes);
+}
+
+/** A minimum sum needs the insurance among the requirements, and goes when an edit takes that away. */
+export function withCoverRequired(job: JobFacts, sent: Partial<JobFields>): JobFacts {
+  const required = requirementsOf(job);
+  if (required.includes(PUBLIC_LIABILITY)) return job;
+  return sent.minPublicLiabilityPence
+    ? { ...job, requiredCertTypes: JSON.stringify([...required, PUBLIC_LIABILITY]) }
+    : { ...job, minPublicLiabilityPence: null };
 }
 
 export function withSearchColumns(job: JobFacts): Row<'jobs'> {

@@ -9,7 +9,14 @@ import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { countApplicants } from '../applications/counts';
 import { askToReconfirm, endOpenApplications } from '../applications/job-changes';
-import { encodedColumns, type JobFacts, placeColumns, requirementsOf, withSearchColumns } from './columns';
+import {
+  encodedColumns,
+  type JobFacts,
+  placeColumns,
+  requirementsOf,
+  withCoverRequired,
+  withSearchColumns,
+} from './columns';
 import { lockJob } from './lock';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'postcodes'>;
@@ -44,6 +51,9 @@ async function checkAgainstApplicants(trx: Db, before: JobFacts, job: JobFacts):
   if (applicantCount > 0 && asSet(before) !== asSet(job)) {
     throw conflictOver('requiredCertTypes', "The required tickets can't change once someone has applied.");
   }
+  if (applicantCount > 0 && before.minPublicLiabilityPence !== job.minPublicLiabilityPence) {
+    throw conflictOver('minPublicLiabilityPence', "The minimum cover can't change once someone has applied.");
+  }
   if (job.places < acceptedCount) {
     const message = `You have accepted ${plural(acceptedCount, 'worker')}, so keep at least that many places.`;
     throw conflictOver('places', message);
@@ -61,6 +71,7 @@ export async function postJob(
     throw invalidInput({ field: 'status', message: 'Publish a new job, or save it as a draft.' });
   }
   const job: JobFacts = {
+    minPublicLiabilityPence: null,
     ...fields,
     ...poster,
     id: randomUUID(),
@@ -76,7 +87,10 @@ export async function postJob(
     createdAt: clock.now(),
   };
   checkDates(undefined, job, clock.today());
-  await db.insertInto('jobs').values(withSearchColumns(job)).execute();
+  await db
+    .insertInto('jobs')
+    .values(withSearchColumns(withCoverRequired(job, fields)))
+    .execute();
   return job.id;
 }
 
@@ -88,8 +102,8 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
   await inTransaction(services, async (inside) => {
     const { db, clock } = inside;
     const before = await lockJob(db, id);
-    const job = { ...before, ...changes };
-    const changed = (Object.keys(changes) as (keyof JobFacts)[]).filter((key) => job[key] !== before[key]);
+    const job = withCoverRequired({ ...before, ...changes }, fields);
+    const changed = (Object.keys(job) as (keyof JobFacts)[]).filter((key) => job[key] !== before[key]);
     if (changed.length === 0) return;
 
     if (before.status === 'closed') {

@@ -1,5 +1,4 @@
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
-import { checkCompliance } from '@treejobs/domain/credentials/compliance';
 import type { Point } from '@treejobs/domain/geo/distance';
 import type { FullJob, Job, OwnJob } from '@treejobs/domain/jobs/contract';
 import type { JobStatus } from '@treejobs/domain/jobs/kinds';
@@ -15,6 +14,7 @@ import { findApplication, toApplication } from '../applications/records';
 import { credentialsOf } from '../credentials/queries';
 import { CARD_COLUMNS, toCard } from './cards';
 import { requirementsOf } from './columns';
+import { jobCompliance } from './compliance';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
 
@@ -40,7 +40,6 @@ async function toFullJob(
   { job, summary, isOwn }: Awaited<ReturnType<typeof readJob>>,
 ): Promise<FullJob> {
   const today = clock.today();
-  const requiredCertTypes = requirementsOf(job);
   const held = (await credentialsOf(db, [caller.id], today)).get(caller.id) ?? [];
   return {
     ...summary,
@@ -52,9 +51,10 @@ async function toFullJob(
     experience: job.experience,
     postcode: job.postcode,
     places: job.places,
-    requiredCertTypes,
+    requiredCertTypes: requirementsOf(job),
+    minPublicLiabilityPence: job.minPublicLiabilityPence,
     kitProvided: job.kitProvided === 1,
-    compliance: checkCompliance(requiredCertTypes, held, { today, jobEndDate: job.endDate }),
+    compliance: jobCompliance(job, held, today),
     applicantCount: isOwn ? (await countApplicants(db, job.id)).applicantCount : null,
   };
 }

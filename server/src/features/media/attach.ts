@@ -1,7 +1,7 @@
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
 import type { Db } from '../../platform/database/database';
-import { invalidInput } from '../../platform/http/refusal';
+import { invalidInput, type Refusal } from '../../platform/http/refusal';
 
 /** Relative to the server, so that they survive a change of address. */
 export function urlOfMedia(purpose: MediaPurpose, id: string): string {
@@ -10,6 +10,22 @@ export function urlOfMedia(purpose: MediaPurpose, id: string): string {
 
 export const photoUrl = (id: string | null) => id && urlOfMedia('photo', id);
 export const scanUrl = (id: string | null) => id && urlOfMedia('scan', id);
+
+export const mediaIdOf = (url: string) => /[\w-]*$/.exec(url)?.[0] ?? '';
+
+export function notOwnMedia(purpose: MediaPurpose, field: string): Refusal {
+  return invalidInput({ field, message: `That isn't a ${purpose} that you uploaded. Attach it again.` });
+}
+
+/** The person or business whose credentials use a scan. There is never more than one. */
+export async function scanHolderId(db: Db, scanId: string): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('credentials')
+    .select('ownerId')
+    .where('scanId', '=', scanId)
+    .executeTakeFirst();
+  return row?.ownerId;
+}
 
 export async function isOwnMedia(db: Db, uploaderId: string, id: string, purpose: MediaPurpose) {
   const row = await db
@@ -28,7 +44,7 @@ export async function requireOwnMedia(
   purpose: MediaPurpose,
   field: string,
 ): Promise<string> {
-  const id = /[\w-]*$/.exec(url)?.[0] ?? '';
+  const id = mediaIdOf(url);
   if (url === urlOfMedia(purpose, id) && (await isOwnMedia(db, uploaderId, id, purpose))) return id;
-  throw invalidInput({ field, message: `That isn't a ${purpose} that you uploaded. Attach it again.` });
+  throw notOwnMedia(purpose, field);
 }

@@ -1,7 +1,14 @@
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
-import { isOwnMedia } from './attach';
+import { isOwnMedia, scanHolderId } from './attach';
 
-export function mediaRelations({ db }: Pick<Services, 'db'>): Relations<'scanOwner'> {
-  return { scanOwner: (caller, id) => isOwnMedia(db, caller.id, id, 'scan') };
+export function mediaRelations({ db }: Pick<Services, 'db'>): Relations<'scanOwner' | 'scanTeam'> {
+  return {
+    // Once it is on a business's record, a scan is the business's and no longer its uploader's.
+    async scanOwner(caller, id) {
+      const holderId = await scanHolderId(db, id);
+      return holderId ? holderId === caller.id : isOwnMedia(db, caller.id, id, 'scan');
+    },
+    scanTeam: async ({ business }, id) => business !== null && business.id === (await scanHolderId(db, id)),
+  };
 }

@@ -44,7 +44,8 @@ export async function storeMedia(
     await writeMediaFiles(services.config.dataDir, id, files);
     const abandoned = await inTransaction(services, async ({ db }) => {
       await lockRow(db, 'users', uploaderId);
-      const deleted = await deleteUnusedScans(db, uploaderId, {
+      const deleted = await deleteUnusedScans(db, {
+        uploaderId,
         uploadedBefore: createdAt - ABANDONED_AFTER_MS,
       });
       await requireRoom(db, uploaderId, bytes);

@@ -1,4 +1,4 @@
-import type { AssessmentRoute, CredentialCategory } from '@treejobs/domain/credentials/kinds';
+import type { AssessmentRoute, CredentialCategory, OwnerKind } from '@treejobs/domain/credentials/kinds';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { MediaKind } from '@treejobs/domain/media/contract';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
@@ -17,7 +17,7 @@ export interface CredentialTables {
   credentials: {
     id: string;
     ownerId: string;
-    ownerKind: 'user' | 'business';
+    ownerKind: OwnerKind;
     category: CredentialCategory;
     type: string;
     writtenAs: string | null;
@@ -26,6 +26,11 @@ export interface CredentialTables {
     route: AssessmentRoute;
     issuedOn: CalendarDay | null;
     expiresOn: CalendarDay | null;
+    refreshedOn: CalendarDay | null;
+    sumInsuredPence: number | null;
+    serialNumber: string | null;
+    examiner: string | null;
+    examinedOn: CalendarDay | null;
     lolerDueOn: CalendarDay | null;
     scanId: string | null;
     createdAt: Instant;

@@ -36,6 +36,7 @@ export interface JobTables {
       comparableUnit: BudgetUnit;
       places: number;
       requiredCertTypes: JsonText;
+      minPublicLiabilityPence: number | null;
       kitProvided: Flag;
       status: JobStatus;
       publishedAt: Instant | null;

@@ -1,0 +1,65 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { ASSESSMENT_ROUTES } from '@treejobs/domain/credentials/kinds';
+import { formatDay } from '@treejobs/domain/dates/calendar-day';
+import { Scan } from '@/features/media/scan';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { CredentialGroups } from './credential-groups';
+import { CredentialTag, describeStanding, ownWording, statusToday } from './status';
+
+/** Someone else's record. Its reference, serial number and scan show wherever the server sent them. */
+export function CredentialRow({ credential }: { credential: Credential }) {
+  const { label, issuer, reference, route, serialNumber, examiner, examinedOn, fileUrl, fileKind } =
+    credential;
+  const source = [
+    issuer,
+    reference,
+    serialNumber && `Serial ${serialNumber}`,
+    route !== 'independent' && ASSESSMENT_ROUTES[route],
+    !fileUrl && (credential.hasScan ? 'Scan attached' : 'No scan attached'),
+  ];
+  return (
+    <Column>
+      <ListRow
+        title={label}
+        details={[
+          ownWording(credential),
+          describeStanding(credential).join(' · '),
+          examinedOn && `Examined ${formatDay(examinedOn)}${examiner ? ` by ${examiner}` : ''}`,
+          source.filter(Boolean).join(' · '),
+        ]}
+        status={<CredentialTag credential={credential} />}
+      />
+      {fileUrl && fileKind && (
+        <Row style={{ paddingBottom: space.md }}>
+          <Scan url={fileUrl} kind={fileKind} name={label} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** A replaced policy still matters while it is in force and covers more than the one after it. */
+function stillCounts(credential: Credential, _index: number, all: Credential[]): boolean {
+  const { isReplaced, type, sumInsuredPence } = credential;
+  if (!isReplaced) return true;
+  const successor = all.find((other) => other.type === type && !other.isReplaced);
+  return statusToday(credential) !== 'expired' && (sumInsuredPence ?? 0) > (successor?.sumInsuredPence ?? 0);
+}
+
+/** What a person or a business holds, for other people to read. */
+export function PublicCredentials({ credentials }: { credentials: Credential[] }) {
+  if (credentials.length === 0) return <Text colour="inkSoft">No credentials added yet.</Text>;
+  return (
+    <>
+      <CredentialGroups
+        isByKindOnly
+        credentials={credentials.filter(stillCounts)}
+        renderRow={(credential) => <CredentialRow key={credential.id} credential={credential} />}
+      />
+      <Text variant="detail">Credentials are self-declared. Check the originals before work starts.</Text>
+    </>
+  );
+}

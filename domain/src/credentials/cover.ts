@@ -1,0 +1,21 @@
+import { formatPence, parsePounds } from '../money/pence';
+
+const MILLION = 100_000_000;
+const THOUSAND = 100_000;
+const SHORTHAND = /^(?<figure>.+?)\s*(?:(?<millions>m|mn|mil|mill|million)|k|thousand)$/i;
+
+export const MIN_COVER_PENCE = 100 * 100;
+export const MAX_COVER_PENCE = 1000 * MILLION;
+
+/** Reads a sum insured as people write it, "5m", "£2.5 million", "500k" or "£5,000,000", into pence. */
+export function parseCover(typed: string): number | undefined {
+  const { figure, millions } = SHORTHAND.exec(typed.trim())?.groups ?? {};
+  if (!figure) return parsePounds(typed);
+  const hundredths = parsePounds(figure);
+  return hundredths && (hundredths * (millions ? MILLION : THOUSAND)) / 100;
+}
+
+/** "£5m", "£2.5m" or "£500,000". It never rounds, so `parseCover` reads it back. */
+export function formatCover(pence: number): string {
+  return pence >= MILLION && pence % (MILLION / 100) === 0 ? `£${pence / MILLION}m` : formatPence(pence);
+}
