@@ -12,7 +12,7 @@ interface Terms {
   minPublicLiabilityPence?: number | null;
 }
 
-function meets({ type, route }: Held, requiredId: string): boolean {
+export function meets({ type, route }: Pick<Held, 'type' | 'route'>, requiredId: string): boolean {
   const required = credentialType(requiredId);
   if (!required) return false;
   const isAssessedEnough = !required.leastRoute || route === 'independent' || route === required.leastRoute;

@@ -22,7 +22,7 @@ export function requirementsOf(job: Pick<JobFacts, 'requiredCertTypes'>): string
 }
 
 /** A minimum sum needs the insurance among the requirements, and goes when an edit takes that away. */
-export function withCoverRequired(job: JobFacts, sent: Partial<JobFields>): JobFacts {
+export function withCoverRequired<Job extends JobFacts>(job: Job, sent: Partial<JobFields>): Job {
   const required = requirementsOf(job);
   if (required.includes(PUBLIC_LIABILITY)) return job;
   return sent.minPublicLiabilityPence
@@ -30,7 +30,9 @@ export function withCoverRequired(job: JobFacts, sent: Partial<JobFields>): JobF
     : { ...job, minPublicLiabilityPence: null };
 }
 
-export function withSearchColumns(job: JobFacts): Row<'jobs'> {
+export function withSearchColumns(
+  job: Omit<JobFacts, 'minPublicLiabilityPence'> & Partial<JobFacts>,
+): Row<'jobs'> {
   const budget = comparableBudget(job.budgetPence, job.budgetUnit);
   const card = [job.title, SECTORS[job.sector], EMPLOYMENT_TYPES[job.employmentType], job.district];
   const tickets = requirementsOf(job)
@@ -39,6 +41,7 @@ export function withSearchColumns(job: JobFacts): Row<'jobs'> {
   const allWords = toSearchText([...card, JOB_TYPES[job.jobType], ...tickets, job.description].join(' '));
   return {
     ...job,
+    minPublicLiabilityPence: job.minPublicLiabilityPence ?? null,
     comparablePence: budget.pence,
     comparableUnit: budget.unit,
     cardWords: toSearchText(card.join(' ')),

@@ -19,7 +19,7 @@ import {
 } from './columns';
 import { lockJob } from './lock';
 
-type Needs = Pick<Services, 'db' | 'clock' | 'postcodes'>;
+type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'live'>;
 
 /** What an accepted worker agreed to. */
 const TERMS = ['budgetPence', 'budgetUnit', 'postcode', 'startDate', 'endDate'] as const;
@@ -62,7 +62,7 @@ async function checkAgainstApplicants(trx: Db, before: JobFacts, job: JobFacts):
 
 /** Returns the new job's id. */
 export async function postJob(
-  { db, clock, postcodes }: Needs,
+  { db, clock, postcodes }: Omit<Needs, 'live'>,
   poster: Pick<JobFacts, 'businessId' | 'postedBy'>,
   fields: JobFields,
 ): Promise<string> {

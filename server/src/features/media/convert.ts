@@ -8,7 +8,8 @@ import type { MediaFiles } from './files';
 import { decodeHeic } from './heic';
 
 const MAX_PIXELS = MAX_MEGAPIXELS * 1_000_000;
-const THUMB_EDGE = 480;
+/** A photo's fills a phone's width in the feed. */
+const THUMB_EDGES = { photo: 800, scan: 480 };
 const PICTURES = ['jpg', 'png', 'apng', 'webp', 'avif', 'heic'];
 
 /** A photo may be a logo, so it keeps its transparency. A scan is paper, and opens anywhere once saved. */
@@ -49,7 +50,7 @@ async function renderSizes(image: Sharp, purpose: MediaPurpose): Promise<MediaFi
   const render = (source: Sharp, longest: number) =>
     encode(source.resize(longest, longest, { fit: 'inside', withoutEnlargement: true })).toBuffer();
   const full = await render(image, edge);
-  return { full, thumb: await render(sharp(full), THUMB_EDGE) };
+  return { full, thumb: await render(sharp(full), THUMB_EDGES[purpose]) };
 }
 
 /** The files to keep for an upload. Its name and declared type are not asked: pickers get both wrong. */

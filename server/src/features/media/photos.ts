@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { mediaIdOf, notOwnMedia, urlOfMedia } from './attach';
@@ -29,37 +30,35 @@ export async function ownPhotoIds(
   return ids;
 }
 
-/**
- * Deletes photos and their files. Call it once the change that let go of them has committed. One that a
- * profile shows, or that another table's foreign key still points to, is kept.
- */
+/** Every column that holds a photo. One upload may be on several records at once. */
+const PHOTO_COLUMNS = [
+  ['users', 'photoId'],
+  ['businesses', 'logoId'],
+  ['listingPhotos', 'photoId'],
+] as const;
+
+/** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */
 export async function deletePhotos(
   services: Pick<Services, 'db' | 'config' | 'log'>,
   ids: readonly string[],
 ): Promise<void> {
-  for (const id of ids) {
-    const deleted = await services.db
-      .deleteFrom('media')
-      .where((eb) => eb.and({ id, purpose: 'photo' }))
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('users')
-              .select('users.id')
-              .whereRef('users.id', '=', 'uploaderId')
-              .where('photoId', '=', id),
-          ),
+  if (ids.length === 0) return;
+  const deleted = await services.db
+    .deleteFrom('media')
+    .where('purpose', '=', 'photo')
+    .where('id', 'in', ids)
+    .where((eb) =>
+      eb.and(
+        PHOTO_COLUMNS.map(
+          ([table, column]) =>
+            sql<boolean>`not exists (select 1 from ${sql.table(table)} where ${sql.ref(column)} = media.id)`,
         ),
-      )
-      .returning('id')
-      .executeTakeFirst()
-      .catch(keepIfReferenced);
-    if (deleted) await removeMediaFiles(services, [id]);
-  }
-}
-
-const FOREIGN_KEY_VIOLATIONS = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
-
-function keepIfReferenced(error: { code?: string }): undefined {
-  if (!FOREIGN_KEY_VIOLATIONS.includes(error.code ?? '')) throw error;
+      ),
+    )
+    .returning('id')
+    .execute();
+  await removeMediaFiles(
+    services,
+    deleted.map(({ id }) => id),
+  );
 }

@@ -8,6 +8,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   }
   await db.schema.alterTable('credentials').addColumn('sumInsuredPence', 'bigint').execute();
   await db.schema.alterTable('jobs').addColumn('minPublicLiabilityPence', 'bigint').execute();
+  await db.schema.createIndex('usersByPhoto').on('users').column('photoId').execute();
 
   await db.schema
     .createTable('cpdEntries')

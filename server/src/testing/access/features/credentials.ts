@@ -1,7 +1,7 @@
 import type { credentialContract } from '@treejobs/domain/credentials/contract';
 import { applyTo, postJob } from '../../jobs';
 import type { AccessCases } from '../cases';
-import { type Cast, ON_A_PLAN, SIGNED_IN, WITH_NO_PLAN, WORKER } from '../cast';
+import { type Cast, ON_A_PLAN, type Role, SIGNED_IN, TEAM, WITH_NO_PLAN, WORKER } from '../cast';
 
 const body = { type: 'cs38' };
 
@@ -12,18 +12,58 @@ async function workersCredential({ worker, owner }: Cast) {
   return { params: { id } };
 }
 
+const forFirm = { type: 'arb_ac', ownerKind: 'business' } as const;
+
+async function firmsCredential({ owner }: Cast) {
+  const { id } = await owner.api('POST /credentials', { body: forFirm });
+  return { params: { id } };
+}
+
+const adding = [
+  { request: () => ({ body }), allowed: ON_A_PLAN, refused: { plan_required: WITH_NO_PLAN } },
+  {
+    about: "a business's",
+    request: () => ({ body: forFirm }),
+    allowed: ['otherBusiness', 'owner', 'poster', 'manager'],
+    refused: { plan_required: [...WITH_NO_PLAN, 'stranger', 'worker'] },
+  },
+] satisfies AccessCases<typeof credentialContract>['POST /credentials'];
+
+const byEditors = {
+  about: "a business's",
+  allowed: ['owner', 'poster', 'manager'] satisfies Role[],
+  refused: { plan_required: ['lapsedOwner'] satisfies Role[] },
+};
+
 export const cases: AccessCases<typeof credentialContract> = {
-  'GET /credentials': { allowed: SIGNED_IN },
-  'POST /credentials': {
-    request: () => ({ body }),
-    allowed: ON_A_PLAN,
-    refused: { plan_required: WITH_NO_PLAN },
-  },
-  'GET /credentials/{id}': { request: workersCredential, allowed: WORKER },
-  'PATCH /credentials/{id}': {
-    request: async (cast) => ({ ...(await workersCredential(cast)), body: { reference: 'A/1' } }),
-    allowed: ['worker'],
-    refused: { plan_required: ['lapsedWorker'] },
-  },
-  'DELETE /credentials/{id}': { request: workersCredential, allowed: WORKER },
+  'GET /credentials': [
+    { allowed: SIGNED_IN },
+    {
+      about: "a business's",
+      request: () => ({ query: { ownerKind: 'business' } }),
+      allowed: [...TEAM, 'otherBusiness'],
+      refused: { not_permitted: ['free', 'stranger', ...WORKER] },
+    },
+  ],
+  'POST /credentials': adding,
+  'POST /credentials/batch': adding,
+  'GET /credentials/{id}': [
+    { request: workersCredential, allowed: WORKER },
+    { about: "a business's", request: firmsCredential, allowed: TEAM },
+  ],
+  'PATCH /credentials/{id}': [
+    {
+      request: async (cast) => ({ ...(await workersCredential(cast)), body: { reference: 'A/1' } }),
+      allowed: ['worker'],
+      refused: { plan_required: ['lapsedWorker'] },
+    },
+    {
+      ...byEditors,
+      request: async (cast) => ({ ...(await firmsCredential(cast)), body: { reference: 'A/1' } }),
+    },
+  ],
+  'DELETE /credentials/{id}': [
+    { request: workersCredential, allowed: WORKER },
+    { ...byEditors, request: firmsCredential },
+  ],
 };

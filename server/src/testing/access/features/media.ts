@@ -4,7 +4,7 @@ import type { MediaPurpose } from '@treejobs/domain/media/limits';
 import { applyTo, postJob } from '../../jobs';
 import { PDF, picture, upload } from '../../uploads';
 import type { AccessCases } from '../cases';
-import { EVERYONE, ON_A_PLAN, SIGNED_IN, WITH_NO_PLAN, WORKER } from '../cast';
+import { EVERYONE, ON_A_PLAN, SIGNED_IN, TEAM, WITH_NO_PLAN, WORKER } from '../cast';
 
 const uploading = (purpose: MediaPurpose) => async () => {
   const body = new FormData();
@@ -30,14 +30,27 @@ export const cases: AccessCases<typeof mediaContract> = {
     },
     allowed: EVERYONE,
   },
-  'GET /scans/{id}': {
-    async request({ worker, owner }) {
-      const { url } = await upload(worker, 'scan', PDF);
-      await worker.api('POST /credentials', { body: { type: 'cs38', fileUrl: url } });
-      await applyTo(worker, await postJob(owner));
-      return { params: { id: basename(url) } };
+  'GET /scans/{id}': [
+    {
+      async request({ worker, owner }) {
+        const { url } = await upload(worker, 'scan', PDF);
+        await worker.api('POST /credentials', { body: { type: 'cs38', fileUrl: url } });
+        await applyTo(worker, await postJob(owner));
+        return { params: { id: basename(url) } };
+      },
+      allowed: [...WORKER, 'owner', 'manager'],
+      refused: { not_permitted: ['poster'], plan_required: ['lapsedOwner'] },
     },
-    allowed: [...WORKER, 'owner', 'manager'],
-    refused: { not_permitted: ['poster'], plan_required: ['lapsedOwner'] },
-  },
+    {
+      about: "a business's",
+      async request({ poster }) {
+        const { url } = await upload(poster, 'scan', PDF);
+        await poster.api('POST /credentials', {
+          body: { type: 'arb_ac', ownerKind: 'business', fileUrl: url },
+        });
+        return { params: { id: basename(url) } };
+      },
+      allowed: TEAM,
+    },
+  ],
 };
