@@ -2,6 +2,11 @@ import type { PostRelation } from '@treejobs/domain/posts/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
-export function postRelations(_services: Services): Relations<PostRelation> {
-  return {}; // UNWRITTEN
+export function postRelations({ db }: Pick<Services, 'db'>): Relations<PostRelation> {
+  return {
+    async postAuthor(caller, id) {
+      const post = await db.selectFrom('posts').select('authorId').where('id', '=', id).executeTakeFirst();
+      return post?.authorId === caller.id;
+    },
+  };
 }

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { NewPost, Post } from '@treejobs/domain/posts/contract';
+import { checkPost } from '@treejobs/domain/posts/rules';
+import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { requireWithinHourlyLimit } from './hourly-limit';
+import { toPosts } from './views';
+
+async function requireName(db: Db, id: string): Promise<void> {
+  const { displayName } = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (!displayName)
+    throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you post.' });
+}
+
+export function publishPost(
+  services: Pick<Services, 'db' | 'clock'>,
+  authorId: string,
+  sent: NewPost,
+): Promise<Post> {
+  const problems = checkPost(sent);
+  if (problems.length > 0) throw invalidInput(...problems);
+  const { text, photoUrls } = sent;
+  const id = sent.id?.toLowerCase() ?? randomUUID();
+
+  return inTransaction(services, async (inside) => {
+    const { db, clock } = inside;
+    await lockRow(db, 'users', authorId);
+    await requireName(db, authorId);
+    const photoIds = await ownPhotoIds(db, authorId, photoUrls, [], 'photoUrls');
+
+    const isNew = await db
+      .insertInto('posts')
+      .values({ id, authorId, text, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (isNew) await requireWithinHourlyLimit(inside, 'posts', authorId);
+    if (isNew && photoIds.length > 0) {
+      const photos = photoIds.map((photoId, position) => ({ postId: id, position, photoId }));
+      await db.insertInto('postPhotos').values(photos).execute();
+    }
+
+    const [post] = await toPosts(
+      db,
+      authorId,
+      await db.selectFrom('posts').selectAll().where('id', '=', id).execute(),
+    );
+    const isAsSent =
+      post?.authorId === authorId &&
+      post.text === text &&
+      post.photoUrls.join() === [...new Set(photoUrls)].join();
+    if (isAsSent) return post;
+    throw new Refusal(
+      'conflict',
+      'An earlier version of this is already on the feed. Post again to add this one as well.',
+    );
+  });
+}
+
+export async function deletePost(
+  services: Pick<Services, 'db' | 'config' | 'log'>,
+  id: string,
+): Promise<void> {
+  const { db } = services;
+  const photos = await db.selectFrom('postPhotos').select('photoId').where('postId', '=', id).execute();
+  await db.deleteFrom('posts').where('id', '=', id).execute();
+  await deletePhotos(
+    services,
+    photos.map(({ photoId }) => photoId),
+  );
+}
