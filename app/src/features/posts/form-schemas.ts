@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { NewPost } from '@treejobs/domain/posts/contract';
+
+export const formSchemas = { NewPost };

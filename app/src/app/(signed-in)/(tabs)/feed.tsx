@@ -1,7 +1,1 @@
-import { NotOpenScreen } from '@/features/shell/dead-ends';
-
-export default function Feed() {
-  return (
-    <NotOpenScreen title="Feed" icon="feed" purpose="The feed is for posts and photos from the trade." />
-  );
-}
+export { FeedScreen as default } from '@/features/posts/feed-screen';

@@ -1,0 +1,72 @@
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import type { Page } from '@treejobs/domain/api/paging';
+import { MINUTE_MS } from '@treejobs/domain/dates/time-ago';
+import type { Post } from '@treejobs/domain/posts/contract';
+import { useFocusEffect } from 'expo-router';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { useCallback, useRef } from 'react';
+import { usePagedQuery } from '@/platform/api';
+import { useIsOffline } from '@/platform/online';
+
+type Feed = InfiniteData<Page<Post>>;
+
+const queryKey = ['GET /posts', {}];
+const PLACE_KEPT_MS = 15 * MINUTE_MS;
+
+const restartsAtom = atom(0);
+
+const isPastFirstPage = (feed: unknown) => ((feed as Feed | undefined)?.pages.length ?? 0) > 1;
+
+/** Drops all but the first page and goes back to the top, so that a refresh is one request. */
+export function rewindFeed(queries: QueryClient): void {
+  queries.setQueryData<Feed>(
+    queryKey,
+    (feed) => feed && { pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1) },
+  );
+  getDefaultStore().set(restartsAtom, (count) => count + 1);
+}
+
+/** Changes the posts in place. A page on its way would put the old ones back, so it lands first. */
+export async function editFeed(queries: QueryClient, edit: (posts: Post[]) => Post[]): Promise<void> {
+  await queries
+    .getQueryCache()
+    .find({ queryKey })
+    ?.promise?.catch(() => undefined);
+  queries.setQueryData<Feed>(
+    queryKey,
+    (feed) => feed && { ...feed, pages: feed.pages.map((page) => ({ ...page, items: edit(page.items) })) },
+  );
+}
+
+/**
+ * Someone who has read past the first page keeps their place: refreshing by itself would fetch every
+ * page again and push what they are reading down. It starts afresh at launch, or after a while away.
+ */
+export function useFeed() {
+  const queries = useQueryClient();
+  queries.setQueryDefaults(queryKey, {
+    staleTime: ({ state }) => (isPastFirstPage(state.data) ? 'static' : 0),
+  });
+  const query = usePagedQuery('GET /posts', {}, { isSaved: true });
+  const { refetch: fetchAgain } = query;
+  const isOffline = useIsOffline();
+  const leftAt = useRef(0);
+
+  const refetch = useCallback(async () => {
+    if (isOffline) return;
+    rewindFeed(queries);
+    await fetchAgain();
+  }, [queries, fetchAgain, isOffline]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const isBackLate = Date.now() - leftAt.current > PLACE_KEPT_MS;
+      if (isBackLate && isPastFirstPage(queries.getQueryData(queryKey))) void refetch();
+      return () => {
+        leftAt.current = Date.now();
+      };
+    }, [queries, refetch]),
+  );
+
+  return { query: { ...query, refetch }, topFor: String(useAtomValue(restartsAtom)) };
+}
