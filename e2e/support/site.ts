@@ -12,7 +12,13 @@ export async function startSite(command: 'serve' | 'demo', settings: Record<stri
   const dataDir = await mkdtemp(join(tmpdir(), 'treejobs-e2e-'));
   const server = spawn(process.execPath, [CLI, command, '--port', '0'], {
     cwd: dataDir,
-    env: { PATH: process.env.PATH, ...(command === 'serve' && { TREEJOBS_DATA: dataDir }), ...settings },
+    env: {
+      PATH: process.env.PATH,
+      ...(command === 'serve' && { TREEJOBS_DATA: dataDir }),
+      // So that no test can name a real push service.
+      TREEJOBS_WEB_PUSH_HOSTS: '127.0.0.1',
+      ...settings,
+    },
   });
   const exited = once(server, 'exit');
   let output = '';
@@ -36,6 +42,7 @@ export async function startSite(command: 'serve' | 'demo', settings: Record<stri
 
   return {
     url,
+    dataDir,
     mailTo,
     /** The code in the nth email to this address, once that has been sent. */
     async codeSentTo(address: string, nth = 1): Promise<string> {

@@ -2,7 +2,8 @@ import { createMMKV } from 'react-native-mmkv';
 
 export interface Store {
   read<Value>(key: string): Value | undefined;
-  write(key: string, value: unknown): void;
+  /** False when the device is full. */
+  write(key: string, value: unknown): boolean;
   remove(key: string): void;
   /** The keys that start with this. */
   keys(start: string): string[];
@@ -19,7 +20,14 @@ export function accountStore(userId: string): Store {
       const json = mmkv.getString(prefix + key);
       return json === undefined ? undefined : JSON.parse(json);
     },
-    write: (key, value) => mmkv.set(prefix + key, JSON.stringify(value)),
+    write(key, value) {
+      try {
+        mmkv.set(prefix + key, JSON.stringify(value));
+        return true;
+      } catch {
+        return false;
+      }
+    },
     remove: (key) => void mmkv.remove(prefix + key),
     keys: (start) =>
       mmkv.getAllKeys().flatMap((key) => (key.startsWith(prefix + start) ? [key.slice(prefix.length)] : [])),

@@ -1,11 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Awaiting, type Loading, shownData } from './loaded';
 import { usePullToRefresh } from './pull-to-refresh';
 import { space, useColours } from './theme';
+
+const COLUMN_WIDTH = 640;
 
 export interface Paging<Item> extends Loading<Item[]> {
   hasNextPage: boolean;
@@ -21,6 +23,8 @@ interface Props<Item> {
   header?: ReactElement;
   /** The list goes back to its top when this changes. */
   topFor?: string;
+  /** Centres the items in a column, while the whole width still scrolls. */
+  isReadingWidth?: boolean;
 }
 
 /** The one endless list: skeleton, error, empty state, pull to refresh and the next page. */
@@ -30,8 +34,10 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   topFor,
+  isReadingWidth,
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const [width, setWidth] = useState(0);
   const pull = usePullToRefresh(query.refetch);
   const { bottom } = useSafeAreaInsets();
   const { brand } = useColours();
@@ -59,7 +65,11 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header && <View style={{ paddingBottom: space.md }}>{header}</View>}
       ListEmptyComponent={items ? empty : <Awaiting query={query} />}
       ListFooterComponent={<View style={{ paddingBottom: bottom + space.xl }}>{footer}</View>}
-      contentContainerStyle={{ padding: space.lg }}
+      onLayout={isReadingWidth ? ({ nativeEvent }) => setWidth(nativeEvent.layout.width) : undefined}
+      contentContainerStyle={{
+        padding: space.lg,
+        paddingHorizontal: Math.max(space.lg, (width - COLUMN_WIDTH) / 2),
+      }}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       {...pull}

@@ -2,6 +2,7 @@ import type { Type } from 'arktype';
 import type { Permission } from '../businesses/permissions';
 import type { ConnectionRelation } from '../connections/contract';
 import type { CpdRelation } from '../cpd/contract';
+import type { TeamCredentialRelation } from '../credentials/contract';
 import type { DirectoryRelation } from '../directory/contract';
 import type { Feature } from '../entitlements/tiers';
 import type { ListingRelation } from '../listings/contract';
@@ -25,6 +26,7 @@ export type Relation =
   | 'scanOwner'
   | 'scanReviewer'
   | NotificationRelation
+  | TeamCredentialRelation
   | CpdRelation
   | TeamRelation
   | DirectoryRelation

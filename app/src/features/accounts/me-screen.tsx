@@ -3,6 +3,7 @@ import { CredentialAlerts } from '@/features/credentials/credential-alerts';
 import { PlanPanel } from '@/features/entitlements/plan-panel';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { useUnreadNotifications } from '@/features/notifications/unread';
+import { RatingsDue } from '@/features/ratings/ratings-due';
 import { Button } from '@/ui/button';
 import { CountBadge } from '@/ui/count-badge';
 import { Card, Row } from '@/ui/layout';
@@ -61,6 +62,7 @@ export function MeScreen() {
             href="/notifications"
           />
         </RowGroup>
+        <RatingsDue />
         <PlanPanel />
         {me.business && <BusinessSection business={me.business} />}
         <Section title="My work">

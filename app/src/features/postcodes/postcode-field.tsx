@@ -32,7 +32,7 @@ export function PostcodeField<Values extends FieldValues>({
   });
 
   // Half a postcode isn't wrong yet.
-  const isFinished = !isTyping || WHOLE_POSTCODE.test(typed);
+  const isFinished = !isTyping || fieldState.invalid || WHOLE_POSTCODE.test(typed);
   const miss = isFinished && result?.found === false ? result : undefined;
   const error = miss?.message ?? fieldState.error?.message;
   return (
