@@ -6,17 +6,9 @@ import { TIERS } from '../entitlements/tiers';
 import { mediaUrl } from '../media/contract';
 import { postcode } from '../postcodes/contract';
 import { countCharacters } from '../text/characters';
+import { email } from './email';
 import { PASSWORD_LENGTH } from './password';
 import { ACCOUNT_TYPES, TRADE_ROLES } from './roles';
-
-const emailAddress = type('string.email <= 254');
-const email = type('string')
-  .describe('an email address')
-  .pipe((typed, ctx) => {
-    const address = typed.trim().toLowerCase();
-    const isValid = address.length <= 254 && emailAddress.allows(address);
-    return isValid ? address : ctx.error({ message: 'Enter an email address, like name@example.com.' });
-  });
 
 /** Passwords are checked exactly as typed: never trimmed, cut short or changed in case. */
 const existingPassword = type('string').pipe((typed, ctx) => {
@@ -69,6 +61,8 @@ export const Profile = type({
     .pipe((roles) => [...new Set(roles)]),
   postcode,
   photoUrl: mediaUrl.or('null'),
+  /** Whether to appear in the directory. Nobody does until they say so. */
+  isListed: 'boolean',
 });
 
 export const Me = type({
@@ -83,6 +77,8 @@ export const Me = type({
   lat: 'number | null',
   lng: 'number | null',
   photoUrl: 'string | null',
+  /** Their choice. The directory may also ask for a plan. */
+  isListed: 'boolean',
   tier: oneOf(TIERS),
   tierExpiresAt: 'string | null',
   businessId: 'string | null',

@@ -5,6 +5,7 @@ import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { Compliance, Credential } from '../credentials/contract';
 import { JobCard } from '../jobs/card';
+import { RatingSummary } from '../ratings/contract';
 import { Application } from './application';
 import { APPLICATION_STATUSES, MAX_MESSAGE_CHARACTERS, REASON_NEEDED } from './transitions';
 
@@ -20,10 +21,21 @@ export const CancelReason = type({
   reason: text({ max: MAX_MESSAGE_CHARACTERS, multiline: true, required: REASON_NEEDED }),
 });
 
-export const MyApplication = Application.merge({ job: JobCard });
+export const MyApplication = Application.merge({
+  job: JobCard,
+  /** The job is over, and I have yet to rate the business. */
+  isRatingDue: 'boolean',
+});
 export type MyApplication = typeof MyApplication.infer;
 
-export const Applicant = Application.merge({ applicant: Person, compliance: Compliance });
+export const Applicant = Application.merge({
+  applicant: Person,
+  compliance: Compliance,
+  /** What businesses have said of the applicant. */
+  rating: RatingSummary,
+  /** The job is over, and the business has yet to rate them. */
+  isRatingDue: 'boolean',
+});
 export type Applicant = typeof Applicant.infer;
 
 export const ApplicantFile = Applicant.merge({

@@ -1,6 +1,67 @@
+import { type } from 'arktype';
+import { Person } from '../accounts/contract';
+import { TRADE_ROLES } from '../accounts/roles';
+import { choices, numeric, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { BusinessSummary } from '../businesses/contract';
+import { CpdTotals } from '../cpd/contract';
+import { Credential } from '../credentials/contract';
+import { NearbyFilters } from '../geo/contract';
+import { RatingSummary } from '../ratings/contract';
+import { MAX_STARS } from '../ratings/rules';
 
-// UNWRITTEN
 export type DirectoryRelation = never;
 
-export const directoryContract = {} as const satisfies Routes;
+const DirectorySearch = NearbyFilters.merge(PageQuery).merge({
+  'minRating?': numeric('minRating', 1, MAX_STARS),
+});
+
+export const WorkerSearch = DirectorySearch.merge({
+  /** Any one of them. */
+  'tradeRoles?': choices('trade roles', TRADE_ROLES),
+  /** All of them, in date: catalogue ids or any known names, separated by commas. */
+  'tickets?': text({ max: 1000 }),
+});
+export type WorkerSearch = typeof WorkerSearch.infer;
+
+export const BusinessSearch = DirectorySearch.merge({ 'service?': text({ max: 60 }) });
+export type BusinessSearch = typeof BusinessSearch.infer;
+
+/** The distance is to the centre of an outward code, never to a home or a yard. */
+const Found = type({ distanceMiles: 'number.integer', rating: RatingSummary });
+
+export const ListedWorker = Person.merge(Found).merge({
+  /** The catalogue ids of what they hold in date, kit aside. */
+  heldTypes: 'string[]',
+});
+export type ListedWorker = typeof ListedWorker.infer;
+
+export const ListedBusiness = BusinessSummary.merge(Found);
+export type ListedBusiness = typeof ListedBusiness.infer;
+
+export const PublicProfile = Person.merge({
+  /** Without references, serial numbers or scans, even for their owner. */
+  credentials: Credential.array(),
+  cpd: CpdTotals,
+  rating: RatingSummary,
+  /** In the directory now: they chose to be, and have any plan that it needs. */
+  isListed: 'boolean',
+});
+export type PublicProfile = typeof PublicProfile.infer;
+
+export const directoryContract = {
+  'GET /users/{id}': { summary: "A member's public profile", access: 'signedIn', response: PublicProfile },
+  'GET /workers': {
+    summary: 'Search the workers who chose to be listed, nearest first',
+    access: 'signedIn',
+    query: WorkerSearch,
+    response: pageOf(ListedWorker),
+  },
+  'GET /businesses': {
+    summary: 'Search the businesses that are on a plan, nearest first',
+    access: 'signedIn',
+    query: BusinessSearch,
+    response: pageOf(ListedBusiness),
+  },
+} as const satisfies Routes;

@@ -1,5 +1,6 @@
 import { type AccountType, TRADE_ROLES } from '@treejobs/domain/accounts/roles';
 import { optionsOf } from '@treejobs/domain/text/labels';
+import { useIsLocked } from '@/features/entitlements/queries';
 import { UploadControls } from '@/features/media/upload-controls';
 import { useUpload } from '@/features/media/use-upload';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
@@ -7,10 +8,14 @@ import { Avatar } from '@/ui/avatar';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { RestoredDraft, Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
+import { TickField } from '@/ui/form/tick-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Column, Row } from '@/ui/layout';
 import { Body, Footer } from '@/ui/screen';
 import { useMe } from './me';
+
+const LISTING_HINT = 'Hirers can then find you by role, tickets, rating and rough distance, and message you.';
+const LISTING_NEEDS_PLAN = "This needs the Subscriber plan: you won't appear until you have one.";
 
 interface Props {
   accountType: AccountType;
@@ -22,6 +27,8 @@ interface Props {
 
 export function ProfileForm({ accountType, isStartingBusiness, submitLabel, onSaved }: Props) {
   const me = useMe();
+  // Being listed is part of looking for work, so it is open to whoever may apply.
+  const needsPlan = useIsLocked('apply');
   const form = useApiForm({
     schema: 'Profile',
     draft: `profile/${accountType}`,
@@ -31,6 +38,7 @@ export function ProfileForm({ accountType, isStartingBusiness, submitLabel, onSa
       tradeRoles: me.tradeRoles,
       postcode: me.postcode ?? '',
       photoUrl: me.photoUrl,
+      isListed: me.isListed,
       ...(isStartingBusiness && { name: me.business?.name ?? '' }),
     },
     async save(api, { name, ...body }) {
@@ -83,6 +91,14 @@ export function ProfileForm({ accountType, isStartingBusiness, submitLabel, onSa
           hint="Distances are measured from here. Others see only your district."
           autoComplete="postal-code"
         />
+        {!isStartingBusiness && (
+          <TickField
+            control={control}
+            name="isListed"
+            label="List me in the directory"
+            hint={needsPlan ? `${LISTING_HINT} ${LISTING_NEEDS_PLAN}` : LISTING_HINT}
+          />
+        )}
       </Body>
       <Footer>
         <Submit form={form} label={submitLabel} waitingFor={upload.waitingFor} />

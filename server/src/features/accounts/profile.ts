@@ -1,9 +1,14 @@
 import type { Me, Profile } from '@treejobs/domain/accounts/contract';
 import { toIso } from '../../platform/clock';
+import { lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
+import { adoptOwnersBase } from '../businesses/base';
+import { hasEntry, syncEntry } from '../directory/entries';
 import { readEntitlement } from '../entitlements/entitlement';
 import { photoUrl, requireOwnMedia } from '../media/attach';
+import { deletePhotos } from '../media/photos';
 import { locate } from '../postcodes/locate';
 
 export async function readMe(
@@ -12,15 +17,17 @@ export async function readMe(
 ): Promise<Me> {
   const { db } = services;
   const seat = caller.business;
-  const [user, { tier, tierExpiresAt }, business] = await Promise.all([
+  const [user, { tier, tierExpiresAt }, isListed, business] = await Promise.all([
     db.selectFrom('users').selectAll().where('id', '=', caller.id).executeTakeFirstOrThrow(),
     readEntitlement(services, caller),
+    hasEntry(db, caller.id),
     seat && db.selectFrom('businesses').selectAll().where('id', '=', seat.id).executeTakeFirstOrThrow(),
   ]);
   return {
     ...user,
     tradeRoles: JSON.parse(user.tradeRoles),
     photoUrl: photoUrl(user.photoId),
+    isListed,
     tier,
     tierExpiresAt,
     businessId: seat?.id ?? null,
@@ -30,18 +37,32 @@ export async function readMe(
 }
 
 export async function updateProfile(
-  { db, postcodes }: Pick<Services, 'db' | 'postcodes'>,
+  services: Pick<Services, 'db' | 'clock' | 'config' | 'log' | 'postcodes'>,
   userId: string,
-  { tradeRoles, postcode, photoUrl: url, ...plain }: Partial<typeof Profile.infer>,
+  { tradeRoles, postcode, photoUrl: url, isListed, ...plain }: Partial<typeof Profile.infer>,
 ): Promise<void> {
   const changes = {
     ...plain,
     ...(tradeRoles && { tradeRoles: JSON.stringify(tradeRoles) }),
-    ...(postcode && (await locate(postcodes, postcode))),
+    ...(postcode && (await locate(services.postcodes, postcode))),
     ...(url !== undefined && {
-      photoId: url === null ? null : await requireOwnMedia(db, userId, url, 'photo', 'photoUrl'),
+      photoId: url === null ? null : await requireOwnMedia(services.db, userId, url, 'photo', 'photoUrl'),
     }),
   };
-  if (Object.keys(changes).length === 0) return;
-  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  const oldPhotoId = await inTransaction(services, async (inside) => {
+    const { db } = inside;
+    await lockRow(db, 'users', userId);
+    const before = await db
+      .selectFrom('users')
+      .select('photoId')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (Object.keys(changes).length > 0) {
+      await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+    }
+    await syncEntry(inside, userId, isListed ?? (await hasEntry(db, userId)));
+    if (postcode) await adoptOwnersBase(inside, userId);
+    return before.photoId;
+  });
+  if (oldPhotoId && url !== undefined) await deletePhotos(services, [oldPhotoId]);
 }

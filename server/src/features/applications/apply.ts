@@ -26,7 +26,7 @@ async function checkApplicant(db: Db, applicantId: string, hiringBusinessId: str
 }
 
 export function apply(
-  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  services: Pick<Services, 'db' | 'clock' | 'config' | 'live'>,
   applicantId: string,
   jobId: string,
   message: string,

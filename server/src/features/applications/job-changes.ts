@@ -4,7 +4,7 @@ import type { Row } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { announce } from './notices';
 
-type Needs = Pick<Services, 'db' | 'clock'>;
+type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
 
 export async function endOpenApplications(services: Needs, job: Row<'jobs'>): Promise<void> {
   const ended = await services.db

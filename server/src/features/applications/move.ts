@@ -10,7 +10,7 @@ import { countApplicants } from './counts';
 import { announce } from './notices';
 import { toApplication } from './records';
 
-type Needs = Pick<Services, 'db' | 'clock'>;
+type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
 
 async function lockApplication(trx: Db, id: string) {
   const read = () =>

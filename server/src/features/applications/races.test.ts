@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { inTransaction } from '../../platform/database/transaction';
 import { applyTo, editJob, move, openApplication, openJob, postJob } from '../../testing/jobs';
 import { addOwner, addSubscriber } from '../../testing/members';
 import { refusalOf, serverForFile } from '../../testing/test-server';
@@ -88,8 +89,8 @@ test('a change of required tickets waits for an application that is under way, a
   const [owner, worker] = [await addOwner(server), await addSubscriber(server)];
   const job = await postJob(owner, { requiredCertTypes: ['cs30'] });
   let edit: Promise<unknown>;
-  await server.services.db.transaction().execute(async (db) => {
-    await apply({ ...server.services, db }, worker.id, job.id, 'Hello');
+  await inTransaction(server.services, async (inside) => {
+    await apply(inside, worker.id, job.id, 'Hello');
     edit = refusalOf(editJob(owner, job, { requiredCertTypes: ['cs38'] }));
     // An edit that did not wait would finish in this time. One that does passes however long it takes.
     await new Promise((resume) => setTimeout(resume, 150));

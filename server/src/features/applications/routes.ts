@@ -15,7 +15,7 @@ export function applicationHandlers(services: Services): Handlers<typeof applica
       return listApplicants(services, { jobId: params.id, applicantId }, query);
     },
 
-    'GET /applications': ({ caller, query }) => listMyApplications(services.db, caller, query),
+    'GET /applications': ({ caller, query }) => listMyApplications(services, caller, query),
 
     'GET /applications/{id}': ({ caller, params }) => viewApplication(services, caller, params.id),
 

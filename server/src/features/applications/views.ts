@@ -1,20 +1,19 @@
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Applicant, ApplicantFile, MyApplication } from '@treejobs/domain/applications/contract';
 import type { ApplicationStatus } from '@treejobs/domain/applications/transitions';
-import { checkCompliance } from '@treejobs/domain/credentials/compliance';
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
-import type { InferResult } from 'kysely';
 import type { Db, Row } from '../../platform/database/database';
 import { pagedByCreation } from '../../platform/database/keyset';
 import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
+import { peopleById } from '../accounts/people';
 import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
 import { cardsById, toCard } from '../jobs/cards';
-import { requirementsOf } from '../jobs/columns';
-import { photoUrl } from '../media/attach';
+import { jobCompliance } from '../jobs/compliance';
+import { dueAmong } from '../ratings/bookings';
+import { ratingSummaries, UNRATED } from '../ratings/summaries';
 import { toApplication } from './records';
 import { businessSeesScans } from './scan-access';
 
@@ -22,63 +21,63 @@ type Needs = Pick<Services, 'db' | 'clock'>;
 
 const byCreation = ({ createdAt }: { createdAt: number }) => createdAt;
 
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
 const jobById = (db: Db, id: string) =>
   db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-const withApplicants = (db: Db) =>
-  db
-    .selectFrom('applications')
-    .innerJoin('users', 'users.id', 'applications.applicantId')
-    .selectAll('applications')
-    .select(['users.displayName', 'users.tradeRoles', 'users.district', 'users.photoId']);
-
-function toApplicant(
-  row: InferResult<ReturnType<typeof withApplicants>>[number],
-  job: Row<'jobs'>,
-  held: Credential[],
-  today: CalendarDay,
-): Applicant {
-  return {
-    ...toApplication(row),
-    applicant: {
-      id: row.applicantId,
-      displayName: row.displayName ?? '',
-      tradeRoles: JSON.parse(row.tradeRoles),
-      district: row.district,
-      photoUrl: photoUrl(row.photoId),
-    },
-    compliance: checkCompliance(requirementsOf(job), held, { today, jobEndDate: job.endDate }),
-  };
+/** A job's applications as its hirer reads them, each with the applicant's credentials. Four queries for any number. */
+async function toApplicants(services: Needs, rows: Row<'applications'>[], job: Row<'jobs'>) {
+  const { db, clock } = services;
+  const today = clock.today();
+  const applicantIds = rows.map(({ applicantId }) => applicantId);
+  const [people, held, ratings, due] = await Promise.all([
+    peopleById(db, applicantIds),
+    credentialsOf(db, applicantIds, today),
+    ratingSummaries(db, applicantIds),
+    dueAmong(services, 'hirer', idsOf(rows)),
+  ]);
+  return rows.flatMap((row): (Applicant & { credentials: Credential[] })[] => {
+    const applicant = people.get(row.applicantId);
+    if (!applicant) return [];
+    const credentials = held.get(applicant.id) ?? [];
+    return [
+      {
+        ...toApplication(row),
+        applicant,
+        credentials,
+        compliance: jobCompliance(job, credentials, today),
+        rating: ratings.get(applicant.id) ?? UNRATED,
+        isRatingDue: due.has(row.id),
+      },
+    ];
+  });
 }
 
-/** Three queries, however long the page. */
 export async function listApplicants(
-  { db, clock }: Needs,
+  services: Needs,
   which: { jobId: string; applicantId: string | undefined },
   { status, ...paging }: PageQuery & { status?: ApplicationStatus[] },
 ): Promise<Page<Applicant>> {
-  const job = await jobById(db, which.jobId);
-  const rows = await withApplicants(db)
+  const job = await jobById(services.db, which.jobId);
+  const rows = await services.db
+    .selectFrom('applications')
+    .selectAll()
     .where((application) => application.and(which))
     .$call((query) => (status?.length ? query.where('applications.status', 'in', status) : query))
     .$call(pagedByCreation('applications', 'asc', paging))
     .execute();
   const { items, nextCursor } = toPage(rows, paging.limit, byCreation);
-
-  const today = clock.today();
-  const applicantIds = items.map(({ applicantId }) => applicantId);
-  const held = await credentialsOf(db, applicantIds, today);
-  return {
-    items: items.map((row) => toApplicant(row, job, held.get(row.applicantId) ?? [], today)),
-    nextCursor,
-  };
+  const applicants = await toApplicants(services, items, job);
+  return { items: applicants.map(({ credentials: _private, ...applicant }) => applicant), nextCursor };
 }
 
 export async function listMyApplications(
-  db: Db,
+  services: Needs,
   caller: Caller,
   paging: PageQuery,
 ): Promise<Page<MyApplication>> {
+  const { db } = services;
   const rows = await db
     .selectFrom('applications')
     .selectAll()
@@ -89,26 +88,32 @@ export async function listMyApplications(
 
   const jobIds = items.map(({ jobId }) => jobId);
   const cards = await cardsById(db, jobIds, caller.home);
+  const due = await dueAmong(services, 'applicant', idsOf(items));
   return {
     items: items.flatMap((row) => {
       const job = cards.get(row.jobId);
-      return job ? { ...toApplication(row), job } : [];
+      return job ? { ...toApplication(row), job, isRatingDue: due.has(row.id) } : [];
     }),
     nextCursor,
   };
 }
 
 export async function viewApplication(services: Needs, caller: Caller, id: string): Promise<ApplicantFile> {
-  const { db, clock } = services;
-  const row = await withApplicants(db).where('applications.id', '=', id).executeTakeFirstOrThrow(notFound);
+  const { db } = services;
+  const row = await db
+    .selectFrom('applications')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
   const job = await jobById(db, row.jobId);
-  const today = clock.today();
-  const held = (await credentialsOf(db, [row.applicantId], today)).get(row.applicantId) ?? [];
+  const [file] = await toApplicants(services, [row], job);
+  if (!file) throw notFound();
   const canOpenScans = await businessSeesScans(services, job.businessId, row.applicantId);
+  const seesAll = canOpenScans || row.applicantId === caller.id;
   return {
-    ...toApplicant(row, job, held, today),
+    ...file,
     job: toCard(job, caller.home),
-    credentials: canOpenScans || row.applicantId === caller.id ? held : held.map(withoutPrivateFields),
+    credentials: seesAll ? file.credentials : file.credentials.map(withoutPrivateFields),
     canOpenScans,
   };
 }

@@ -12,8 +12,10 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { photoUrl } from '../media/attach';
 
+type Needs = Pick<Services, 'db' | 'clock'>;
+
 /** Applications with their job, both parties, and whatever one side has said of the other. */
-export function bookings(db: Db, side: Side) {
+function bookings(db: Db, side: Side) {
   return db
     .selectFrom('applications')
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
@@ -24,11 +26,11 @@ export function bookings(db: Db, side: Side) {
     )
     .select(['applications.id', 'applications.status', 'applications.createdAt', 'applications.applicantId'])
     .select(['applications.jobId', 'jobs.title', 'jobs.startDate', 'jobs.endDate', 'jobs.businessId'])
-    .select(['businesses.name as businessName', 'users.displayName', 'users.photoId'])
+    .select(['businesses.name as businessName', 'businesses.logoId', 'users.displayName', 'users.photoId'])
     .select(['ratings.stars', 'ratings.comment']);
 }
 
-export function toBooking(row: InferResult<ReturnType<typeof bookings>>[number], side: Side): Booking {
+function toBooking(row: InferResult<ReturnType<typeof bookings>>[number], side: Side): Booking {
   const { id, status, jobId, title, startDate, endDate, stars, comment } = row;
   return {
     id,
@@ -37,7 +39,7 @@ export function toBooking(row: InferResult<ReturnType<typeof bookings>>[number],
     ratee:
       side === 'hirer'
         ? { id: row.applicantId, kind: 'user', name: row.displayName ?? '', photoUrl: photoUrl(row.photoId) }
-        : { id: row.businessId, kind: 'business', name: row.businessName, photoUrl: null },
+        : { id: row.businessId, kind: 'business', name: row.businessName, photoUrl: photoUrl(row.logoId) },
     given: stars === null ? null : { stars, comment },
   };
 }
@@ -53,16 +55,18 @@ export async function readBooking(db: Db, side: Side, id: string): Promise<Booki
   return toBooking(row, side);
 }
 
+function dueFrom({ db, clock }: Needs, side: Side) {
+  return bookings(db, side).where(canBeRated(clock.today())).where('ratings.id', 'is', null);
+}
+
 /** One query for each side, since an `or` across the two tables would keep both off their indexes. */
 export async function listDue(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  services: Needs,
   { id, business }: Caller,
   { jobId, ...paging }: PageQuery & { jobId?: string },
 ): Promise<Page<Booking>> {
   const unrated = (side: Side) =>
-    bookings(db, side)
-      .where(canBeRated(clock.today()))
-      .where('ratings.id', 'is', null)
+    dueFrom(services, side)
       .$call((query) => (jobId ? query.where('applications.jobId', '=', jobId) : query))
       .$call(pagedByCreation('applications', 'desc', paging));
 
@@ -81,14 +85,9 @@ export async function listDue(
   };
 }
 
-/** Which of these applications one side has rated. */
-export async function ratedBy(db: Db, side: Side, applicationIds: string[]): Promise<Set<string>> {
+/** Which of these applications wait for one side's rating. */
+export async function dueAmong(services: Needs, side: Side, applicationIds: string[]): Promise<Set<string>> {
   if (applicationIds.length === 0) return new Set();
-  const given = await db
-    .selectFrom('ratings')
-    .select('applicationId')
-    .where('applicationId', 'in', applicationIds)
-    .where('side', '=', side)
-    .execute();
-  return new Set(given.map(({ applicationId }) => applicationId));
+  const due = await dueFrom(services, side).where('applications.id', 'in', applicationIds).execute();
+  return new Set(due.map(({ id }) => id));
 }

@@ -1,0 +1,65 @@
+import type { Page } from '@treejobs/domain/api/paging';
+import type { BusinessSearch, ListedBusiness } from '@treejobs/domain/directory/contract';
+import { distanceMiles, type Point } from '@treejobs/domain/geo/distance';
+import { type SqlBool, sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { nearbyPage, requireOrigin } from '../../platform/nearby/query';
+import type { Search } from '../../platform/nearby/search';
+import { hasEveryWord } from '../../platform/nearby/words';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { HAS_POSITION } from '../businesses/columns';
+import { toSummary } from '../businesses/summaries';
+import { businessHasPlan } from '../entitlements/live-plans';
+import { isRatedAtLeast, ratingSummaries, UNRATED } from '../ratings/summaries';
+
+/** Services are a JSON list of the owner's own words, so this looks for the text inside any of them. */
+function offers(service: string) {
+  const pattern = `%${JSON.stringify(service)
+    .slice(1, -1)
+    .replace(/[%_\\]/g, '\\$&')}%`;
+  return sql<SqlBool>`lower(services) like lower(${pattern}) escape '\\'`;
+}
+
+async function businessesById(db: Db, ids: string[], origin: Point): Promise<Map<string, ListedBusiness>> {
+  if (ids.length === 0) return new Map();
+  const [rows, ratings] = await Promise.all([
+    db.selectFrom('businesses').selectAll().where('id', 'in', ids).$narrowType<Point>().execute(),
+    ratingSummaries(db, ids),
+  ]);
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      {
+        ...toSummary(row),
+        distanceMiles: distanceMiles(origin, row),
+        rating: ratings.get(row.id) ?? UNRATED,
+      },
+    ]),
+  );
+}
+
+export function searchBusinesses(
+  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  caller: Caller,
+  query: BusinessSearch,
+): Promise<Page<ListedBusiness>> {
+  const { q = '', service, minRating, maxMiles } = query;
+  const id = sql.ref<string>('businesses.id');
+  const search: Search = {
+    table: 'businesses',
+    dateColumn: 'createdAt',
+    isIndexed: HAS_POSITION,
+    origin: requireOrigin(query, caller),
+    maxMiles,
+    filters: [
+      ...hasEveryWord('businesses', 'words', q),
+      ...(service ? [offers(service)] : []),
+      ...(minRating ? [isRatedAtLeast(id, minRating)] : []),
+      sql<SqlBool>`(${businessHasPlan(services, id)}) is true`,
+    ],
+  };
+  return nearbyPage(services.db, search, { ...query, sort: 'nearest' }, (ids) =>
+    businessesById(services.db, ids, search.origin),
+  );
+}
