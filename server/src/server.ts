@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { mountApi } from './api';
 import { startBackground } from './background';
+import { mountSockets } from './features/messages/sockets';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { createApp } from './platform/http/app';
@@ -40,6 +41,7 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
   }
 
   try {
+    mountSockets(app, services);
     await mountApi(app, services);
     await beforeListening?.(services);
     await app.listen({ host: config.host, port: config.port });
@@ -48,5 +50,7 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
     throw error;
   }
   const { port } = app.server.address() as AddressInfo;
+  // Port 0 has only now become a number that a link can use.
+  config.port = port;
   return { url: urlOf(config.host, port), port, services, drainTasks: tasks.drain, stop };
 }

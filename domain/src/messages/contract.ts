@@ -1,6 +1,155 @@
+import { type } from 'arktype';
+import { numeric, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { MAX_MESSAGE_PHOTOS, MAX_SEQ, MAX_TEXT_CHARACTERS, TYPING_MS } from './limits';
 
-// UNWRITTEN
-export type MessageRelation = never;
+export type MessageRelation = 'threadMember';
 
-export const messageContract = {} as const satisfies Routes;
+const Id = type(/^[\w-]{1,64}$/).describe('an id');
+const seq = (name: string) => numeric(name, 0, MAX_SEQ, 'whole number');
+
+/** The job or listing that a message is about, as it stood at the time. */
+const Topic = type({
+  kind: "'job' | 'listing'",
+  id: 'string',
+  title: 'string',
+  detail: 'string',
+  photoUrl: 'string | null',
+});
+export type Topic = typeof Topic.infer;
+
+const Quote = type({ senderId: 'string', senderName: 'string', text: 'string' });
+export type Quote = typeof Quote.infer;
+
+const Message = type({
+  id: 'string',
+  threadId: 'string',
+  /** Its place in the thread, counted from 1 with no gaps. */
+  seq: 'number',
+  senderId: 'string',
+  senderName: 'string',
+  text: 'string',
+  photoUrls: 'string[]',
+  replyToId: 'string | null',
+  replyTo: Quote.or('null'),
+  topic: Topic.or('null'),
+  sentAt: 'string',
+  status: "'sent'",
+});
+export type Message = typeof Message.infer;
+
+const ThreadSummary = type({
+  id: 'string',
+  /** Everyone who can read it now. */
+  memberIds: 'string[]',
+  /** Who the caller is talking to. A contact goes by the caller's nickname for them. */
+  other: {
+    kind: "'person' | 'business'",
+    id: 'string',
+    name: 'string',
+    photoUrl: 'string | null',
+    isOnline: 'boolean',
+  },
+  /** The caller writes for their business here, and their team can read it. */
+  isShared: 'boolean',
+  lastMessage: Quote.or('null'),
+  lastMessageAt: 'string | null',
+  unreadCount: 'number',
+});
+export type ThreadSummary = typeof ThreadSummary.infer;
+
+const Thread = ThreadSummary.merge({
+  readSeq: 'number',
+  /** What the caller's next message will quote. */
+  topic: Topic.or('null'),
+  /** Why the caller's plan stops them from writing here. */
+  lockedBecause: 'string | null',
+});
+export type Thread = typeof Thread.infer;
+
+const Recipient = type({
+  'userId?': Id,
+  'applicationId?': Id,
+  'businessId?': Id,
+  'jobId?': Id,
+  'listingId?': Id,
+}).narrow(({ userId, applicationId, businessId, jobId, listingId }, ctx) => {
+  if (jobId && !businessId) return ctx.reject({ path: ['jobId'], message: 'jobId goes with a businessId.' });
+  const message = 'Give one of userId, applicationId, businessId or listingId.';
+  return (
+    [userId, applicationId, businessId, listingId].filter(Boolean).length === 1 ||
+    ctx.reject({ path: ['userId'], message })
+  );
+});
+export type Recipient = typeof Recipient.infer;
+
+const NewMessage = type({
+  id: type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).describe('a UUID'),
+  text: text({ max: MAX_TEXT_CHARACTERS, multiline: true }).default(''),
+  'replyToId?': Id.or('null'),
+  'photoUrls?': type('string[]').narrow(
+    (urls, ctx) =>
+      urls.length <= MAX_MESSAGE_PHOTOS ||
+      ctx.reject({ message: `Attach ${MAX_MESSAGE_PHOTOS} photos or fewer.` }),
+  ),
+});
+export type NewMessage = typeof NewMessage.infer;
+
+const HistoryQuery = PageQuery.merge({ 'before?': seq('before'), 'after?': seq('after') });
+export type HistoryQuery = typeof HistoryQuery.infer;
+
+/** What an app may send over the socket. `hello` comes first. */
+export const ClientFrame = type({ type: "'hello'", token: 'string' }).or({
+  type: "'typing'",
+  threadId: Id,
+  /** How long ago the last keystroke was. */
+  'idleMs?': type.number.atLeast(0).atMost(TYPING_MS),
+});
+export type ClientFrame = typeof ClientFrame.infer;
+
+const members = [{ relation: 'threadMember' }] as const;
+
+export const messageContract = {
+  'POST /threads': {
+    summary: 'Find or open the thread with a person, a business, an applicant or a seller',
+    access: 'signedIn',
+    body: Recipient,
+    response: Thread,
+    status: 201,
+  },
+  'GET /threads': {
+    summary: "My threads and my business's, latest message first",
+    access: 'signedIn',
+    query: PageQuery,
+    response: pageOf(ThreadSummary),
+  },
+  'GET /threads/unread': {
+    summary: 'How many messages I have not read',
+    access: 'signedIn',
+    response: type({ count: 'number' }),
+  },
+  'GET /threads/{id}': { summary: 'One thread', access: members, response: Thread },
+  'GET /threads/{id}/messages': {
+    summary: 'Messages, newest first. With `after`, those that follow that sequence number, oldest first',
+    access: members,
+    query: HistoryQuery,
+    response: pageOf(Message),
+  },
+  'POST /threads/{id}/messages': {
+    summary: 'Send a message. Sending the same `id` again returns the first, and changes nothing',
+    access: members,
+    body: NewMessage,
+    response: Message,
+    status: 201,
+  },
+  'PUT /threads/{id}/read': {
+    summary: 'Mark a thread as read up to a sequence number, on all my devices',
+    access: members,
+    body: type({ seq: seq('seq') }),
+  },
+  'DELETE /threads/{id}/topic': {
+    summary: 'Stop my next message from quoting the job or listing that I came from',
+    access: members,
+  },
+} as const satisfies Routes;

@@ -1,5 +1,6 @@
 /** What crosses the WebSocket: one JSON object to a frame. */
 import { API_PREFIX } from '../api/route';
+import type { Message } from './contract';
 
 export const LIVE_PATH = `${API_PREFIX}/live`;
 export const HEARTBEAT_MS = 20_000;
@@ -13,6 +14,7 @@ export type LiveEvent =
   | { type: 'heartbeat' }
   /** Something changed, so fetch again whatever is on screen. */
   | { type: 'refresh' }
+  | { type: 'message'; message: Message }
   | { type: 'read'; threadId: string; seq: number }
   | { type: 'typing'; threadId: string; userId: string; name: string; idleMs: number }
   | { type: 'presence'; userId: string; isOnline: boolean };

@@ -1,7 +1,8 @@
 import type { MessageRelation } from '@treejobs/domain/messages/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { findReadableThread } from './membership';
 
-export function messageRelations(_services: Services): Relations<MessageRelation> {
-  return {}; // UNWRITTEN
+export function messageRelations({ db }: Services): Relations<MessageRelation> {
+  return { threadMember: async (caller, id) => (await findReadableThread(db, caller, id)) !== undefined };
 }

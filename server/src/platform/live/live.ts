@@ -11,6 +11,7 @@ export interface Live {
   /** Adds one device. The function returned removes it. */
   listen(userId: string, listener: Listener): () => void;
   isOnline(userId: string): boolean;
+  deviceCount(userId: string): number;
 }
 
 /** Knows only of this process's sockets. */
@@ -31,5 +32,6 @@ export function createLive(): Live {
       };
     },
     isOnline: (userId) => devices.has(userId),
+    deviceCount: (userId) => devices.get(userId)?.size ?? 0,
   };
 }

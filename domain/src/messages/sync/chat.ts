@@ -1,0 +1,118 @@
+import type { ApiClient } from '../../api/client';
+import type { LiveEvent } from '../frames';
+import { createConnection, type Socket } from './connection';
+import { createHistories, type HistoryCache } from './histories';
+import { createOutbox, type OutboxStore, type Outgoing } from './outbox';
+import { createTypingReporter, createTypists } from './typing';
+
+export const POLL_MS = 4000;
+
+interface Options {
+  api: ApiClient;
+  token: string;
+  store: OutboxStore;
+  cache: HistoryCache;
+  openSocket(): Socket;
+  /** Asks for a refetch: of the threads and their unread counts, or of whatever is on screen. */
+  onStale(what: 'threads' | 'everything'): void;
+}
+
+/** One signed-in device's side of messaging. It knows nothing of React, so tests can run many of them. */
+export function createChat({ api, token, store, cache, openSocket, onStale }: Options) {
+  const listeners = new Set<() => void>();
+  let polling: ReturnType<typeof setInterval> | undefined;
+  let hasMissedEvents = false;
+
+  function onChange(): void {
+    for (const listener of listeners) listener();
+  }
+
+  const histories = createHistories({
+    api,
+    cache,
+    onChange,
+    // A message whose acknowledgement was lost turns out to have been sent.
+    onArrived(messages) {
+      for (const { id } of messages) outbox.forget(id);
+    },
+  });
+  const outbox = createOutbox({ api, store, onChange, onSent: histories.receive });
+  const typists = createTypists(onChange);
+  const connection = createConnection({ token, openSocket, onEvent, onLost });
+  const reporter = createTypingReporter(connection.send);
+
+  function onEvent(event: LiveEvent): void {
+    switch (event.type) {
+      case 'ready':
+        histories.catchUpWatched('all');
+        outbox.wake();
+        onStale(hasMissedEvents ? 'everything' : 'threads');
+        hasMissedEvents = true;
+        break;
+      case 'message':
+        typists.stopped(event.message.threadId, event.message.senderId);
+        histories.receive(event.message);
+        onStale('threads');
+        break;
+      case 'typing':
+        typists.heard(event);
+        break;
+      case 'read':
+      case 'presence':
+        onStale('threads');
+        break;
+      case 'refresh':
+        onStale('everything');
+    }
+  }
+
+  function poll(): void {
+    const isLive = connection.isReady();
+    histories.catchUpWatched(isLive ? 'behind' : 'all');
+    if (!isLive) onStale('threads');
+  }
+
+  function onLost(): void {
+    typists.clear();
+    poll();
+  }
+
+  function disconnect(): void {
+    clearInterval(polling);
+    polling = undefined;
+    connection.close();
+    typists.clear();
+  }
+
+  return {
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    /** Out of sight the socket is closed, which is how the server knows to push. The outbox carries on. */
+    run({ isInUse }: { isInUse: boolean }) {
+      outbox.wake();
+      if (!isInUse) return disconnect();
+      polling ??= setInterval(poll, POLL_MS);
+      connection.open();
+    },
+    stop() {
+      disconnect();
+      outbox.stop();
+    },
+    send(message: Outgoing) {
+      reporter.finish();
+      outbox.send(message);
+    },
+    retry: outbox.send,
+    discard: outbox.forget,
+    unsent: outbox.unsent,
+    historyOf: histories.of,
+    watch: histories.watch,
+    catchUp: histories.catchUp,
+    fetchOlder: histories.fetchOlder,
+    typists: typists.all,
+    keystroke: reporter.keystroke,
+  };
+}
+export type Chat = ReturnType<typeof createChat>;

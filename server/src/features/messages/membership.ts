@@ -1,0 +1,63 @@
+import { type Expression, expressionBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../../platform/database/database';
+import type { Caller } from '../access/caller';
+
+export type ThreadRow = Row<'threads'>;
+export type Sides = Pick<ThreadRow, 'personId' | 'otherPersonId' | 'businessId'>;
+
+/** The business whose threads this person shares, if any. */
+export const sharedBusinessOf = ({ business }: Caller) =>
+  business?.permissions.message ? business.id : null;
+
+/** Someone who joins the business that they were writing to keeps their own side of that thread. */
+export const isOnBusinessSide = ({ personId, businessId }: Sides, userId: string) =>
+  businessId !== null && personId !== userId;
+
+/** A condition on `threads`: the ones that this person may read. */
+export function isReadableBy(caller: Caller): Expression<boolean | 0 | 1> {
+  const thread = expressionBuilder<Tables, 'threads'>();
+  const businessId = sharedBusinessOf(caller);
+  return thread.or([
+    thread('threads.personId', '=', caller.id),
+    thread('threads.otherPersonId', '=', caller.id),
+    ...(businessId ? [thread('threads.businessId', '=', businessId)] : []),
+  ]);
+}
+
+export function findReadableThread(db: Db, caller: Caller, id: string): Promise<ThreadRow | undefined> {
+  return db
+    .selectFrom('threads')
+    .selectAll()
+    .where('id', '=', id)
+    .where(isReadableBy(caller))
+    .executeTakeFirst();
+}
+
+/**
+ * Gives a lookup of who can read each of these threads. Seats are read afresh every time, so a removed
+ * member hears nothing more, even on a socket that is still open.
+ */
+export async function membersOf(db: Db, threads: Sides[]): Promise<(thread: Sides) => string[]> {
+  const businessIds = [...new Set(threads.flatMap(({ businessId }) => businessId ?? []))];
+  const seats =
+    businessIds.length === 0
+      ? []
+      : await db
+          .selectFrom('teamMembers as seat')
+          .innerJoin('businesses', 'businesses.id', 'seat.businessId')
+          .select(['seat.businessId', 'seat.userId'])
+          .where('seat.businessId', 'in', businessIds)
+          .where((row) => row('seat.message', '=', 1).or('seat.userId', '=', row.ref('businesses.ownerId')))
+          .execute();
+  return ({ personId, otherPersonId, businessId }) => {
+    const team = seats.filter((seat) => seat.businessId === businessId).map(({ userId }) => userId);
+    return [...new Set([personId, ...(otherPersonId ? [otherPersonId] : team)])];
+  };
+}
+
+export const membersOfThread = async (db: Db, thread: Sides) => (await membersOf(db, [thread]))(thread);
+
+/** The members who are not on this person's own side. */
+export function oppositeMembers(thread: Sides, memberIds: string[], userId: string): string[] {
+  return isOnBusinessSide(thread, userId) ? [thread.personId] : memberIds.filter((id) => id !== userId);
+}

@@ -1,0 +1,33 @@
+import { explainGate } from '@treejobs/domain/entitlements/tiers';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { isOnBusinessSide, type Sides } from './membership';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+async function hasWorkInHand({ db, clock }: Needs, workerId: string, businessId: string): Promise<boolean> {
+  const accepted = await db
+    .selectFrom('applications')
+    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+    .select('applications.id')
+    .where('applications.applicantId', '=', workerId)
+    .where('applications.status', '=', 'accepted')
+    .where('jobs.businessId', '=', businessId)
+    .where((row) => row('jobs.endDate', 'is', null).or('jobs.endDate', '>=', clock.today()))
+    .executeTakeFirst();
+  return accepted !== undefined;
+}
+
+/** Why this person's plan keeps them from writing. An accepted job opens its thread to both sides. */
+export async function lockedBecause(services: Needs, caller: Caller, thread: Sides): Promise<string | null> {
+  const { personId, businessId } = thread;
+  const feature = businessId && !isOnBusinessSide(thread, caller.id) ? 'messageHirers' : 'messaging';
+  if (caller.features.includes(feature)) return null;
+  return businessId && (await hasWorkInHand(services, personId, businessId)) ? null : explainGate(feature);
+}
+
+export async function requirePlanToWrite(services: Needs, caller: Caller, thread: Sides): Promise<void> {
+  const reason = await lockedBecause(services, caller, thread);
+  if (reason) throw new Refusal('plan_required', reason);
+}

@@ -1,0 +1,39 @@
+import { HEARTBEAT_MS } from '@treejobs/domain/messages/frames';
+import type { Services } from '../../services';
+import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
+
+const SESSIONS_PER_QUERY = 1000;
+
+/** Notices sessions ending by looking for their rows, so no way of ending one has to know about sockets. */
+export function watchSessions({ db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>) {
+  const watched = new Set<{ sessionId: string; onEnded: () => void }>();
+
+  async function endMissing(): Promise<void> {
+    const waiting = [...watched];
+    while (waiting.length > 0) {
+      const batch = waiting.splice(0, SESSIONS_PER_QUERY);
+      const ids = batch.map(({ sessionId }) => sessionId);
+      const rows = await db
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', 'in', ids)
+        .where('createdAt', '>', clock.now() - SESSION_LIFE_MS)
+        .where('lastSeenAt', '>', clock.now() - SESSION_IDLE_MS)
+        .execute();
+      const alive = new Set(rows.map(({ id }) => id));
+      for (const { sessionId, onEnded } of batch) if (!alive.has(sessionId)) onEnded();
+    }
+  }
+
+  const check = () => endMissing().catch((err: unknown) => log.error({ err }, 'Session check failed'));
+  const timer = setInterval(check, HEARTBEAT_MS);
+  return {
+    check,
+    watch(sessionId: string, onEnded: () => void): () => void {
+      const entry = { sessionId, onEnded };
+      watched.add(entry);
+      return () => void watched.delete(entry);
+    },
+    stop: () => clearInterval(timer),
+  };
+}

@@ -1,0 +1,48 @@
+import { type IncomingMessage, ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { type WebSocket, WebSocketServer } from 'ws';
+import { Refusal } from '../http/refusal';
+
+const MAX_FRAME_BYTES = 4096;
+
+/** Node hands over every request that offers an upgrade, such as Java's to HTTP/2. This hands one back. */
+function declineUpgrade(app: FastifyInstance, request: IncomingMessage, socket: Socket, head: Buffer): void {
+  const headers = Object.entries(request.headers).flatMap(([name, value]) =>
+    name === 'upgrade' ? [] : [`${name}: ${value}\r\n`],
+  );
+  const opening = `${request.method} ${request.url} HTTP/${request.httpVersion}\r\n${headers.join('')}\r\n`;
+  socket.unshift(Buffer.concat([Buffer.from(opening, 'latin1'), head]));
+  app.server.emit('connection', socket);
+}
+
+/** Accepts WebSockets at a path. The handshake goes through the app's hooks, so the host rules hold for it too. */
+export function acceptSockets(app: FastifyInstance, path: string, onSocket: (socket: WebSocket) => void) {
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  const heads = new WeakMap<IncomingMessage, Buffer>();
+  let isClosing = false;
+
+  app.server.on('upgrade', (request: IncomingMessage, socket: Socket, head: Buffer) => {
+    const isOurs = request.url === path && request.headers.upgrade?.toLowerCase() === 'websocket';
+    if (!isOurs) return declineUpgrade(app, request, socket, head);
+    heads.set(request, head);
+    socket.on('error', () => socket.destroy());
+    const response = new ServerResponse(request);
+    response.assignSocket(socket);
+    response.on('finish', () => socket.destroySoon());
+    app.routing(request, response);
+  });
+
+  app.get(path, ({ raw }, reply) => {
+    const head = heads.get(raw);
+    if (!head) throw new Refusal('malformed_request', `Open ${path} as a WebSocket, with no query string.`);
+    if (isClosing) throw new Refusal('busy', 'The server is restarting.');
+    reply.hijack();
+    sockets.handleUpgrade(raw, raw.socket, head, onSocket);
+  });
+
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    for (const socket of sockets.clients) socket.terminate();
+  });
+}
