@@ -4,6 +4,7 @@ import { createGate } from './features/access/gate';
 import { accountHandlers } from './features/accounts/routes';
 import { applicationRelations } from './features/applications/relations';
 import { applicationHandlers } from './features/applications/routes';
+import { mountCardPage } from './features/businesses/card-page';
 import { businessRelations } from './features/businesses/relations';
 import { businessHandlers } from './features/businesses/routes';
 import { connectionRelations } from './features/connections/relations';
@@ -42,6 +43,7 @@ import type { Services } from './services';
 /** Joins the features to the contract. A route or relation that nothing implements fails to compile. */
 export async function mountApi(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(multipart);
+  mountCardPage(app, services);
   mountContract(app, {
     isProduction: isProduction(services.config),
     gate: createGate(services, {

@@ -1,11 +1,27 @@
 import { type } from 'arktype';
-import { text } from '../api/fields';
+import { email } from '../accounts/email';
+import { orBlank, text } from '../api/fields';
 import type { Routes } from '../api/route';
+import { Credential } from '../credentials/contract';
+import { mediaUrl } from '../media/contract';
+import { postcode } from '../postcodes/contract';
+import { RatingSummary } from '../ratings/contract';
+import { phone, services, website } from './fields';
 
 export const BusinessName = type({ name: text({ max: 80, required: "Enter your business's name." }) });
 
-export const Business = type({ id: 'string', name: 'string', ownerId: 'string' });
-export type Business = typeof Business.infer;
+export const CardFields = BusinessName.merge({
+  logoUrl: mediaUrl.or('null'),
+  services,
+  areaText: text({ max: 120 }),
+  /** Where it is based. Only the outward code is kept. */
+  postcode,
+  /** These three are published. Each is empty until the owner fills it in. */
+  phone: orBlank(phone),
+  email: orBlank(email),
+  website: orBlank(website),
+});
+export type CardFields = typeof CardFields.infer;
 
 /** How a business appears in lists. All of it is public. */
 export const BusinessSummary = type({
@@ -19,14 +35,36 @@ export const BusinessSummary = type({
 });
 export type BusinessSummary = typeof BusinessSummary.infer;
 
+export const BusinessCard = BusinessSummary.merge({
+  phone: 'string | null',
+  email: 'string | null',
+  website: 'string | null',
+  rating: RatingSummary,
+  /** Without references or scans, and without kit, a list of which would only help thieves. */
+  credentials: Credential.array(),
+});
+export type BusinessCard = typeof BusinessCard.infer;
+
+export const Business = BusinessCard.merge({
+  ownerId: 'string',
+  /** The outward code of its base. Null for anyone but the owner, since it starts as their home's. */
+  postcode: 'string | null',
+});
+export type Business = typeof Business.infer;
+
+export const PermissionFlags = type({
+  postJobs: 'boolean',
+  manageApplicants: 'boolean',
+  message: 'boolean',
+  editCredentials: 'boolean',
+});
+
 /** The business that someone works for, and what they may do there. */
-export const Membership = Business.merge({
-  permissions: {
-    postJobs: 'boolean',
-    manageApplicants: 'boolean',
-    message: 'boolean',
-    editCredentials: 'boolean',
-  },
+export const Membership = type({
+  id: 'string',
+  name: 'string',
+  ownerId: 'string',
+  permissions: PermissionFlags,
 });
 export type Membership = typeof Membership.infer;
 
@@ -38,10 +76,13 @@ export const businessContract = {
     response: Business,
     status: 201,
   },
+  'GET /businesses/{id}': { summary: 'A business and its card', access: 'signedIn', response: Business },
   'PATCH /businesses/{id}': {
-    summary: 'Rename my business',
+    summary: "Edit my business's name and card, on any tier. The card's address never changes",
     access: [{ relation: 'businessOwner' }],
-    body: BusinessName,
+    body: CardFields.partial(),
     response: Business,
   },
+  'GET /cards/{slug}': { summary: "A business's public card", access: 'public', response: BusinessCard },
+  'GET /cards/{slug}/vcard': { summary: 'Download a card as a vCard', access: 'public', response: 'file' },
 } as const satisfies Routes;

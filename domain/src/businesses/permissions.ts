@@ -1,3 +1,5 @@
+import { idsOf } from '../text/labels';
+
 /** What an owner may let a team member do. The owner may always do all four. */
 export const PERMISSIONS = {
   postJobs: 'Post jobs',
@@ -7,3 +9,13 @@ export const PERMISSIONS = {
 } as const;
 export type Permission = keyof typeof PERMISSIONS;
 export type Permissions = Record<Permission, boolean>;
+
+/** One value for each of the four. */
+export function byPermission<Value>(valueFor: (permission: Permission) => Value) {
+  return Object.fromEntries(idsOf(PERMISSIONS).map((id) => [id, valueFor(id)])) as Record<Permission, Value>;
+}
+
+export function describePermissions(permissions: Permissions): string {
+  const granted = idsOf(PERMISSIONS).filter((id) => permissions[id]);
+  return granted.map((id) => PERMISSIONS[id]).join(', ') || 'No permissions';
+}

@@ -1,13 +1,17 @@
 import type { AccountType } from '@treejobs/domain/accounts/roles';
 import { useState } from 'react';
+import { InvitationCard } from '@/features/teams/invitation-card';
+import { useMyInvitations } from '@/features/teams/queries';
 import { Button } from '@/ui/button';
+import { Awaiting } from '@/ui/loaded';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useMe } from './me';
 import { ProfileForm } from './profile-form';
 import { useSignOut } from './sign-in';
 
-export default function SetupScreen() {
+function RoleChoice() {
   const [accountType, setAccountType] = useState<AccountType>();
   const signOut = useSignOut();
 
@@ -44,6 +48,33 @@ export default function SetupScreen() {
         <Text variant="detail">
           Do both? Either will do: a worker can start a business later, and an owner can apply for jobs.
         </Text>
+        <Button kind="quiet" label="Sign out" onPress={signOut} />
+      </Body>
+    </Screen>
+  );
+}
+
+/** Someone who has been invited to a team answers that in place of choosing a role. */
+export default function SetupScreen() {
+  const me = useMe();
+  const query = useMyInvitations();
+  const signOut = useSignOut();
+
+  if (me.business && me.business.ownerId !== me.id) {
+    return (
+      <Screen title="Set up your profile">
+        <ProfileForm accountType="worker" submitLabel="Finish" />
+      </Screen>
+    );
+  }
+  const invitations = query.data?.items;
+  if (invitations?.length === 0) return <RoleChoice />;
+  return (
+    <Screen title={invitations ? "You've been invited" : 'Tree Jobs'}>
+      <Body>
+        {invitations?.map((invitation) => <InvitationCard key={invitation.id} invitation={invitation} />) ?? (
+          <Awaiting query={query} />
+        )}
         <Button kind="quiet" label="Sign out" onPress={signOut} />
       </Body>
     </Screen>

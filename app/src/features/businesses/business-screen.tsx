@@ -1,36 +1,106 @@
+import type { Membership } from '@treejobs/domain/businesses/contract';
 import { useMe } from '@/features/accounts/me';
-import { Submit } from '@/ui/form/submit';
-import { TextField } from '@/ui/form/text-field';
-import { useApiForm } from '@/ui/form/use-api-form';
-import { Body, goBack, Screen } from '@/ui/screen';
+import { useGatedHref } from '@/features/entitlements/queries';
+import { MemberDetail } from '@/features/teams/member-detail';
+import { useTeam } from '@/features/teams/queries';
+import { TeamAction } from '@/features/teams/team-action';
+import { TeamList } from '@/features/teams/team-list';
+import { WaitingInvitations } from '@/features/teams/waiting-invitations';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Loaded } from '@/ui/loaded';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
+import { SplitView, useSelection } from '@/ui/split-view';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { BusinessDetail } from './business-detail';
+import { BusinessLogo } from './business-logo';
+import { useBusiness } from './queries';
+import { StartBusiness } from './start-business';
+
+const CARD = { id: 'card' };
+
+function LeaveButton({ business: { id, name } }: { business: Membership }) {
+  return (
+    <TeamAction
+      kind="danger"
+      label="Leave the team"
+      question={{
+        title: `Leave ${name}?`,
+        message:
+          'You lose its jobs, applicants, messages and plan at once. Your own profile and tickets stay.',
+        yes: 'Leave',
+        isDestructive: true,
+      }}
+      write={(api) =>
+        api('POST /businesses/{id}/leave', { params: { id } }).then(() => toast(`You've left ${name}`))
+      }
+    />
+  );
+}
+
+function Hub({ business }: { business: Membership }) {
+  const isOwner = useMe().id === business.ownerId;
+  const logoUrl = useBusiness(business.id).data?.logoUrl ?? null;
+  const team = useTeam(business.id);
+  const inviteHref = useGatedHref('manageTeam', '/business/invite');
+  const members = team.data?.members ?? [];
+  const { selectedId, itemProps } = useSelection([CARD, ...members.map(({ userId }) => ({ id: userId }))]);
+
+  const member = members.find(({ userId }) => userId === selectedId);
+  const detail = member ? (
+    <MemberDetail key={member.userId} member={member} />
+  ) : (
+    <BusinessDetail id={business.id} />
+  );
+  return (
+    <Screen title="Business hub" parent="/me">
+      <SplitView detail={selectedId && detail}>
+        <Body onRefresh={team.refetch}>
+          <Row gap="md">
+            <BusinessLogo business={{ logoUrl }} size={56} />
+            <Column grow>
+              <Text variant="heading" level={2}>
+                {business.name}
+              </Text>
+              <Text variant="detail">{isOwner ? "You're the owner" : "You're in the team"}</Text>
+            </Column>
+          </Row>
+          <RowGroup>
+            <ListRow
+              icon="qr"
+              title="Business card"
+              details={['Logo, services, area and QR code']}
+              href={`/businesses/${business.id}`}
+              {...itemProps(CARD.id)}
+            />
+            <ListRow
+              icon="shield"
+              title="Business credentials"
+              details={['Insurance, accreditations and kit']}
+              href="/business/credentials"
+            />
+            <ListRow icon="posts" title="Jobs and applicants" href="/my-jobs" />
+          </RowGroup>
+          <Loaded query={team}>{(loaded) => <TeamList team={loaded} itemProps={itemProps} />}</Loaded>
+          <WaitingInvitations />
+          {!isOwner && <LeaveButton business={business} />}
+          {isOwner && members.length > 1 && (
+            <Text variant="detail">To leave, open a member and make them the owner first.</Text>
+          )}
+        </Body>
+        {isOwner && (
+          <Footer>
+            <Button kind="primary" icon="plus" label="Invite someone" href={inviteHref} />
+          </Footer>
+        )}
+      </SplitView>
+    </Screen>
+  );
+}
 
 export function BusinessScreen() {
   const { business } = useMe();
-  const form = useApiForm({
-    schema: 'BusinessName',
-    defaults: { name: business?.name ?? '' },
-    async save(api, body) {
-      await (business
-        ? api('PATCH /businesses/{id}', { params: { id: business.id }, body })
-        : api('POST /businesses', { body }));
-      toast(business ? 'Name saved' : 'Business started');
-      goBack('/me');
-    },
-  });
-  return (
-    <Screen title={business ? 'Business name' : 'Start a business'} parent="/me">
-      <Body>
-        <TextField
-          control={form.control}
-          name="name"
-          label="Business name"
-          hint="Workers see it on your jobs. You keep your own profile and credentials."
-          autoCapitalize="words"
-          onSubmitEditing={form.submit}
-        />
-        <Submit form={form} label={business ? 'Save' : 'Start business'} />
-      </Body>
-    </Screen>
-  );
+  return business ? <Hub key={business.id} business={business} /> : <StartBusiness />;
 }

@@ -1,3 +1,3 @@
-import { BusinessName } from '@treejobs/domain/businesses/contract';
+import { BusinessName, CardFields } from '@treejobs/domain/businesses/contract';
 
-export const formSchemas = { BusinessName };
+export const formSchemas = { BusinessName, CardFields };

@@ -7,7 +7,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { ApplyFooter } from '@/features/applications/apply-footer';
 import { MyApplicationCard } from '@/features/applications/my-application-card';
+import { Hirer } from '@/features/businesses/hirer';
 import { HeldTag, RequirementList } from '@/features/credentials/requirements';
+import { RatingsDue } from '@/features/ratings/ratings-due';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { CanopyPanel } from '@/ui/canopy-panel';
@@ -73,7 +75,6 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
     <>
       <Details
         entries={{
-          Hirer: job.businessName,
           Postcode: job.postcode,
           'Job type': JOB_TYPES[job.jobType],
           Experience: EXPERIENCE_LEVELS[job.experience],
@@ -97,7 +98,17 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
         )}
         {requirements.length > 0 && !isOurs && <RequirementList requirements={requirements} isMine />}
       </Section>
+      {!isOurs && <Hirer job={job} />}
     </>
+  );
+}
+
+function TipSitesLink({ job: { lat, lng, district } }: { job: JobCard }) {
+  const href = `/tip-sites?lat=${lat}&lng=${lng}&near=${encodeURIComponent(district)}`;
+  return (
+    <RowGroup>
+      <ListRow icon="tip" title="Tip sites near this job" href={href} />
+    </RowGroup>
   );
 }
 
@@ -122,8 +133,10 @@ export function JobDetail({ id }: { id: string }) {
         <Summary job={job} isOurs={!!ours} />
         {!job.locked && !ours && <HeldTag compliance={job.compliance} />}
         {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
+        {ours && <RatingsDue jobId={job.id} />}
         {ours && <HirerActions job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
+        <TipSitesLink job={job} />
       </Body>
       {ours ? <HirerFooter job={ours} /> : <ApplyFooter job={job} />}
     </>

@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { InvitationFields, MemberFields } from '@treejobs/domain/teams/contract';
+
+export const formSchemas = { InvitationFields, MemberFields };

@@ -1,4 +1,4 @@
-import type { Permissions } from '@treejobs/domain/businesses/permissions';
+import { byPermission, type Permissions } from '@treejobs/domain/businesses/permissions';
 import { type Feature, featuresOf, type Tier } from '@treejobs/domain/entitlements/tiers';
 import type { Point } from '@treejobs/domain/geo/distance';
 import { HOUR_MS } from '../../platform/clock';
@@ -54,12 +54,7 @@ export async function identifyCaller(services: Needs, token: string): Promise<Ca
 
   const tier = row.tier ?? 'free';
   const isOwner = row.ownerId === row.id;
-  const permissions = {
-    postJobs: isOwner || row.postJobs === 1,
-    manageApplicants: isOwner || row.manageApplicants === 1,
-    message: isOwner || row.message === 1,
-    editCredentials: isOwner || row.editCredentials === 1,
-  };
+  const permissions = byPermission((permission) => isOwner || row[permission] === 1);
   return {
     id: row.id,
     sessionId,

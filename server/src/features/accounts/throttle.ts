@@ -46,29 +46,34 @@ function tooMany(waitMs: number): Refusal {
   });
 }
 
+/** Adds one to a counter, and refuses once it is over its limit for the window. */
+export async function countUse(services: Needs, id: string, limit: number, windowMs: number) {
+  const now = services.clock.now();
+  const { count, endsAt } = await services.db
+    .insertInto('throttles')
+    .values({ id, count: 1, endsAt: now + windowMs })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((row) => {
+        const ifOver = row.case().when('throttles.endsAt', '<=', now);
+        return {
+          count: ifOver
+            .then(1)
+            .else(row('throttles.count', '+', 1))
+            .end(),
+          endsAt: ifOver.then(row.ref('excluded.endsAt')).else(row.ref('throttles.endsAt')).end(),
+        };
+      }),
+    )
+    .returning(['count', 'endsAt'])
+    .executeTakeFirstOrThrow();
+  if (count > limit) throw tooMany(endsAt - now);
+}
+
 /** Counts an attempt before it is judged, so that guesses sent in parallel can't all slip under a limit. */
 export async function countAttempt(services: Needs, attempt: Attempt): Promise<void> {
   const limits = LIMITS[attempt.action];
-  const now = services.clock.now();
   for (const { scope, id } of countersOf(services, attempt)) {
-    const { count, endsAt } = await services.db
-      .insertInto('throttles')
-      .values({ id, count: 1, endsAt: now + limits.windowMs })
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet((row) => {
-          const ifOver = row.case().when('throttles.endsAt', '<=', now);
-          return {
-            count: ifOver
-              .then(1)
-              .else(row('throttles.count', '+', 1))
-              .end(),
-            endsAt: ifOver.then(row.ref('excluded.endsAt')).else(row.ref('throttles.endsAt')).end(),
-          };
-        }),
-      )
-      .returning(['count', 'endsAt'])
-      .executeTakeFirstOrThrow();
-    if (count > limits[scope]) throw tooMany(endsAt - now);
+    await countUse(services, id, limits[scope], limits.windowMs);
   }
 }
 

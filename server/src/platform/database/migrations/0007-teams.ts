@@ -26,6 +26,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   }
   await sql`update businesses set "cardSlug" = id`.execute(db);
   await db.schema.createIndex('businessesBySlug').unique().on('businesses').column('cardSlug').execute();
+  await db.schema.createIndex('businessesByLogo').on('businesses').column('logoId').execute();
   for (const [name, leading] of [
     ['businessesByPosition', ['band', 'lng', 'lat', 'createdAt', 'id']],
     ['businessesByDate', ['createdAt', 'id', 'band']],

@@ -1,0 +1,1 @@
+export { EditCardScreen as default } from '@/features/businesses/edit-card-screen';

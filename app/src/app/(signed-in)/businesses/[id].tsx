@@ -1,0 +1,1 @@
+export { BusinessDetailScreen as default } from '@/features/businesses/business-detail';

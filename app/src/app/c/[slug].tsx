@@ -1,0 +1,1 @@
+export { PublicCardScreen as default } from '@/features/businesses/public-card-screen';

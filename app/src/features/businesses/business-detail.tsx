@@ -1,0 +1,50 @@
+import type { Business } from '@treejobs/domain/businesses/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/features/accounts/me';
+import { Button } from '@/ui/button';
+import { Loaded } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Body, Screen } from '@/ui/screen';
+import { CardView } from './card-view';
+import { useBusiness } from './queries';
+
+function NextStep({ business }: { business: Business }) {
+  const me = useMe();
+  if (me.id !== business.ownerId) return null;
+
+  const edit = <Button icon="edit" label="Edit card" href="/business/card" />;
+  if (business.services.length > 0) return edit;
+  return (
+    <Notice
+      tone="info"
+      title="Finish your card"
+      message="Add a logo, your services and a way to reach you before you share it."
+    >
+      {edit}
+    </Notice>
+  );
+}
+
+export function BusinessDetail({ id }: { id: string }) {
+  const query = useBusiness(id);
+  return (
+    <Body onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {(business) => (
+          <CardView card={business}>
+            <NextStep business={business} />
+          </CardView>
+        )}
+      </Loaded>
+    </Body>
+  );
+}
+
+export function BusinessDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Business card" parent={useMe().businessId === id ? '/business' : '/directory'}>
+      <BusinessDetail key={id} id={id} />
+    </Screen>
+  );
+}

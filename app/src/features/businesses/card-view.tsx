@@ -1,0 +1,108 @@
+import { API_PREFIX } from '@treejobs/domain/api/route';
+import { cardPath, toDialled } from '@treejobs/domain/businesses/card';
+import type { BusinessCard } from '@treejobs/domain/businesses/contract';
+import { type ReactNode, useState } from 'react';
+import { PublicCredentials } from '@/features/credentials/public-credentials';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import { RatingsList } from '@/features/ratings/ratings-list';
+import { publicLink } from '@/platform/server-origin';
+import { shareLink } from '@/platform/share';
+import { Button } from '@/ui/button';
+import { CanopyPanel } from '@/ui/canopy-panel';
+import { Column, Row } from '@/ui/layout';
+import { QrCode } from '@/ui/qr-code';
+import { ListRow, RowGroup, Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { BusinessLogo } from './business-logo';
+
+interface Props {
+  card: BusinessCard;
+}
+
+const withoutScheme = (url: string) => url.replace(/^https?:\/\/|\/$/g, '');
+
+function Face({ card }: Props) {
+  const [isShowingCode, setShowingCode] = useState(false);
+  const link = publicLink(cardPath(card.cardSlug));
+  const share = async () => {
+    if ((await shareLink(link, card.name)) === 'copied') toast('Link copied');
+  };
+  return (
+    <CanopyPanel>
+      <BusinessLogo business={card} size={80} />
+      <Column gap="xs">
+        <Text variant="title" level={2} colour="onCanopy">
+          {card.name}
+        </Text>
+        <Text colour="onCanopySoft">{card.areaText || card.district}</Text>
+      </Column>
+      <Row>
+        <RatingSummaryTag rating={card.rating} />
+      </Row>
+      <Row wrap>
+        <Button grow kind="onCanopy" icon="qr" label="QR code" onPress={() => setShowingCode(true)} />
+        <Button grow kind="onCanopy" icon="share" label="Share" onPress={share} />
+      </Row>
+      {isShowingCode && (
+        <Sheet title={card.name} onClose={() => setShowingCode(false)}>
+          <Column gap="sm" style={{ alignItems: 'center' }}>
+            <QrCode text={link} label={`QR code for the card of ${card.name}`} size={280} />
+            <Text variant="strong" selectable style={{ textAlign: 'center' }}>
+              {withoutScheme(link)}
+            </Text>
+            <Text variant="detail">Any phone's camera opens it. No account is needed.</Text>
+          </Column>
+        </Sheet>
+      )}
+    </CanopyPanel>
+  );
+}
+
+function Contacts({ card: { phone, email, website, cardSlug } }: Props) {
+  return (
+    <RowGroup>
+      {phone && <ListRow icon="phone" title={phone} details={['Call']} href={`tel:${toDialled(phone)}`} />}
+      {email && (
+        <ListRow
+          icon="mail"
+          title={email}
+          details={['Email']}
+          href={`mailto:${email.replaceAll('%', '%25')}`}
+        />
+      )}
+      {website && (
+        <ListRow icon="globe" title={withoutScheme(website)} details={['Website']} href={website} />
+      )}
+      <ListRow
+        icon="download"
+        title="Save to contacts"
+        href={publicLink(`${API_PREFIX}/cards/${cardSlug}/vcard`)}
+      />
+    </RowGroup>
+  );
+}
+
+/** The card as everyone sees it. It needs no session: `children` is whatever the reader may do next. */
+export function CardView({ card, children }: Props & { children: ReactNode }) {
+  return (
+    <>
+      <Face card={card} />
+      {children}
+      <Contacts card={card} />
+      {card.services.length > 0 && (
+        <Section title="Services">
+          <Row wrap>
+            {card.services.map((service) => (
+              <Tag key={service} tone="neutral" icon="check" label={service} />
+            ))}
+          </Row>
+        </Section>
+      )}
+      <PublicCredentials credentials={card.credentials} />
+      <RatingsList rateeId={card.id} />
+    </>
+  );
+}

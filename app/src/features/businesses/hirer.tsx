@@ -1,0 +1,49 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { CredentialRow } from '@/features/credentials/public-credentials';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import { Button } from '@/ui/button';
+import { Card, Column, Row } from '@/ui/layout';
+import { RowGroup, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { BusinessLogo } from './business-logo';
+import { useBusiness } from './queries';
+
+function Standing({ credentials }: { credentials: Credential[] }) {
+  const shown = credentials.filter(
+    ({ category, isReplaced }) => !isReplaced && (category === 'insurance' || category === 'accreditation'),
+  );
+  if (shown.length === 0) return <Text variant="detail">It has listed no insurance or accreditations.</Text>;
+  return (
+    <>
+      <RowGroup>
+        {shown.map((credential) => (
+          <CredentialRow key={credential.id} credential={credential} />
+        ))}
+      </RowGroup>
+      <Text variant="detail">The hirer's insurance and accreditations are self-declared.</Text>
+    </>
+  );
+}
+
+/** Who a worker would be working for. The name comes with the job, so it shows before the rest has loaded. */
+export function Hirer({ job: { businessId, businessName } }: { job: FullJob }) {
+  const business = useBusiness(businessId).data;
+  return (
+    <Section title="The hirer">
+      <Card>
+        <Row gap="md">
+          <BusinessLogo business={business ?? { logoUrl: null }} size={56} />
+          <Column grow gap="xs">
+            <Text variant="strong">{businessName}</Text>
+            <Row>{business && <RatingSummaryTag rating={business.rating} />}</Row>
+          </Column>
+        </Row>
+        <Row wrap>
+          <Button grow icon="contact" label="Business card" href={`/businesses/${businessId}`} />
+        </Row>
+      </Card>
+      {business && <Standing credentials={business.credentials} />}
+    </Section>
+  );
+}

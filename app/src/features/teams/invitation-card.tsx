@@ -1,0 +1,72 @@
+import { describePermissions } from '@treejobs/domain/businesses/permissions';
+import type { ReceivedInvitation } from '@treejobs/domain/teams/contract';
+import { useMe } from '@/features/accounts/me';
+import { BusinessLogo } from '@/features/businesses/business-logo';
+import { Card, Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Fact } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { TeamAction } from './team-action';
+
+interface Props {
+  invitation: ReceivedInvitation;
+  onAnswered?: () => void;
+}
+
+export function InvitationCard({ invitation: { id, business, permissions }, onAnswered }: Props) {
+  const current = useMe().business;
+  const params = { id };
+  function answered(message: string) {
+    toast(message);
+    onAnswered?.();
+  }
+  return (
+    <Card role="group" aria-label={`Invitation from ${business.name}`}>
+      <Row gap="md">
+        <BusinessLogo business={business} size={56} />
+        <Column grow>
+          <Text variant="heading" level={2}>
+            {business.name}
+          </Text>
+          <Text variant="detail">invites you to join its team</Text>
+        </Column>
+      </Row>
+      <Fact icon="key">{describePermissions(permissions)}</Fact>
+      {current ? (
+        <Notice
+          tone="info"
+          message={`You can be in one team at a time. Leave ${current.name} to join this one.`}
+        />
+      ) : (
+        <Text variant="detail">Joining is free. You keep your own profile, tickets and applications.</Text>
+      )}
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <TeamAction
+          grow
+          label="Decline"
+          question={{
+            title: 'Decline this invitation?',
+            message: `${business.name} would have to invite you again.`,
+            yes: 'Decline invitation',
+            isDestructive: true,
+          }}
+          write={(api) =>
+            api('DELETE /team-invitations/{id}', { params }).then(() => answered('Invitation declined'))
+          }
+        />
+        <TeamAction
+          grow
+          kind="primary"
+          label="Join the team"
+          disabled={!!current}
+          write={(api) =>
+            api('POST /team-invitations/{id}/accept', { params }).then(() =>
+              answered(`You've joined ${business.name}`),
+            )
+          }
+        />
+      </Row>
+    </Card>
+  );
+}

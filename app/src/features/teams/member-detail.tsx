@@ -1,0 +1,144 @@
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { TeamMember } from '@treejobs/domain/teams/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/features/accounts/me';
+import { PersonHeading } from '@/features/accounts/person-heading';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Submit } from '@/ui/form/submit';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Card, Row } from '@/ui/layout';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Body, goBack, Screen } from '@/ui/screen';
+import { Fact, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { PermissionFields, PermissionList } from './permission-fields';
+import { useTeam } from './queries';
+import { TeamAction } from './team-action';
+
+function PermissionsForm({ member: { businessId: id, userId, permissions } }: { member: TeamMember }) {
+  const form = useApiForm({
+    schema: 'MemberFields',
+    defaults: { permissions },
+    async save(api, body) {
+      await api('PATCH /businesses/{id}/members/{userId}', { params: { id, userId }, body });
+      toast('Permissions saved');
+    },
+  });
+  return (
+    <>
+      <PermissionFields control={form.control} />
+      <Submit form={form} label="Save permissions" />
+    </>
+  );
+}
+
+interface Props {
+  member: TeamMember;
+  onRemoved?: () => void;
+}
+
+function OwnerActions({ member: { businessId: id, userId, person }, onRemoved }: Props) {
+  const name = person.displayName;
+  return (
+    <Row wrap style={{ alignItems: 'flex-start' }}>
+      <TeamAction
+        grow
+        icon="handOver"
+        label="Make owner"
+        question={{
+          title: `Hand the business to ${name}?`,
+          message:
+            'They will run the team, the card and the plan, which stays with the business. You stay on with every permission, and only they can hand it back.',
+          yes: 'Hand over',
+          isDestructive: true,
+        }}
+        write={(api) =>
+          api('POST /businesses/{id}/handover', { params: { id }, body: { userId } }).then(() =>
+            toast(`${name} is now the owner`),
+          )
+        }
+      />
+      <TeamAction
+        grow
+        kind="danger"
+        label="Remove from team"
+        question={{
+          title: `Remove ${name}?`,
+          message:
+            "They lose the business's jobs, applicants, messages and plan at once. The jobs that they posted stay.",
+          yes: 'Remove',
+          isDestructive: true,
+        }}
+        write={async (api) => {
+          await api('DELETE /businesses/{id}/members/{userId}', { params: { id, userId } });
+          toast(`${name} removed`);
+          onRemoved?.();
+        }}
+      />
+    </Row>
+  );
+}
+
+export function MemberDetail({ member, onRemoved }: Props) {
+  const me = useMe();
+  const mayManage = me.business?.ownerId === me.id && !member.isOwner;
+  return (
+    <Body>
+      <Card>
+        <PersonHeading person={member.person} isLarge />
+        <Fact icon="calendar">{`Joined ${formatDay(londonDay(Date.parse(member.joinedAt)))}`}</Fact>
+        <Button label="View profile" href={`/people/${member.userId}`} />
+      </Card>
+      <Section title="Permissions">
+        {mayManage ? (
+          // The key starts the form afresh when the saved permissions turn out to have changed.
+          <PermissionsForm key={JSON.stringify(member.permissions)} member={member} />
+        ) : (
+          <>
+            <PermissionList permissions={member.permissions} />
+            <Text variant="detail">
+              {member.isOwner
+                ? 'The owner may do everything, and also runs the team, the card and the plan.'
+                : 'Only the owner can change these.'}
+            </Text>
+          </>
+        )}
+      </Section>
+      {mayManage && <OwnerActions member={member} onRemoved={onRemoved} />}
+    </Body>
+  );
+}
+
+function NotInTeam() {
+  return (
+    <EmptyState icon="people" title="Not in your team" message="They have left, or have been removed.">
+      <Button label="Back to the hub" onPress={() => router.dismissTo('/business')} />
+    </EmptyState>
+  );
+}
+
+function FoundMember({ businessId, userId }: { businessId: string; userId: string }) {
+  const query = useTeam(businessId);
+  const team = shownData(query);
+  if (!team) {
+    return (
+      <Body>
+        <Awaiting query={query} />
+      </Body>
+    );
+  }
+  const member = team.members.find((one) => one.userId === userId);
+  return member ? <MemberDetail member={member} onRemoved={() => goBack('/business')} /> : <NotInTeam />;
+}
+
+export function MemberScreen() {
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const { businessId } = useMe();
+  return (
+    <Screen title="Team member" parent="/business">
+      {businessId ? <FoundMember businessId={businessId} userId={userId} /> : <NotInTeam />}
+    </Screen>
+  );
+}

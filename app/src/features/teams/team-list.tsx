@@ -1,0 +1,105 @@
+import { describePermissions } from '@treejobs/domain/businesses/permissions';
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Invitation, Team, TeamMember } from '@treejobs/domain/teams/contract';
+import { useMe } from '@/features/accounts/me';
+import { Avatar } from '@/ui/avatar';
+import { Icon } from '@/ui/icon';
+import { Card, Column, Row, useCardStyle } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import type { SelectableProps } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { TeamAction } from './team-action';
+
+function MemberCard({ member, isSelected, onPress }: { member: TeamMember } & SelectableProps) {
+  const { displayName, photoUrl } = member.person;
+  const isMe = useMe().id === member.userId;
+  return (
+    <Tappable
+      href={`/business/team/${member.userId}`}
+      onPress={onPress}
+      aria-current={isSelected}
+      style={useCardStyle(isSelected)}
+    >
+      <Row gap="md">
+        <Avatar name={displayName} photoUrl={photoUrl} />
+        <Column grow>
+          <Text variant="strong">{isMe ? `${displayName} (you)` : displayName}</Text>
+          <Text variant="detail">{member.isOwner ? 'Owner' : describePermissions(member.permissions)}</Text>
+        </Column>
+        <Icon name="forward" colour="inkSoft" />
+      </Row>
+    </Tappable>
+  );
+}
+
+function SentInvitation({
+  invitation: { id, email, permissions, status, expiresAt },
+}: {
+  invitation: Invitation;
+}) {
+  const params = { id };
+  return (
+    <Card role="group" aria-label={`Invitation to ${email}`} gap="sm">
+      <Column>
+        <Text variant="strong">{email}</Text>
+        <Text variant="detail">{describePermissions(permissions)}</Text>
+      </Column>
+      <Row>
+        {status === 'expired' ? (
+          <Tag tone="warn" label="Expired" />
+        ) : (
+          <Tag
+            tone="info"
+            icon="clock"
+            label={`Invited, until ${formatDay(londonDay(Date.parse(expiresAt)))}`}
+          />
+        )}
+      </Row>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <TeamAction
+          grow
+          icon="send"
+          label="Resend"
+          write={(api) =>
+            api('POST /team-invitations/{id}/resend', { params }).then(() => toast('Sent again'))
+          }
+        />
+        <TeamAction
+          grow
+          label="Revoke"
+          question={{
+            title: 'Revoke this invitation?',
+            message: `The link that was sent to ${email} stops working.`,
+            yes: 'Revoke invitation',
+            isDestructive: true,
+          }}
+          write={(api) =>
+            api('DELETE /team-invitations/{id}', { params }).then(() => toast('Invitation revoked'))
+          }
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function TeamList({ team, itemProps }: { team: Team; itemProps: (id: string) => SelectableProps }) {
+  const isAlone = team.members.length + team.invitations.length === 1;
+  return (
+    <Section title="Team">
+      {team.members.map((member) => (
+        <MemberCard key={member.userId} member={member} {...itemProps(member.userId)} />
+      ))}
+      {team.invitations.map((invitation) => (
+        <SentInvitation key={invitation.id} invitation={invitation} />
+      ))}
+      {isAlone && (
+        <Text variant="detail">
+          It's just you so far. Invite the office or a foreman to post jobs and deal with applicants.
+        </Text>
+      )}
+    </Section>
+  );
+}

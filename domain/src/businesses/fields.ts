@@ -1,0 +1,32 @@
+import { text } from '../api/fields';
+import { MAX_SERVICE_LENGTH, MAX_SERVICES, toDialled } from './card';
+
+/** Kept as it was typed, since people group the digits in the way that their customers know. */
+export const phone = text({ max: 24 }).pipe((typed, ctx) =>
+  /^[\d ()+.-]+$/.test(typed) && /^(0\d{9,10}|(\+|00)\d{8,15})$/.test(toDialled(typed))
+    ? typed
+    : ctx.error({ message: 'Enter a phone number with its area code, like 01632 960123.' }),
+);
+
+function toWebAddress(typed: string): string | undefined {
+  try {
+    const url = new URL(/^https?:\/\//i.test(typed) ? typed : `https://${typed}`);
+    const isSite = /\.[a-z][a-z\d-]+$/.test(url.hostname) && !url.username && !url.password;
+    return isSite && !typed.includes(' ') ? url.href : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export const website = text({ max: 200 }).pipe(
+  (typed, ctx) => toWebAddress(typed) ?? ctx.error({ message: 'Enter a web address, like example.com.' }),
+);
+
+/** Blanks and repeats are dropped. */
+export const services = text({ max: MAX_SERVICE_LENGTH })
+  .array()
+  .pipe((typed, ctx): string[] => {
+    const distinct = [...new Map(typed.filter(Boolean).map((name) => [name.toLowerCase(), name])).values()];
+    if (distinct.length <= MAX_SERVICES) return distinct;
+    return ctx.error({ message: `List ${MAX_SERVICES} services or fewer.` }) as never;
+  });

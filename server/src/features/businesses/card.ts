@@ -1,0 +1,73 @@
+import type { Business, CardFields } from '@treejobs/domain/businesses/contract';
+import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
+import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { ratingSummaries, UNRATED } from '../ratings/summaries';
+import { baseColumns } from './base';
+import { searchColumns } from './columns';
+import { toSummary } from './summaries';
+
+type Which = { id: string } | { cardSlug: string };
+
+export function findBusiness(db: Db, which: Which) {
+  return db
+    .selectFrom('businesses')
+    .selectAll()
+    .where((eb) => eb.and(which))
+    .executeTakeFirst();
+}
+
+/** A card's address is printed on vans and typed in by hand, so its case doesn't matter. */
+export const bySlug = (slug: string): Which => ({ cardSlug: slug.toLowerCase() });
+
+export async function readBusiness(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  which: Which,
+  readerId?: string,
+): Promise<Business> {
+  const row = await findBusiness(db, which);
+  if (!row) throw notFound();
+  const { id, ownerId, phone, email, website } = row;
+  const held = (await credentialsOf(db, [id], clock.today())).get(id) ?? [];
+  return {
+    ...toSummary(row),
+    ownerId,
+    phone,
+    email,
+    website,
+    rating: (await ratingSummaries(db, [id])).get(id) ?? UNRATED,
+    credentials: held.filter(({ category }) => category !== 'equipment').map(withoutPrivateFields),
+    postcode: readerId === ownerId ? row.outwardCode : null,
+  };
+}
+
+export async function editCard(
+  services: Pick<Services, 'db' | 'postcodes' | 'config' | 'log'>,
+  ownerId: string,
+  id: string,
+  { logoUrl, services: offered, postcode, ...plain }: Partial<CardFields>,
+): Promise<void> {
+  const base = postcode && (await baseColumns(services.postcodes, postcode));
+  const oldLogos = await inTransaction(services, async ({ db }) => {
+    await lockRow(db, 'businesses', id);
+    const before = await findBusiness(db, { id });
+    if (!before) throw notFound();
+
+    const attached = before.logoId ? [before.logoId] : [];
+    const [logoId = null] =
+      logoUrl === undefined
+        ? attached
+        : await ownPhotoIds(db, ownerId, logoUrl === null ? [] : [logoUrl], attached, 'logoUrl');
+    const changes = { ...plain, ...base, ...(offered && { services: JSON.stringify(offered) }), logoId };
+    await db
+      .updateTable('businesses')
+      .set({ ...changes, ...searchColumns({ ...before, ...changes }) })
+      .where('id', '=', id)
+      .execute();
+    return attached.filter((photoId) => photoId !== logoId);
+  });
+  await deletePhotos(services, oldLogos);
+}

@@ -1,0 +1,48 @@
+import { cardPath, describeBusiness, toDialled } from '@treejobs/domain/businesses/card';
+import sharp from 'sharp';
+import VCard from 'vcard-creator';
+import { siteUrl } from '../../platform/config';
+import type { Download } from '../../platform/http/handlers';
+import { notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { mediaPath } from '../media/files';
+import { bySlug, findBusiness } from './card';
+import { toSummary } from './summaries';
+
+const PHOTO_EDGE = 256;
+
+/** Address books don't fetch a linked picture or read WebP, and they show it square. */
+async function asContactPhoto(path: string): Promise<string> {
+  const photo = sharp(path)
+    .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'contain', background: 'white' })
+    .flatten({ background: 'white' });
+  return (await photo.jpeg().toBuffer()).toString('base64');
+}
+
+export async function downloadVCard(
+  { db, config }: Pick<Services, 'db' | 'config'>,
+  slug: string,
+): Promise<Download> {
+  const business = await findBusiness(db, bySlug(slug));
+  if (!business) throw notFound();
+  const { name, cardSlug, phone, email, website, logoId } = business;
+
+  // The library escapes text. The other three were checked, when saved, to hold no line break.
+  const card = new VCard()
+    .addFullName(name)
+    .addName()
+    .addCompany({ name })
+    .addCustomProperty({ name: 'X-ABShowAs', value: 'COMPANY' })
+    .addNote(describeBusiness(toSummary(business)));
+  if (phone) card.addPhoneNumber({ number: toDialled(phone), type: ['work'] });
+  if (email) card.addEmail({ address: email, type: ['work'] });
+  if (website) card.addUrl({ url: website, type: ['work'] });
+  card.addUrl({ url: siteUrl(config, cardPath(cardSlug)) });
+  if (logoId) card.addPhoto({ image: await asContactPhoto(mediaPath(config.dataDir, logoId, 'thumb')) });
+
+  return {
+    contentType: 'text/vcard; charset=utf-8',
+    headers: { 'content-disposition': `attachment; filename="${cardSlug}.vcf"` },
+    body: Buffer.from(card.toString()),
+  };
+}

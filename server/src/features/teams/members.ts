@@ -1,0 +1,106 @@
+import { isDeepStrictEqual } from 'node:util';
+import { byPermission, describePermissions, type Permissions } from '@treejobs/domain/businesses/permissions';
+import type { Db } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import { peopleById } from '../accounts/people';
+import { attachWaitingPlan } from '../entitlements/waiting-plan';
+import type { NotifyNeeds } from '../notifications/notify';
+import { tell } from './notices';
+import { EVERY_PERMISSION, lockOwnTeam, lockTeam, toFlags, toPermissions } from './seats';
+
+interface Seat {
+  businessId: string;
+  userId: string;
+}
+
+function findSeat(db: Db, seat: Seat) {
+  return db
+    .selectFrom('teamMembers')
+    .selectAll()
+    .where((eb) => eb.and(seat))
+    .executeTakeFirst();
+}
+
+async function vacate(trx: Db, ownerId: string, seat: Seat): Promise<void> {
+  if (seat.userId === ownerId) {
+    throw new Refusal('conflict', 'A business needs an owner. Hand it over to a member before you leave.');
+  }
+  await trx
+    .deleteFrom('teamMembers')
+    .where((eb) => eb.and(seat))
+    .returning('userId')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function setPermissions(
+  services: NotifyNeeds,
+  ownerId: string,
+  seat: Seat,
+  changes: Partial<Permissions>,
+) {
+  return inTransaction(services, async (inside) => {
+    const { db } = inside;
+    const { name } = await lockOwnTeam(db, seat.businessId, ownerId);
+    if (seat.userId === ownerId) throw new Refusal('conflict', 'The owner always has every permission.');
+    const before = await findSeat(db, seat);
+    if (!before) throw notFound();
+
+    const held = toPermissions(before);
+    const permissions = byPermission((id) => changes[id] ?? held[id]);
+    if (isDeepStrictEqual(permissions, held)) return;
+    await db.updateTable('teamMembers').set(toFlags(permissions)).where('userId', '=', seat.userId).execute();
+    await tell(
+      inside,
+      seat.userId,
+      `Your permissions at ${name} have changed`,
+      `Now: ${describePermissions(permissions)}.`,
+    );
+  });
+}
+
+export function removeMember(services: NotifyNeeds, ownerId: string, seat: Seat) {
+  return inTransaction(services, async (inside) => {
+    const { name } = await lockOwnTeam(inside.db, seat.businessId, ownerId);
+    await vacate(inside.db, ownerId, seat);
+    await tell(
+      inside,
+      seat.userId,
+      `You're no longer in the team at ${name}`,
+      'Your own profile, tickets and applications are as they were.',
+      '/me',
+    );
+  });
+}
+
+export function leave(services: NotifyNeeds, seat: Seat) {
+  return inTransaction(services, async (inside) => {
+    const { db, live } = inside;
+    const { name, ownerId } = await lockTeam(db, seat.businessId);
+    await vacate(db, ownerId, seat);
+    const who = (await peopleById(db, [seat.userId])).get(seat.userId)?.displayName || 'A member';
+    await tell(inside, ownerId, `${who} has left your team`, `They no longer have access to ${name}.`);
+    live.publish(db, [seat.userId], { type: 'refresh' });
+  });
+}
+
+/** The plan is the business's, so it needs no moving. */
+export function handOver(services: NotifyNeeds, ownerId: string, heir: Seat) {
+  const { businessId, userId } = heir;
+  return inTransaction(services, async (inside) => {
+    const { db, live } = inside;
+    const { name } = await lockOwnTeam(db, businessId, ownerId);
+    if (userId === ownerId || !(await findSeat(db, heir))) {
+      throw invalidInput({ field: 'userId', message: 'Choose another member of your team.' });
+    }
+    await db.updateTable('businesses').set({ ownerId: userId }).where('id', '=', businessId).execute();
+    await db
+      .updateTable('teamMembers')
+      .set(EVERY_PERMISSION)
+      .where('userId', 'in', [ownerId, userId])
+      .execute();
+    await attachWaitingPlan(db, userId, businessId);
+    await tell(inside, userId, `You're now the owner of ${name}`, 'You run its team, its card and its plan.');
+    live.publish(db, [ownerId], { type: 'refresh' });
+  });
+}

@@ -1,0 +1,42 @@
+import { byPermission, type Permission, type Permissions } from '@treejobs/domain/businesses/permissions';
+import { type Flag, toFlag } from '../../platform/database/columns';
+import { type Db, lockRow } from '../../platform/database/database';
+import { notFound, Refusal } from '../../platform/http/refusal';
+
+type Flags = Record<Permission, Flag>;
+
+export const EVERY_PERMISSION: Flags = byPermission(() => 1);
+
+export const toFlags = (granted: Partial<Permissions>): Flags =>
+  byPermission((id) => toFlag(granted[id] ?? false));
+
+export const toPermissions = (flags: Flags): Permissions => byPermission((id) => flags[id] === 1);
+
+export async function takeSeat(
+  trx: Db,
+  seat: { userId: string; businessId: string; joinedAt: number } & Flags,
+) {
+  await trx
+    .insertInto('teamMembers')
+    .values(seat)
+    .onConflict((conflict) => conflict.column('userId').doNothing())
+    .returning('userId')
+    .executeTakeFirstOrThrow(() => new Refusal('conflict', 'You already belong to a business.'));
+}
+
+/** Every change to a team takes this lock, so that no two of them can leave a business without its owner. */
+export async function lockTeam(trx: Db, businessId: string) {
+  await lockRow(trx, 'businesses', businessId);
+  return trx
+    .selectFrom('businesses')
+    .select(['id', 'name', 'ownerId'])
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** The gate has checked this once, but a handover may have committed since. */
+export async function lockOwnTeam(trx: Db, businessId: string, callerId: string) {
+  const business = await lockTeam(trx, businessId);
+  if (business.ownerId !== callerId) throw notFound();
+  return business;
+}
