@@ -4,6 +4,7 @@ import { PlanPanel } from '@/features/entitlements/plan-panel';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { useUnreadNotifications } from '@/features/notifications/unread';
 import { RatingsDue } from '@/features/ratings/ratings-due';
+import { WaitingInvitations } from '@/features/teams/waiting-invitations';
 import { Button } from '@/ui/button';
 import { CountBadge } from '@/ui/count-badge';
 import { Card, Row } from '@/ui/layout';
@@ -62,6 +63,7 @@ export function MeScreen() {
             href="/notifications"
           />
         </RowGroup>
+        <WaitingInvitations />
         <RatingsDue />
         <PlanPanel />
         {me.business && <BusinessSection business={me.business} />}
