@@ -111,6 +111,14 @@ export function listedTypes(typed: string): CredentialType[] {
   return match.kind === 'exact' && match.types.length > 1 ? match.types : [];
 }
 
+/** What was typed to find a ticket, where that is another certain name for it, such as its award number. */
+export function wordingWorthKeeping(typed: string, pickedId: string): string {
+  const { kind, types } = { types: [], ...matchName(typed) };
+  const [type] = types;
+  if (kind !== 'exact' || types.length > 1 || type?.id !== pickedId || !type.leastRoute) return '';
+  return keyOf(fullName(type)).includes(keyOf(typed)) ? '' : typed.trim();
+}
+
 /** A job's required certifications as catalogue ids, in the order given and each once. */
 export function readRequirements(names: string[]): { ids: string[] } | { message: string } {
   const ids: string[] = [];

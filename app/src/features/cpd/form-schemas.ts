@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { CpdFields } from '@treejobs/domain/cpd/contract';
+
+export const formSchemas = { CpdEntry: CpdFields };

@@ -1,43 +1,46 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES } from '@treejobs/domain/credentials/kinds';
+import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, type OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { REFRESH_YEARS } from '@treejobs/domain/credentials/refresher';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
+import { formatPence } from '@treejobs/domain/money/pence';
 import { useLocalSearchParams } from 'expo-router';
-import { useGatedHref } from '@/features/entitlements/queries';
 import { Scan } from '@/features/media/scan';
-import { useWrite } from '@/platform/api';
-import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { Details } from '@/ui/details';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { Awaiting } from '@/ui/loaded';
+import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
-import { Body, Footer, goBack, Screen } from '@/ui/screen';
+import { Body, goBack, Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
-import { useMyCredentials } from './queries';
-import { CredentialTag, describeDates, statusToday } from './status';
+import { CredentialActions } from './credential-actions';
+import { HOLDERS, type HolderProps, useHolder } from './holder';
+import { NeedsPrompt } from './needs-prompt';
+import { useCredentials } from './queries';
+import { CredentialTag, describeDates, isRefresherDue, ownWording } from './status';
+import { typesOf } from './type-options';
+
+function factsOf(credential: Credential) {
+  const { category, sumInsuredPence, issuedOn, refreshedOn, examinedOn, route } = credential;
+  const isKit = category === 'equipment';
+  return {
+    Kind: CREDENTIAL_CATEGORIES[category],
+    [isKit ? 'Known as' : 'Written as']: ownWording(credential),
+    'Sum insured': category === 'insurance' && (sumInsuredPence ? formatPence(sumInsuredPence) : 'Not given'),
+    'Serial number': credential.serialNumber,
+    Reference: credential.reference,
+    [isKit ? 'Maker' : 'Issuer']: credential.issuer,
+    [isKit ? 'First used' : 'Issued']: issuedOn && formatDay(issuedOn),
+    'Last refresher': refreshedOn && formatDay(refreshedOn),
+    'Last examined': examinedOn && formatDay(examinedOn),
+    Examiner: credential.examiner,
+    Assessment: route !== 'independent' && ASSESSMENT_ROUTES[route],
+  };
+}
 
 function Record({ credential, onDeleted }: { credential: Credential; onDeleted?: () => void }) {
-  const { id, label, category, fileUrl, fileKind, issuedOn, route } = credential;
-  const editHref = useGatedHref('trackCredentials', `/credentials/${id}/edit`);
-  const renewHref = useGatedHref('trackCredentials', `/credentials/new?renews=${id}`);
-  const isKit = category === 'equipment';
-  const isDue = statusToday(credential) !== 'valid' && !credential.isReplaced;
-
-  const remove = useWrite(async (api) => {
-    await api('DELETE /credentials/{id}', { params: { id } });
-    toast('Credential deleted');
-    onDeleted?.();
-  });
-  async function askToRemove() {
-    const message = `${label} and its scan will be deleted, and will stop counting towards jobs.`;
-    if (await confirm({ title: 'Delete this credential?', message, yes: 'Delete', isDestructive: true }))
-      remove.mutate();
-  }
-
+  const { label, ownerKind, hasScan, fileUrl, fileKind } = credential;
+  const { mayEdit, noScan, scanPrivacy } = useHolder(ownerKind);
   return (
     <>
       <Body>
@@ -50,59 +53,42 @@ function Record({ credential, onDeleted }: { credential: Credential; onDeleted?:
             <Text variant="detail">{describeDates(credential).join(' · ')}</Text>
           </Row>
         </Column>
-        <Details
-          entries={{
-            Kind: CREDENTIAL_CATEGORIES[category],
-            'Written as': credential.writtenAs !== label && credential.writtenAs,
-            Reference: credential.reference,
-            Issuer: credential.issuer,
-            Issued: issuedOn && formatDay(issuedOn),
-            Assessment: route !== 'independent' && ASSESSMENT_ROUTES[route],
-          }}
-        />
+        {isRefresherDue(credential) && (
+          <Notice
+            tone="info"
+            message={`This ticket doesn't expire, and still counts towards jobs. Many sites ask for training within the last ${REFRESH_YEARS} years, or 2 to 3 if you use it only now and then.`}
+          />
+        )}
+        <Details entries={factsOf(credential)} />
         <Section title="Scan">
           {fileUrl && fileKind ? (
             <Scan key={fileUrl} url={fileUrl} kind={fileKind} name={label} hasPreview />
           ) : (
-            <Text colour="inkSoft">None attached. Hirers can see that, so it's worth adding one.</Text>
+            <Text colour="inkSoft">{hasScan ? `Attached. ${scanPrivacy}` : noScan}</Text>
           )}
         </Section>
+        {ownerKind === 'user' && <NeedsPrompt types={typesOf(credential.type)} />}
       </Body>
-      <Footer>
-        {remove.error && <Notice tone="bad" message={remove.error.message} />}
-        <Row wrap>
-          <WriteButton
-            kind="danger"
-            icon="trash"
-            iconOnly
-            label="Delete"
-            isBusy={remove.isPending}
-            onPress={askToRemove}
-          />
-          <Button
-            grow
-            kind={isKit && isDue ? 'primary' : 'secondary'}
-            icon="edit"
-            label="Edit"
-            href={editHref}
-          />
-          {!isKit && !credential.isReplaced && (
-            <Button grow kind={isDue ? 'primary' : 'secondary'} icon="renew" label="Renew" href={renewHref} />
-          )}
-        </Row>
-      </Footer>
+      {mayEdit && <CredentialActions credential={credential} onDeleted={onDeleted} />}
     </>
   );
 }
 
+interface Props {
+  ownerKind: OwnerKind;
+  id: string;
+  onDeleted?: () => void;
+}
+
 /** Drawn from the list, so that it opens at once and with no signal. */
-export function CredentialDetail({ id, onDeleted }: { id: string; onDeleted?: () => void }) {
-  const query = useMyCredentials();
-  const credential = query.data?.find((other) => other.id === id);
+export function CredentialDetail({ ownerKind, id, onDeleted }: Props) {
+  const query = useCredentials(ownerKind);
+  const held = shownData(query);
+  const credential = held?.find((other) => other.id === id);
   if (credential) return <Record credential={credential} onDeleted={onDeleted} />;
   return (
     <Body>
-      {query.data && !query.isFetching ? (
+      {held && !query.isFetching ? (
         <EmptyState icon="search" title="Not available" message="That isn't one of your credentials." />
       ) : (
         <Awaiting query={query} />
@@ -111,11 +97,12 @@ export function CredentialDetail({ id, onDeleted }: { id: string; onDeleted?: ()
   );
 }
 
-export function CredentialScreen() {
+export function CredentialScreen({ ownerKind = 'user' }: HolderProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { home } = HOLDERS[ownerKind];
   return (
-    <Screen title="Credential" parent="/credentials">
-      <CredentialDetail id={id} onDeleted={() => goBack('/credentials')} />
+    <Screen title="Credential" parent={home}>
+      <CredentialDetail ownerKind={ownerKind} id={id} onDeleted={() => goBack(home)} />
     </Screen>
   );
 }

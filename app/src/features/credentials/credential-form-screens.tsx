@@ -1,36 +1,53 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
+import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
 import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/ui/empty-state';
 import { FreshRecord } from '@/ui/form/fresh-record';
 import { Screen } from '@/ui/screen';
 import { CredentialForm } from './credential-form';
+import { ASK_TO_EDIT, type HolderProps, useHolder } from './holder';
 
 /** A renewal is the same ticket with its own dates and scan. The old record stays, marked as replaced. */
-function toRenewal({ type, category, writtenAs, reference, issuer, route }: Credential): Partial<Credential> {
-  return { type, category, writtenAs, reference, issuer, route };
+function toRenewal(old: Credential): Partial<Credential> {
+  const { type, category, writtenAs, reference, issuer, route, sumInsuredPence } = old;
+  return { type, category, writtenAs, reference, issuer, route, sumInsuredPence };
 }
 
-export function NewCredentialScreen() {
-  const { renews, type } = useLocalSearchParams<{ renews?: string; type?: string }>();
+function FormScreen({ title, ownerKind, children }: { title: string; ownerKind: OwnerKind; children: ReactNode }) {
+  const { home, mayEdit } = useHolder(ownerKind);
   return (
-    <Screen title={renews ? 'Renew a credential' : 'Add a credential'} parent="/credentials">
-      {renews ? (
-        <FreshRecord route="GET /credentials/{id}" id={renews}>
-          {(old) => <CredentialForm start={toRenewal(old)} draft={`credential/renews/${renews}`} />}
-        </FreshRecord>
-      ) : (
-        <CredentialForm start={{ type }} draft={`credential/new/${type ?? ''}`} />
-      )}
+    <Screen title={title} parent={home}>
+      {mayEdit ? children : <EmptyState icon="lock" title="Not available" message={ASK_TO_EDIT} />}
     </Screen>
   );
 }
 
-export function EditCredentialScreen() {
+export function NewCredentialScreen({ ownerKind = 'user' }: HolderProps) {
+  const { renews, type } = useLocalSearchParams<{ renews?: string; type?: string }>();
+  const adding = ownerKind === 'user' ? 'Add a credential' : 'Add a business credential';
+  return (
+    <FormScreen title={renews ? 'Renew a credential' : adding} ownerKind={ownerKind}>
+      {renews ? (
+        <FreshRecord route="GET /credentials/{id}" id={renews}>
+          {(old) => (
+            <CredentialForm ownerKind={old.ownerKind} start={toRenewal(old)} draft={`credential/renews/${renews}`} />
+          )}
+        </FreshRecord>
+      ) : (
+        <CredentialForm ownerKind={ownerKind} start={{ type }} draft={`credential/${ownerKind}/${type ?? ''}`} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditCredentialScreen({ ownerKind = 'user' }: HolderProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title="Edit credential" parent="/credentials">
+    <FormScreen title="Edit credential" ownerKind={ownerKind}>
       <FreshRecord route="GET /credentials/{id}" id={id}>
-        {(credential) => <CredentialForm start={credential} draft={`credential/${id}`} />}
+        {(credential) => <CredentialForm ownerKind={credential.ownerKind} start={credential} draft={`credential/${id}`} />}
       </FreshRecord>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,84 +1,98 @@
-import { CREDENTIAL_TYPES, credentialType, OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
+import { OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES } from '@treejobs/domain/credentials/kinds';
-import { searchTypes } from '@treejobs/domain/credentials/names';
+import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, type CredentialCategory, type OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { wordingWorthKeeping } from '@treejobs/domain/credentials/names';
 import { credentialProblems } from '@treejobs/domain/credentials/rules';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
-import type { MediaKind } from '@treejobs/domain/media/contract';
 import { optionsOf } from '@treejobs/domain/text/labels';
-import { Scan } from '@/features/media/scan';
-import { UploadControls } from '@/features/media/upload-controls';
-import { useUpload } from '@/features/media/use-upload';
 import { today } from '@/platform/today';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { DateField } from '@/ui/form/date-field';
-import { Field, FieldPair } from '@/ui/form/field';
+import { FieldPair } from '@/ui/form/field';
 import { SelectField } from '@/ui/form/select-field';
 import { RestoredDraft, Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Body, Footer, goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { toPickOption } from './pick-option';
+import { CoverField, toTypedCover } from './cover-field';
+import { HOLDERS } from './holder';
+import { InspectionFields } from './inspection-fields';
+import { NeedsPrompt } from './needs-prompt';
+import { ScanField, useScanUpload } from './scan-field';
+import { typeChoices, typesOf } from './type-options';
 
-const SOMETHING_ELSE = { id: OTHER_TYPE, label: 'Something else', detail: 'Kept in your own words' };
-const TYPE_OPTIONS = [...CREDENTIAL_TYPES.map(toPickOption), SOMETHING_ELSE];
-const search = (typed: string) => [...searchTypes(typed).map(toPickOption), SOMETHING_ELSE];
+const KIT_FIELDS = ['serialNumber', 'examiner', 'examinedOn', 'lolerDueOn'] as const;
+const AS_PRINTED = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 function toValues(start: Partial<Credential>) {
   const typedDay = (day?: string | null) => (day ? toTypedDay(day) : '');
   return {
     type: start.type ?? '',
-    category: start.category ?? credentialType(start.type ?? '')?.category ?? 'ticket',
+    category: start.category ?? typesOf(start.type ?? '')[0]?.category ?? 'ticket',
     writtenAs: start.writtenAs ?? '',
     reference: start.reference ?? '',
     issuer: start.issuer ?? '',
     route: start.route ?? 'independent',
     issuedOn: typedDay(start.issuedOn),
     expiresOn: typedDay(start.expiresOn),
+    refreshedOn: typedDay(start.refreshedOn),
+    sumInsuredPence: toTypedCover(start.sumInsuredPence),
+    serialNumber: start.serialNumber ?? '',
+    examiner: start.examiner ?? '',
+    examinedOn: typedDay(start.examinedOn),
     lolerDueOn: typedDay(start.lolerDueOn),
     fileUrl: start.fileUrl ?? null,
-    fileKind: (start.fileKind ?? null) as MediaKind | null,
+    fileKind: start.fileKind ?? null,
   };
 }
 
 interface Props {
+  ownerKind: OwnerKind;
   /** With an id this is edited. Without one it is what a new credential starts from. */
   start: Partial<Credential>;
   draft: string;
 }
 
-export function CredentialForm({ start, draft }: Props) {
+export function CredentialForm({ ownerKind, start, draft }: Props) {
   const { id } = start;
+  const holder = HOLDERS[ownerKind];
   const form = useApiForm({
     schema: 'Credential',
     draft,
     defaults: toValues(start),
-    check: (fields) => credentialProblems(fields, today()),
+    check: (fields) => credentialProblems({ ...fields, type: typesOf(fields.type)[0]?.id ?? fields.type }, today()),
     async save(api, body) {
+      const count = typesOf(body.type).length;
       await (id
         ? api('PATCH /credentials/{id}', { params: { id }, body })
-        : api('POST /credentials', { body }));
-      toast('Credential saved');
-      goBack('/credentials');
+        : api(count > 1 ? 'POST /credentials/batch' : 'POST /credentials', { body: { ...body, ownerKind } }));
+      toast(count > 1 ? `${count} credentials saved` : 'Credential saved');
+      goBack(holder.home);
     },
   });
   const { control, setValue } = form;
-  const { type: typeId, category, fileUrl, fileKind, issuedOn } = form.watch();
-  const type = credentialType(typeId);
-  const isKit = category === 'equipment';
-  const upload = useUpload('scan', (media) => {
-    setValue('fileUrl', media?.url ?? null);
-    setValue('fileKind', media?.kind ?? null);
-  });
+  const values = form.watch();
+  const upload = useScanUpload(setValue);
+  const types = typesOf(values.type);
+  const isList = types.length > 1;
+  const isKit = values.category === 'equipment';
+  const isPolicy = values.category === 'insurance';
 
-  // Fields that the new type doesn't show must not be saved unseen.
+  // Fields that the new kind doesn't show must not be saved unseen.
+  function changeCategory(category: CredentialCategory) {
+    setValue('category', category);
+    if (category !== 'insurance') setValue('sumInsuredPence', '');
+    if (category !== 'equipment') for (const name of KIT_FIELDS) setValue(name, '');
+  }
+
   function changeType(picked: string, typed: string) {
-    const pickedType = credentialType(picked);
-    setValue('category', pickedType?.category ?? category);
-    setValue('writtenAs', pickedType ? '' : typed);
-    if (!pickedType?.leastRoute) setValue('route', 'independent');
-    if (pickedType && pickedType.category !== 'equipment') setValue('lolerDueOn', '');
+    if (picked === values.type) return;
+    const pickedTypes = typesOf(picked);
+    changeCategory(pickedTypes[0]?.category ?? values.category);
+    setValue('writtenAs', picked === OTHER_TYPE ? typed : wordingWorthKeeping(typed, picked));
+    setValue('refreshedOn', '');
+    if (!pickedTypes.some(({ leastRoute }) => leastRoute)) setValue('route', 'independent');
   }
 
   return (
@@ -89,12 +103,12 @@ export function CredentialForm({ start, draft }: Props) {
           control={control}
           name="type"
           label="Type"
-          placeholder="CS38, first aid, public liability…"
-          options={TYPE_OPTIONS}
-          search={search}
+          placeholder={holder.examples}
+          hint={isList ? 'They share the details and scan below. You can edit each one afterwards.' : undefined}
+          {...typeChoices(values.type, !id)}
           onPick={changeType}
         />
-        {typeId === OTHER_TYPE && (
+        {values.type === OTHER_TYPE && (
           <>
             <TextField
               control={control}
@@ -107,8 +121,23 @@ export function CredentialForm({ start, draft }: Props) {
               name="category"
               label="Kind"
               options={optionsOf(CREDENTIAL_CATEGORIES)}
-              onPick={() => setValue('lolerDueOn', '')}
+              onPick={(picked) => changeCategory(picked as CredentialCategory)}
             />
+          </>
+        )}
+        {types.length === 1 && !isPolicy && (
+          <TextField
+            control={control}
+            name="writtenAs"
+            label={isKit ? 'Your name for it' : 'Wording on the certificate'}
+            hint={isKit ? 'To tell it from the rest, such as "Orange, 45 m"' : 'Only if yours says something else'}
+          />
+        )}
+        {isPolicy && <CoverField control={control} name="sumInsuredPence" label="Sum insured" />}
+        {isKit && (
+          <>
+            <TextField control={control} name="serialNumber" label="Serial number" {...AS_PRINTED} />
+            <InspectionFields control={control} typeId={values.type} />
           </>
         )}
         <FieldPair>
@@ -116,18 +145,17 @@ export function CredentialForm({ start, draft }: Props) {
             control={control}
             name="reference"
             label="Reference"
-            hint={isKit ? 'Serial number or your own mark' : 'Certificate, card or policy number'}
-            autoCapitalize="characters"
-            autoCorrect={false}
+            hint={isKit ? 'Your own mark or tag' : 'Certificate, card or policy number'}
+            {...AS_PRINTED}
           />
           <TextField
             control={control}
             name="issuer"
-            label="Issuer"
-            hint={isKit ? 'Maker or examiner' : 'NPTC, Lantra, your insurer'}
+            label={isKit ? 'Maker' : 'Issuer'}
+            hint={isKit ? undefined : 'NPTC, Lantra, your insurer'}
           />
         </FieldPair>
-        {type?.leastRoute && (
+        {types.some(({ leastRoute }) => leastRoute) && (
           <ChoiceField
             control={control}
             name="route"
@@ -137,29 +165,20 @@ export function CredentialForm({ start, draft }: Props) {
           />
         )}
         <FieldPair>
-          <DateField control={control} name="issuedOn" label="Issue date" />
+          <DateField control={control} name="issuedOn" label={isKit ? 'First used' : 'Issue date'} />
           <DateField
             control={control}
             name="expiresOn"
-            label="Expiry date"
-            opensAt={issuedOn}
-            hint={type?.mustExpire ? undefined : "Leave blank if it doesn't expire"}
+            label={isKit ? 'Retire by' : 'Expiry date'}
+            opensAt={values.issuedOn}
+            hint={types[0]?.mustExpire || isPolicy ? undefined : "Leave blank if it doesn't expire"}
           />
         </FieldPair>
-        {isKit && (
-          <DateField
-            control={control}
-            name="lolerDueOn"
-            label="Next LOLER inspection"
-            hint="Leave blank if LOLER doesn't apply"
-          />
+        {types.length > 0 && types.every(({ isRefreshed }) => isRefreshed) && (
+          <DateField control={control} name="refreshedOn" label="Last refresher" hint="If you have done one" />
         )}
-        <Field label="Scan" hint="Seen only by you and by hirers you apply to.">
-          {fileUrl && fileKind && (
-            <Scan key={fileUrl} url={fileUrl} kind={fileKind} name="this credential" hasPreview />
-          )}
-          <UploadControls upload={upload} hasFile={fileUrl !== null} />
-        </Field>
+        <ScanField label="Scan" hint={holder.scanPrivacy} upload={upload} values={values} />
+        {ownerKind === 'user' && !id && <NeedsPrompt types={types} />}
       </Body>
       <Footer>
         <Submit form={form} label="Save" waitingFor={upload.waitingFor} />

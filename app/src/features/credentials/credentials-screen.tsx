@@ -1,40 +1,35 @@
-import { useGatedHref } from '@/features/entitlements/queries';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Loaded } from '@/ui/loaded';
+import { Loaded, shownData } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow } from '@/ui/section';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { CredentialDetail } from './credential-detail';
 import { CredentialGroups, groupCredentials } from './credential-groups';
-import { useMyCredentials } from './queries';
-import { CredentialTag, describeDates } from './status';
+import { ASK_TO_EDIT, type HolderProps, useHolder } from './holder';
+import { useCredentials } from './queries';
+import { CredentialTag, describeStanding, ownWording } from './status';
 
-export function CredentialsScreen() {
-  const query = useMyCredentials();
-  const addHref = useGatedHref('trackCredentials', '/credentials/new');
+export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
+  const query = useCredentials(ownerKind);
+  const { home, parent, title, pitch, privacy, mayEdit, formHref } = useHolder(ownerKind);
   const { selectedId, itemProps } = useSelection(
-    groupCredentials(query.data ?? []).flatMap(({ items }) => items),
+    groupCredentials(shownData(query) ?? []).flatMap(({ items }) => items),
   );
 
+  const add = (label: string) => mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
   const empty = (
-    <EmptyState
-      icon="ticket"
-      title="No credentials yet"
-      message="Log your tickets, cards, insurance and kit once, and hirers can check them at a glance."
-    >
-      <Button kind="primary" icon="plus" label="Add a credential" href={addHref} />
+    <EmptyState icon="ticket" title="No credentials yet" message={pitch}>
+      {add('Add a credential')}
     </EmptyState>
   );
   return (
-    <Screen
-      title="Credentials"
-      parent="/me"
-      action={<Button kind="primary" icon="plus" label="Add" href={addHref} />}
-    >
-      <SplitView detail={selectedId && <CredentialDetail key={selectedId} id={selectedId} />}>
+    <Screen title={title} parent={parent} action={add('Add')}>
+      <SplitView detail={selectedId && <CredentialDetail key={selectedId} ownerKind={ownerKind} id={selectedId} />}>
         <Body onRefresh={query.refetch}>
+          {!mayEdit && <Notice tone="neutral" icon="lock" message={ASK_TO_EDIT} />}
           <Loaded query={query}>
             {(credentials) =>
               credentials.length === 0 ? (
@@ -46,22 +41,18 @@ export function CredentialsScreen() {
                     renderRow={(credential) => (
                       <ListRow
                         key={credential.id}
-                        href={`/credentials/${credential.id}`}
+                        href={`${home}/${credential.id}`}
                         {...itemProps(credential.id)}
                         title={credential.label}
                         details={[
-                          [...describeDates(credential), ...(credential.hasScan ? [] : ['No scan'])].join(
-                            ' · ',
-                          ),
+                          ownWording(credential),
+                          [...describeStanding(credential), ...(credential.hasScan ? [] : ['No scan'])].join(' · '),
                         ]}
                         status={<CredentialTag credential={credential} />}
                       />
                     )}
                   />
-                  <Text variant="detail">
-                    These are self-declared. References and scans are seen only by you and by hirers you apply
-                    to.
-                  </Text>
+                  <Text variant="detail">These are self-declared. {privacy}</Text>
                 </>
               )
             }

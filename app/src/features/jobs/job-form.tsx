@@ -1,4 +1,4 @@
-import { REQUIRABLE_TYPES } from '@treejobs/domain/credentials/catalogue';
+import { PUBLIC_LIABILITY, REQUIRABLE_TYPES } from '@treejobs/domain/credentials/catalogue';
 import { searchTypes } from '@treejobs/domain/credentials/names';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
@@ -15,6 +15,7 @@ import { toTypedPounds } from '@treejobs/domain/money/pence';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
 import { useRef } from 'react';
+import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
 import { toPickOption } from '@/features/credentials/pick-option';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
 import { ChoiceField } from '@/ui/form/choice-field';
@@ -51,6 +52,7 @@ function toValues(start: Partial<FullJob>) {
     budgetUnit: start.budgetUnit ?? 'day',
     places: String(start.places ?? 1),
     requiredCertTypes: start.requiredCertTypes ?? [],
+    minPublicLiabilityPence: toTypedCover(start.minPublicLiabilityPence),
     kitProvided: start.kitProvided ?? false,
   };
 }
@@ -88,6 +90,10 @@ export function JobForm({ start, draft }: Props) {
     saveAs.current = status;
     void form.submit();
   };
+  const asksForInsurance = form.watch('requiredCertTypes').includes(PUBLIC_LIABILITY);
+  function dropSumWithInsurance(toggledId: string) {
+    if (toggledId === PUBLIC_LIABILITY && asksForInsurance) form.setValue('minPublicLiabilityPence', '');
+  }
 
   return (
     <>
@@ -174,6 +180,14 @@ export function JobForm({ start, draft }: Props) {
               disabled={hasApplicants}
               options={CERTIFICATIONS}
               search={searchCertifications}
+              onPick={dropSumWithInsurance}
+            />
+            <CoverField
+              control={control}
+              name="minPublicLiabilityPence"
+              label="Minimum public liability"
+              hint={hasApplicants ? 'This is fixed too.' : 'Optional. Giving one makes the insurance a requirement.'}
+              disabled={hasApplicants}
             />
             <TextField
               control={control}

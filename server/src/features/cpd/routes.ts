@@ -1,7 +1,8 @@
 import type { cpdContract } from '@treejobs/domain/cpd/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { addEntry, editEntry, listEntries } from './entries';
+import { addEntry, editEntry, latestFirst, listEntries, toEntry } from './entries';
 import { exportLog } from './export';
 import { cpdByMonth, cpdTotals } from './totals';
 
@@ -15,6 +16,8 @@ export function cpdHandlers(services: Services): Handlers<typeof cpdContract> {
     },
     'GET /cpd/export': ({ caller }) => exportLog(db, caller.id),
     'POST /cpd': ({ caller, body }) => addEntry(services, caller.id, body),
+    'GET /cpd/{id}': async ({ caller, params }) =>
+ toEntry(await latestFirst(db, caller.id).where('id', '=', params.id).executeTakeFirstOrThrow(notFound)),
     'PATCH /cpd/{id}': ({ params, body }) => editEntry(services, params.id, body),
     'DELETE /cpd/{id}': async ({ params }) => {
       await db.deleteFrom('cpdEntries').where('id', '=', params.id).execute();

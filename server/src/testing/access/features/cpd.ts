@@ -14,6 +14,7 @@ export const cases: AccessCases<typeof cpdContract> = {
   'GET /cpd/summary': { allowed: SIGNED_IN },
   'GET /cpd/export': { allowed: SIGNED_IN },
   'POST /cpd': { request: () => ({ body }), allowed: ON_A_PLAN, refused: { plan_required: WITH_NO_PLAN } },
+  'GET /cpd/{id}': { request: workersEntry, allowed: WORKER },
   'PATCH /cpd/{id}': {
     request: async (cast) => ({ ...(await workersEntry(cast)), body: { hours: 2 } }),
     allowed: ['worker'],

@@ -1,0 +1,1 @@
+export { EditBusinessCredentialScreen as default } from '@/features/credentials/business-screens';

@@ -1,0 +1,1 @@
+export { BusinessCredentialScreen as default } from '@/features/credentials/business-screens';

@@ -1,0 +1,1 @@
+export { BusinessCredentialsScreen as default } from '@/features/credentials/business-screens';

@@ -1,0 +1,1 @@
+export { NewBusinessCredentialScreen as default } from '@/features/credentials/business-screens';

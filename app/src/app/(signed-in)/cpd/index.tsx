@@ -1,0 +1,1 @@
+export { CpdScreen as default } from '@/features/cpd/cpd-screen';

@@ -1,0 +1,100 @@
+import type { CpdEntry } from '@treejobs/domain/cpd/contract';
+import { formatHours, readHours } from '@treejobs/domain/cpd/hours';
+import { cpdProblems } from '@treejobs/domain/cpd/rules';
+import { toTypedDay } from '@treejobs/domain/dates/typed-day';
+import { useLocalSearchParams } from 'expo-router';
+import { FreshRecord } from '@/ui/form/fresh-record';
+import { useWrite } from '@/platform/api';
+import { today } from '@/platform/today';
+import { confirm } from '@/ui/confirm';
+import { DateField } from '@/ui/form/date-field';
+import { FieldPair } from '@/ui/form/field';
+import { RestoredDraft, Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { TickField } from '@/ui/form/tick-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, goBack, Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { WriteButton } from '@/ui/write-button';
+
+/** With an entry this edits it. Without one it adds one. */
+function EntryForm({ entry }: { entry?: CpdEntry }) {
+  const params = entry && { id: entry.id };
+  const form = useApiForm({
+    schema: 'CpdEntry',
+    draft: `cpd/${entry?.id ?? 'new'}`,
+    defaults: {
+      topic: entry?.topic ?? '',
+      date: toTypedDay(entry?.date ?? today()),
+      hours: entry ? formatHours(entry.hours) : '',
+      toolboxTalk: entry?.toolboxTalk ?? false,
+    },
+    check: (fields) => cpdProblems(fields, today()),
+    async save(api, body) {
+      await (params ? api('PATCH /cpd/{id}', { params, body }) : api('POST /cpd', { body }));
+      toast('CPD saved');
+      goBack('/cpd');
+    },
+  });
+  const remove = useWrite(async (api, id: string) => {
+    await api('DELETE /cpd/{id}', { params: { id } });
+    toast('Entry deleted');
+    goBack('/cpd');
+  });
+  async function askToRemove({ id, hours }: CpdEntry) {
+    const message = `Your totals will no longer count its ${formatHours(hours)}.`;
+    if (await confirm({ title: 'Delete this entry?', message, yes: 'Delete', isDestructive: true })) remove.mutate(id);
+  }
+
+  const { control } = form;
+  const read = readHours(form.watch('hours'));
+  return (
+    <>
+      <Body>
+        <RestoredDraft form={form} />
+        <TextField control={control} name="topic" label="Topic" placeholder="Aerial rescue practice" />
+        <FieldPair>
+          <DateField control={control} name="date" label="Date" />
+          <TextField
+            control={control}
+            name="hours"
+            label="Hours"
+            hint={'hours' in read ? formatHours(read.hours) : 'Like 1.5, 1:30 or 20 min'}
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="none"
+            autoComplete="off"
+          />
+        </FieldPair>
+        <TickField control={control} name="toolboxTalk" label="Toolbox talk" hint="These count towards your totals too." />
+      </Body>
+      <Footer>
+        {remove.error && <Notice tone="bad" message={remove.error.message} />}
+        <Submit form={form} label="Save">
+          {entry && (
+            <WriteButton kind="danger" icon="trash" iconOnly label="Delete" isBusy={remove.isPending} onPress={() => askToRemove(entry)} />
+          )}
+        </Submit>
+      </Footer>
+    </>
+  );
+}
+
+export function NewEntryScreen() {
+  return (
+    <Screen title="Log CPD" parent="/cpd">
+      <EntryForm />
+    </Screen>
+  );
+}
+
+export function EditEntryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Edit CPD entry" parent="/cpd">
+      <FreshRecord route="GET /cpd/{id}" id={id}>
+        {(entry) => <EntryForm entry={entry} />}
+      </FreshRecord>
+    </Screen>
+  );
+}

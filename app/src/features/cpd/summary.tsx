@@ -1,0 +1,27 @@
+import type { CpdSummary } from '@treejobs/domain/cpd/contract';
+import { formatHours } from '@treejobs/domain/cpd/hours';
+import { Card, Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { MonthChart } from './month-chart';
+
+function Total({ label, hours }: { label: string; hours: number }) {
+  return (
+    <Card accessible gap="xs" style={{ flexGrow: 1, flexBasis: 130 }}>
+      <Text variant="detail">{label}</Text>
+      <Text variant="title">{formatHours(hours)}</Text>
+    </Card>
+  );
+}
+
+export function Summary({ summary }: { summary: CpdSummary }) {
+  return (
+    <Column gap="md">
+      <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
+        <Total label="Last 12 months" hours={summary.lastYearHours} />
+        <Total label="Last 3 years" hours={summary.lastThreeYearsHours} />
+      </Row>
+      <MonthChart months={summary.months} />
+      <Text variant="detail">Your two totals show on your public profile. The entries are private.</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,48 @@
+import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { useMe } from '@/features/accounts/me';
+import { useIsLocked } from '@/features/entitlements/queries';
+
+/** The same screens serve a person and their business. */
+export interface HolderProps {
+  ownerKind?: OwnerKind;
+}
+
+export const HOLDERS = {
+  user: {
+    home: '/credentials',
+    parent: '/me',
+    title: 'Credentials',
+    feature: 'trackCredentials',
+    examples: 'CS30/31/38, first aid, public liability…',
+    pitch: 'Log your tickets, cards, insurance and kit once, and hirers can check them at a glance.',
+    privacy: 'References, serial numbers and scans are seen only by you and by hirers you apply to.',
+    scanPrivacy: 'Seen only by you and by hirers you apply to.',
+    noScan: "None attached. Hirers can see that, so it's worth adding one.",
+  },
+  business: {
+    home: '/business/credentials',
+    parent: '/business',
+    title: 'Business credentials',
+    feature: 'businessCredentials',
+    examples: "Employers' liability, CHAS, a MEWP…",
+    pitch: "Keep the firm's insurance, accreditations and kit here. Workers check a hirer's cover too.",
+    privacy: 'References and serial numbers stay within your team.',
+    scanPrivacy: 'Seen only by team members who may edit credentials.',
+    noScan: "None attached. Workers can see that, so it's worth adding one.",
+  },
+} as const;
+
+export function useHolder(ownerKind: OwnerKind) {
+  const holder = HOLDERS[ownerKind];
+  const { business } = useMe();
+  const isLocked = useIsLocked(holder.feature);
+  return {
+    ...holder,
+    isLocked,
+    mayEdit: ownerKind === 'user' || business?.permissions.editCredentials === true,
+    /** A form under `home`, or Plans if that is locked. */
+    formHref: (path: string) => (isLocked ? '/plans' : `${holder.home}/${path}`),
+  };
+}
+
+export const ASK_TO_EDIT = 'To change these or open their scans, ask the owner for the "Edit credentials" permission.';
