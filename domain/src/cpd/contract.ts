@@ -71,7 +71,11 @@ export const cpdContract = {
     response: CpdEntry,
     status: 201,
   },
-  'GET /cpd/{id}': { summary: 'One of my CPD entries', access: [{ relation: 'cpdAuthor' }], response: CpdEntry },
+  'GET /cpd/{id}': {
+    summary: 'One of my CPD entries',
+    access: [{ relation: 'cpdAuthor' }],
+    response: CpdEntry,
+  },
   'PATCH /cpd/{id}': {
     summary: 'Edit a CPD entry',
     access: [{ relation: 'cpdAuthor', feature: 'trackCredentials' }],

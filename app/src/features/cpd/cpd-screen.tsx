@@ -20,7 +20,9 @@ function EntryRow({ entry: { id, date, hours, topic, toolboxTalk } }: { entry: C
         href={`/cpd/${id}`}
         icon={toolboxTalk ? 'people' : 'learn'}
         title={topic}
-        details={[[formatDay(date), formatHours(hours), ...(toolboxTalk ? ['Toolbox talk'] : [])].join(' · ')]}
+        details={[
+          [formatDay(date), formatHours(hours), ...(toolboxTalk ? ['Toolbox talk'] : [])].join(' · '),
+        ]}
       />
     </RowGroup>
   );
@@ -45,7 +47,11 @@ export function CpdScreen() {
     </EmptyState>
   );
   return (
-    <Screen title="CPD log" parent="/me" action={<Button kind="primary" icon="plus" label="Add" href={addHref} />}>
+    <Screen
+      title="CPD log"
+      parent="/me"
+      action={<Button kind="primary" icon="plus" label="Add" href={addHref} />}
+    >
       <SplitView detail={isWide && summary && <Body>{summary}</Body>}>
         <PagedList
           query={{ ...entries, refetch: () => Promise.all([entries.refetch(), totals.refetch()]) }}

@@ -3,12 +3,12 @@ import { formatHours, readHours } from '@treejobs/domain/cpd/hours';
 import { cpdProblems } from '@treejobs/domain/cpd/rules';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import { useLocalSearchParams } from 'expo-router';
-import { FreshRecord } from '@/ui/form/fresh-record';
 import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
 import { confirm } from '@/ui/confirm';
 import { DateField } from '@/ui/form/date-field';
 import { FieldPair } from '@/ui/form/field';
+import { FreshRecord } from '@/ui/form/fresh-record';
 import { RestoredDraft, Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { TickField } from '@/ui/form/tick-field';
@@ -44,7 +44,8 @@ function EntryForm({ entry }: { entry?: CpdEntry }) {
   });
   async function askToRemove({ id, hours }: CpdEntry) {
     const message = `Your totals will no longer count its ${formatHours(hours)}.`;
-    if (await confirm({ title: 'Delete this entry?', message, yes: 'Delete', isDestructive: true })) remove.mutate(id);
+    if (await confirm({ title: 'Delete this entry?', message, yes: 'Delete', isDestructive: true }))
+      remove.mutate(id);
   }
 
   const { control } = form;
@@ -66,13 +67,25 @@ function EntryForm({ entry }: { entry?: CpdEntry }) {
             autoComplete="off"
           />
         </FieldPair>
-        <TickField control={control} name="toolboxTalk" label="Toolbox talk" hint="These count towards your totals too." />
+        <TickField
+          control={control}
+          name="toolboxTalk"
+          label="Toolbox talk"
+          hint="These count towards your totals too."
+        />
       </Body>
       <Footer>
         {remove.error && <Notice tone="bad" message={remove.error.message} />}
         <Submit form={form} label="Save">
           {entry && (
-            <WriteButton kind="danger" icon="trash" iconOnly label="Delete" isBusy={remove.isPending} onPress={() => askToRemove(entry)} />
+            <WriteButton
+              kind="danger"
+              icon="trash"
+              iconOnly
+              label="Delete"
+              isBusy={remove.isPending}
+              onPress={() => askToRemove(entry)}
+            />
           )}
         </Submit>
       </Footer>

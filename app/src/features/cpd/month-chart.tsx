@@ -29,12 +29,21 @@ function Bar({ month, mostHours }: { month: CpdMonth; mostHours: number }) {
       <View
         style={[
           styles.part,
-          { backgroundColor: colours[colour], height: Math.max(SHORTEST_BAR, (partHours / mostHours) * TALLEST_BAR) },
+          {
+            backgroundColor: colours[colour],
+            height: Math.max(SHORTEST_BAR, (partHours / mostHours) * TALLEST_BAR),
+          },
         ]}
       />
     );
   return (
-    <Column grow accessible role="img" aria-label={`${nameOf(month)}: ${formatHours(hours)}${talks}`} gap="xs">
+    <Column
+      grow
+      accessible
+      role="img"
+      aria-label={`${nameOf(month)}: ${formatHours(hours)}${talks}`}
+      gap="xs"
+    >
       <View style={[styles.plot, { borderColor: colours.line }]}>
         <Text variant="tab" numberOfLines={1} maxFontSizeMultiplier={1}>
           {roughly(hours)}
@@ -75,8 +84,18 @@ export function MonthChart({ months }: { months: CpdMonth[] }) {
             {span.join(' – ')}
           </Text>
         </Column>
-        <IconButton label="Earlier year" icon="back" disabled={end <= MONTHS_SHOWN} onPress={() => setEnd(end - MONTHS_SHOWN)} />
-        <IconButton label="Later year" icon="forward" disabled={end >= months.length} onPress={() => setEnd(end + MONTHS_SHOWN)} />
+        <IconButton
+          label="Earlier year"
+          icon="back"
+          disabled={end <= MONTHS_SHOWN}
+          onPress={() => setEnd(end - MONTHS_SHOWN)}
+        />
+        <IconButton
+          label="Later year"
+          icon="forward"
+          disabled={end >= months.length}
+          onPress={() => setEnd(end + MONTHS_SHOWN)}
+        />
       </Row>
       <Row style={{ gap: 0 }}>
         {shown.map((month) => (
@@ -92,7 +111,13 @@ export function MonthChart({ months }: { months: CpdMonth[] }) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: TALLEST_BAR + space.xl, alignItems: 'center', justifyContent: 'flex-end', gap: 2, borderBottomWidth: 1 },
+  plot: {
+    height: TALLEST_BAR + space.xl,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    borderBottomWidth: 1,
+  },
   part: { width: '64%', borderRadius: radius.sm / 2 },
   swatch: { width: space.md, height: space.md, borderRadius: radius.sm / 2 },
   centred: { textAlign: 'center' },

@@ -38,7 +38,13 @@ function KeepCurrent({ credential }: { credential: Credential }) {
   );
 }
 
-export function CredentialActions({ credential, onDeleted }: { credential: Credential; onDeleted?: () => void }) {
+export function CredentialActions({
+  credential,
+  onDeleted,
+}: {
+  credential: Credential;
+  onDeleted?: () => void;
+}) {
   const { id, label, ownerKind } = credential;
   const { formHref } = useHolder(ownerKind);
   const remove = useWrite(async (api) => {
@@ -56,7 +62,14 @@ export function CredentialActions({ credential, onDeleted }: { credential: Crede
     <Footer>
       {remove.error && <Notice tone="bad" message={remove.error.message} />}
       <Row wrap>
-        <WriteButton kind="danger" icon="trash" iconOnly label="Delete" isBusy={remove.isPending} onPress={askToRemove} />
+        <WriteButton
+          kind="danger"
+          icon="trash"
+          iconOnly
+          label="Delete"
+          isBusy={remove.isPending}
+          onPress={askToRemove}
+        />
         <Button grow icon="edit" label="Edit" href={formHref(`${id}/edit`)} />
         {!credential.isReplaced && <KeepCurrent credential={credential} />}
       </Row>

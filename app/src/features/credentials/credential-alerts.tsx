@@ -6,7 +6,9 @@ import { STATUS_TONES, statusToday } from './status';
 
 /** How many credentials need attention. Draws nothing when none do. */
 export function CredentialAlerts({ ownerKind = 'user' }: HolderProps) {
-  const statuses = (useCredentials(ownerKind).data ?? []).filter(({ isReplaced }) => !isReplaced).map(statusToday);
+  const statuses = (useCredentials(ownerKind).data ?? [])
+    .filter(({ isReplaced }) => !isReplaced)
+    .map(statusToday);
   const tags = (['expired', 'expiring'] as const).flatMap((status) => {
     const count = statuses.filter((other) => other === status).length;
     return count > 0 ? [<Tag key={status} tone={STATUS_TONES[status]} label={`${count} ${status}`} />] : [];

@@ -14,7 +14,15 @@ function toRenewal(old: Credential): Partial<Credential> {
   return { type, category, writtenAs, reference, issuer, route, sumInsuredPence };
 }
 
-function FormScreen({ title, ownerKind, children }: { title: string; ownerKind: OwnerKind; children: ReactNode }) {
+function FormScreen({
+  title,
+  ownerKind,
+  children,
+}: {
+  title: string;
+  ownerKind: OwnerKind;
+  children: ReactNode;
+}) {
   const { home, mayEdit } = useHolder(ownerKind);
   return (
     <Screen title={title} parent={home}>
@@ -31,11 +39,19 @@ export function NewCredentialScreen({ ownerKind = 'user' }: HolderProps) {
       {renews ? (
         <FreshRecord route="GET /credentials/{id}" id={renews}>
           {(old) => (
-            <CredentialForm ownerKind={old.ownerKind} start={toRenewal(old)} draft={`credential/renews/${renews}`} />
+            <CredentialForm
+              ownerKind={old.ownerKind}
+              start={toRenewal(old)}
+              draft={`credential/renews/${renews}`}
+            />
           )}
         </FreshRecord>
       ) : (
-        <CredentialForm ownerKind={ownerKind} start={{ type }} draft={`credential/${ownerKind}/${type ?? ''}`} />
+        <CredentialForm
+          ownerKind={ownerKind}
+          start={{ type }}
+          draft={`credential/${ownerKind}/${type ?? ''}`}
+        />
       )}
     </FormScreen>
   );
@@ -46,7 +62,9 @@ export function EditCredentialScreen({ ownerKind = 'user' }: HolderProps) {
   return (
     <FormScreen title="Edit credential" ownerKind={ownerKind}>
       <FreshRecord route="GET /credentials/{id}" id={id}>
-        {(credential) => <CredentialForm ownerKind={credential.ownerKind} start={credential} draft={`credential/${id}`} />}
+        {(credential) => (
+          <CredentialForm ownerKind={credential.ownerKind} start={credential} draft={`credential/${id}`} />
+        )}
       </FreshRecord>
     </FormScreen>
   );

@@ -1,6 +1,11 @@
 import { OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, type CredentialCategory, type OwnerKind } from '@treejobs/domain/credentials/kinds';
+import {
+  ASSESSMENT_ROUTES,
+  CREDENTIAL_CATEGORIES,
+  type CredentialCategory,
+  type OwnerKind,
+} from '@treejobs/domain/credentials/kinds';
 import { wordingWorthKeeping } from '@treejobs/domain/credentials/names';
 import { credentialProblems } from '@treejobs/domain/credentials/rules';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
@@ -61,7 +66,8 @@ export function CredentialForm({ ownerKind, start, draft }: Props) {
     schema: 'Credential',
     draft,
     defaults: toValues(start),
-    check: (fields) => credentialProblems({ ...fields, type: typesOf(fields.type)[0]?.id ?? fields.type }, today()),
+    check: (fields) =>
+      credentialProblems({ ...fields, type: typesOf(fields.type)[0]?.id ?? fields.type }, today()),
     async save(api, body) {
       const count = typesOf(body.type).length;
       await (id
@@ -104,7 +110,9 @@ export function CredentialForm({ ownerKind, start, draft }: Props) {
           name="type"
           label="Type"
           placeholder={holder.examples}
-          hint={isList ? 'They share the details and scan below. You can edit each one afterwards.' : undefined}
+          hint={
+            isList ? 'They share the details and scan below. You can edit each one afterwards.' : undefined
+          }
           {...typeChoices(values.type, !id)}
           onPick={changeType}
         />
@@ -130,7 +138,9 @@ export function CredentialForm({ ownerKind, start, draft }: Props) {
             control={control}
             name="writtenAs"
             label={isKit ? 'Your name for it' : 'Wording on the certificate'}
-            hint={isKit ? 'To tell it from the rest, such as "Orange, 45 m"' : 'Only if yours says something else'}
+            hint={
+              isKit ? 'To tell it from the rest, such as "Orange, 45 m"' : 'Only if yours says something else'
+            }
           />
         )}
         {isPolicy && <CoverField control={control} name="sumInsuredPence" label="Sum insured" />}
@@ -175,7 +185,12 @@ export function CredentialForm({ ownerKind, start, draft }: Props) {
           />
         </FieldPair>
         {types.length > 0 && types.every(({ isRefreshed }) => isRefreshed) && (
-          <DateField control={control} name="refreshedOn" label="Last refresher" hint="If you have done one" />
+          <DateField
+            control={control}
+            name="refreshedOn"
+            label="Last refresher"
+            hint="If you have done one"
+          />
         )}
         <ScanField label="Scan" hint={holder.scanPrivacy} upload={upload} values={values} />
         {ownerKind === 'user' && !id && <NeedsPrompt types={types} />}

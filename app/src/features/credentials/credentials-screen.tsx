@@ -19,7 +19,8 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
     groupCredentials(shownData(query) ?? []).flatMap(({ items }) => items),
   );
 
-  const add = (label: string) => mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
+  const add = (label: string) =>
+    mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
   const empty = (
     <EmptyState icon="ticket" title="No credentials yet" message={pitch}>
       {add('Add a credential')}
@@ -27,7 +28,9 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
   );
   return (
     <Screen title={title} parent={parent} action={add('Add')}>
-      <SplitView detail={selectedId && <CredentialDetail key={selectedId} ownerKind={ownerKind} id={selectedId} />}>
+      <SplitView
+        detail={selectedId && <CredentialDetail key={selectedId} ownerKind={ownerKind} id={selectedId} />}
+      >
         <Body onRefresh={query.refetch}>
           {!mayEdit && <Notice tone="neutral" icon="lock" message={ASK_TO_EDIT} />}
           <Loaded query={query}>
@@ -46,7 +49,9 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
                         title={credential.label}
                         details={[
                           ownWording(credential),
-                          [...describeStanding(credential), ...(credential.hasScan ? [] : ['No scan'])].join(' · '),
+                          [...describeStanding(credential), ...(credential.hasScan ? [] : ['No scan'])].join(
+                            ' · ',
+                          ),
                         ]}
                         status={<CredentialTag credential={credential} />}
                       />

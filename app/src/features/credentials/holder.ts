@@ -45,4 +45,5 @@ export function useHolder(ownerKind: OwnerKind) {
   };
 }
 
-export const ASK_TO_EDIT = 'To change these or open their scans, ask the owner for the "Edit credentials" permission.';
+export const ASK_TO_EDIT =
+  'To change these or open their scans, ask the owner for the "Edit credentials" permission.';

@@ -31,7 +31,10 @@ export function InspectionSheet({ credential, onClose }: Props) {
     },
     check: (fields) => credentialProblems({ type, category, ...fields }, today()),
     async save(api, { fileUrl, ...fields }) {
-      await api('PATCH /credentials/{id}', { params: { id }, body: { ...fields, ...(fileUrl && { fileUrl }) } });
+      await api('PATCH /credentials/{id}', {
+        params: { id },
+        body: { ...fields, ...(fileUrl && { fileUrl }) },
+      });
       toast('Inspection logged');
       onClose();
     },

@@ -24,7 +24,9 @@ interface Props {
 export function ScanField({ label, hint, upload, values: { fileUrl, fileKind } }: Props) {
   return (
     <Field label={label} hint={hint}>
-      {fileUrl && fileKind && <Scan key={fileUrl} url={fileUrl} kind={fileKind} name="this credential" hasPreview />}
+      {fileUrl && fileKind && (
+        <Scan key={fileUrl} url={fileUrl} kind={fileKind} name="this credential" hasPreview />
+      )}
       <UploadControls upload={upload} hasFile={fileUrl !== null} />
     </Field>
   );

@@ -1,4 +1,10 @@
-import { CREDENTIAL_TYPES, type CredentialType, credentialType, OTHER_TYPE, shortName } from '@treejobs/domain/credentials/catalogue';
+import {
+  CREDENTIAL_TYPES,
+  type CredentialType,
+  credentialType,
+  OTHER_TYPE,
+  shortName,
+} from '@treejobs/domain/credentials/catalogue';
 import { listedTypes, searchTypes } from '@treejobs/domain/credentials/names';
 import type { PickOption } from '@/ui/form/select-field';
 import { toPickOption } from './pick-option';

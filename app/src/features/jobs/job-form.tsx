@@ -186,7 +186,11 @@ export function JobForm({ start, draft }: Props) {
               control={control}
               name="minPublicLiabilityPence"
               label="Minimum public liability"
-              hint={hasApplicants ? 'This is fixed too.' : 'Optional. Giving one makes the insurance a requirement.'}
+              hint={
+                hasApplicants
+                  ? 'This is fixed too.'
+                  : 'Optional. Giving one makes the insurance a requirement.'
+              }
               disabled={hasApplicants}
             />
             <TextField

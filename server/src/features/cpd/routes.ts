@@ -17,7 +17,7 @@ export function cpdHandlers(services: Services): Handlers<typeof cpdContract> {
     'GET /cpd/export': ({ caller }) => exportLog(db, caller.id),
     'POST /cpd': ({ caller, body }) => addEntry(services, caller.id, body),
     'GET /cpd/{id}': async ({ caller, params }) =>
- toEntry(await latestFirst(db, caller.id).where('id', '=', params.id).executeTakeFirstOrThrow(notFound)),
+      toEntry(await latestFirst(db, caller.id).where('id', '=', params.id).executeTakeFirstOrThrow(notFound)),
     'PATCH /cpd/{id}': ({ params, body }) => editEntry(services, params.id, body),
     'DELETE /cpd/{id}': async ({ params }) => {
       await db.deleteFrom('cpdEntries').where('id', '=', params.id).execute();
