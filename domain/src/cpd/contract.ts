@@ -2,11 +2,10 @@ import { type } from 'arktype';
 import { day, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
-import type { TeamCredentialRelation } from '../credentials/contract';
 import { readHours, toMinutes } from './hours';
 import { MAX_ENTRY_HOURS } from './rules';
 
-export type CpdRelation = 'cpdAuthor' | TeamCredentialRelation;
+export type CpdRelation = 'cpdAuthor';
 
 const hours = type('number | string')
   .describe('hours, as 1.5, "1:30" or "90 min"')

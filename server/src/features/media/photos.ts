@@ -35,6 +35,7 @@ const PHOTO_COLUMNS = [
   ['users', 'photoId'],
   ['businesses', 'logoId'],
   ['listingPhotos', 'photoId'],
+  ['postPhotos', 'photoId'],
 ] as const;
 
 /** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */
