@@ -12,3 +12,4 @@ export const TIP_MATERIALS = {
   stumpGrindings: 'Stump grindings',
   stumps: 'Stumps and roots',
 } as const;
+export type TipMaterial = keyof typeof TIP_MATERIALS;

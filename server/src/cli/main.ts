@@ -3,12 +3,14 @@ import { Command } from 'commander';
 import { demoCommand } from './demo';
 import { postcodesCommand } from './postcodes';
 import { serveCommand } from './serve';
+import { tipSitesCommand } from './tip-sites';
 
 const program = new Command('treejobs')
   .description('The marketplace where UK tree work gets staffed.')
   .addCommand(serveCommand())
   .addCommand(demoCommand())
-  .addCommand(postcodesCommand());
+  .addCommand(postcodesCommand())
+  .addCommand(tipSitesCommand());
 
 try {
   await program.parseAsync();

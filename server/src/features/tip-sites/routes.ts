@@ -1,7 +1,42 @@
 import type { tipSiteContract } from '@treejobs/domain/tip-sites/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { nearbyPage, originOf, requireOrigin } from '../../platform/nearby/query';
+import { countByPin } from '../../platform/nearby/search';
 import type { Services } from '../../services';
+import { addSite, confirmSite, correctSite } from './contribute';
+import { listEdits } from './history';
+import { siteSearch } from './search';
+import { findSimilar } from './similar';
+import { sitesById, viewSite } from './views';
 
-export function tipSiteHandlers(_services: Services): Handlers<typeof tipSiteContract> {
-  return {}; // UNWRITTEN
+export function tipSiteHandlers(services: Services): Handlers<typeof tipSiteContract> {
+  const { db } = services;
+  return {
+    'GET /tip-sites'({ caller, query }) {
+      const origin = requireOrigin(query, caller);
+      return nearbyPage(db, siteSearch(origin, query), query, (ids) => sitesById(db, ids, origin));
+    },
+
+    'GET /tip-sites/pins': async ({ caller, query }) => ({
+      items: await countByPin(db, siteSearch(requireOrigin(query, caller), query)),
+    }),
+
+    'GET /tip-sites/similar': async ({ query }) => ({ items: await findSimilar(services, query) }),
+
+    'POST /tip-sites': async ({ caller, body }) => viewSite(db, await addSite(services, caller.id, body), caller.home),
+
+    'GET /tip-sites/{id}': ({ caller, params, query }) => viewSite(db, params.id, originOf(query, caller)),
+
+    async 'PATCH /tip-sites/{id}'({ caller, params, body }) {
+      await correctSite(services, caller.id, params.id, body);
+      return viewSite(db, params.id, caller.home);
+    },
+
+    async 'PUT /tip-sites/{id}/confirmation'({ caller, params, body }) {
+      await confirmSite(services, caller.id, params.id, body.state);
+      return viewSite(db, params.id, caller.home);
+    },
+
+    'GET /tip-sites/{id}/edits': ({ params, query }) => listEdits(db, params.id, query),
+  };
 }

@@ -1,0 +1,62 @@
+/** Every write to a site, by a member or an import. Each runs in a transaction and leaves an edit behind. */
+import { randomUUID } from 'node:crypto';
+import { type Db, lockRow, type Row } from '../../platform/database/database';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { changedFacts, type Facts, NO_FACTS, placeColumns, wordColumns } from './facts';
+import { type Editor, recordEdit } from './history';
+
+export type Needs = Pick<Services, 'db' | 'clock' | 'postcodes'>;
+
+export function alreadyListed(): Refusal {
+  const message = 'A site with this name is already listed at this postcode. Correct that one instead.';
+  return new Refusal('conflict', message, { errors: [{ field: 'name', message }] });
+}
+
+const UNIQUE_VIOLATIONS = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
+
+function explainClash(error: { code?: string }): never {
+  throw UNIQUE_VIOLATIONS.includes(error.code ?? '') ? alreadyListed() : error;
+}
+
+export async function lockSite(trx: Db, id: string): Promise<Row<'tipSites'>> {
+  await lockRow(trx, 'tipSites', id);
+  return trx.selectFrom('tipSites').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+/** Gives the new site's id, or nothing if it is already listed. */
+export async function insertSite(
+  inside: Needs,
+  editor: Editor,
+  given: Partial<Facts>,
+  importIdentity: string | null = null,
+): Promise<string | undefined> {
+  const facts = { ...NO_FACTS, ...given };
+  const site = { ...facts, ...(await placeColumns(inside.postcodes, facts.postcode)) };
+  const origins = { addedBy: editor.editorId, importIdentity, createdAt: inside.clock.now() };
+  const added = await inside.db
+    .insertInto('tipSites')
+    .values({ id: randomUUID(), verified: 0, ...site, ...wordColumns(site), ...origins })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (added) await recordEdit(inside, added.id, editor, NO_FACTS, changedFacts(NO_FACTS, facts));
+  return added?.id;
+}
+
+/** Takes a site that `lockSite` holds, and what `changedFacts` found. */
+export async function reviseSite(
+  inside: Needs,
+  editor: Editor,
+  before: Row<'tipSites'>,
+  changes: Partial<Facts>,
+): Promise<void> {
+  const moved = changes.postcode ? await placeColumns(inside.postcodes, changes.postcode) : {};
+  await inside.db
+    .updateTable('tipSites')
+    .set({ ...changes, ...moved, ...wordColumns({ ...before, ...changes, ...moved }), verified: 0 })
+    .where('id', '=', before.id)
+    .execute()
+    .catch(explainClash);
+  await recordEdit(inside, before.id, editor, before, changes);
+}

@@ -1,0 +1,19 @@
+import type { Point } from '@treejobs/domain/geo/distance';
+import type { TipSiteFilters } from '@treejobs/domain/tip-sites/contract';
+import { expressionBuilder, sql } from 'kysely';
+import type { Tables } from '../../platform/database/database';
+import type { Search } from '../../platform/nearby/search';
+import { hasEveryWord } from '../../platform/nearby/words';
+
+const site = expressionBuilder<Tables, 'tipSites'>();
+
+export function siteSearch(origin: Point, { maxMiles, accepts = [], q = '' }: TipSiteFilters): Search {
+  return {
+    table: 'tipSites',
+    dateColumn: 'createdAt',
+    isIndexed: sql`true`,
+    origin,
+    maxMiles,
+    filters: [...accepts.map((id) => site('accepts', 'like', `%"${id}"%`)), ...hasEveryWord('tipSites', 'words', q)],
+  };
+}
