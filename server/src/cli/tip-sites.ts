@@ -17,7 +17,8 @@ It is safe to run again, and while the server runs. docs/tip-sites.md has the ru
 async function readCsv(file: string): Promise<string> {
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw new Error(`There is no file at ${file}.`);
-  if (found.size > MAX_MEGABYTES * 1024 * 1024) throw new Error(`${file} is over ${MAX_MEGABYTES} MB. Split it up.`);
+  if (found.size > MAX_MEGABYTES * 1024 * 1024)
+    throw new Error(`${file} is over ${MAX_MEGABYTES} MB. Split it up.`);
   const csv = new TextDecoder().decode(await readFile(file));
   if (/[\ufffd\0]/.test(csv)) throw new Error(`${file} is not UTF-8 text. Save it as "CSV UTF-8".`);
   return csv;

@@ -2,6 +2,14 @@ import type { ListingRelation } from '@treejobs/domain/listings/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
-export function listingRelations(_services: Services): Relations<ListingRelation> {
-  return {}; // UNWRITTEN
+export function listingRelations({ db }: Services): Relations<ListingRelation> {
+  const find = (id: string) =>
+    db.selectFrom('listings').select(['ownerId', 'status']).where('id', '=', id).executeTakeFirst();
+  return {
+    listingOwner: async (caller, id) => (await find(id))?.ownerId === caller.id,
+    async listingViewer(caller, id) {
+      const listing = await find(id);
+      return listing?.status === 'active' || listing?.ownerId === caller.id;
+    },
+  };
 }

@@ -1,7 +1,35 @@
 import type { listingContract } from '@treejobs/domain/listings/contract';
 import type { Handlers } from '../../platform/http/handlers';
+import { nearbyPage, originOf, requireOrigin } from '../../platform/nearby/query';
+import { countByPin } from '../../platform/nearby/search';
 import type { Services } from '../../services';
+import { editListing, postListing } from './edit';
+import { listingSearch } from './search';
+import { cardsById, listOwnListings, viewListing } from './views';
 
-export function listingHandlers(_services: Services): Handlers<typeof listingContract> {
-  return {}; // UNWRITTEN
+export function listingHandlers(services: Services): Handlers<typeof listingContract> {
+  const { db } = services;
+  return {
+    'GET /listings'({ caller, query }) {
+      const origin = requireOrigin(query, caller);
+      return nearbyPage(db, listingSearch(origin, query), query, (ids) => cardsById(db, ids, origin));
+    },
+
+    'GET /listings/pins': async ({ caller, query }) => ({
+      items: await countByPin(db, listingSearch(requireOrigin(query, caller), query)),
+    }),
+
+    'GET /listings/mine': ({ caller, query }) => listOwnListings(db, caller, query),
+
+    'POST /listings': async ({ caller, body }) =>
+      viewListing(db, caller, await postListing(services, caller.id, body), caller.home),
+
+    'GET /listings/{id}': ({ caller, params, query }) =>
+      viewListing(db, caller, params.id, originOf(query, caller)),
+
+    async 'PATCH /listings/{id}'({ caller, params, body }) {
+      await editListing(services, caller.id, params.id, body);
+      return viewListing(db, caller, params.id, caller.home);
+    },
+  };
 }

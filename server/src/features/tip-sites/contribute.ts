@@ -31,9 +31,13 @@ function withinAllowance<Result>(
       .where('createdAt', '>', since)
       .executeTakeFirstOrThrow();
     if (count < SITE_LIMITS[kind]) return work(inside);
-    throw new Refusal('too_many_attempts', `You can ${what} ${SITE_LIMITS[kind]} times a day. Try again tomorrow.`, {
-      retryAfterSeconds: Math.ceil((oldest - since) / 1000),
-    });
+    throw new Refusal(
+      'too_many_attempts',
+      `You can ${what} ${SITE_LIMITS[kind]} times a day. Try again tomorrow.`,
+      {
+        retryAfterSeconds: Math.ceil((oldest - since) / 1000),
+      },
+    );
   });
 }
 
@@ -47,7 +51,12 @@ export async function addSite(services: Needs, userId: string, fields: TipSiteFi
   return id;
 }
 
-export async function correctSite(services: Needs, userId: string, id: string, fields: Partial<TipSiteFields>) {
+export async function correctSite(
+  services: Needs,
+  userId: string,
+  id: string,
+  fields: Partial<TipSiteFields>,
+) {
   const facts = await toFacts(services.postcodes, fields);
   await withinAllowance(services, userId, 'changes', async (inside) => {
     const site = await lockSite(inside.db, id);
@@ -58,7 +67,12 @@ export async function correctSite(services: Needs, userId: string, id: string, f
 }
 
 /** Replaces what this member last said, which is how a slip of the thumb is put right. */
-export function confirmSite(services: Needs, userId: string, siteId: string, state: SiteState): Promise<void> {
+export function confirmSite(
+  services: Needs,
+  userId: string,
+  siteId: string,
+  state: SiteState,
+): Promise<void> {
   return withinAllowance(services, userId, 'confirmations', async ({ db, clock }) => {
     await lockSite(db, siteId);
     const word = { state, createdAt: clock.now() };

@@ -34,7 +34,9 @@ export async function toFacts(
 
 /** The facts in `after` that are not as they were. */
 export function changedFacts(before: Partial<Facts>, after: Partial<Facts>): Partial<Facts> {
-  const changed = idsOf(SITE_FACTS).filter((fact) => after[fact] !== undefined && after[fact] !== before[fact]);
+  const changed = idsOf(SITE_FACTS).filter(
+    (fact) => after[fact] !== undefined && after[fact] !== before[fact],
+  );
   return Object.fromEntries(changed.map((fact) => [fact, after[fact]]));
 }
 
@@ -51,6 +53,8 @@ export async function placeColumns(postcodes: PostcodeLookup, postcode: string) 
 /** The columns that are worked out from a site's words. */
 export function wordColumns(site: Facts & { district: string }) {
   const { name, address, postcode, district, accepts, fee, notes } = site;
-  const words = toSearchText([name, address, postcode, district, describeMaterials(accepts), fee, notes].join(' '));
+  const words = toSearchText(
+    [name, address, postcode, district, describeMaterials(accepts), fee, notes].join(' '),
+  );
   return { identity: identityOf(site), words, ...toSignature(words) };
 }

@@ -19,14 +19,25 @@ export async function recordEdit(
   before: Facts,
   changed: Partial<Facts>,
 ): Promise<void> {
-  const changes = Object.entries(changed).map(([field, to]) => ({ field, from: before[field as keyof Facts], to }));
+  const changes = Object.entries(changed).map(([field, to]) => ({
+    field,
+    from: before[field as keyof Facts],
+    to,
+  }));
   const version = db
     .selectFrom('tipSiteEdits')
     .select((eb) => eb(eb.fn.countAll<number>(), '+', 1).as('next'))
     .where('siteId', '=', siteId);
   await db
     .insertInto('tipSiteEdits')
-    .values({ id: randomUUID(), siteId, version, ...editor, changes: JSON.stringify(changes), createdAt: clock.now() })
+    .values({
+      id: randomUUID(),
+      siteId,
+      version,
+      ...editor,
+      changes: JSON.stringify(changes),
+      createdAt: clock.now(),
+    })
     .execute();
 }
 
@@ -36,14 +47,20 @@ function inWords({ field, from, to }: Change): Change {
     : { field, from, to };
 }
 
-export async function listEdits(db: Db, siteId: string, { cursor, limit }: PageQuery): Promise<Page<TipSiteEdit>> {
+export async function listEdits(
+  db: Db,
+  siteId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<TipSiteEdit>> {
   const after = readCursor(cursor);
   const rows = await db
     .selectFrom('tipSiteEdits as edit')
     .leftJoin('users', 'users.id', 'edit.editorId')
     .select(['edit.id', 'version', 'source', 'changes', 'edit.createdAt', 'displayName as editorName'])
     .where('siteId', '=', siteId)
-    .$call((edits) => (after ? edits.where((eb) => eb(eb.cast('version', 'double precision'), '<', after.value)) : edits))
+    .$call((edits) =>
+      after ? edits.where((eb) => eb(eb.cast('version', 'double precision'), '<', after.value)) : edits,
+    )
     .orderBy('version', 'desc')
     .limit(limit + 1)
     .execute();

@@ -23,7 +23,8 @@ export function tipSiteHandlers(services: Services): Handlers<typeof tipSiteCont
 
     'GET /tip-sites/similar': async ({ query }) => ({ items: await findSimilar(services, query) }),
 
-    'POST /tip-sites': async ({ caller, body }) => viewSite(db, await addSite(services, caller.id, body), caller.home),
+    'POST /tip-sites': async ({ caller, body }) =>
+      viewSite(db, await addSite(services, caller.id, body), caller.home),
 
     'GET /tip-sites/{id}': ({ caller, params, query }) => viewSite(db, params.id, originOf(query, caller)),
 

@@ -14,6 +14,9 @@ export function siteSearch(origin: Point, { maxMiles, accepts = [], q = '' }: Ti
     isIndexed: sql`true`,
     origin,
     maxMiles,
-    filters: [...accepts.map((id) => site('accepts', 'like', `%"${id}"%`)), ...hasEveryWord('tipSites', 'words', q)],
+    filters: [
+      ...accepts.map((id) => site('accepts', 'like', `%"${id}"%`)),
+      ...hasEveryWord('tipSites', 'words', q),
+    ],
   };
 }

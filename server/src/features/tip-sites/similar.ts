@@ -15,7 +15,9 @@ const MOST_WARNINGS = 5;
 /** Too many sites have these in their names for them to tell one from another. */
 const COMMON_WORDS = new Set(
   `the and ltd limited farm farms yard site tip allotment allotments recycling centre green waste wood woodchip
-   chip log logs firewood compost composting stables tree trees services road lane community garden`.split(/\s+/),
+   chip log logs firewood compost composting stables tree trees services road lane community garden`.split(
+    /\s+/,
+  ),
 );
 
 const tellingWords = (name: string) =>
@@ -30,7 +32,9 @@ export async function findSimilar(
 ): Promise<TipSite[]> {
   const pin = toPin(await locate(postcodes, postcode));
   const search = siteSearch(pin, { maxMiles: NAMESAKE_MILES });
-  const { items } = await nearbyPage(db, search, { sort: 'nearest', limit: 100 }, (ids) => sitesById(db, ids, pin));
+  const { items } = await nearbyPage(db, search, { sort: 'nearest', limit: 100 }, (ids) =>
+    sitesById(db, ids, pin),
+  );
   const words = tellingWords(name);
   const isNamesake = (site: TipSite) => tellingWords(site.name).some((word) => words.includes(word));
   const isNextDoor = (site: TipSite) => greatCircleMiles(pin, site) < NEXT_DOOR_MILES;

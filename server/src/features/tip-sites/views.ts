@@ -27,7 +27,9 @@ export async function sitesById(db: Db, ids: string[], origin: Point | null): Pr
     accepts: materialsIn(site.accepts),
     verified: site.verified === 1,
     distanceMiles: origin && distanceMiles(origin, site),
-    confirmations: latest.flatMap(({ siteId, state, at }) => (siteId === site.id ? { state, at: toIso(at) } : [])),
+    confirmations: latest.flatMap(({ siteId, state, at }) =>
+      siteId === site.id ? { state, at: toIso(at) } : [],
+    ),
   });
   return new Map(sites.map((site) => [site.id, toSite(site)]));
 }

@@ -21,12 +21,15 @@ const OPERATOR = { source: 'import', editorId: null } as const;
 
 /** A site that an earlier import made is found even after members have renamed or moved it. */
 async function findListed(trx: Db, identity: string): Promise<string> {
-  const by = (column: 'importIdentity' | 'identity') => trx.selectFrom('tipSites').select('id').where(column, '=', identity);
-  return ((await by('importIdentity').executeTakeFirst()) ?? (await by('identity').executeTakeFirstOrThrow())).id;
+  const by = (column: 'importIdentity' | 'identity') =>
+    trx.selectFrom('tipSites').select('id').where(column, '=', identity);
+  return ((await by('importIdentity').executeTakeFirst()) ?? (await by('identity').executeTakeFirstOrThrow()))
+    .id;
 }
 
 /** A site that the list hasn't named before keeps whatever the list leaves blank. */
-const withoutBlanks = (facts: Partial<Facts>) => Object.fromEntries(Object.entries(facts).filter(([, fact]) => fact));
+const withoutBlanks = (facts: Partial<Facts>) =>
+  Object.fromEntries(Object.entries(facts).filter(([, fact]) => fact));
 
 /** Applies only what the list has changed since it was last imported, so members' corrections stand. */
 async function importSite(inside: Needs, { identity, facts, isVerified }: ListedSite): Promise<Outcome> {

@@ -34,7 +34,10 @@ function readVerified(cell = ''): boolean | undefined {
 }
 
 /** Holds a row to the rules of the app's own form. Throws what is wrong with it. */
-export async function readRow(postcodes: PostcodeLookup, { cells, overflows }: SheetRow): Promise<ListedSite> {
+export async function readRow(
+  postcodes: PostcodeLookup,
+  { cells, overflows }: SheetRow,
+): Promise<ListedSite> {
   if (overflows) {
     throw new Error('There are more values than headings. Put quotes around a value that has a comma in it.');
   }
@@ -46,7 +49,9 @@ export async function readRow(postcodes: PostcodeLookup, { cells, overflows }: S
     ...(fee !== undefined && { fee: readFee(fee) }),
   });
   if (fields instanceof type.errors) {
-    throw new Error(fields.map(({ path, message }) => `${SITE_FACTS[path[0] as SiteFact]}: ${message}`).join(' '));
+    throw new Error(
+      fields.map(({ path, message }) => `${SITE_FACTS[path[0] as SiteFact]}: ${message}`).join(' '),
+    );
   }
   const facts = await toFacts(postcodes, fields);
   return { identity: identityOf({ ...NO_FACTS, ...facts }), facts, isVerified: readVerified(verified) };

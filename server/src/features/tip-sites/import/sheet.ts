@@ -45,7 +45,8 @@ function findHeader(lines: string[]) {
     for (const delimiter of DELIMITERS) {
       const headings = firstRecord(start, delimiter);
       const columns = headings.map(columnOf);
-      if (REQUIRED.every((column) => columns.includes(column))) return { index, delimiter, headings, columns };
+      if (REQUIRED.every((column) => columns.includes(column)))
+        return { index, delimiter, headings, columns };
     }
   }
   throw new Error('No header was found. The file needs a row with the headings Name, Postcode and Accepts.');
@@ -67,20 +68,26 @@ function allRecords(lines: string[], headerIndex: number, delimiter: string) {
     return records(lines.map((line, index) => (index < headerIndex ? '' : line)).join('\n'), delimiter);
   } catch (cause) {
     if (!(cause instanceof CsvError && cause.code === 'CSV_QUOTE_NOT_CLOSED')) throw cause;
-    throw new Error(`Row ${Number(cause.records) + 1} opens a quotation mark that is never closed.`, { cause });
+    throw new Error(`Row ${Number(cause.records) + 1} opens a quotation mark that is never closed.`, {
+      cause,
+    });
   }
 }
 
 function cellsOf(record: string[], columns: (Column | undefined)[]): SheetRow['cells'] {
   const cellsIn = (column: Column) =>
-    record.flatMap((cell, index) => (columns[index] === column && cell.trim()) || []).join(JOINED_WITH[column]);
+    record
+      .flatMap((cell, index) => (columns[index] === column && cell.trim()) || [])
+      .join(JOINED_WITH[column]);
   return Object.fromEntries(columns.flatMap((column) => (column ? [[column, cellsIn(column)]] : [])));
 }
 
 export function readSheet(text: string): { rows: SheetRow[]; ignored: string[] } {
   const lines = text.split(/\r\n?|\n/);
   const { index, delimiter, headings, columns } = findHeader(lines);
-  const doubled = columns.find((column, at) => column && !JOINED_WITH[column] && columns.indexOf(column) < at);
+  const doubled = columns.find(
+    (column, at) => column && !JOINED_WITH[column] && columns.indexOf(column) < at,
+  );
   if (doubled) {
     const both = headings.filter((_, at) => columns[at] === doubled).map((heading) => `"${heading.trim()}"`);
     throw new Error(`The columns ${both.join(' and ')} could each be the ${doubled}. Rename or remove one.`);

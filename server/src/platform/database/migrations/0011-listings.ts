@@ -1,5 +1,5 @@
 import { type Kysely, sql } from 'kysely';
-import { partOf, primaryKey, required } from './columns';
+import { partOf, primaryKey, refersTo, required } from './columns';
 import { SIGNATURE, withSearchColumns } from './search-columns';
 
 /** Held by both search indexes, so that filtering reads no rows. */
@@ -44,7 +44,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('listingPhotos')
     .addColumn('listingId', 'text', partOf('listings'))
     .addColumn('position', 'integer', required)
-    .addColumn('photoId', 'text', partOf('media'))
+    .addColumn('photoId', 'text', refersTo('media'))
     .addPrimaryKeyConstraint('onePhotoInEachPosition', ['listingId', 'position'])
     .execute();
   await db.schema.createIndex('listingPhotosByPhoto').on('listingPhotos').column('photoId').execute();

@@ -57,6 +57,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
 
   for (const [name, table, columns] of INDEXES) {
-    await db.schema.createIndex(name).on(table).columns([...columns]).execute();
+    await db.schema
+      .createIndex(name)
+      .on(table)
+      .columns([...columns])
+      .execute();
   }
 }

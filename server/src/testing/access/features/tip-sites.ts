@@ -4,7 +4,9 @@ import { A_TIP_SITE, addTipSite } from '../../tip-sites';
 import type { AccessCases } from '../cases';
 import { type Cast, SIGNED_IN } from '../cast';
 
-const site = async ({ worker }: Cast) => ({ params: { id: (await addTipSite(worker, { name: randomUUID() })).id } });
+const site = async ({ worker }: Cast) => ({
+  params: { id: (await addTipSite(worker, { name: randomUUID() })).id },
+});
 
 export const cases: AccessCases<typeof tipSiteContract> = {
   'GET /tip-sites': { allowed: SIGNED_IN },

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { ListingChanges, ListingFields } from '@treejobs/domain/listings/contract';
+import { LISTING_LIMITS } from '@treejobs/domain/listings/kinds';
+import { priceUnitProblem } from '@treejobs/domain/listings/price';
+import { DAY_MS } from '../../platform/clock';
+import { type Db, lockRow, type Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { placeColumns, wordColumns } from './columns';
+import { replacePhotos } from './photos';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'config' | 'log'>;
+
+/** A relisting counts as new only after this long, or withdrawing would be a way to stay at the top. */
+const NEW_AGAIN_AFTER_MS = 7 * DAY_MS;
+
+function checkPrice(listing: Pick<Row<'listings'>, 'mode' | 'priceUnit'>): void {
+  const problem = priceUnitProblem(listing);
+  if (problem) throw invalidInput(problem);
+}
+
+/** The caller holds the owner's row. */
+async function requireRoom(trx: Db, ownerId: string): Promise<void> {
+  const { count } = await trx
+    .selectFrom('listings')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((listing) => listing.and({ ownerId, status: 'active' }))
+    .executeTakeFirstOrThrow();
+  if (count < LISTING_LIMITS.activeEach) return;
+  throw new Refusal(
+    'conflict',
+    `You can have ${LISTING_LIMITS.activeEach} listings at once. Withdraw one first.`,
+  );
+}
+
+/** Gives the photos that the listing has let go of. */
+async function attachPhotos(trx: Db, ownerId: string, listingId: string, urls: string[]): Promise<string[]> {
+  const ids = await ownPhotoIds(trx, ownerId, urls, [], 'photoUrls');
+  return (await replacePhotos(trx, listingId, ids)).filter((id) => !ids.includes(id));
+}
+
+/** Returns the new listing's id. */
+export async function postListing(services: Needs, ownerId: string, fields: ListingFields): Promise<string> {
+  const { photoUrls = [], description = '', ...plain } = fields;
+  checkPrice(fields);
+  const listing = { ...plain, description, ...(await placeColumns(services.postcodes, fields.postcode)) };
+  const id = randomUUID();
+  await inTransaction(services, async ({ db, clock }) => {
+    await lockRow(db, 'users', ownerId);
+    await requireRoom(db, ownerId);
+    const dates = { listedAt: clock.now(), createdAt: clock.now() };
+    await db
+      .insertInto('listings')
+      .values({ id, ownerId, status: 'active', ...listing, ...wordColumns(listing), ...dates })
+      .execute();
+    await attachPhotos(db, ownerId, id, photoUrls);
+  });
+  return id;
+}
+
+export async function editListing(services: Needs, ownerId: string, id: string, fields: ListingChanges) {
+  const { photoUrls, ...plain } = fields;
+  const place = fields.postcode === undefined ? {} : await placeColumns(services.postcodes, fields.postcode);
+
+  const dropped = await inTransaction(services, async ({ db, clock }) => {
+    await lockRow(db, 'users', ownerId);
+    const before = await db
+      .selectFrom('listings')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(notFound);
+    const listing = { ...before, ...plain, ...place };
+    checkPrice(listing);
+
+    const isRelisted = before.status === 'withdrawn' && listing.status === 'active';
+    if (isRelisted) await requireRoom(db, ownerId);
+    const isNewAgain = isRelisted && clock.now() - before.listedAt >= NEW_AGAIN_AFTER_MS;
+    await db
+      .updateTable('listings')
+      .set({ ...plain, ...place, ...wordColumns(listing), ...(isNewAgain && { listedAt: clock.now() }) })
+      .where('id', '=', id)
+      .execute();
+    return photoUrls ? attachPhotos(db, ownerId, id, photoUrls) : [];
+  });
+  await deletePhotos(services, dropped);
+}

@@ -1,0 +1,76 @@
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import { distanceMiles, type Point } from '@treejobs/domain/geo/distance';
+import type { Listing, ListingCard } from '@treejobs/domain/listings/contract';
+import type { ListingStatus } from '@treejobs/domain/listings/kinds';
+import { toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import type { Caller } from '../access/caller';
+import { peopleById } from '../accounts/people';
+import { urlOfMedia } from '../media/attach';
+import { ratingSummaries, UNRATED } from '../ratings/summaries';
+import { photosByListing } from './photos';
+
+export async function cardsById(
+  db: Db,
+  ids: string[],
+  origin: Point | null,
+): Promise<Map<string, ListingCard>> {
+  if (ids.length === 0) return new Map();
+  const listings = await db
+    .selectFrom('listings')
+    .select(['id', 'ownerId', 'status', 'category', 'mode', 'title', 'pricePence', 'priceUnit'])
+    .select(['district', 'lat', 'lng', 'listedAt'])
+    .where('id', 'in', ids)
+    .execute();
+  const photos = await photosByListing(db, ids);
+  const toCard = (listing: (typeof listings)[number]): ListingCard => ({
+    ...listing,
+    photoUrls: photos.get(listing.id)?.map((id) => urlOfMedia('photo', id)) ?? [],
+    distanceMiles: origin && distanceMiles(origin, listing),
+    listedAt: toIso(listing.listedAt),
+  });
+  return new Map(listings.map((listing) => [listing.id, toCard(listing)]));
+}
+
+export async function viewListing(
+  db: Db,
+  caller: Caller,
+  id: string,
+  origin: Point | null,
+): Promise<Listing> {
+  const { ownerId, description, postcode } = await db
+    .selectFrom('listings')
+    .select(['ownerId', 'description', 'postcode'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const card = (await cardsById(db, [id], origin)).get(id);
+  const seller = (await peopleById(db, [ownerId])).get(ownerId);
+  if (!card || !seller) throw notFound();
+  const rating = (await ratingSummaries(db, [ownerId])).get(ownerId) ?? UNRATED;
+  return {
+    ...card,
+    description,
+    postcode: ownerId === caller.id ? postcode : null,
+    seller: { ...seller, rating },
+  };
+}
+
+export async function listOwnListings(
+  db: Db,
+  caller: Caller,
+  { status, ...paging }: PageQuery & { status?: ListingStatus },
+): Promise<Page<ListingCard>> {
+  const rows = await db
+    .selectFrom('listings')
+    .select(['id', 'createdAt'])
+    .where((listing) => listing.and({ ownerId: caller.id, status }))
+    .$call(pagedByCreation('listings', 'desc', paging))
+    .execute();
+  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  const ids = items.map(({ id }) => id);
+  const cards = await cardsById(db, ids, caller.home);
+  return { items: ids.flatMap((id) => cards.get(id) ?? []), nextCursor };
+}
