@@ -31,7 +31,7 @@ export const TipSiteFields = type({
 export type TipSiteFields = typeof TipSiteFields.infer;
 
 /** A site must take every material that is named, since a load is tipped whole. */
-export const TipSiteFilters = NearbyFilters.merge({ 'accepts?': choices('materials', TIP_MATERIALS) });
+export const TipSiteFilters = NearbyFilters.merge(type({ 'accepts?': choices('materials', TIP_MATERIALS) }));
 export type TipSiteFilters = typeof TipSiteFilters.infer;
 
 export const TipSiteSearch = TipSiteFilters.merge(NearbyPaging);

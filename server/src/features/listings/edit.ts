@@ -9,7 +9,7 @@ import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
 import { placeColumns, wordColumns } from './columns';
-import { replacePhotos } from './photos';
+import { photosByListing, replacePhotos } from './photos';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'config' | 'log'>;
 
@@ -37,8 +37,10 @@ async function requireRoom(trx: Db, ownerId: string): Promise<void> {
 
 /** Gives the photos that the listing has let go of. */
 async function attachPhotos(trx: Db, ownerId: string, listingId: string, urls: string[]): Promise<string[]> {
-  const ids = await ownPhotoIds(trx, ownerId, urls, [], 'photoUrls');
-  return (await replacePhotos(trx, listingId, ids)).filter((id) => !ids.includes(id));
+  const before = (await photosByListing(trx, [listingId])).get(listingId) ?? [];
+  const ids = await ownPhotoIds(trx, ownerId, urls, before, 'photoUrls');
+  await replacePhotos(trx, listingId, ids);
+  return before.filter((id) => !ids.includes(id));
 }
 
 /** Returns the new listing's id. */

@@ -13,14 +13,8 @@ export async function photosByListing(db: Db, listingIds: string[]): Promise<Map
   return photos;
 }
 
-/** Gives the ids that the listing had until now. */
-export async function replacePhotos(trx: Db, listingId: string, photoIds: string[]): Promise<string[]> {
-  const before = await trx
-    .deleteFrom('listingPhotos')
-    .where('listingId', '=', listingId)
-    .returning('photoId')
-    .execute();
+export async function replacePhotos(trx: Db, listingId: string, photoIds: string[]): Promise<void> {
+  await trx.deleteFrom('listingPhotos').where('listingId', '=', listingId).execute();
   const rows = photoIds.map((photoId, position) => ({ listingId, position, photoId }));
   if (rows.length > 0) await trx.insertInto('listingPhotos').values(rows).execute();
-  return before.map(({ photoId }) => photoId);
 }
