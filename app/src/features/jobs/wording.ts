@@ -24,7 +24,10 @@ export const describeKind = (job: JobCard) =>
 
 export const describeDates = (job: JobCard) => formatDayRange(job.startDate, job.endDate, today());
 
-export function describePlace({ district, distanceMiles }: JobCard): string {
+export function describePlace({
+  district,
+  distanceMiles,
+}: Pick<JobCard, 'district' | 'distanceMiles'>): string {
   if (distanceMiles === null) return district;
   return `${distanceMiles === 0 ? 'Under a mile' : plural(distanceMiles, 'mile')} · ${district}`;
 }

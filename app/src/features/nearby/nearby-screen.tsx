@@ -64,6 +64,8 @@ interface Props<Key extends ListKey> {
   create?: { short: string; label: string; href: string };
   /** More buttons beside the title. */
   action?: ReactNode;
+  /** Chooses what is being searched for. It stays in view on the map. */
+  switcher?: ReactNode;
   /** Above the results. */
   top?: ReactNode;
 }
@@ -76,6 +78,7 @@ export function NearbyScreen<Key extends ListKey>({
   filtering,
   create,
   action,
+  switcher,
   top,
 }: Props<Key>) {
   const origin = useOrigin();
@@ -114,8 +117,9 @@ export function NearbyScreen<Key extends ListKey>({
       )}
     </Row>
   );
-  const toolbar = (
+  const searchBar = (
     <Row style={{ paddingBottom: space.xs }}>
+      {isWide && switcher}
       <Column grow>
         <SearchInput label={`Search ${pluralOf(subject.noun)}`} value={typed} onChangeText={setTyped} />
       </Column>
@@ -126,6 +130,12 @@ export function NearbyScreen<Key extends ListKey>({
         onPress={() => setFiltering(true)}
       />
     </Row>
+  );
+  const toolbar = (
+    <>
+      {!isWide && switcher}
+      {searchBar}
+    </>
   );
   const header = (
     <Column gap="md">

@@ -22,7 +22,9 @@ export function NothingNearby({ subject, origin, maxMiles, onTravel, onClear, ch
   return (
     <EmptyState
       icon={subject.icon}
-      title={onClear ? `No ${things} match` : `No ${things} near you yet`}
+      title={
+        onClear ? `No ${things} match` : `No ${things} ${origin.isAwayFromHome ? 'nearby' : 'near you'} yet`
+      }
       message={
         onClear
           ? `Nothing within ${maxMiles} miles fits your search.`
@@ -31,7 +33,7 @@ export function NothingNearby({ subject, origin, maxMiles, onTravel, onClear, ch
     >
       {onClear && <Button label="Clear search and filters" onPress={onClear} />}
       {maxMiles < max && <Button label={`Look within ${max} miles`} onPress={() => onTravel(max)} />}
-      {origin.isDevice && <Button label="Search from home" onPress={origin.switchToHome} />}
+      {origin.isAwayFromHome && <Button label="Search from home" onPress={origin.switchToHome} />}
       {children}
     </EmptyState>
   );

@@ -15,7 +15,7 @@ export function OriginControl({
   maxMiles: number;
   children: ReactNode;
 }) {
-  const { isDevice } = origin;
+  const { isAwayFromHome } = origin;
   return (
     <>
       {origin.wasDenied && (
@@ -28,10 +28,10 @@ export function OriginControl({
         <Row style={{ flexGrow: 1, flexBasis: 150 }}>
           <Button
             iconOnly
-            icon={isDevice ? 'home' : 'locate'}
-            label={isDevice ? 'Use my home postcode' : 'Use my location'}
+            icon={isAwayFromHome ? 'home' : 'locate'}
+            label={isAwayFromHome ? 'Use my home postcode' : 'Use my location'}
             isBusy={origin.isLocating}
-            onPress={isDevice ? origin.switchToHome : origin.switchToDevice}
+            onPress={isAwayFromHome ? origin.switchToHome : origin.switchToDevice}
           />
           <Text variant="detail">
             Within {maxMiles} miles{'\n'}of <Text variant="label">{origin.name}</Text>

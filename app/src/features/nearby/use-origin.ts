@@ -3,17 +3,19 @@ import type { Point } from '@treejobs/domain/geo/distance';
 import { useMe } from '@/features/accounts/me';
 import { devicePosition } from '@/platform/location';
 import { usePreference } from '@/platform/use-preference';
+import { useLinkedPlace } from './linked-place';
 
 const POSITION_KEY = ['device-position'];
 const POSITION_LIFE_MS = 5 * 60_000;
 
 /**
- * Where distances are measured from: the device, once its owner has allowed that, and otherwise the
- * home postcode. Nothing waits for a fix, and permission is asked for only by `switchToDevice`.
+ * Where distances are measured from: a place that the link names, or the device once its owner has allowed
+ * that, and otherwise the home postcode. Nothing waits for a fix, and permission is asked for only by `switchToDevice`.
  */
 export function useOrigin() {
   const me = useMe();
   const queries = useQueryClient();
+  const linked = useLinkedPlace();
   const [prefersHome, setPrefersHome] = usePreference('measure-from-home', false);
 
   const { data: position } = useQuery({
@@ -32,17 +34,18 @@ export function useOrigin() {
     },
   });
 
-  const here = prefersHome ? null : position;
-  const point: Point = here ?? { lat: me.lat ?? 0, lng: me.lng ?? 0 };
+  const away = linked?.point ?? (prefersHome ? null : position);
+  const point: Point = away ?? { lat: me.lat ?? 0, lng: me.lng ?? 0 };
   return {
     point,
-    isDevice: Boolean(here),
-    name: here ? 'here' : (me.postcode ?? ''),
+    isAwayFromHome: Boolean(away),
+    name: linked?.name ?? (away ? 'here' : (me.postcode ?? '')),
     isLocating: asking.isPending,
     wasDenied: asking.data === null,
     switchToDevice: () => asking.mutate(),
     switchToHome() {
       asking.reset();
+      linked?.forget();
       setPrefersHome(true);
     },
   };

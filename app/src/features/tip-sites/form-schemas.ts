@@ -1,1 +1,3 @@
-export const formSchemas = {}; // UNWRITTEN
+import { TipSiteFields } from '@treejobs/domain/tip-sites/contract';
+
+export const formSchemas = { TipSite: TipSiteFields };

@@ -1,11 +1,1 @@
-import { NotOpenScreen } from '@/features/shell/dead-ends';
-
-export default function Market() {
-  return (
-    <NotOpenScreen
-      title="Market"
-      icon="market"
-      purpose="The market is for hiring and selling kit, and finding tip sites."
-    />
-  );
-}
+export { MarketScreen as default } from '@/features/listings/market-screen';

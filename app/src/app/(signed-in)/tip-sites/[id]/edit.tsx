@@ -1,0 +1,1 @@
+export { CorrectTipSiteScreen as default } from '@/features/tip-sites/site-form-screens';

@@ -1,0 +1,1 @@
+export { SiteHistoryScreen as default } from '@/features/tip-sites/history-screen';

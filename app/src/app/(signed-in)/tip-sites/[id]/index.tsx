@@ -1,0 +1,1 @@
+export { TipSiteScreen as default } from '@/features/tip-sites/site-detail';

@@ -1,0 +1,1 @@
+export { TipSitesScreen as default } from '@/features/tip-sites/tip-sites-screen';

@@ -1,0 +1,1 @@
+export { NewTipSiteScreen as default } from '@/features/tip-sites/site-form-screens';

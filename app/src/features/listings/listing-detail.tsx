@@ -1,0 +1,119 @@
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Listing } from '@treejobs/domain/listings/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useMe } from '@/features/accounts/me';
+import { PersonHeading } from '@/features/accounts/person-heading';
+import { describePlace } from '@/features/jobs/wording';
+import { PhotoGallery } from '@/features/media/photo-gallery';
+import { MessageButton } from '@/features/messages/message-button';
+import { useOrigin } from '@/features/nearby/use-origin';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import { useApiQuery } from '@/platform/api';
+import { today } from '@/platform/today';
+import { Icon } from '@/ui/icon';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { Fact, Section } from '@/ui/section';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { describeKind } from './listing-card';
+import { OwnerFooter } from './owner-footer';
+import { Price } from './price';
+
+function Summary({ listing }: { listing: Listing }) {
+  return (
+    <Column gap="sm">
+      <Text variant="label" colour="inkSoft">
+        {describeKind(listing)}
+      </Text>
+      <Text variant="title" level={2}>
+        {listing.title}
+      </Text>
+      <Price listing={listing} isLarge />
+      <Row wrap gap="lg" style={{ rowGap: space.xs }}>
+        <Fact icon="pin">{describePlace(listing)}</Fact>
+        <Fact icon="calendar">{`Listed ${formatDay(londonDay(Date.parse(listing.listedAt)), today())}`}</Fact>
+      </Row>
+    </Column>
+  );
+}
+
+function Seller({ seller }: Pick<Listing, 'seller'>) {
+  return (
+    <Section title="Listed by">
+      <Tappable href={`/people/${seller.id}`} style={useCardStyle()}>
+        <Row>
+          <Column grow gap="sm">
+            <PersonHeading person={seller} />
+            {seller.rating.count > 0 && (
+              <Row>
+                <RatingSummaryTag rating={seller.rating} />
+              </Row>
+            )}
+          </Column>
+          <Icon name="forward" colour="inkSoft" />
+        </Row>
+      </Tappable>
+    </Section>
+  );
+}
+
+export function ListingDetail({ id }: { id: string }) {
+  const me = useMe();
+  const request = { params: { id }, query: useOrigin().point };
+  const query = useApiQuery('GET /listings/{id}', request, { isSaved: true, meanwhile: 'previous' });
+  const listing = shownData(query);
+  if (!listing) {
+    return (
+      <Body>
+        <Awaiting query={query} />
+      </Body>
+    );
+  }
+
+  const isMine = listing.ownerId === me.id;
+  const privacy = isMine
+    ? `Only you can see the postcode, ${listing.postcode}. Others see the middle of its area.`
+    : 'The distance is to the middle of the postcode area. Ask where to collect it, and see the kit before you pay.';
+  return (
+    <>
+      <Body onRefresh={query.refetch}>
+        {listing.status === 'withdrawn' && (
+          <Notice
+            tone="warn"
+            title="Withdrawn"
+            message="Nobody else can see this listing until you relist it."
+          />
+        )}
+        <PhotoGallery urls={listing.photoUrls} />
+        <Summary listing={listing} />
+        {listing.description !== '' && (
+          <Section title="About this kit">
+            <Text selectable>{listing.description}</Text>
+          </Section>
+        )}
+        {!isMine && <Seller seller={listing.seller} />}
+        <Notice tone="neutral" icon="shield" message={privacy} />
+      </Body>
+      {isMine ? (
+        <OwnerFooter listing={listing} />
+      ) : (
+        <Footer>
+          <MessageButton kind="primary" label="Message the seller" to={{ listingId: id }} />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function ListingScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Listing" parent="/market">
+      <ListingDetail key={id} id={id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useGatedHref } from '@/features/entitlements/queries';
+import { NearbyScreen } from '@/features/nearby/nearby-screen';
+import type { Subject } from '@/features/nearby/subject';
+import { TipSiteSearch } from '@/features/tip-sites/tip-sites-screen';
+import { usePreference } from '@/platform/use-preference';
+import { Button } from '@/ui/button';
+import { useHeaderButtonKind } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { useIsWide } from '@/ui/theme';
+import { KitFilterSheet } from './filter-sheet';
+import { countFilters, NO_FILTERS, toQuery } from './filters';
+import { ListingCard } from './listing-card';
+import { ListingDetail } from './listing-detail';
+
+const LISTINGS: Subject<'GET /listings'> = {
+  noun: 'listing',
+  icon: 'chipper',
+  listRoute: 'GET /listings',
+  pinsRoute: 'GET /listings/pins',
+  hasNewest: true,
+  renderCard: (listing, selection) => <ListingCard listing={listing} {...selection} />,
+  renderDetail: (id) => <ListingDetail key={id} id={id} />,
+};
+
+function KitSearch({ switcher }: { switcher: ReactNode }) {
+  const href = useGatedHref('sellKit', '/listings/new');
+  const [filters, setFilters] = usePreference('kit-filters', NO_FILTERS);
+  const { maxMiles } = filters;
+  const kind = useHeaderButtonKind();
+  const isWide = useIsWide();
+  return (
+    <NearbyScreen
+      title="Market"
+      subject={LISTINGS}
+      switcher={switcher}
+      action={<Button kind={kind} label={isWide ? 'My listings' : 'Mine'} href="/listings/mine" />}
+      create={{ short: 'List kit', label: 'List kit', href }}
+      filtering={{
+        maxMiles,
+        query: toQuery(filters),
+        count: countFilters(filters),
+        travel: (miles) => setFilters({ ...filters, maxMiles: miles }),
+        clear: () => setFilters({ ...NO_FILTERS, maxMiles }),
+        renderSheet: (close) => <KitFilterSheet filters={filters} onApply={setFilters} onClose={close} />,
+      }}
+    />
+  );
+}
+
+const SIDES = [
+  { id: 'kit', label: 'Kit' },
+  { id: 'tip-sites', label: 'Tip sites' },
+] as const;
+
+export function MarketScreen() {
+  const side = useLocalSearchParams<{ show?: string }>().show === 'tip-sites' ? 'tip-sites' : 'kit';
+  const switcher = (
+    <View style={{ minWidth: 220 }}>
+      <Segmented label="Show" options={SIDES} value={side} onChange={(show) => router.setParams({ show })} />
+    </View>
+  );
+  return side === 'kit' ? (
+    <KitSearch switcher={switcher} />
+  ) : (
+    <TipSiteSearch title="Market" switcher={switcher} />
+  );
+}

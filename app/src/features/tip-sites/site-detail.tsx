@@ -1,0 +1,98 @@
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
+import type { Page } from '@treejobs/domain/api/paging';
+import type { TipSite } from '@treejobs/domain/tip-sites/contract';
+import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
+import { useLocalSearchParams } from 'expo-router';
+import { describePlace } from '@/features/jobs/wording';
+import { useOrigin } from '@/features/nearby/use-origin';
+import { useApiQuery } from '@/platform/api';
+import { openDirections, webDirections } from '@/platform/directions';
+import { Button } from '@/ui/button';
+import { Details } from '@/ui/details';
+import { Column, Row } from '@/ui/layout';
+import { LinkedText } from '@/ui/linked-text';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { Fact, ListRow, RowGroup, Section } from '@/ui/section';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { ConfirmSite } from './confirm-site';
+import { StatusTags } from './status-tags';
+
+/** A list holds each site whole, so one that has been listed opens at once, and with no signal. */
+function useListedSite(id: string): TipSite | undefined {
+  return useQueryClient()
+    .getQueriesData<InfiniteData<Page<TipSite>>>({ queryKey: ['GET /tip-sites'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .findLast((site) => site.id === id);
+}
+
+export function SiteDetail({ id }: { id: string }) {
+  const listed = useListedSite(id);
+  const query = useApiQuery(
+    'GET /tip-sites/{id}',
+    { params: { id }, query: useOrigin().point },
+    { isSaved: true },
+  );
+  const site = shownData({ ...query, data: query.data ?? listed });
+  if (!site) {
+    return (
+      <Body>
+        <Awaiting query={query} />
+      </Body>
+    );
+  }
+
+  const address = [site.address, site.postcode].filter(Boolean).join(', ');
+  const destination = `${address}, UK`;
+  return (
+    <>
+      <Body onRefresh={query.refetch}>
+        <Column gap="sm">
+          <Text variant="title" level={2}>
+            {site.name}
+          </Text>
+          <Fact icon="pin">{describePlace(site)}</Fact>
+          <StatusTags site={site} />
+        </Column>
+        <Section title="Takes">
+          <Row wrap>
+            {site.accepts.map((material) => (
+              <Tag key={material} tone="neutral" icon="check" label={TIP_MATERIALS[material]} />
+            ))}
+          </Row>
+        </Section>
+        <Details entries={{ Address: address, Fee: site.fee || 'Not known' }} />
+        {site.notes !== '' && (
+          <Section title="Opening notes">
+            <LinkedText selectable text={site.notes} />
+          </Section>
+        )}
+        <ConfirmSite site={site} />
+        <RowGroup>
+          <ListRow icon="edit" title="Correct this site" href={`/tip-sites/${id}/edit`} />
+          <ListRow icon="clock" title="History of changes" href={`/tip-sites/${id}/history`} />
+        </RowGroup>
+      </Body>
+      <Footer>
+        <Button
+          kind="primary"
+          icon="directions"
+          label="Directions"
+          href={webDirections(destination)}
+          onPress={() => openDirections(destination)}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function TipSiteScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Tip site" parent="/tip-sites">
+      <SiteDetail key={id} id={id} />
+    </Screen>
+  );
+}
