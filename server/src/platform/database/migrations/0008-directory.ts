@@ -29,4 +29,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .on('credentials')
     .columns(['type', 'ownerId', 'route', 'expiresOn'])
     .execute();
+
+  // Without the second column, SQLite looks for a person's own plan among every plan that has no business.
+  await db.schema.dropIndex('entitlementsByUser').execute();
+  await db.schema
+    .createIndex('entitlementsByUser')
+    .on('entitlements')
+    .columns(['userId', 'businessId', 'expiresAt', 'source'])
+    .execute();
 }
