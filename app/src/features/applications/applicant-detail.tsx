@@ -1,46 +1,25 @@
 import type { ApplicantFile } from '@treejobs/domain/applications/contract';
 import { transitionsFrom } from '@treejobs/domain/applications/transitions';
-import type { Credential } from '@treejobs/domain/credentials/contract';
-import { ASSESSMENT_ROUTES } from '@treejobs/domain/credentials/kinds';
+import { isRatable } from '@treejobs/domain/ratings/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
-import { CredentialGroups } from '@/features/credentials/credential-groups';
+import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { ComplianceBadge, RequirementList } from '@/features/credentials/requirements';
-import { CredentialTag, describeDates } from '@/features/credentials/status';
-import { Scan } from '@/features/media/scan';
+import { RatePrompt } from '@/features/ratings/rate-prompt';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import { RatingsList } from '@/features/ratings/ratings-list';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
-import { Card, Column, Row } from '@/ui/layout';
+import { Card, Row } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
-import { ListRow, Section } from '@/ui/section';
+import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { ContactButtons } from './contact-buttons';
 import { ApplicationTag } from './status-tag';
 import { TransitionButtons } from './transition-buttons';
-
-function CredentialRow({ credential }: { credential: Credential }) {
-  const { label, issuer, reference, route, hasScan, fileUrl, fileKind } = credential;
-  const source = [issuer, reference, route !== 'independent' && ASSESSMENT_ROUTES[route]]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <Column>
-      <ListRow
-        title={label}
-        details={[...describeDates(credential), source, !hasScan && 'No scan attached']}
-        status={<CredentialTag credential={credential} />}
-      />
-      {fileUrl && fileKind && (
-        <Row style={{ paddingBottom: space.md }}>
-          <Scan url={fileUrl} kind={fileKind} name={label} />
-        </Row>
-      )}
-    </Column>
-  );
-}
 
 function File({ file }: { file: ApplicantFile }) {
   const { applicant, compliance, credentials, cancelReason } = file;
@@ -49,8 +28,11 @@ function File({ file }: { file: ApplicantFile }) {
       <PersonHeading person={applicant} isLarge />
       <Row wrap>
         <ComplianceBadge compliance={compliance} />
+        <RatingSummaryTag rating={file.rating} />
         <ApplicationTag application={file} />
       </Row>
+      <ContactButtons application={file} />
+      {isRatable(file.status, file.job, today()) && <RatePrompt applicationId={file.id} />}
       <Card gap="xs">
         <Text variant="detail">Their message</Text>
         <Text selectable>{file.message}</Text>
@@ -67,15 +49,12 @@ function File({ file }: { file: ApplicantFile }) {
         tone="info"
         message={
           file.canOpenScans
-            ? 'Credentials are self-declared. Open the scans to check them for yourself.'
-            : 'Credentials are self-declared. Your access to references and scans has ended.'
+            ? 'Open the scans to check them for yourself.'
+            : 'Your access to references and scans has ended.'
         }
       />
-      {credentials.length === 0 && <Text colour="inkSoft">They haven't added any credentials.</Text>}
-      <CredentialGroups
-        credentials={credentials.filter(({ isReplaced }) => !isReplaced)}
-        renderRow={(credential) => <CredentialRow key={credential.id} credential={credential} />}
-      />
+      <PublicCredentials credentials={credentials} />
+      <RatingsList rateeId={applicant.id} kind="user" />
     </>
   );
 }

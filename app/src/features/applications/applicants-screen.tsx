@@ -6,6 +6,7 @@ import { PersonHeading } from '@/features/accounts/person-heading';
 import { ComplianceBadge, ComplianceReasons } from '@/features/credentials/requirements';
 import { useJob } from '@/features/jobs/queries';
 import { describeDates } from '@/features/jobs/wording';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -18,6 +19,7 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
 import { ApplicantDetail } from './applicant-detail';
+import { ContactButtons } from './contact-buttons';
 import { ApplicationTag } from './status-tag';
 import { TransitionButtons } from './transition-buttons';
 
@@ -34,7 +36,7 @@ interface CardProps extends SelectableProps {
 }
 
 function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
-  const { id, applicant, compliance, message } = application;
+  const { id, applicant, compliance, message, rating, isRatingDue } = application;
   // On a wide screen the buttons are beside the list, under the person's details.
   const hasButtons = !useIsWide() && job;
   return (
@@ -48,11 +50,14 @@ function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
         <PersonHeading person={applicant} />
         <Row wrap>
           <ComplianceBadge compliance={compliance} />
+          <RatingSummaryTag rating={rating} />
           <ApplicationTag application={application} />
         </Row>
         <ComplianceReasons compliance={compliance} />
         <Text numberOfLines={2}>{message}</Text>
       </Tappable>
+      {isRatingDue && <Button kind="primary" icon="star" label="Rate their work" href={`/rate/${id}`} />}
+      {hasButtons && <ContactButtons application={application} />}
       {hasButtons && (
         <TransitionButtons
           key={id}

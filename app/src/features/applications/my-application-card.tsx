@@ -1,6 +1,10 @@
 import type { Application } from '@treejobs/domain/applications/application';
 import type { JobCard } from '@treejobs/domain/jobs/card';
+import { isRatable } from '@treejobs/domain/ratings/rules';
+import { MessageButton } from '@/features/messages/message-button';
+import { RatePrompt } from '@/features/ratings/rate-prompt';
 import { useWrite } from '@/platform/api';
+import { today } from '@/platform/today';
 import { Card, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -38,6 +42,8 @@ export function MyApplicationCard({ application, job }: { application: Applicati
         </Notice>
       )}
       {reconfirm.error && <Notice tone="bad" message={reconfirm.error.message} />}
+      {isRatable(application.status, job, today()) && <RatePrompt applicationId={id} />}
+      <MessageButton to={{ applicationId: id }} label="Message the hirer" />
       <TransitionButtons application={application} job={job} side="applicant" />
     </Card>
   );

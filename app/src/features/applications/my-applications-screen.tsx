@@ -6,6 +6,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { SplitView, useSelection } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
 import { ApplicationTag } from './status-tag';
 
 const EMPTY = (
@@ -30,6 +31,7 @@ export function MyApplicationsScreen() {
           renderItem={(application) => (
             <JobCard job={application.job} {...itemProps(application.jobId)}>
               <ApplicationTag application={application} />
+              {application.isRatingDue && <Tag tone="warn" icon="star" label="Rate this job" />}
             </JobCard>
           )}
         />

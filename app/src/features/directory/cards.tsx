@@ -1,0 +1,86 @@
+import { credentialType, shortName } from '@treejobs/domain/credentials/catalogue';
+import type { ListedBusiness, ListedWorker } from '@treejobs/domain/directory/contract';
+import { plural } from '@treejobs/domain/text/plural';
+import type { ReactNode } from 'react';
+import { PersonHeading } from '@/features/accounts/person-heading';
+import { BusinessLogo } from '@/features/businesses/business-logo';
+import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import type { IconName } from '@/ui/icon';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Fact } from '@/ui/section';
+import type { SelectableProps } from '@/ui/split-view';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+/** The first few, and how many more there are. */
+function someOf(names: string[], most: number): string {
+  const shown = names.slice(0, most).join(', ');
+  return names.length > most ? `${shown} and ${names.length - most} more` : shown;
+}
+
+interface CardProps extends SelectableProps {
+  found: ListedWorker | ListedBusiness;
+  href: string;
+  icon: IconName;
+  /** What they hold or do. */
+  summary: string;
+  children: ReactNode;
+}
+
+function DirectoryCard({ found, href, icon, summary, isSelected, onPress, children }: CardProps) {
+  const miles = found.distanceMiles;
+  return (
+    <Tappable
+      href={href}
+      onPress={onPress}
+      aria-current={isSelected}
+      style={[useCardStyle(isSelected), { gap: space.md }]}
+    >
+      {children}
+      {summary !== '' && <Fact icon={icon}>{summary}</Fact>}
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Fact icon="pin">{miles === 0 ? 'In your area' : `About ${plural(miles, 'mile')}`}</Fact>
+        <RatingSummaryTag rating={found.rating} />
+      </Row>
+    </Tappable>
+  );
+}
+
+export function WorkerCard({ worker, ...selection }: { worker: ListedWorker } & SelectableProps) {
+  const held = worker.heldTypes.flatMap((id) => credentialType(id) ?? []).map(shortName);
+  return (
+    <DirectoryCard
+      found={worker}
+      href={`/people/${worker.id}`}
+      icon="ticket"
+      summary={someOf(held, 6) || 'Nothing in date'}
+      {...selection}
+    >
+      <PersonHeading person={worker} />
+    </DirectoryCard>
+  );
+}
+
+export function BusinessCard({ business, ...selection }: { business: ListedBusiness } & SelectableProps) {
+  const { id, name, areaText, district, services } = business;
+  return (
+    <DirectoryCard
+      found={business}
+      href={`/businesses/${id}`}
+      icon="axe"
+      summary={someOf(services, 3)}
+      {...selection}
+    >
+      <Row gap="md">
+        <BusinessLogo business={business} />
+        <Column grow>
+          <Text variant="heading">{name}</Text>
+          <Text variant="detail" numberOfLines={2}>
+            {areaText || district}
+          </Text>
+        </Column>
+      </Row>
+    </DirectoryCard>
+  );
+}

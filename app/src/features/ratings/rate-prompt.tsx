@@ -1,0 +1,19 @@
+import { useApiQuery } from '@/platform/api';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Stars } from './stars';
+
+/** For a finished job: the way to rate the other side, or the stars that were given. */
+export function RatePrompt({ applicationId: id }: { applicationId: string }) {
+  const booking = useApiQuery('GET /applications/{id}/rating', { params: { id } }).data;
+  if (!booking) return null;
+  const { given, ratee } = booking;
+  if (!given) return <Button kind="primary" icon="star" label={`Rate ${ratee.name}`} href={`/rate/${id}`} />;
+  return (
+    <Row wrap>
+      <Text variant="label">Your rating</Text>
+      <Stars stars={given.stars} />
+    </Row>
+  );
+}
