@@ -1,7 +1,7 @@
 import { addMonths } from '@treejobs/domain/dates/months';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import { PDF_FILE } from './support/files';
-import { apply, inDays, owner, postJob, subscriber } from './support/people';
+import { apply, freeMember, inDays, owner, postJob, subscriber } from './support/people';
 import { button, chooseFile, DESK, expect, field, link, pick, shown, test } from './support/test';
 
 test('four old tickets go in at once and one is refreshed; a harness is logged and inspected', async ({
@@ -65,6 +65,45 @@ test("a job's minimum cover fails a smaller policy, until the worker raises it",
   await field(page, 'Sum insured').fill('£5,000,000');
   await button(page, 'Save').click();
   await expect(shown(page, 'You hold everything required')).toBeVisible();
+});
+
+test('business credentials follow the permission and the seat', async ({ site, open }) => {
+  const [boss, member] = [await owner(site), await freeMember(site)];
+  const seat = { id: boss.businessId, userId: member.id };
+  const permissions = { postJobs: true, manageApplicants: true, message: true, editCredentials: true };
+  const { id } = await boss.api('POST /businesses/{id}/invitations', {
+    params: seat,
+    body: { email: member.email, permissions },
+  });
+  await member.api('POST /team-invitations/{id}/accept', { params: { id } });
+
+  const page = await open(member, '/business/credentials', DESK);
+  await link(page, 'Add a credential').click();
+  await pick(page, 'Type', 'EL', /^Employers/);
+  await field(page, 'Sum insured').fill('10 million');
+  await field(page, 'Expiry date').fill(toTypedDay(inDays(200)));
+  await chooseFile(page, 'Choose a photo or PDF', PDF_FILE);
+  await expect(button(page, /^Open PDF/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(shown(page, '£10,000,000')).toBeVisible();
+  await expect(link(page, 'Edit')).toBeVisible();
+  expect((await member.api('GET /credentials')).items).toEqual([]);
+
+  const body = { permissions: { editCredentials: false } };
+  await boss.api('PATCH /businesses/{id}/members/{userId}', { params: seat, body });
+  await page.reload();
+  await expect(shown(page, /^Attached\. Seen only by/)).toBeVisible();
+  await expect(link(page, /^(Add|Edit|Renew)$/).or(button(page, /^(Delete|Open PDF)/))).toHaveCount(0);
+  await page.goto('/business/credentials/new');
+  await expect(shown(page, /ask the owner for the "Edit credentials" permission/)).toBeVisible();
+
+  await boss.api('DELETE /businesses/{id}/members/{userId}', { params: seat });
+  await page.goto('/business/credentials');
+  await expect(shown(page, 'No business yet')).toBeVisible();
+
+  await member.api('POST /businesses', { body: { name: 'No Plan Trees' } });
+  await page.reload();
+  await expect(link(page, 'Add')).toHaveAttribute('href', '/plans');
 });
 
 test('CPD is logged, totalled, charted, edited and deleted', async ({ site, open }) => {

@@ -2,17 +2,17 @@ import type { CpdMonth } from '@treejobs/domain/cpd/contract';
 import { formatHours } from '@treejobs/domain/cpd/hours';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { type Colour, radius, space, useColours } from '@/ui/theme';
+import { radius, space, useColours } from '@/ui/theme';
 
 const MONTHS_SHOWN = 12;
 const TALLEST_BAR = 120;
 /** So that ten minutes still shows beside a week's course. */
-const SHORTEST_BAR = 3;
-const SERIES = { training: 'brand', talks: 'warn' } as const;
+const SHORTEST_BAR = 5;
+const BAR_WIDTH = '64%';
 
 /** "Jul 2027". */
 const nameOf = ({ month }: CpdMonth) => formatDay(`${month}-01`).slice(2);
@@ -20,22 +20,20 @@ const nameOf = ({ month }: CpdMonth) => formatDay(`${month}-01`).slice(2);
 /** A bar is too narrow for more than two digits and a point. */
 const roughly = (hours: number) => (hours === 0 ? '' : String(Number(hours.toFixed(hours < 10 ? 1 : 0))));
 
+/** Toolbox talks are outlined and training is solid, so that neither depends on seeing colour. */
+function Block({ isTalk, ...size }: { isTalk?: boolean } & Pick<ViewStyle, 'width' | 'height'>) {
+  const { brand, brandTint } = useColours();
+  return (
+    <View style={[styles.block, size, { borderColor: brand, backgroundColor: isTalk ? brandTint : brand }]} />
+  );
+}
+
 function Bar({ month, mostHours }: { month: CpdMonth; mostHours: number }) {
   const colours = useColours();
   const { hours, toolboxTalkHours } = month;
   const talks = toolboxTalkHours > 0 ? `, with ${formatHours(toolboxTalkHours)} of toolbox talks` : '';
-  const part = (partHours: number, colour: Colour) =>
-    partHours > 0 && (
-      <View
-        style={[
-          styles.part,
-          {
-            backgroundColor: colours[colour],
-            height: Math.max(SHORTEST_BAR, (partHours / mostHours) * TALLEST_BAR),
-          },
-        ]}
-      />
-    );
+  const heightOf = (partHours: number) => Math.max(SHORTEST_BAR, (partHours / mostHours) * TALLEST_BAR);
+  const trainingHours = hours - toolboxTalkHours;
   return (
     <Column
       grow
@@ -48,8 +46,8 @@ function Bar({ month, mostHours }: { month: CpdMonth; mostHours: number }) {
         <Text variant="tab" numberOfLines={1} maxFontSizeMultiplier={1}>
           {roughly(hours)}
         </Text>
-        {part(toolboxTalkHours, SERIES.talks)}
-        {part(hours - toolboxTalkHours, SERIES.training)}
+        {toolboxTalkHours > 0 && <Block isTalk width={BAR_WIDTH} height={heightOf(toolboxTalkHours)} />}
+        {trainingHours > 0 && <Block width={BAR_WIDTH} height={heightOf(trainingHours)} />}
       </View>
       <Text variant="tab" colour="inkSoft" style={styles.centred}>
         {nameOf(month).charAt(0)}
@@ -58,10 +56,10 @@ function Bar({ month, mostHours }: { month: CpdMonth; mostHours: number }) {
   );
 }
 
-function Key({ colour, label }: { colour: Colour; label: string }) {
+function Key({ label, isTalk }: { label: string; isTalk?: boolean }) {
   return (
     <Row gap="xs">
-      <View style={[styles.swatch, { backgroundColor: useColours()[colour] }]} />
+      <Block isTalk={isTalk} width={space.md} height={space.md} />
       <Text variant="detail">{label}</Text>
     </Row>
   );
@@ -86,7 +84,8 @@ export function MonthChart({ months }: { months: CpdMonth[] }) {
         </Column>
         <IconButton
           label="Earlier year"
-          icon="back"
+          icon="forward"
+          style={styles.mirrored}
           disabled={end <= MONTHS_SHOWN}
           onPress={() => setEnd(end - MONTHS_SHOWN)}
         />
@@ -103,8 +102,8 @@ export function MonthChart({ months }: { months: CpdMonth[] }) {
         ))}
       </Row>
       <Row wrap gap="lg">
-        <Key colour={SERIES.training} label="Training" />
-        <Key colour={SERIES.talks} label="Toolbox talks, on top" />
+        <Key label="Training" />
+        <Key isTalk label="Toolbox talks" />
       </Row>
     </Card>
   );
@@ -118,7 +117,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderBottomWidth: 1,
   },
-  part: { width: '64%', borderRadius: radius.sm / 2 },
-  swatch: { width: space.md, height: space.md, borderRadius: radius.sm / 2 },
+  block: { borderWidth: 1, borderRadius: radius.sm / 2 },
+  mirrored: { transform: [{ scaleX: -1 }] },
   centred: { textAlign: 'center' },
 });

@@ -6,7 +6,7 @@ import { MonthChart } from './month-chart';
 
 function Total({ label, hours }: { label: string; hours: number }) {
   return (
-    <Card accessible gap="xs" style={{ flexGrow: 1, flexBasis: 130 }}>
+    <Card accessible gap="xs" style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Text variant="detail">{label}</Text>
       <Text variant="title">{formatHours(hours)}</Text>
     </Card>

@@ -64,6 +64,21 @@ export function RequirementList({ requirements, isMine }: Props) {
   );
 }
 
+/** What a job asks for, as its own hirer reads it. */
+export function AskedRequirements({ requirements }: Pick<Props, 'requirements'>) {
+  return (
+    <RowGroup>
+      {requirements.map(({ type, label, minSumPence }) => (
+        <ListRow
+          key={type}
+          title={label}
+          details={[minSumPence !== null && `At least ${formatCover(minSumPence)}`]}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 /** The worker's side of the badge. */
 export function HeldTag({ compliance: { ok, requirements } }: { compliance: Compliance }) {
   if (requirements.length === 0) return null;

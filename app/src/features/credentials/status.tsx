@@ -42,7 +42,7 @@ export function describeDates({ expiresOn, lolerDueOn, refresherDueOn }: Credent
     ...(expiresOn ? [describeDeadline(expiresOn, 'Expires', 'Expired')] : []),
     ...(lolerDueOn ? [describeDeadline(lolerDueOn, 'LOLER due', 'LOLER was due')] : []),
     ...(refresherDueOn
-      ? [describeDeadline(refresherDueOn, 'Refresh by', 'Still valid. Refresher advised from')]
+      ? [describeDeadline(refresherDueOn, 'Next refresher', 'Still valid. Refresher due since')]
       : []),
   ];
   return lines.length > 0 ? lines : ['No expiry date'];

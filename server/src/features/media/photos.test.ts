@@ -5,7 +5,7 @@ import { serverForFile } from '../../testing/test-server';
 import { download, PDF, picture, upload } from '../../testing/uploads';
 import { mediaIdOf } from './attach';
 import { mediaPath } from './files';
-import { deletePhotos, ownPhotoIds } from './photos';
+import { deletePhotos, ownPhotoIds, PHOTO_COLUMNS } from './photos';
 
 const server = serverForFile();
 const photoBy = async (member: Member) =>
@@ -23,6 +23,14 @@ test("a record takes its author's photos and those that it already has, in order
   for (const url of [theirs, scan, scan.replace('scans', 'photos'), mediaIdOf(mine), '']) {
     await expect(check([mine, url])).rejects.toMatchObject({ extras: { errors: [{ field: 'photoUrls' }] } });
   }
+});
+
+test('every column that holds a photo is checked before one is deleted', async () => {
+  const tables = await server.services.db.introspection.getTables();
+  const holders = tables.flatMap(({ name, columns }) =>
+    columns.flatMap((column) => (/(photo|logo)Id$/i.test(column.name) ? [[name, column.name]] : [])),
+  );
+  expect([...PHOTO_COLUMNS].sort()).toEqual(holders.sort());
 });
 
 test('deleting removes the files of a photo that nothing shows, and keeps the rest', async () => {

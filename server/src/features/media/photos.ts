@@ -31,11 +31,12 @@ export async function ownPhotoIds(
 }
 
 /** Every column that holds a photo. One upload may be on several records at once. */
-const PHOTO_COLUMNS = [
+export const PHOTO_COLUMNS = [
   ['users', 'photoId'],
   ['businesses', 'logoId'],
   ['listingPhotos', 'photoId'],
   ['postPhotos', 'photoId'],
+  ['messagePhotos', 'photoId'],
 ] as const;
 
 /** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */
