@@ -54,6 +54,8 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
   const running = await startServer(config, { clock: createClock(() => now), log, print() {} }).catch(
     (error: unknown) => removeFolder().then(() => Promise.reject(error)),
   );
+  // The day's jobs start with the server, and must not meet a test's records half made.
+  await running.drainTasks();
   return {
     ...running,
     logged,

@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type ApiClient, UnreachableError } from '@treejobs/domain/api/client';
 import { atom } from 'jotai';
+import { push } from '@/platform/push';
 import { setToken, useApi, useSession } from '@/platform/session';
 import { confirm } from '@/ui/confirm';
 
@@ -14,6 +16,18 @@ export async function signIn(api: ApiClient, { email, password }: { email: strin
   setToken(token);
 }
 
+/** With no signal it waits for one. If the app closes first, the session ends by going unused. */
+function endSession(api: ApiClient): void {
+  void api('POST /auth/sign-out').catch((error: unknown) => {
+    if (!(error instanceof UnreachableError)) return;
+    const stopWaiting = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) return;
+      stopWaiting();
+      endSession(api);
+    });
+  });
+}
+
 export function useSignOut() {
   const store = useSession()?.store;
   const api = useApi();
@@ -21,8 +35,9 @@ export function useSignOut() {
     const message =
       'Drafts, unsent messages and everything kept for offline use will be removed from this device.';
     if (!(await confirm({ title: 'Sign out?', message, yes: 'Sign out', no: 'Stay signed in' }))) return;
-    // With no signal the token is still dropped here, and its session ends by going unused.
-    void api('POST /auth/sign-out').catch(() => undefined);
+    endSession(api);
+    // The server can't be told with no signal, so the device stops listening as well.
+    void push.unsubscribe().catch(() => undefined);
     setToken(null);
     store?.wipe();
   };

@@ -3,5 +3,5 @@ import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
 export function notificationRelations(_services: Services): Relations<NotificationRelation> {
-  return {}; // UNWRITTEN
+  return {};
 }

@@ -1,4 +1,4 @@
-import { createECDH } from 'node:crypto';
+import { createECDH, ECDH } from 'node:crypto';
 import type { PushSubscription } from 'web-push';
 import type { Services } from '../../services';
 import type { Config } from '../config';
@@ -7,9 +7,11 @@ import { PermanentFailure } from '../tasks/runner';
 import { isLoopback } from '../this-machine';
 import { DeviceGone, PUSH_LIFE_SECONDS, PUSH_TIMEOUT_MS, type Push } from './push';
 
+const CURVE = 'prime256v1';
+
 /** Derived from the signing key, so every server has the same pair for as long as sessions last. */
 export function vapidKeys({ webPush }: Keys) {
-  const pair = createECDH('prime256v1');
+  const pair = createECDH(CURVE);
   pair.setPrivateKey(webPush);
   return {
     publicKey: pair.getPublicKey('base64url'),
@@ -26,6 +28,17 @@ export function isPushService({ webPushHosts }: Pick<Config, 'webPushHosts'>, en
     listed.startsWith('*.') ? host.endsWith(listed.slice(1)) : host === listed,
   );
   return isSecure && isListed && !username && !password;
+}
+
+/** The public key must be a point on the curve, or no push could ever be encrypted for it. */
+export function areUsableKeys({ p256dh, auth }: PushSubscription['keys']): boolean {
+  if (!/^[\w-]{87}=?$/.test(p256dh) || !/^[\w-]{22}(==)?$/.test(auth)) return false;
+  try {
+    ECDH.convertKey(p256dh, CURVE, 'base64url');
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function toFailure(status: number): Error {

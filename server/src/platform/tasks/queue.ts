@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
 import type { Push } from '../push/push';
+import type { DailyJob } from './daily';
 
 /** Each kind of background work, with what it is given. */
 export interface TaskPayloads {
   mail: { to: string; subject: string; text: string };
   sealedMail: { sealed: string };
+  daily: { job: DailyJob };
   notificationMail: { notificationId: string };
   push: { deviceId: string; push: Push; resends?: number };
   pushReceipt: TaskPayloads['push'] & { ticketId: string };

@@ -41,6 +41,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('createdAt', 'bigint', required)
     .execute();
 
+  await db.schema
+    .createTable('reminders')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('credentialId', 'text', partOf('credentials'))
+    .addColumn('field', 'text', required)
+    .addColumn('dueOn', 'text', required)
+    .addColumn('daysBefore', 'integer', required)
+    .addUniqueConstraint('remindersOnce', ['credentialId', 'field', 'dueOn', 'daysBefore'])
+    .execute();
+
   await db.schema.createTable('dailyRuns').addColumn('day', 'text', primaryKey).execute();
   await db.schema.createIndex('credentialsByExpiry').on('credentials').column('expiresOn').execute();
   await db.schema.createIndex('credentialsByLolerDate').on('credentials').column('lolerDueOn').execute();

@@ -1,5 +1,6 @@
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Topic } from '@treejobs/domain/notifications/topics';
+import type { RemindedDate } from '@treejobs/domain/reminders/due';
 import type { Flag, Instant } from '../columns';
 
 export interface NotificationTables {
@@ -28,6 +29,14 @@ export interface NotificationTables {
     p256dh: string | null;
     auth: string | null;
     createdAt: Instant;
+  };
+  /** The warnings that have gone out. A changed date matches none of them, and so starts afresh. */
+  reminders: {
+    id: string;
+    credentialId: string;
+    field: RemindedDate;
+    dueOn: CalendarDay;
+    daysBefore: number;
   };
   /** The days whose daily jobs have been queued. */
   dailyRuns: { day: CalendarDay };

@@ -1,0 +1,12 @@
+import type { Topic } from '@treejobs/domain/notifications/topics';
+import type { IconName } from '@/ui/icon';
+
+export const TOPIC_DETAILS: Record<Topic, { icon: IconName; covers: string }> = {
+  applicationStatus: { icon: 'applications', covers: 'Shortlisted, accepted, or a job has changed' },
+  applicants: { icon: 'posts', covers: 'Someone applies to your jobs, or pulls out' },
+  messages: { icon: 'messages', covers: 'New chat messages' },
+  reminders: { icon: 'clock', covers: '30 and 7 days before an expiry or LOLER date' },
+  team: { icon: 'people', covers: 'Invitations and changes to the team' },
+  ratings: { icon: 'star', covers: 'A rating to give, or one about you' },
+  connections: { icon: 'connect', covers: 'Someone connects with you' },
+};

@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { Notification } from '@treejobs/domain/notifications/contract';
+import { DAY_MS, toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import type { Services } from '../../services';
+
+const KEPT_MS = 180 * DAY_MS;
+const MAX_UNREAD_HREFS = 100;
+
+export async function listInbox(db: Db, userId: string, query: PageQuery): Promise<Page<Notification>> {
+  const rows = await db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .$call(pagedByCreation('notifications', 'desc', query))
+    .execute();
+  const { items, nextCursor } = toPage(rows, query.limit, ({ createdAt }) => createdAt);
+  return {
+    items: items.map((row) => ({ ...row, isRead: row.readAt !== null, createdAt: toIso(row.createdAt) })),
+    nextCursor,
+  };
+}
+
+export async function summariseUnread(db: Db, userId: string) {
+  const unread = db.selectFrom('notifications').where('userId', '=', userId).where('readAt', 'is', null);
+  const { count } = await unread
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  const latest =
+    count > 0
+      ? await unread.select('href').orderBy('createdAt', 'desc').limit(MAX_UNREAD_HREFS).execute()
+      : [];
+  return { count, hrefs: [...new Set(latest.map(({ href }) => href))] };
+}
+
+export async function markRead(
+  { db, clock, live }: Pick<Services, 'db' | 'clock' | 'live'>,
+  userId: string,
+  href: string | undefined,
+): Promise<void> {
+  const unread = db
+    .updateTable('notifications')
+    .set({ readAt: clock.now() })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null);
+  const { numUpdatedRows } = await (href ? unread.where('href', '=', href) : unread).executeTakeFirst();
+  // For the badge on their other devices.
+  if (numUpdatedRows > 0) live.publish(db, [userId], { type: 'refresh' });
+}
+
+export async function sweepInbox({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('createdAt', '<', clock.now() - KEPT_MS)
+    .execute();
+}

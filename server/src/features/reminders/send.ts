@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { addDays, type CalendarDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import {
+  FIRST_WARNING_DAYS,
+  LATEST_DAYS_AFTER,
+  REMINDED_DATES,
+  type RemindedDate,
+  warningReached,
+} from '@treejobs/domain/reminders/due';
+import type { Db } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { credentialsOf } from '../credentials/queries';
+import { membersWith } from '../notifications/members-with';
+import { type NotifyNeeds, notify } from '../notifications/notify';
+import { reminderNotice } from './wording';
+
+/** The warning that some of one owner's records have reached together. */
+interface Warning {
+  ownerId: string;
+  dueOn: CalendarDay;
+  daysBefore: number;
+  credentialIds: string[];
+}
+
+async function unsentWarnings(db: Db, field: RemindedDate, today: CalendarDay): Promise<Warning[]> {
+  const near = await db
+    .selectFrom('credentials')
+    .select(({ ref, selectFrom }) => [
+      'id',
+      'ownerId',
+      'createdAt',
+      ref(field).$notNull().as('dueOn'),
+      selectFrom('reminders')
+        .select(({ fn }) => fn.min('daysBefore').as('days'))
+        .whereRef('credentialId', '=', 'credentials.id')
+        .where('field', '=', field)
+        .whereRef('reminders.dueOn', '=', `credentials.${field}`)
+        .as('lastSent'),
+    ])
+    .where(field, '>=', addDays(today, -LATEST_DAYS_AFTER))
+    .where(field, '<=', addDays(today, FIRST_WARNING_DAYS))
+    .execute();
+
+  const warnings = new Map<string, Warning>();
+  for (const { id, ownerId, createdAt, dueOn, lastSent } of near) {
+    const daysBefore = warningReached(dueOn, londonDay(createdAt), today);
+    if (daysBefore === undefined || daysBefore === lastSent) continue;
+    const key = `${ownerId} ${dueOn}`;
+    const warning = warnings.get(key) ?? { ownerId, dueOn, daysBefore, credentialIds: [] };
+    warning.credentialIds.push(id);
+    warnings.set(key, warning);
+  }
+  return [...warnings.values()];
+}
+
+/** Answers the records that this call was first to warn of. */
+async function claim(db: Db, credentials: Credential[], field: RemindedDate, { dueOn, daysBefore }: Warning) {
+  if (credentials.length === 0) return [];
+  const claimed = await db
+    .insertInto('reminders')
+    .values(credentials.map(({ id }) => ({ id: randomUUID(), credentialId: id, field, dueOn, daysBefore })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('credentialId')
+    .execute();
+  return credentials.filter(({ id }) => claimed.some(({ credentialId }) => credentialId === id));
+}
+
+async function send(services: NotifyNeeds, field: RemindedDate, warning: Warning, today: CalendarDay) {
+  const { db } = services;
+  const { ownerId, dueOn, credentialIds } = warning;
+  // Read again, since a long run leaves time for an edit or a renewal.
+  const current = (await credentialsOf(db, [ownerId], today))
+    .get(ownerId)
+    ?.filter((one) => credentialIds.includes(one.id) && one[field] === dueOn && !one.isReplaced);
+  const [first, ...others] = await claim(db, current ?? [], field, warning);
+  if (!first) return;
+  const readers =
+    first.ownerKind === 'business' ? await membersWith(db, ownerId, 'editCredentials') : [ownerId];
+  await notify(services, readers, reminderNotice([first, ...others], field, dueOn, today));
+}
+
+/** Each reminder commits with the row that records it, so a crash or a second server repeats none. */
+export async function sendDueReminders(services: NotifyNeeds): Promise<void> {
+  const today = services.clock.today();
+  for (const field of REMINDED_DATES) {
+    for (const warning of await unsentWarnings(services.db, field, today)) {
+      await inTransaction(services, (inside) => send(inside, field, warning, today));
+      // SQLite answers without yielding, so requests would otherwise wait for the whole run.
+      await setImmediate();
+    }
+  }
+}
