@@ -74,6 +74,5 @@ export async function startExpoMock() {
     sentTo: (token: string) => [...byTicket.values()].filter(({ to }) => to === token),
     fail: (token: string, fault: Fault) => void faults.set(token, fault),
     mend: (token: string) => void faults.delete(token),
-    stop: () => void server.close(),
   };
 }

@@ -1,6 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useApiQuery, useWrite } from '@/platform/api';
 
 const useUnread = () => useApiQuery('GET /notifications/unread', {}, { isSaved: true });
@@ -14,12 +14,10 @@ export const useMarkRead = () =>
 /** Seeing a screen reads what was sent about it, whether a push, an email or the tabs led there. */
 export function useReadOnArrival(): void {
   const pathname = usePathname();
-  const { data, dataUpdatedAt } = useUnread();
+  const isInUse = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const { mutate: markRead } = useMarkRead();
-  const inView = data?.hrefs.find((href) => href.split('?')[0] === pathname);
-
-  // biome-ignore lint/correctness/useExhaustiveDependencies: coming back to the app refetches, which is the time to look again
+  const inView = useUnread().data?.hrefs.find((href) => href.split('?')[0] === pathname);
   useEffect(() => {
-    if (inView && AppState.currentState !== 'background') markRead(inView);
-  }, [inView, markRead, dataUpdatedAt]);
+    if (inView && isInUse) markRead(inView);
+  }, [inView, isInUse, markRead]);
 }
