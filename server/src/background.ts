@@ -2,6 +2,7 @@ import { sweepAccounts } from './features/accounts/sweep';
 import { notificationMailTask } from './features/notifications/email';
 import { sweepInbox } from './features/notifications/inbox';
 import { pushTasks } from './features/notifications/push-tasks';
+import { offerDueRatings } from './features/ratings/offer';
 import { sendDueReminders } from './features/reminders/send';
 import { HOUR_MS, MINUTE_MS } from './platform/clock';
 import { mailSender, mailTasks } from './platform/mail/tasks';
@@ -14,6 +15,7 @@ const SCHEDULE_CHECK_MS = 5 * MINUTE_MS;
 /** Like any task, each may run twice. */
 const DAILY: Record<DailyJob, (services: Services) => Promise<void>> = {
   reminders: sendDueReminders,
+  ratings: offerDueRatings,
   inboxSweep: sweepInbox,
 };
 

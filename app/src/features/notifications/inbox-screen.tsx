@@ -80,16 +80,15 @@ export function InboxScreen() {
         />
       }
     >
-      <Column grow style={{ width: '100%', maxWidth: 720, alignSelf: 'center' }}>
-        <PagedList
-          query={query}
-          header={isPrompting || unread > 0 ? header : undefined}
-          empty={EMPTY}
-          renderItem={(notification) => (
-            <NotificationRow notification={notification} onRead={() => markRead(notification.href)} />
-          )}
-        />
-      </Column>
+      <PagedList
+        isReadingWidth
+        query={query}
+        header={isPrompting || unread > 0 ? header : undefined}
+        empty={EMPTY}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} onRead={() => markRead(notification.href)} />
+        )}
+      />
     </Screen>
   );
 }

@@ -55,9 +55,9 @@ export async function sendWebPush(
   if (!isPushService(config, subscription.endpoint)) {
     throw new DeviceGone("The browser's push service is no longer in TREEJOBS_WEB_PUSH_HOSTS");
   }
-  const { default: webPush } = await import('web-push');
+  const { generateRequestDetails } = await import('web-push');
   const subject = `mailto:${/[^\s<>]+@[^\s<>]+/.exec(config.mailFrom)?.[0]}`;
-  const { headers, body } = webPush.generateRequestDetails(subscription, JSON.stringify(push), {
+  const { headers, body } = generateRequestDetails(subscription, JSON.stringify(push), {
     vapidDetails: { subject, ...vapidKeys(keys) },
     TTL: PUSH_LIFE_SECONDS,
     urgency: 'high',
