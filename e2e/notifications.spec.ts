@@ -96,10 +96,10 @@ test('a browser turns push on, shows one and opens its screen, and gets no more 
     { endpoint: browser.address, keys: browser.keys },
   );
   await page.goto('/notifications');
-  await expect(button(page, 'Turn on push')).toBeVisible();
+  await expect(button(page, 'Turn on')).toBeVisible();
   await context.grantPermissions(['notifications']);
-  await button(page, 'Turn on push').click();
-  await expect(shown(page, 'Hear as it happens')).toHaveCount(0);
+  await button(page, 'Turn on').click();
+  await expect(shown(page, 'Push notifications')).toHaveCount(0);
 
   await setStatus('shortlisted');
   await expect.poll(() => browser.received.length).toBe(1);

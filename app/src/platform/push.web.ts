@@ -1,9 +1,18 @@
 import type { Push } from './push';
 
+const WORKER_WAIT_MS = 30_000;
+
 const PERMISSIONS = { default: 'unasked', denied: 'blocked', granted: 'granted' } as const;
 
 /** Not over plain HTTP, nor on an iPhone until the site is on its Home Screen. */
 const isSupported = () => 'serviceWorker' in navigator && 'PushManager' in window && 'Notification' in window;
+
+/** `ready` never settles where the worker could not be installed. */
+const readyWorker = () =>
+  new Promise<ServiceWorkerRegistration>((resolve, reject) => {
+    setTimeout(reject, WORKER_WAIT_MS, new Error('No service worker is running'));
+    void navigator.serviceWorker.ready.then(resolve);
+  });
 
 function bytesOf(base64url: string): Uint8Array<ArrayBuffer> {
   return Uint8Array.from(atob(base64url.replaceAll('-', '+').replaceAll('_', '/')), (byte) =>
@@ -20,7 +29,7 @@ export const push: Push = {
 
   async subscribe(fetchWebPushKey) {
     const applicationServerKey = bytesOf(await fetchWebPushKey());
-    const { pushManager } = await navigator.serviceWorker.ready;
+    const { pushManager } = await readyWorker();
     // A browser refuses to subscribe while it holds a subscription under another key.
     const earlier = await pushManager.getSubscription();
     const earlierKey = new Uint8Array(earlier?.options.applicationServerKey ?? new ArrayBuffer(0));
@@ -34,8 +43,8 @@ export const push: Push = {
   },
 
   async unsubscribe() {
-    if (!isSupported()) return;
-    const worker = await navigator.serviceWorker.ready;
+    const worker = isSupported() && (await navigator.serviceWorker.getRegistration());
+    if (!worker) return;
     await (await worker.pushManager.getSubscription())?.unsubscribe();
     for (const shown of await worker.getNotifications()) shown.close();
   },

@@ -36,10 +36,10 @@ export function PushPrompt({ children }: { children?: ReactNode }) {
         <Notice
           tone="info"
           icon="bell"
-          title="Hear as it happens"
-          message="Get a push when an application moves, a message comes or a ticket is running out."
+          title="Push notifications"
+          message="Hear at once when an application moves, a message comes or a ticket is running out."
         >
-          <TurnOn label="Turn on push" />
+          <TurnOn label="Turn on" />
           {children}
         </Notice>
       );

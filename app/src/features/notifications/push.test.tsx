@@ -37,7 +37,7 @@ test('a tap that starts the app opens its screen, and so does a later one', asyn
 test("permission is asked for only on a tap, and then the phone's token goes to the server", async () => {
   await signInAs('Climber');
   openApp('/notifications/settings');
-  const turnOn = await screen.findByRole('button', { name: 'Turn on push' });
+  const turnOn = await screen.findByRole('button', { name: 'Turn on' });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
