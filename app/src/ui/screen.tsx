@@ -11,7 +11,7 @@ import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 import { space, TARGET, useColours, useIsWide } from './theme';
 
-const READING_WIDTH = 720;
+export const READING_WIDTH = 720;
 
 /** Someone who arrived by a link has no screen behind them, so each screen names its parent. */
 export function goBack(parent: string): void {
@@ -37,6 +37,8 @@ function OfflineBanner() {
 
 interface Props {
   title: string;
+  /** One short line under the title. */
+  subtitle?: string;
   /** Where Back leads when there is no history. Tabs have none. */
   parent?: string;
   /** For a step inside one screen, in place of `parent`. */
@@ -48,7 +50,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, parent, onBack, action, toolbar, children }: Props) {
+export function Screen({ title, subtitle, parent, onBack, action, toolbar, children }: Props) {
   const colours = useColours();
   const isWide = useIsWide();
   const { top, left, right } = useSafeAreaInsets();
@@ -65,15 +67,21 @@ export function Screen({ title, parent, onBack, action, toolbar, children }: Pro
       <Column gap="sm" style={[styles.header, paint, { paddingTop: top + space.sm }]}>
         <Row gap="xs" style={styles.titleRow}>
           {back && <IconButton label="Back" icon="back" colour={ink} onPress={back} style={styles.back} />}
-          <Text
-            variant={back && !isWide ? 'heading' : 'title'}
-            level={1}
-            colour={ink}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
+          <Column grow>
+            <Text
+              variant={back && !isWide ? 'heading' : 'title'}
+              level={1}
+              colour={ink}
+              numberOfLines={subtitle ? 1 : 2}
+            >
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="detail" colour={isWide ? 'inkSoft' : 'onCanopySoft'} numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
           {action}
         </Row>
         {toolbar}

@@ -60,7 +60,6 @@ const ThreadSummary = type({
 export type ThreadSummary = typeof ThreadSummary.infer;
 
 const Thread = ThreadSummary.merge({
-  readSeq: 'number',
   /** What the caller's next message will quote. */
   topic: Topic.or('null'),
   /** Why the caller's plan stops them from writing here. */

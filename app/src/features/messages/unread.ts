@@ -1,1 +1,4 @@
-export const useUnreadMessages = (): number => 0; // UNWRITTEN
+import { useApiQuery } from '@/platform/api';
+
+export const useUnreadMessages = (): number =>
+  useApiQuery('GET /threads/unread', {}, { isSaved: true }).data?.count ?? 0;

@@ -100,9 +100,10 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
       disconnect();
       outbox.stop();
     },
-    send(message: Outgoing) {
+    /** False when the device had no room to save it. */
+    send(message: Outgoing): boolean {
       reporter.finish();
-      outbox.send(message);
+      return outbox.send(message);
     },
     retry: outbox.send,
     discard: outbox.forget,

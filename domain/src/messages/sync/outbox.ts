@@ -27,7 +27,8 @@ export type Unsent = Queued & { status: 'sending' | 'failed' };
 export interface OutboxStore {
   keys(start: string): string[];
   read<Value>(key: string): Value | undefined;
-  write(key: string, value: unknown): void;
+  /** False when the device has no room. */
+  write(key: string, value: unknown): boolean;
   remove(key: string): void;
 }
 
@@ -124,11 +125,13 @@ export function createOutbox({ api, store, onSent, onChange }: Options) {
   }
 
   /** Also how a failed message is retried: it goes to the back, with the same id and another 30 seconds. */
-  function send({ id, threadId, text, photoUrls, replyTo }: Outgoing): void {
+  function send({ id, threadId, text, photoUrls, replyTo }: Outgoing): boolean {
     const queuedAt = Date.now();
     const position = Math.max(queuedAt, (unsent.at(-1)?.position ?? 0) + 1);
-    store.write(PREFIX + id, { id, threadId, text, photoUrls, replyTo, queuedAt, position } satisfies Queued);
+    const queued: Queued = { id, threadId, text, photoUrls, replyTo, queuedAt, position };
+    const isSaved = store.write(PREFIX + id, queued);
     review();
+    return isSaved;
   }
 
   return {

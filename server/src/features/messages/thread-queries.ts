@@ -29,7 +29,7 @@ function markedThreads(db: Db, caller: Caller) {
 export function threadsOf(db: Db, caller: Caller) {
   return markedThreads(db, caller)
     .selectAll('threads')
-    .select([READ_SEQ.as('readSeq'), 'mark.nextTopic', unreadCount(caller.id).as('unreadCount')]);
+    .select(['mark.nextTopic', unreadCount(caller.id).as('unreadCount')]);
 }
 
 export function countUnread(db: Db, caller: Caller): Promise<{ count: number }> {

@@ -89,7 +89,6 @@ export async function viewThread(services: Needs, caller: Caller, id: string): P
     .executeTakeFirstOrThrow(notFound);
   return {
     ...(await summaries(services, caller, [row]))(row),
-    readSeq: row.readSeq,
     topic: row.nextTopic && JSON.parse(row.nextTopic),
     lockedBecause: await lockedBecause(services, caller, row),
   };

@@ -1,0 +1,140 @@
+import { quoteOf } from '@treejobs/domain/messages/quote';
+import type { Outgoing, Unsent } from '@treejobs/domain/messages/sync/outbox';
+import { StyleSheet, View } from 'react-native';
+import { PhotoGrid } from '@/features/media/photo-grid';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { LinkedText } from '@/ui/linked-text';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { radius, space, TARGET, useColours } from '@/ui/theme';
+import { type Entry, instantOf } from './entries';
+import { ReplyQuote, TopicCard } from './quotes';
+import { useChat } from './use-chat';
+
+const MAX_WIDTH = 480;
+const PHOTO_WIDTH = 300;
+
+const STATUSES = {
+  sending: { label: 'Sending', icon: 'clock', colour: 'inkSoft' },
+  sent: { label: 'Sent', icon: 'check', colour: 'inkSoft' },
+  failed: { label: 'Failed', icon: 'alert', colour: 'bad' },
+} as const;
+
+const clockTime = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/London',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+function Status({ status }: { status: keyof typeof STATUSES }) {
+  const { label, icon, colour } = STATUSES[status];
+  return (
+    <Row gap="xs" role={status === 'failed' ? 'alert' : undefined}>
+      <Icon name={icon} size={14} colour={colour} />
+      <Text variant="tab" colour={colour}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+function Remedies({ message }: { message: Unsent }) {
+  const chat = useChat();
+  async function discard() {
+    const question = { title: 'Delete this message?', message: 'It will be removed from this device.' };
+    if (await confirm({ ...question, yes: 'Delete', no: 'Keep it' })) chat.discard(message.id);
+  }
+  return (
+    <Column gap="xs" style={styles.remedies}>
+      {message.refusal && (
+        <Text variant="detail" colour="bad">
+          {message.refusal}
+        </Text>
+      )}
+      <Row>
+        <Button kind="quiet" label="Delete" onPress={discard} />
+        <Button icon="renew" label="Retry" onPress={() => chat.retry(message)} />
+      </Row>
+    </Column>
+  );
+}
+
+export type OnReply = (quote: Outgoing['replyTo']) => void;
+
+export function Bubble({ entry, onReply }: { entry: Entry; onReply: OnReply | undefined }) {
+  const { message, isOurs, day, writer, isLatestSent } = entry;
+  const { brandTint, surface, line, bad } = useColours();
+  const quote = message.status === 'sent' && { id: message.id, ...quoteOf(message) };
+  const paint = {
+    backgroundColor: isOurs ? brandTint : surface,
+    borderColor: message.status === 'failed' ? bad : line,
+    ...(message.photoUrls.length > 0 && { width: PHOTO_WIDTH }),
+  };
+  return (
+    <View style={styles.entry}>
+      {day && (
+        <Text variant="label" colour="inkSoft" style={styles.day}>
+          {day}
+        </Text>
+      )}
+      <View style={{ flexDirection: isOurs ? 'row-reverse' : 'row' }}>
+        <Column
+          role="group"
+          aria-label={message.status === 'sent' ? `From ${message.senderName}` : 'Not sent yet'}
+          gap="xs"
+          style={[styles.bubble, isOurs ? styles.ours : styles.theirs, paint]}
+        >
+          {writer && (
+            <Text variant="label" colour="brand">
+              {writer}
+            </Text>
+          )}
+          {message.status === 'sent' && message.topic && <TopicCard topic={message.topic} />}
+          {message.replyTo && <ReplyQuote quote={message.replyTo} />}
+          <PhotoGrid urls={message.photoUrls} />
+          {message.text !== '' && <LinkedText selectable text={message.text} />}
+          <Row style={styles.footnote}>
+            <Text variant="tab" colour="inkSoft">
+              {clockTime.format(instantOf(message))}
+            </Text>
+            {(isLatestSent || message.status !== 'sent') && <Status status={message.status} />}
+          </Row>
+        </Column>
+        {quote && onReply ? (
+          <Tappable
+            aria-label={`Reply to: ${quote.text}`}
+            onPress={() => onReply(quote)}
+            style={styles.reply}
+          >
+            <Icon name="reply" size={18} colour="control" />
+          </Tappable>
+        ) : (
+          <View style={styles.margin} />
+        )}
+      </View>
+      {message.status === 'failed' && <Remedies message={message} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingVertical: space.xs },
+  day: { textAlign: 'center', paddingTop: space.sm, paddingBottom: space.md },
+  bubble: {
+    flexShrink: 1,
+    maxWidth: MAX_WIDTH,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+  },
+  ours: { borderBottomRightRadius: space.xs },
+  theirs: { borderBottomLeftRadius: space.xs },
+  footnote: { justifyContent: 'flex-end', marginTop: -space.xs / 2 },
+  reply: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  margin: { width: TARGET },
+  remedies: { alignItems: 'flex-end', marginTop: space.xs },
+});

@@ -1,0 +1,46 @@
+import { addDays, type CalendarDay, formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Message, Thread } from '@treejobs/domain/messages/contract';
+import type { Unsent } from '@treejobs/domain/messages/sync/outbox';
+
+/** A bubble, with what its neighbours decide about how it is drawn. */
+export interface Entry {
+  message: Message | Unsent;
+  /** Written by this person, or by a colleague in a shared thread. */
+  isOurs: boolean;
+  /** Set on the first message of a day. */
+  day?: string;
+  /** Set where a business's thread passes to a different writer. */
+  writer?: string;
+  isLatestSent: boolean;
+}
+
+export const instantOf = (message: Message | Unsent) =>
+  message.status === 'sent' ? Date.parse(message.sentAt) : message.queuedAt;
+
+function nameDay(day: CalendarDay, today: CalendarDay): string {
+  if (day === today) return 'Today';
+  return day === addDays(today, -1) ? 'Yesterday' : formatDay(day, today);
+}
+
+export function toEntries(
+  messages: (Message | Unsent)[],
+  { isShared, otherId, myId, today }: Pick<Thread, 'isShared'> & Record<'otherId' | 'myId' | 'today', string>,
+): Entry[] {
+  const latestSent = messages.findLast((message) => message.status === 'sent' && message.senderId === myId);
+  let previous: { day?: CalendarDay; senderId?: string } = {};
+  return messages.map((message) => {
+    const { senderId, senderName } = message.status === 'sent' ? message : { senderId: myId, senderName: '' };
+    const day = londonDay(instantOf(message));
+    const isNewDay = day !== previous.day;
+    const needsNaming =
+      senderId !== myId && senderId !== otherId && (isNewDay || senderId !== previous.senderId);
+    previous = { day, senderId };
+    return {
+      message,
+      isOurs: isShared ? senderId !== otherId : senderId === myId,
+      day: isNewDay ? nameDay(day, today) : undefined,
+      writer: needsNaming ? senderName : undefined,
+      isLatestSent: message === latestSent,
+    };
+  });
+}

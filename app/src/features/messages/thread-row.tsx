@@ -1,0 +1,77 @@
+import type { ThreadSummary } from '@treejobs/domain/messages/contract';
+import { useMe } from '@/features/accounts/me';
+import { CountBadge, withUnread } from '@/ui/count-badge';
+import { Icon } from '@/ui/icon';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { RelativeTime } from '@/ui/relative-time';
+import type { SelectableProps } from '@/ui/split-view';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import type { Colour } from '@/ui/theme';
+import { ThreadAvatar, useIsOnline } from './thread-avatar';
+import { useChatState } from './use-chat';
+
+/** The latest news of a thread: trouble first, then what is happening now, then what was last said. */
+function usePreview({ id, other, lastMessage, unreadCount }: ThreadSummary): {
+  line: string;
+  colour: Colour;
+} {
+  const me = useMe();
+  const unsent = useChatState((chat) => chat.unsent()).filter(({ threadId }) => threadId === id);
+  const isTyping = useChatState((chat) => chat.typists().some(({ threadId }) => threadId === id));
+  if (unsent.some(({ status }) => status === 'failed'))
+    return { line: 'A message failed to send', colour: 'bad' };
+  if (isTyping) return { line: 'Typing…', colour: 'brand' };
+  if (unsent.length > 0) return { line: 'Sending…', colour: 'inkSoft' };
+
+  const colour = unreadCount > 0 ? 'ink' : 'inkSoft';
+  if (!lastMessage || lastMessage.senderId === other.id) return { line: lastMessage?.text ?? '', colour };
+  const who = lastMessage.senderId === me.id ? 'You' : lastMessage.senderName.split(' ')[0];
+  return { line: `${who}: ${lastMessage.text}`, colour };
+}
+
+export function ThreadRow({ thread, isSelected, onPress }: { thread: ThreadSummary } & SelectableProps) {
+  const { id, other, isShared, lastMessageAt, unreadCount } = thread;
+  const { line, colour } = usePreview(thread);
+  const about = [other.name, useIsOnline(other) && 'online', isShared && 'shared with your team'];
+  return (
+    <Tappable
+      href={`/messages/${id}`}
+      onPress={onPress}
+      aria-current={isSelected}
+      aria-label={`${withUnread(about.filter(Boolean).join(', '), unreadCount)}. ${line}`}
+      style={useCardStyle(isSelected)}
+    >
+      <Row gap="md">
+        <ThreadAvatar other={other} />
+        <Column grow>
+          <Row>
+            <Text variant="strong" numberOfLines={1} style={{ flex: 1 }}>
+              {other.name}
+            </Text>
+            {lastMessageAt && <RelativeTime at={lastMessageAt} style={{ flexShrink: 0 }} />}
+          </Row>
+          <Row>
+            <Text
+              variant={unreadCount > 0 ? 'label' : 'detail'}
+              colour={colour}
+              numberOfLines={1}
+              style={{ flex: 1 }}
+            >
+              {line}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </Row>
+          {isShared && (
+            <Row gap="xs">
+              <Icon name="people" size={14} colour="brand" />
+              <Text variant="detail" colour="brand">
+                Team
+              </Text>
+            </Row>
+          )}
+        </Column>
+      </Row>
+    </Tappable>
+  );
+}

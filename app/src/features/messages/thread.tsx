@@ -1,0 +1,112 @@
+import type { Thread } from '@treejobs/domain/messages/contract';
+import { useCallback, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { Button } from '@/ui/button';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { space, useColours } from '@/ui/theme';
+import { Composer } from './composer';
+import { ThreadAvatar, useIsOnline } from './thread-avatar';
+import { Timeline } from './timeline';
+import { type Draft, useDraft } from './use-draft';
+import { useThread } from './use-thread';
+
+function Conversation({ thread }: { thread: Thread }) {
+  const drafting = useDraft(thread.id);
+  const { change } = drafting;
+  const input = useRef<TextInput>(null);
+  const reply = useCallback(
+    (replyTo: Draft['replyTo']) => {
+      change({ replyTo });
+      input.current?.focus();
+    },
+    [change],
+  );
+  return (
+    <>
+      <Timeline thread={thread} onReply={thread.lockedBecause ? undefined : reply} />
+      <Footer>
+        {thread.lockedBecause ? (
+          <Notice tone="info" icon="lock" message={thread.lockedBecause}>
+            <Button kind="primary" label="See plans" href="/plans" />
+          </Notice>
+        ) : (
+          <Composer thread={thread} drafting={drafting} input={input} />
+        )}
+      </Footer>
+    </>
+  );
+}
+
+function useStanding(thread: Thread | undefined): string {
+  const facts = [useIsOnline(thread?.other) && 'Online', thread?.isShared && 'Your team can read this'];
+  return facts.filter(Boolean).join(' · ');
+}
+
+function ProfileLink({ other }: Pick<Thread, 'other'>) {
+  return (
+    <Tappable
+      href={other.kind === 'business' ? `/businesses/${other.id}` : `/people/${other.id}`}
+      aria-label={`About ${other.name}`}
+      style={{ alignItems: 'center', justifyContent: 'center' }}
+    >
+      <ThreadAvatar other={other} size={40} />
+    </Tappable>
+  );
+}
+
+/** The whole screen, on a phone. */
+export function ThreadPage({ id }: { id: string }) {
+  const query = useThread(id);
+  const thread = shownData(query);
+  return (
+    <Screen
+      title={thread?.other.name ?? 'Messages'}
+      parent="/messages"
+      action={thread && <ProfileLink other={thread.other} />}
+      subtitle={useStanding(thread)}
+    >
+      {thread ? (
+        <Conversation thread={thread} />
+      ) : (
+        <Body>
+          <Awaiting query={query} />
+        </Body>
+      )}
+    </Screen>
+  );
+}
+
+/** Beside the list, on a wide screen. */
+export function ThreadPane({ id }: { id: string }) {
+  const query = useThread(id);
+  const thread = shownData(query);
+  const standing = useStanding(thread);
+  const backgroundColor = useColours().surface;
+  if (!thread) {
+    return (
+      <Body>
+        <Awaiting query={query} />
+      </Body>
+    );
+  }
+  return (
+    <>
+      <Row style={{ backgroundColor, paddingHorizontal: space.lg, paddingVertical: space.sm }}>
+        <ProfileLink other={thread.other} />
+        <Column grow>
+          <Text variant="heading" level={2} numberOfLines={1}>
+            {thread.other.name}
+          </Text>
+          {standing !== '' && <Text variant="detail">{standing}</Text>}
+        </Column>
+      </Row>
+      <Divider />
+      <Conversation thread={thread} />
+    </>
+  );
+}

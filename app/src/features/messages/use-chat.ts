@@ -1,0 +1,74 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { LIVE_PATH } from '@treejobs/domain/messages/frames';
+import { type Chat, createChat } from '@treejobs/domain/messages/sync/chat';
+import type { HistoryCache } from '@treejobs/domain/messages/sync/histories';
+import { useSyncExternalStore } from 'react';
+import { publicLink } from '@/platform/server-origin';
+import { useApi, useSession } from '@/platform/session';
+
+const REFETCH_GAP_MS = 250;
+
+/** Kept with the saved queries, so that it is bounded like them and goes when the session does. */
+function historyCache(queries: QueryClient): HistoryCache {
+  queries.setQueryDefaults(['history'], { meta: { isSaved: true } });
+  return {
+    read: (threadId) => queries.getQueryData(['history', threadId]),
+    write: (threadId, messages) => queries.setQueryData(['history', threadId], messages),
+  };
+}
+
+/** However many times it is called meanwhile, it runs once more. A burst of events is then two refetches. */
+function coalesced(work: () => Promise<void>): () => Promise<void> {
+  let [isBusy, isWanted] = [false, false];
+  return async () => {
+    isWanted = true;
+    if (isBusy) return;
+    isBusy = true;
+    while (isWanted) {
+      isWanted = false;
+      await work();
+      await new Promise((resolve) => setTimeout(resolve, REFETCH_GAP_MS));
+    }
+    isBusy = false;
+  };
+}
+
+function refetcher(queries: QueryClient) {
+  const refetch = {
+    everything: coalesced(() => queries.invalidateQueries()),
+    threads: coalesced(() =>
+      queries.invalidateQueries({
+        predicate: ({ queryKey }) => String(queryKey[0]).startsWith('GET /threads'),
+      }),
+    ),
+  };
+  return (what: keyof typeof refetch) => void refetch[what]();
+}
+
+const chats = new WeakMap<QueryClient, { token: string; chat: Chat }>();
+
+/** The signed-in account's one chat. Making it does nothing: `useLiveConnection` runs it. */
+export function useChat(): Chat {
+  const [queries, api, session] = [useQueryClient(), useApi(), useSession()];
+  const known = chats.get(queries);
+  // On signing out, a screen may draw once more before it goes.
+  if (known && (!session || known.token === session.token)) return known.chat;
+  if (!session) throw new Error('useChat is for screens inside the signed-in layout');
+
+  const { token, store } = session;
+  const chat = createChat({
+    api,
+    token,
+    store,
+    cache: historyCache(queries),
+    openSocket: () => new WebSocket(publicLink(LIVE_PATH).replace(/^http/, 'ws')),
+    onStale: refetcher(queries),
+  });
+  chats.set(queries, { token, chat });
+  return chat;
+}
+
+export function useChatState<State>(read: (chat: Chat) => State): State {
+  const chat = useChat();
+  return useSyncExternalStore(chat.subscribe, () => read(chat));
+}

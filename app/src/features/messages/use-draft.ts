@@ -1,0 +1,37 @@
+import type { Outgoing } from '@treejobs/domain/messages/sync/outbox';
+import { useCallback, useRef, useState } from 'react';
+import { useSession } from '@/platform/session';
+
+export type Draft = Pick<Outgoing, 'text' | 'photoUrls' | 'replyTo'>;
+
+const BLANK: Draft = { text: '', photoUrls: [], replyTo: null };
+
+/** What has been written in a thread and not sent, kept on the device. */
+export function useDraft(threadId: string) {
+  const store = useSession()?.store;
+  const key = `draft/message/${threadId}`;
+  const [draft, setDraft] = useState(() => store?.read<Draft>(key) ?? BLANK);
+  const latest = useRef(draft);
+
+  const change = useCallback(
+    (changes: Partial<Draft>) => {
+      latest.current = { ...latest.current, ...changes };
+      store?.write(key, latest.current);
+      setDraft(latest.current);
+    },
+    [store, key],
+  );
+
+  /** Empties it at once, so that a second press before the next redraw finds nothing to send. */
+  function take(): Draft {
+    const taken = latest.current;
+    latest.current = BLANK;
+    store?.remove(key);
+    setDraft(BLANK);
+    return taken;
+  }
+  return { draft, change, take };
+}
+export type Drafting = ReturnType<typeof useDraft>;
+
+export const isBlank = ({ text, photoUrls }: Draft) => text.trim() === '' && photoUrls.length === 0;

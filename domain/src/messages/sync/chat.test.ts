@@ -1,0 +1,190 @@
+/** The rules that turn on time, against a pretend network. The server's tests run the same code on a real one. */
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { RefusedError, UnreachableError } from '../../api/client';
+import { createChat, POLL_MS } from './chat';
+import { memoryCache, memoryStore } from './in-memory';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
+
+function addWorld() {
+  const world = {
+    signal: 'good',
+    refusal: undefined,
+    saved: [],
+    posts: 0,
+    sockets: [],
+    store: memoryStore(),
+    save,
+    open,
+  };
+
+  function save({ id, text }) {
+    if (!world.saved.some((message) => message.id === id)) {
+      world.saved.push({ id, text, threadId: 't', senderId: 'ann', seq: world.saved.length + 1 });
+    }
+    return world.saved.find((message) => message.id === id);
+  }
+
+  async function api(_key, { body, query }) {
+    await Promise.resolve();
+    if (body) world.posts++;
+    if (world.signal === 'none') throw new UnreachableError('No signal');
+    if (world.refusal) throw new RefusedError(world.refusal);
+    const answer = body ? save(body) : { items: world.saved.slice(query.after), nextCursor: null };
+    if (world.signal === 'one way') throw new UnreachableError('The reply was lost');
+    return answer;
+  }
+
+  function openSocket() {
+    const socket = Object.assign(new EventTarget(), {
+      sent: [],
+      send: (data) => socket.sent.push(JSON.parse(data)),
+      close() {},
+      say: (event) => socket.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(event) })),
+    });
+    world.sockets.push(socket);
+    return socket;
+  }
+
+  function open() {
+    const chat = createChat({
+      api,
+      token: 'x',
+      store: world.store,
+      cache: memoryCache(),
+      openSocket,
+      onStale() {},
+    });
+    chat.run({ isInUse: true });
+    return Object.assign(chat, {
+      write: (text) => chat.send({ id: text, threadId: 't', text, photoUrls: [], replyTo: null }),
+      statuses: () => chat.unsent().map(({ status }) => status),
+      texts: () => chat.historyOf('t').messages.map(({ text }) => text),
+    });
+  }
+  return world;
+}
+
+const textsOf = ({ saved }) => saved.map(({ text }) => text);
+
+test('a message fails 30 seconds after Send, and then only Retry sends it', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  world.signal = 'none';
+  chat.write('First');
+  await pass(20_000);
+  chat.write('Second');
+  await pass(9_999);
+  expect(chat.statuses()).toEqual(['sending', 'sending']);
+  await pass(1);
+  expect(chat.statuses()).toEqual(['failed', 'sending']);
+
+  world.signal = 'good';
+  world.sockets.at(-1).say({ type: 'ready' });
+  await pass(60_000);
+  expect(textsOf(world)).toEqual(['Second']);
+  chat.retry(chat.unsent()[0]);
+  await pass(0);
+  expect([chat.texts(), chat.unsent()]).toEqual([['Second', 'First'], []]);
+});
+
+test('the outbox outlives the app, and its 30 seconds keep running while that is closed', async () => {
+  const world = addWorld();
+  const closing = world.open();
+  world.signal = 'none';
+  closing.write('Stale');
+  await pass(15_000);
+  for (const text of ['One', 'Two', 'Three']) closing.write(text);
+  closing.stop();
+  world.signal = 'good';
+  await pass(20_000);
+  expect(world.saved).toEqual([]);
+
+  const reopened = world.open();
+  await pass(0);
+  expect(textsOf(world)).toEqual(['One', 'Two', 'Three']);
+  expect(reopened.unsent()).toMatchObject([{ text: 'Stale', status: 'failed' }]);
+});
+
+test('a failed message that did arrive turns into a sent one', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  chat.watch('t');
+  world.signal = 'one way';
+  chat.write('On site at 8');
+  await pass(30_000);
+  expect(chat.statuses()).toEqual(['failed']);
+  world.signal = 'good';
+  await pass(POLL_MS);
+  expect([chat.texts(), chat.unsent()]).toEqual([['On site at 8'], []]);
+});
+
+test('two tabs on one store keep the order, and lose nothing', async () => {
+  const world = addWorld();
+  const tabs = [world.open(), world.open()];
+  world.signal = 'none';
+  for (const [index, text] of ['One', 'Two', 'Three', 'Four'].entries()) tabs[index % 2].write(text);
+  await pass(1000);
+  world.signal = 'good';
+  await pass(5000);
+  expect(textsOf(world)).toEqual(['One', 'Two', 'Three', 'Four']);
+  expect(tabs.flatMap((tab) => tab.unsent())).toEqual([]);
+});
+
+test('a refusal fails a message at once, with its reason', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  world.refusal = { status: 402, code: 'plan_required', detail: 'You need a plan.' };
+  chat.write('Hello');
+  await pass(10_000);
+  expect(chat.unsent()).toMatchObject([{ status: 'failed', refusal: 'You need a plan.' }]);
+  expect(world.posts).toBe(1);
+});
+
+test('a socket that goes quiet is replaced, and what it missed is fetched', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  world.sockets[0].say({ type: 'ready' });
+  chat.watch('t');
+  await pass(0);
+  const three = ['One', 'Two', 'Three'];
+  for (const text of three) world.save({ id: text, text });
+  await pass(49_000);
+  expect(chat.texts()).toEqual([]);
+  await pass(2000);
+  expect([chat.texts(), world.sockets.length]).toEqual([three, 2]);
+});
+
+test('a message that arrives out of turn fetches the ones before it', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  const [socket] = world.sockets;
+  socket.say({ type: 'ready' });
+  world.save({ id: 'a', text: 'One' });
+  chat.watch('t');
+  await pass(0);
+  world.save({ id: 'b', text: 'Two' });
+  socket.say({ type: 'message', message: world.save({ id: 'c', text: 'Three' }) });
+  await pass(0);
+  expect(chat.texts()).toEqual(['One', 'Two', 'Three']);
+});
+
+test('typing clears five seconds after the last keystroke, with no word from the typist', async () => {
+  const world = addWorld();
+  const [typist, reader] = [world.open(), world.open()];
+  const [from, to] = world.sockets;
+  for (const socket of world.sockets) socket.say({ type: 'ready' });
+  from.send = vi.fn((data) => to.say({ ...JSON.parse(data), userId: 'ann', name: 'Ann' }));
+  for (let key = 0; key < 5; key++) {
+    await pass(50);
+    typist.keystroke('t');
+  }
+  await pass(4999);
+  expect(reader.typists()).toHaveLength(1);
+  await pass(1);
+  expect(reader.typists()).toEqual([]);
+  expect(from.send).toHaveBeenCalledTimes(2);
+});
