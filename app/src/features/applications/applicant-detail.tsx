@@ -28,8 +28,8 @@ function File({ file }: { file: ApplicantFile }) {
       <PersonHeading person={applicant} isLarge />
       <Row wrap>
         <ComplianceBadge compliance={compliance} />
-        <RatingSummaryTag rating={file.rating} />
         <ApplicationTag application={file} />
+        <RatingSummaryTag rating={file.rating} />
       </Row>
       <ContactButtons application={file} />
       {isRatable(file.status, file.job, today()) && <RatePrompt applicationId={file.id} />}
@@ -45,14 +45,16 @@ function File({ file }: { file: ApplicantFile }) {
           <RequirementList requirements={compliance.requirements} />
         </Section>
       )}
-      <Notice
-        tone="info"
-        message={
-          file.canOpenScans
-            ? 'Open the scans to check them for yourself.'
-            : 'Your access to references and scans has ended.'
-        }
-      />
+      {credentials.length > 0 && (
+        <Notice
+          tone="info"
+          message={
+            file.canOpenScans
+              ? 'Open the scans to check them for yourself.'
+              : 'Your access to references and scans has ended.'
+          }
+        />
+      )}
       <PublicCredentials credentials={credentials} />
       <RatingsList rateeId={applicant.id} kind="user" />
     </>

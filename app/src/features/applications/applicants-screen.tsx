@@ -50,8 +50,8 @@ function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
         <PersonHeading person={applicant} />
         <Row wrap>
           <ComplianceBadge compliance={compliance} />
-          <RatingSummaryTag rating={rating} />
           <ApplicationTag application={application} />
+          <RatingSummaryTag rating={rating} />
         </Row>
         <ComplianceReasons compliance={compliance} />
         <Text numberOfLines={2}>{message}</Text>

@@ -6,7 +6,7 @@ import type { Tone } from '@/ui/tone';
 
 const LOOKS: Record<ApplicationStatus, { tone: Tone; icon?: IconName }> = {
   submitted: { tone: 'info', icon: 'clock' },
-  shortlisted: { tone: 'info', icon: 'star' },
+  shortlisted: { tone: 'info', icon: 'list' },
   accepted: { tone: 'good' },
   rejected: { tone: 'bad' },
   withdrawn: { tone: 'neutral', icon: 'undo' },

@@ -20,7 +20,7 @@ import { Section } from '@/ui/section';
 /** On one's own profile: whether hirers can find it, and what would change that. */
 function ListingNotice({ isShown }: { isShown: boolean }) {
   const hasChosen = useMe().isListed;
-  const title = 'This is what other members see';
+  const title = 'What other members see';
   if (hasChosen && !isShown) {
     return (
       <Notice

@@ -2,7 +2,8 @@ import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { usePagedQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
-import { ListRow, RowGroup, Section } from '@/ui/section';
+import { Column } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/section';
 
 const AT_A_TIME = 3;
 
@@ -11,14 +12,18 @@ export function RatingsDue({ jobId }: { jobId?: string }) {
   const query = usePagedQuery('GET /ratings/due', { query: { jobId, limit: AT_A_TIME } });
   if (!query.data?.length) return null;
   return (
-    <Section title="How did it go?">
+    <Column gap="sm">
       <RowGroup>
         {query.data.map(({ id, job, ratee }) => (
           <ListRow
             key={id}
             icon="star"
             title={`Rate ${ratee.name}`}
-            details={[!jobId && `${job.title} · ${formatDayRange(job.startDate, job.endDate, today())}`]}
+            details={[
+              jobId
+                ? 'How did they do?'
+                : `${job.title} · ${formatDayRange(job.startDate, job.endDate, today())}`,
+            ]}
             href={`/rate/${id}`}
           />
         ))}
@@ -31,6 +36,6 @@ export function RatingsDue({ jobId }: { jobId?: string }) {
           onPress={query.fetchNextPage}
         />
       )}
-    </Section>
+    </Column>
   );
 }
