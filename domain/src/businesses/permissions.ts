@@ -17,5 +17,5 @@ export function byPermission<Value>(valueFor: (permission: Permission) => Value)
 
 export function describePermissions(permissions: Permissions): string {
   const granted = idsOf(PERMISSIONS).filter((id) => permissions[id]);
-  return granted.map((id) => PERMISSIONS[id]).join(', ') || 'No permissions';
+  return granted.map((id) => PERMISSIONS[id]).join(', ') || 'View only';
 }

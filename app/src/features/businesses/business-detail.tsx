@@ -1,6 +1,7 @@
 import type { Business } from '@treejobs/domain/businesses/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
+import { MessageButton } from '@/features/messages/message-button';
 import { Button } from '@/ui/button';
 import { Loaded } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
@@ -10,6 +11,7 @@ import { useBusiness } from './queries';
 
 function NextStep({ business }: { business: Business }) {
   const me = useMe();
+  if (me.businessId !== business.id) return <MessageButton kind="primary" to={{ businessId: business.id }} />;
   if (me.id !== business.ownerId) return null;
 
   const edit = <Button icon="edit" label="Edit card" href="/business/card" />;

@@ -1,5 +1,6 @@
 import type { Membership } from '@treejobs/domain/businesses/contract';
 import { useMe } from '@/features/accounts/me';
+import { CredentialAlerts } from '@/features/credentials/credential-alerts';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { MemberDetail } from '@/features/teams/member-detail';
 import { useTeam } from '@/features/teams/queries';
@@ -79,6 +80,7 @@ function Hub({ business }: { business: Membership }) {
               icon="shield"
               title="Business credentials"
               details={['Insurance, accreditations and kit']}
+              status={<CredentialAlerts ownerKind="business" />}
               href="/business/credentials"
             />
             <ListRow icon="posts" title="Jobs and applicants" href="/my-jobs" />

@@ -44,7 +44,7 @@ function Face({ card }: Props) {
       </Row>
       <Row wrap>
         <Button grow kind="onCanopy" icon="qr" label="QR code" onPress={() => setShowingCode(true)} />
-        <Button grow kind="onCanopy" icon="share" label="Share" onPress={share} />
+        <Button iconOnly kind="onCanopy" icon="share" label="Share" onPress={share} />
       </Row>
       {isShowingCode && (
         <Sheet title={card.name} onClose={() => setShowingCode(false)}>
@@ -101,7 +101,7 @@ export function CardView({ card, children }: Props & { children: ReactNode }) {
           </Row>
         </Section>
       )}
-      <PublicCredentials credentials={card.credentials} />
+      {card.credentials.length > 0 && <PublicCredentials credentials={card.credentials} />}
       <RatingsList rateeId={card.id} />
     </>
   );

@@ -1,33 +1,25 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
-import { CredentialRow } from '@/features/credentials/public-credentials';
+import { PublicCredentials } from '@/features/credentials/public-credentials';
+import { MessageButton } from '@/features/messages/message-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { Button } from '@/ui/button';
 import { Card, Column, Row } from '@/ui/layout';
-import { RowGroup, Section } from '@/ui/section';
+import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { BusinessLogo } from './business-logo';
 import { useBusiness } from './queries';
 
 function Standing({ credentials }: { credentials: Credential[] }) {
   const shown = credentials.filter(
-    ({ category, isReplaced }) => !isReplaced && (category === 'insurance' || category === 'accreditation'),
+    ({ category }) => category === 'insurance' || category === 'accreditation',
   );
-  if (shown.length === 0) return <Text variant="detail">It has listed no insurance or accreditations.</Text>;
-  return (
-    <>
-      <RowGroup>
-        {shown.map((credential) => (
-          <CredentialRow key={credential.id} credential={credential} />
-        ))}
-      </RowGroup>
-      <Text variant="detail">The hirer's insurance and accreditations are self-declared.</Text>
-    </>
-  );
+  if (shown.length > 0) return <PublicCredentials credentials={shown} />;
+  return <Text variant="detail">This hirer has listed no insurance or accreditations.</Text>;
 }
 
 /** Who a worker would be working for. The name comes with the job, so it shows before the rest has loaded. */
-export function Hirer({ job: { businessId, businessName } }: { job: FullJob }) {
+export function Hirer({ job: { id: jobId, businessId, businessName } }: { job: FullJob }) {
   const business = useBusiness(businessId).data;
   return (
     <Section title="The hirer">
@@ -40,7 +32,8 @@ export function Hirer({ job: { businessId, businessName } }: { job: FullJob }) {
           </Column>
         </Row>
         <Row wrap>
-          <Button grow icon="contact" label="Business card" href={`/businesses/${businessId}`} />
+          <Button grow label="Business card" href={`/businesses/${businessId}`} />
+          <MessageButton grow to={{ businessId, jobId }} />
         </Row>
       </Card>
       {business && <Standing credentials={business.credentials} />}

@@ -75,6 +75,7 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
     <>
       <Details
         entries={{
+          Hirer: job.businessName,
           Postcode: job.postcode,
           'Job type': JOB_TYPES[job.jobType],
           Experience: EXPERIENCE_LEVELS[job.experience],

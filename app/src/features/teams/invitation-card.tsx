@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { describePermissions } from '@treejobs/domain/businesses/permissions';
 import type { ReceivedInvitation } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
@@ -17,7 +18,10 @@ interface Props {
 export function InvitationCard({ invitation: { id, business, permissions }, onAnswered }: Props) {
   const current = useMe().business;
   const params = { id };
-  function answered(message: string) {
+  const queries = useQueryClient();
+  async function answered(message: string) {
+    // The next screen depends on whether there is a business, so it waits to know.
+    await queries.refetchQueries({ queryKey: ['GET /me'] });
     toast(message);
     onAnswered?.();
   }
@@ -32,7 +36,7 @@ export function InvitationCard({ invitation: { id, business, permissions }, onAn
           <Text variant="detail">invites you to join its team</Text>
         </Column>
       </Row>
-      <Fact icon="key">{describePermissions(permissions)}</Fact>
+      <Fact icon="key">{`Permissions: ${describePermissions(permissions)}`}</Fact>
       {current ? (
         <Notice
           tone="info"

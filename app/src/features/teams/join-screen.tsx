@@ -18,8 +18,8 @@ function NothingWaiting() {
     return (
       <EmptyState
         icon="people"
-        title={`You're in ${business.name}`}
-        message={`No other invitation is waiting for ${email} at this link.`}
+        title={`You're in the team at ${business.name}`}
+        message={`The hub has its jobs, its card and your permissions. No other invitation is waiting for ${email} at this link.`}
       >
         <Button kind="primary" label="Open the business hub" onPress={openHub} />
       </EmptyState>

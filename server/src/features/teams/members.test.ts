@@ -2,6 +2,7 @@ import { byPermission, PERMISSIONS } from '@treejobs/domain/businesses/permissio
 import { expect, test } from 'vitest';
 import { applyTo, move, openJob, postJob } from '../../testing/jobs';
 import { addMember, addOwner, addSubscriber, addTeamMember } from '../../testing/members';
+import { goOnline, openThread, say } from '../../testing/messages';
 import { accept, invite, outcomesOf, permit, remove, teamOf } from '../../testing/teams';
 import { refusalOf, serverForFile } from '../../testing/test-server';
 
@@ -17,6 +18,10 @@ const ACTIONS = {
   async manageApplicants(owner) {
     const application = await applyTo(await addSubscriber(server), await postJob(owner));
     return (member) => move(member, application, 'shortlisted');
+  },
+  async message(owner) {
+    const thread = await openThread(await addSubscriber(server), { businessId: owner.businessId });
+    return (member) => say(member, thread, 'Monday suits us');
   },
   editCredentials: async () => (member) =>
     member.api('POST /credentials', {
@@ -59,15 +64,21 @@ test('a change names only what it changes, and the member hears of it once', asy
   ]);
 });
 
-test("a removed member's open app is told, the plan goes with the seat, and their job stays", async () => {
-  const owner = await addOwner(server);
+test("a removed member's open socket hears no more, the plan goes with the seat, and their job stays", async () => {
+  const [owner, worker] = [await addOwner(server), await addSubscriber(server)];
   const member = await addTeamMember(server, owner, ALL);
   const job = await postJob(member);
-  const events = [];
-  server.services.live.listen(member.id, (event) => events.push(event));
-
+  const thread = await openThread(worker, { businessId: owner.businessId });
+  const device = await goOnline(server, member);
+  await say(worker, thread, 'Before');
   await remove(owner, member);
-  expect(events).toEqual([{ type: 'refresh' }]);
+  await say(worker, thread, 'After');
+
+  // A socket keeps its order, so once this arrives anything sent earlier has too.
+  await invite(owner, member.email);
+  await expect.poll(() => device.heard('refresh')).toHaveLength(2);
+  expect(device.heard('message').map(({ message }) => message.text)).toEqual(['Before']);
+  expect(await refusalOf(postJob(member))).toMatchObject({ status: 402 });
   expect(await member.api('GET /me')).toMatchObject({ tier: 'free', business: null });
   expect(await refusalOf(teamOf(member))).toMatchObject({ status: 404 });
   expect(await openJob(owner, job)).toMatchObject({ status: 'published' });

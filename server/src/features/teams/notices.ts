@@ -30,7 +30,7 @@ export async function sendInvitation(
 
   const text = [
     `${title} on Tree Jobs, where UK tree work gets staffed. ${terms}`,
-    `What you would be able to do: ${describePermissions(toPermissions(invitation))}.`,
+    `Your permissions: ${describePermissions(toPermissions(invitation))}.`,
     `To join, open this link and create an account with this address, ${email}:\n${siteUrl(config, invitationPath(id))}`,
     "If you weren't expecting this, there is nothing to do.",
   ].join('\n\n');
