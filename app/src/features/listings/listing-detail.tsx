@@ -18,7 +18,7 @@ import { Body, Footer, Screen } from '@/ui/screen';
 import { Fact, Section } from '@/ui/section';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 import { describeKind } from './listing-card';
 import { OwnerFooter } from './owner-footer';
 import { Price } from './price';
@@ -63,6 +63,7 @@ function Seller({ seller }: Pick<Listing, 'seller'>) {
 
 export function ListingDetail({ id }: { id: string }) {
   const me = useMe();
+  const isWide = useIsWide();
   const request = { params: { id }, query: useOrigin().point };
   const query = useApiQuery('GET /listings/{id}', request, { isSaved: true, meanwhile: 'previous' });
   const listing = shownData(query);
@@ -88,8 +89,10 @@ export function ListingDetail({ id }: { id: string }) {
             message="Nobody else can see this listing until you relist it."
           />
         )}
+        {/* At a desk the gallery fills the pane, and would push the price out of sight. */}
+        {isWide && <Summary listing={listing} />}
         <PhotoGallery urls={listing.photoUrls} />
-        <Summary listing={listing} />
+        {!isWide && <Summary listing={listing} />}
         {listing.description !== '' && (
           <Section title="About this kit">
             <Text selectable>{listing.description}</Text>

@@ -100,7 +100,7 @@ export function NearbyScreen<Key extends ListKey>({
         <Button
           kind="primary"
           icon="plus"
-          iconOnly={!isWide && !!action}
+          iconOnly={!isWide && !!(action ?? parent)}
           label={create.short}
           aria-label={create.label}
           href={create.href}

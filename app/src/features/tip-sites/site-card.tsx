@@ -2,6 +2,8 @@ import type { TipSite } from '@treejobs/domain/tip-sites/contract';
 import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { describePlace } from '@/features/jobs/wording';
 import { useLinkedPlace } from '@/features/nearby/linked-place';
+import { Icon } from '@/ui/icon';
+import { Fact } from '@/ui/section';
 import { IconTile } from '@/ui/icon-tile';
 import { Column, Row, useCardStyle } from '@/ui/layout';
 import type { SelectableProps } from '@/ui/split-view';
@@ -10,8 +12,16 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { StatusTags } from './status-tags';
 
+const MATERIALS_SHOWN = 4;
+
+function describeMaterials({ accepts }: TipSite): string {
+  const shown = accepts.slice(0, MATERIALS_SHOWN).map((id) => TIP_MATERIALS[id]).join(', ');
+  return accepts.length > MATERIALS_SHOWN ? `${shown} and ${accepts.length - MATERIALS_SHOWN} more` : shown;
+}
+
 export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site: TipSite }) {
-  const terms = [site.fee, site.notes.replaceAll('\n', ' ')].filter(Boolean).join(' · ');
+  const [openingLine] = site.notes.split('
+');
   return (
     <Tappable
       href={`/tip-sites/${site.id}${useLinkedPlace()?.queryString ?? ''}`}
@@ -25,17 +35,18 @@ export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site
           <Text variant="heading" numberOfLines={2}>
             {site.name}
           </Text>
-          <Text variant="detail">{describePlace(site)}</Text>
+          <Text variant="detail">{[describePlace(site), site.fee].filter(Boolean).join(' · ')}</Text>
         </Column>
       </Row>
-      <Column>
-        <Text variant="label" numberOfLines={3}>
-          {site.accepts.map((id) => TIP_MATERIALS[id]).join(' · ')}
-        </Text>
-        {terms !== '' && (
-          <Text variant="detail" numberOfLines={2}>
-            {terms}
-          </Text>
+      <Column gap="xs">
+        <Fact icon="leaf">{describeMaterials(site)}</Fact>
+        {!!openingLine && (
+          <Row style={{ gap: 6 }}>
+            <Icon name="clock" size={16} colour="inkSoft" />
+            <Text variant="detail" numberOfLines={1}>
+              {openingLine}
+            </Text>
+          </Row>
         )}
       </Column>
       <StatusTags site={site} />
