@@ -15,13 +15,17 @@ async function expectAccessible(page: Page) {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
-test('a seller lists a chipper with photos, edits it, withdraws it and relists it', async ({ site, open }) => {
+test('a seller lists a chipper with photos, edits it, withdraws it and relists it', async ({
+  site,
+  open,
+}) => {
   const page = await open(await subscriber(site), '/market');
   await expect(shown(page, 'No listings near you yet')).toBeVisible();
   await link(page, 'List kit').last().click();
   await radio(page, 'Chipper').click();
   await field(page, 'Title').fill('Six-inch chipper');
-  for (const name of ['front.jpg', 'side.jpg']) await chooseFile(page, 'Choose a photo', await photoFile(name));
+  for (const name of ['front.jpg', 'side.jpg'])
+    await chooseFile(page, 'Choose a photo', await photoFile(name));
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await radio(page, 'For hire').click();
   await radio(page, 'a week').click();
@@ -56,7 +60,10 @@ test('a seller lists a chipper with photos, edits it, withdraws it and relists i
   await expect(link(page, /Six-inch chipper/)).toContainText('£9,500');
 });
 
-test('a buyer filters, finds kit on the map and messages the seller; a free member only reads', async ({ site, open }) => {
+test('a buyer filters, finds kit on the map and messages the seller; a free member only reads', async ({
+  site,
+  open,
+}) => {
   const seller = await subscriber(site, { displayName: 'Siân Seller' });
   const hire = { category: 'chipper', mode: 'hire', priceUnit: 'day', postcode: 'SY23 1AA' };
   for (const kit of [
@@ -88,12 +95,21 @@ test('a buyer filters, finds kit on the map and messages the seller; a free memb
   await expectAccessible(desk);
 });
 
-test('an operator imports tip sites while serving; a member finds, confirms, corrects and adds one', async ({ site, open }) => {
+test('an operator imports tip sites while serving; a member finds, confirms, corrects and adds one', async ({
+  site,
+  open,
+}) => {
   const file = join(site.dataDir, 'sites.csv');
-  const rows = ['Site;Post code;Takes;Verified', 'Penglais Farm;sy23 1aa;chip & logs;yes', 'Hafren Compost;SY16;brash;no'];
+  const rows = [
+    'Site;Post code;Takes;Verified',
+    'Penglais Farm;sy23 1aa;chip & logs;yes',
+    'Hafren Compost;SY16;brash;no',
+  ];
   await writeFile(file, `\ufeff${rows.join('\r\n')}\r\nQuarry;SY25;rubble\r\n`);
   const command = [join(import.meta.dirname, '../dist/cli.js'), 'tip-sites', 'import', file];
-  await expect(promisify(execFile)(process.execPath, command, { env: { TREEJOBS_DATA: site.dataDir } })).rejects.toMatchObject({
+  await expect(
+    promisify(execFile)(process.execPath, command, { env: { TREEJOBS_DATA: site.dataDir } }),
+  ).rejects.toMatchObject({
     code: 1,
     stdout: expect.stringContaining('Added 2 tip sites'),
     stderr: expect.stringContaining('Line 4: "rubble"'),
@@ -124,7 +140,10 @@ test('an operator imports tip sites while serving; a member finds, confirms, cor
   await expect(shown(page, 'Verified')).toHaveCount(0);
   await expectAccessible(page);
   await link(page, 'History of changes').click();
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Corrected by Wyn Worker', /^Added from/]);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Corrected by Wyn Worker',
+    /^Added from/,
+  ]);
 
   await page.goto('/market');
   await radio(page, 'Tip sites').click();

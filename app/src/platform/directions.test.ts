@@ -7,7 +7,10 @@ const OWN_APP = {
 };
 
 test("directions go to the phone's own maps app, and to the web if it has none", async () => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No app')).mockResolvedValueOnce(true);
+  const openURL = jest
+    .spyOn(Linking, 'openURL')
+    .mockRejectedValueOnce(new Error('No app'))
+    .mockResolvedValueOnce(true);
   await openDirections('A & B Yard, SY23 1AA');
   expect(openURL.mock.calls.map(([url]) => url)).toEqual([
     OWN_APP[Platform.OS],

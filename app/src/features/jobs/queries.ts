@@ -1,6 +1,4 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import type { Page } from '@treejobs/domain/api/paging';
-import type { JobCard } from '@treejobs/domain/jobs/card';
+import { useListed } from '@/features/nearby/use-listed';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery } from '@/platform/api';
 
@@ -12,11 +10,4 @@ export function useJob(id: string) {
   );
 }
 
-/** The card that was tapped, which can be drawn while the rest is on its way. */
-export function useListedCard(id: string): JobCard | undefined {
-  return useQueryClient()
-    .getQueriesData<InfiniteData<Page<JobCard>>>({ queryKey: ['GET /jobs'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .findLast((card) => card.id === id);
-}
+export const useListedCard = (id: string) => useListed('GET /jobs', id);

@@ -1,11 +1,12 @@
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
-import type { Listing } from '@treejobs/domain/listings/contract';
+import type { Listing, ListingCard } from '@treejobs/domain/listings/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { describePlace } from '@/features/jobs/wording';
 import { PhotoGallery } from '@/features/media/photo-gallery';
 import { MessageButton } from '@/features/messages/message-button';
+import { useListed } from '@/features/nearby/use-listed';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { useApiQuery } from '@/platform/api';
@@ -23,7 +24,7 @@ import { describeKind } from './listing-card';
 import { OwnerFooter } from './owner-footer';
 import { Price } from './price';
 
-function Summary({ listing }: { listing: Listing }) {
+function Summary({ listing }: { listing: ListingCard }) {
   return (
     <Column gap="sm">
       <Text variant="label" colour="inkSoft">
@@ -61,15 +62,26 @@ function Seller({ seller }: Pick<Listing, 'seller'>) {
   );
 }
 
+/** At a desk the gallery fills the pane, and would push the price out of sight if it came first. */
+function Overview({ listing }: { listing: ListingCard }) {
+  return (
+    <Column gap="lg" style={useIsWide() && { flexDirection: 'column-reverse' }}>
+      <PhotoGallery urls={listing.photoUrls} />
+      <Summary listing={listing} />
+    </Column>
+  );
+}
+
 export function ListingDetail({ id }: { id: string }) {
   const me = useMe();
-  const isWide = useIsWide();
+  const card = useListed('GET /listings', id);
   const request = { params: { id }, query: useOrigin().point };
   const query = useApiQuery('GET /listings/{id}', request, { isSaved: true, meanwhile: 'previous' });
   const listing = shownData(query);
   if (!listing) {
     return (
       <Body>
+        {card && <Overview listing={card} />}
         <Awaiting query={query} />
       </Body>
     );
@@ -89,10 +101,7 @@ export function ListingDetail({ id }: { id: string }) {
             message="Nobody else can see this listing until you relist it."
           />
         )}
-        {/* At a desk the gallery fills the pane, and would push the price out of sight. */}
-        {isWide && <Summary listing={listing} />}
-        <PhotoGallery urls={listing.photoUrls} />
-        {!isWide && <Summary listing={listing} />}
+        <Overview listing={listing} />
         {listing.description !== '' && (
           <Section title="About this kit">
             <Text selectable>{listing.description}</Text>

@@ -1,9 +1,7 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import type { Page } from '@treejobs/domain/api/paging';
-import type { TipSite } from '@treejobs/domain/tip-sites/contract';
 import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { useLocalSearchParams } from 'expo-router';
 import { describePlace } from '@/features/jobs/wording';
+import { useListed } from '@/features/nearby/use-listed';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery } from '@/platform/api';
 import { openDirections, webDirections } from '@/platform/directions';
@@ -19,17 +17,9 @@ import { Text } from '@/ui/text';
 import { ConfirmSite } from './confirm-site';
 import { StatusTags } from './status-tags';
 
-/** A list holds each site whole, so one that has been listed opens at once, and with no signal. */
-function useListedSite(id: string): TipSite | undefined {
-  return useQueryClient()
-    .getQueriesData<InfiniteData<Page<TipSite>>>({ queryKey: ['GET /tip-sites'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .findLast((site) => site.id === id);
-}
-
 export function SiteDetail({ id }: { id: string }) {
-  const listed = useListedSite(id);
+  // A list holds each site whole, so one that was in it opens at once, and with no signal.
+  const listed = useListed('GET /tip-sites', id);
   const query = useApiQuery(
     'GET /tip-sites/{id}',
     { params: { id }, query: useOrigin().point },
