@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Point } from '@treejobs/domain/geo/distance';
 import { useMe } from '@/features/accounts/me';
 import { devicePosition } from '@/platform/location';
+import { useIsShowingSavedData } from '@/platform/online';
 import { usePreference } from '@/platform/use-preference';
 import { useLinkedPlace } from './linked-place';
 
@@ -21,7 +22,8 @@ export function useOrigin() {
   const { data: position } = useQuery({
     queryKey: POSITION_KEY,
     queryFn: () => devicePosition({ mayAsk: false }),
-    enabled: !prefersHome,
+    // A fix needs no signal, but lists are saved by position, so a new one would leave nothing to show.
+    enabled: !useIsShowingSavedData() && !prefersHome,
     staleTime: POSITION_LIFE_MS,
     networkMode: 'always',
     meta: { isSaved: true, isLocal: true },

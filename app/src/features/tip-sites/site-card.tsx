@@ -15,13 +15,15 @@ import { StatusTags } from './status-tags';
 const MATERIALS_SHOWN = 4;
 
 function describeMaterials({ accepts }: TipSite): string {
-  const shown = accepts.slice(0, MATERIALS_SHOWN).map((id) => TIP_MATERIALS[id]).join(', ');
+  const shown = accepts
+    .slice(0, MATERIALS_SHOWN)
+    .map((id) => TIP_MATERIALS[id])
+    .join(', ');
   return accepts.length > MATERIALS_SHOWN ? `${shown} and ${accepts.length - MATERIALS_SHOWN} more` : shown;
 }
 
 export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site: TipSite }) {
-  const [openingLine] = site.notes.split('
-');
+  const [openingLine] = site.notes.split('\n');
   return (
     <Tappable
       href={`/tip-sites/${site.id}${useLinkedPlace()?.queryString ?? ''}`}

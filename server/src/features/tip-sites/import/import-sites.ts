@@ -15,8 +15,8 @@ export interface ImportReport extends Record<Outcome, number> {
   ignored: string[];
 }
 
-/** SQLite has one writer, so short batches with a gap between them leave room for a running server. */
-const BATCH = { rows: 50, gapMs: 10 };
+/** SQLite has one writer, and a server that is kept waiting tries again every 100 ms. The gap lets it in. */
+const BATCH = { rows: 100, gapMs: 110 };
 const OPERATOR = { source: 'import', editorId: null } as const;
 
 /** A site that an earlier import made is found even after members have renamed or moved it. */

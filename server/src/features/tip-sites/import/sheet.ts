@@ -8,7 +8,7 @@ const HEADINGS = {
   postcode: /^(site)?post(al)?code$/,
   accepts: /^(accept(s|ed)|takes|(accepted|tip)?materials?(accepted|taken)?|whatit(takes|accepts))$/,
   address: /^((site)?address(line)?\d?|street|town|village)$/,
-  notes: /^((opening|access)?(notes?|hours|times)|open(ing)?|comments?)$/,
+  notes: /^((opening|access)?(notes?|hours|times)|open(ing)?|comments?|remarks?)$/,
   fee: /^(tip(ping)?|gate)?(fee|charge|cost|price)s?$/,
   verified: /^verified$/,
 };
