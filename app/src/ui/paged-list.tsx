@@ -8,6 +8,7 @@ import { usePullToRefresh } from './pull-to-refresh';
 import { space, useColours } from './theme';
 
 const COLUMN_WIDTH = 640;
+const SPARE_ROWS = 6;
 
 export interface Paging<Item> extends Loading<Item[]> {
   hasNextPage: boolean;
@@ -70,6 +71,8 @@ export function PagedList<Item extends { id: string }>({
         padding: space.lg,
         paddingHorizontal: Math.max(space.lg, (width - COLUMN_WIDTH) / 2),
       }}
+      // Or every row that a hard fling drew would stay mounted for good.
+      maxItemsInRecyclePool={SPARE_ROWS}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       {...pull}

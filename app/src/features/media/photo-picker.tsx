@@ -9,7 +9,8 @@ import { Photo } from './photo';
 import { PickButtons, UploadFailure } from './upload-controls';
 import type { Photos } from './use-photos';
 
-const TILE = 104;
+/** Three fit across the smallest phone. */
+const TILE = 88;
 
 function Tile({ removal, onRemove, children }: { removal: string; onRemove(): void; children: ReactNode }) {
   const { sunken, canopy } = useColours();

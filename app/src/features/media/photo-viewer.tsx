@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
@@ -19,6 +21,12 @@ function Zoomable({ url, label }: { url: string; label: string }) {
 /** Full screen. Escape and Android's back close it. Render it only while it is open. */
 export function PhotoViewer({ urls, first, onClose }: { urls: string[]; first: number; onClose(): void }) {
   const { top, bottom, right } = useSafeAreaInsets();
+  const isCovered = !useIsFocused();
+  // A browser's back changes the screen underneath, and would leave this over the wrong one.
+  useEffect(() => {
+    if (isCovered) onClose();
+  }, [isCovered, onClose]);
+
   const backdrop = { backgroundColor: useColours().canopy, paddingTop: top, paddingBottom: bottom };
   return (
     <Modal

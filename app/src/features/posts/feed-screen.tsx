@@ -34,6 +34,7 @@ export function FeedScreen() {
   return (
     <Screen title="Feed" action={action}>
       <PagedList
+        isReadingWidth
         query={query}
         topFor={topFor}
         empty={empty}

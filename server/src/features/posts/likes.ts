@@ -1,9 +1,11 @@
 import type { Likes } from '@treejobs/domain/posts/contract';
+import { LIKES_PER_HOUR } from '@treejobs/domain/posts/rules';
+import { HOUR_MS } from '../../platform/clock';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { requireWithinHourlyLimit } from './hourly-limit';
+import { countUse } from '../accounts/throttle';
 
 export const NO_LIKES: Likes = { likeCount: 0, isLiked: false };
 
@@ -25,7 +27,7 @@ export async function likesOf(db: Db, readerId: string, postIds: string[]): Prom
 }
 
 export function setLike(
-  services: Pick<Services, 'db' | 'clock'>,
+  services: Pick<Services, 'db' | 'clock' | 'keys'>,
   userId: string,
   postId: string,
   isLiked: boolean,
@@ -37,12 +39,12 @@ export function setLike(
     await db.selectFrom('posts').select('id').where('id', '=', postId).executeTakeFirstOrThrow(notFound);
 
     if (isLiked) {
+      await countUse(inside, `likes/${userId}`, LIKES_PER_HOUR, HOUR_MS);
       await db
         .insertInto('likes')
         .values({ postId, userId, createdAt: clock.now() })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      await requireWithinHourlyLimit(inside, 'likes', userId);
     } else {
       await db
         .deleteFrom('likes')

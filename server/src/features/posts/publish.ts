@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPost, Post } from '@treejobs/domain/posts/contract';
-import { checkPost } from '@treejobs/domain/posts/rules';
+import { checkPost, POSTS_PER_HOUR } from '@treejobs/domain/posts/rules';
+import { HOUR_MS } from '../../platform/clock';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { countUse } from '../accounts/throttle';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
-import { requireWithinHourlyLimit } from './hourly-limit';
 import { toPosts } from './views';
 
 async function requireName(db: Db, id: string): Promise<void> {
@@ -20,7 +21,7 @@ async function requireName(db: Db, id: string): Promise<void> {
 }
 
 export function publishPost(
-  services: Pick<Services, 'db' | 'clock'>,
+  services: Pick<Services, 'db' | 'clock' | 'keys'>,
   authorId: string,
   sent: NewPost,
 ): Promise<Post> {
@@ -41,7 +42,7 @@ export function publishPost(
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (isNew) await requireWithinHourlyLimit(inside, 'posts', authorId);
+    if (isNew) await countUse(inside, `posts/${authorId}`, POSTS_PER_HOUR, HOUR_MS);
     if (isNew && photoIds.length > 0) {
       const photos = photoIds.map((photoId, position) => ({ postId: id, position, photoId }));
       await db.insertInto('postPhotos').values(photos).execute();
