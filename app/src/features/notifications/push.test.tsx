@@ -1,27 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { openApp, signInAs } from '@/testing/open-app';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[test]' })),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
-}));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'treejobs', extra: { eas: { projectId: 'test' } } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
 
 const tapOn = (href) => ({ notification: { request: { content: { data: { href } } } } });
-
-beforeEach(() => {
-  jest.spyOn(Constants, 'expoConfig', 'get').mockReturnValue({ extra: { eas: { projectId: 'test' } } });
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-});
 
 test('a tap that starts the app opens its screen, and so does a later one', async () => {
   await signInAs('Climber');
