@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// Postcode areas are bundled into phone builds.
-config.resolver.assetExts.push('bin');
+// Postcode areas are bundled into phone builds, and the QR decoder into the web's.
+config.resolver.assetExts.push('bin', 'wasm');
 
 module.exports = config;

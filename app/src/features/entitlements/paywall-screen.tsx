@@ -2,8 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Paywall, Plan } from '@treejobs/domain/entitlements/contract';
 import { PERIODS, type Period, TIER_RANK, TIERS } from '@treejobs/domain/entitlements/tiers';
 import { optionsOf } from '@treejobs/domain/text/labels';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useMe } from '@/features/accounts/me';
+import { pathAfterPlans } from '@/features/shell/return-path';
 import { useWrite } from '@/platform/api';
 import { Row } from '@/ui/layout';
 import { Loaded } from '@/ui/loaded';
@@ -24,13 +26,14 @@ function Plans({ paywall: { plans, checkout } }: { paywall: Paywall }) {
   const entitlements = useEntitlements();
   const entitlement = useEntitlement();
   const queries = useQueryClient();
+  const { then } = useLocalSearchParams();
   const isHirer = useMe().business !== null;
   const [period, setPeriod] = useState<Period>(entitlement?.period ?? 'monthly');
 
   const purchase = useWrite(async (_api, plan: Plan) => {
     queries.setQueryData(ENTITLEMENT_KEY, await entitlements.makePurchase(plan));
     toast(`You're on the ${TIERS[plan.tier]} plan`);
-    goBack('/jobs');
+    goBack(pathAfterPlans(then));
   });
   const restore = useWrite(() => entitlements.restorePurchases());
 

@@ -1,13 +1,25 @@
-const HOME = '/jobs';
-let path = HOME;
+import { accountStore } from '@/platform/storage';
 
-/** Where a link was leading when it met someone who was signed out. */
+const store = accountStore('signed-out');
+
+const HOME = '/jobs';
+const KEY = 'return-path';
+/** Long enough to wait for an email, and too short to greet whoever uses the device tomorrow. */
+const KEPT_MS = 2 * 3_600_000;
+
+/** Where a link was leading when it met someone who was signed out. Saved, since fetching a code can reload the page. */
 export const returnPath = {
-  get: () => path,
-  remember(asked: string) {
-    path = asked;
+  get(): string {
+    const saved = store.read<{ path: string; until: number }>(KEY);
+    return saved && saved.until > Date.now() ? saved.path : HOME;
   },
-  forget() {
-    path = HOME;
-  },
+  remember: (path: string) => void store.write(KEY, { path, until: Date.now() + KEPT_MS }),
+  forget: () => store.remove(KEY),
 };
+
+/** Plans, with the way back in its address, where a reload or a checkout page can't lose it. */
+export const plansThen = (path: string) => `/plans?then=${encodeURIComponent(path)}`;
+
+/** Where Plans leads once one is bought. Anyone can write an address, so it must be a screen of ours. */
+export const pathAfterPlans = (then: unknown) =>
+  typeof then === 'string' && /^(\/[\w-]+)+$/.test(then) ? then : HOME;

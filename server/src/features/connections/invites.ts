@@ -89,7 +89,7 @@ async function spend(services: Services, { codeHash, inviterId }: Row<'connectio
   await connectPair(services, inviterId, userId);
   if (isNews) await announce(services, 'invited', userId, inviterId);
   // The inviter may be holding this code up for the next person.
-  await services.live.publish(db, [inviterId], { type: 'refresh' });
+  services.live.publish(db, [inviterId], { type: 'refresh' });
 }
 
 export async function acceptInvite(services: Services, userId: string, code: string): Promise<Connection> {

@@ -14,7 +14,7 @@ const WORDING = {
   }),
 };
 
-/** Tells one person what the other did, and refreshes the screens that they have open. */
+/** Tells one person what the other did. */
 export async function announce(
   services: Services,
   event: keyof typeof WORDING,

@@ -36,7 +36,7 @@ export const cases: AccessCases<typeof connectionContract> = {
       const asker = await addSubscriber(server);
       await asker.api('POST /users/{id}/connection', { params: { id: worker.id } });
       const { items } = await worker.api('GET /connection-requests');
-      return { params: { id: items.find(({ from }) => from.id === asker.id).id } };
+      return { params: { id: items.find(({ from }) => from.id === asker.id)?.id ?? '' } };
     },
     allowed: WORKER,
   },

@@ -1,0 +1,1 @@
+export { MyQrScreen as default } from '@/features/connections/my-qr-screen';

@@ -1,0 +1,2 @@
+/** Phones decode QR codes themselves. */
+export async function loadQrDecoder(): Promise<void> {}
