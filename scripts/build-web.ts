@@ -6,6 +6,8 @@ import { glob } from 'tinyglobby';
 import { packageFile } from '../server/src/platform/package-files';
 import type { BuildStep } from './build-step';
 import { expoExport } from './expo-export';
+import { writeServiceWorker } from './service-worker';
+import { writeWebIcons } from './web-icons';
 
 const COMPRESSIBLE = '**/*.{html,js,css,json,svg,ttf,otf,wasm}';
 
@@ -22,7 +24,7 @@ export const webStep: BuildStep = {
     '!app/generated/postcodes',
     'domain/src',
     'package-lock.json',
-    'scripts/{build-web,expo-export}.ts',
+    'scripts/{build-web,expo-export,service-worker,web-icons}.ts',
   ],
   output: 'dist/web/index.html',
   async run() {
@@ -33,6 +35,8 @@ export const webStep: BuildStep = {
     try {
       // The web app always calls the server that served it, whichever one a phone build is set to.
       expoExport(draft, ['--platform', 'web'], { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' });
+      await writeWebIcons(draft);
+      await writeServiceWorker(draft);
       await Promise.all((await glob(COMPRESSIBLE, { cwd: draft, absolute: true })).map(precompress));
       await mkdir(dirname(served), { recursive: true });
       await rm(served, { recursive: true, force: true });

@@ -7,6 +7,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Where UK tree work gets staffed: jobs, tickets and compliance." />
     <link rel="icon" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Tree Jobs</title>
     <style>
       html,

@@ -1,5 +1,6 @@
 import type { Files } from './files';
 import { SERVER_ORIGIN } from './server-origin';
+import { PHOTO_CACHE } from './service-worker/caches';
 
 /** An img or a link can't send the session token, so the bytes are fetched first. */
 async function toObjectUrl(url: string, token: string): Promise<string> {
@@ -12,9 +13,12 @@ export const files: Files = {
   toUpload: ({ file }) => file ?? new Blob(),
   privateImage: async (url, token) => ({ uri: await toObjectUrl(url, token) }),
   release: ({ uri }) => URL.revokeObjectURL(uri),
-  async openPdf(url, token) {
-    const href = await toObjectUrl(url, token);
-    Object.assign(document.createElement('a'), { href, download: 'scan.pdf' }).click();
+  async open(href, { name }) {
+    Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  },
+  download: async (url, token, file) => files.open(await toObjectUrl(url, token), file),
+  async forgetFetched() {
+    await caches.delete(PHOTO_CACHE);
   },
 };

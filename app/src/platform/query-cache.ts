@@ -10,6 +10,8 @@ const KEEP_MS = 14 * 86_400_000;
 const SAVE_DELAY_MS = 250;
 const MAX_SAVED_QUERIES = 80;
 const MAX_SAVED_PAGES = 3;
+/** A browser gives a site about five million, and drafts and unsent messages must always have room. */
+const MAX_SAVED_CHARACTERS = 1_500_000;
 
 export function createQueryClient(store?: Store): QueryClient {
   const setSilent = (isSilent: boolean) => getDefaultStore().set(isServerSilentAtom, isSilent);
@@ -49,13 +51,23 @@ function snapshot(client: QueryClient): DehydratedState {
     shouldDehydrateQuery: ({ meta, state }) => meta?.isSaved === true && state.data !== undefined,
     serializeData: firstPagesOnly,
   });
-  const newest = queries
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MAX_SAVED_QUERIES);
+  // What is in use comes first, however old: that includes the account, without which no screen opens.
+  const inUse = ({ queryHash }: { queryHash: string }) =>
+    Number(client.getQueryCache().get(queryHash)?.getObserversCount() !== 0);
+  let room = MAX_SAVED_CHARACTERS;
+  const kept = queries
+    .sort((a, b) => inUse(b) - inUse(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MAX_SAVED_QUERIES)
+    .filter(({ state }) => {
+      const size = JSON.stringify(state.data).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
   const settled = { status: 'success', error: null, fetchFailureReason: null } as const;
   return {
     mutations: [],
-    queries: newest.map((query) => ({ ...query, state: { ...query.state, ...settled } })),
+    queries: kept.map((query) => ({ ...query, state: { ...query.state, ...settled } })),
   };
 }
 

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { MediaKind } from '@treejobs/domain/media/contract';
 import { useEffect, useState } from 'react';
 import { Image, ScrollView, useWindowDimensions } from 'react-native';
+import { findKeptScan } from '@/features/offline/kept-scans';
 import { files, type PrivateImage } from '@/platform/files';
 import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
@@ -10,28 +11,29 @@ import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { radius, useColours } from '@/ui/theme';
 
+const PDF = { name: 'scan.pdf', mimeType: 'application/pdf' };
 const FAILED = "That scan didn't load. Check your signal, or your access to it may have ended.";
 
-function ScanImage({
-  url,
-  label,
-  height,
-  width,
-}: {
+interface ImageProps {
   url: string;
+  size?: 'full' | 'thumb';
   label: string;
   height: number;
   width?: number;
-}) {
-  const token = useSession()?.token ?? '';
+}
+
+function ScanImage({ url, size = 'full', label, height, width }: ImageProps) {
+  const { token = '', userId = '' } = useSession() ?? {};
   const backgroundColor = useColours().sunken;
   const [source, setSource] = useState<PrivateImage | 'failed'>();
 
   useEffect(() => {
-    const loading = files.privateImage(url, token);
+    const loading = findKeptScan(userId, url, 'image').then((uri) =>
+      uri ? { uri } : files.privateImage(`${url}?size=${size}`, token),
+    );
     loading.then(setSource, () => setSource('failed'));
     return () => void loading.then(files.release, () => undefined);
-  }, [url, token]);
+  }, [url, size, userId, token]);
 
   if (source === 'failed') return <FieldError message={FAILED} />;
   return (
@@ -75,16 +77,19 @@ interface Props {
 
 /** Opens a private scan: a picture in a sheet, and a PDF in the device's own viewer. */
 export function Scan({ url, kind, name, hasPreview }: Props) {
-  const token = useSession()?.token ?? '';
+  const { token = '', userId = '' } = useSession() ?? {};
   const [isOpen, setOpen] = useState(false);
-  const pdf = useMutation({ mutationFn: () => files.openPdf(url, token) });
+  const pdf = useMutation({
+    async mutationFn() {
+      const kept = await findKeptScan(userId, url, 'pdf');
+      await (kept ? files.open(kept, PDF) : files.download(url, token, PDF));
+    },
+  });
   const isPdf = kind === 'pdf';
   const label = isPdf ? 'Open PDF' : 'View scan';
   return (
     <Column gap="sm">
-      {hasPreview && !isPdf && (
-        <ScanImage url={`${url}?size=thumb`} label={`Preview of ${name}`} height={200} />
-      )}
+      {hasPreview && !isPdf && <ScanImage url={url} size="thumb" label={`Preview of ${name}`} height={200} />}
       <Button
         icon={isPdf ? 'document' : 'photo'}
         label={label}

@@ -1,1 +1,61 @@
-export function useOfflineReadiness(): void {} // UNWRITTEN
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useCredentials } from '@/features/credentials/queries';
+import { files } from '@/platform/files';
+import { useIsShowingSavedData } from '@/platform/online';
+import { useApi, useSession } from '@/platform/session';
+import { tokenVault } from '@/platform/token-vault';
+import { forgetScans, keepScans } from './kept-scans';
+
+/** The screen that was asked for gets the signal first. */
+const WARMING_DELAY_MS = 3000;
+
+/** All of this is extra: with no room or no storage, the app still works online. */
+const ignore = () => undefined;
+
+function useKeptScans(isOnline: boolean): void {
+  const session = useSession();
+  const { data, hasNextPage } = useCredentials('user');
+  // Part of the list would make the scans on its other pages look deleted.
+  const scans = hasNextPage
+    ? undefined
+    : data?.flatMap(({ fileUrl: url, fileKind: kind }) => (url && kind ? [{ url, kind }] : []));
+  const keep = useEffectEvent(
+    (signal: AbortSignal) => session && scans && keepScans(session, scans, signal).catch(ignore),
+  );
+
+  const wanted = scans?.map(({ url }) => url).join();
+  useEffect(() => {
+    if (!session || wanted === undefined || !isOnline) return;
+    const stop = new AbortController();
+    void keep(stop.signal);
+    return () => stop.abort();
+  }, [session, wanted, isOnline]);
+
+  // However a session ends, by signing out here, in another tab or on the server, its token goes.
+  useEffect(
+    () => () => {
+      if (tokenVault.read() !== session?.token)
+        void Promise.allSettled([forgetScans(), files.forgetFetched()]);
+    },
+    [session],
+  );
+}
+
+function useWarmLists(isOnline: boolean): void {
+  const queries = useQueryClient();
+  const api = useApi();
+  useEffect(() => {
+    if (!isOnline) return;
+    const warm = () => import('./warm-lists').then(({ warmLists }) => warmLists(queries, api)).catch(ignore);
+    const timer = setTimeout(warm, WARMING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [queries, api, isOnline]);
+}
+
+/** Fetches, while there is a signal, what someone will want when there is none. */
+export function useOfflineReadiness(): void {
+  const isOnline = !useIsShowingSavedData();
+  useKeptScans(isOnline);
+  useWarmLists(isOnline);
+}

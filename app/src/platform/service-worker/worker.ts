@@ -1,0 +1,67 @@
+/**
+ * Bundled into /sw.js by the web build. It never skips waiting: an open tab goes on needing the screens of
+ * the build that it started with, and those are deleted when a new worker takes over.
+ */
+import { API_PREFIX } from '@treejobs/domain/api/route';
+import { clientsClaim } from 'workbox-core';
+import { ExpirationPlugin } from 'workbox-expiration';
+import { matchPrecache, type PrecacheEntry, precache } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
+import { PHOTO_CACHE } from './caches';
+
+declare const self: { __WB_MANIFEST: PrecacheEntry[] };
+declare function importScripts(url: string): void;
+
+const DAY_SECONDS = 86_400;
+/** One bar of signal can take minutes to fail. */
+const PATIENCE_SECONDS = 3;
+
+const NOT_A_SCREEN = /^\/(api|dev|healthz|\.well-known)([/?]|$)|^[^?]*\.\w+(\?|$)/;
+/** The server writes a preview into these pages, so only a failed connection gets the plain app instead. */
+const BUSINESS_CARD = /^\/c\//;
+
+importScripts('/push-worker.js');
+clientsClaim();
+precache(self.__WB_MANIFEST);
+
+/** The server's page comes first, so a reload brings a new build without waiting for its worker. */
+function pages(networkTimeoutSeconds?: number) {
+  const savedApp = () => matchPrecache('/index.html');
+  return new NetworkOnly({
+    networkTimeoutSeconds,
+    plugins: [
+      {
+        handlerDidError: savedApp,
+        // A proxy answers for a server that is down.
+        fetchDidSucceed: async ({ response }) => (response.status >= 500 && (await savedApp())) || response,
+      },
+    ],
+  });
+}
+registerRoute(new NavigationRoute(pages(), { allowlist: [BUSINESS_CARD], denylist: [NOT_A_SCREEN] }));
+registerRoute(new NavigationRoute(pages(PATIENCE_SECONDS), { denylist: [NOT_A_SCREEN] }));
+
+// Not only this worker's own list: the page may be of a newer build, whose worker has saved it and is waiting.
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && /^\/(_expo\/static|assets)\//.test(url.pathname),
+  async ({ request }) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
+);
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && /^\/(icons\/|favicon\.svg|manifest\.webmanifest)/.test(url.pathname),
+  ({ request }) => fetch(request).catch(async () => (await matchPrecache(request.url)) ?? Response.error()),
+);
+
+function keepRecent(path: string, cacheName: string, maxEntries: number): void {
+  const bounds = new ExpirationPlugin({
+    maxEntries,
+    maxAgeSeconds: 30 * DAY_SECONDS,
+    purgeOnQuotaError: true,
+  });
+  registerRoute(
+    ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith(API_PREFIX + path),
+    new NetworkFirst({ cacheName, plugins: [bounds], matchOptions: { ignoreVary: true } }),
+  );
+}
+keepRecent('/photos/', PHOTO_CACHE, 200);
+keepRecent('/postcode-areas/', 'postcode-areas', 12);
