@@ -16,7 +16,9 @@ interface Props {
 }
 
 export function InvitationCard({ invitation: { id, business, permissions }, onAnswered }: Props) {
-  const current = useMe().business;
+  const me = useMe();
+  const current = me.business;
+  const wayOut = current?.ownerId === me.id ? 'Hand over and leave' : 'Leave';
   const params = { id };
   const queries = useQueryClient();
   async function answered(message: string) {
@@ -40,7 +42,7 @@ export function InvitationCard({ invitation: { id, business, permissions }, onAn
       {current ? (
         <Notice
           tone="info"
-          message={`You can be in one team at a time. Leave ${current.name} to join this one.`}
+          message={`You can be in one team at a time. ${wayOut} ${current.name} to join this one.`}
         />
       ) : (
         <Text variant="detail">Joining is free. You keep your own profile, tickets and applications.</Text>
