@@ -8,7 +8,7 @@ import { useMe } from '@/features/accounts/me';
 import { ApplyFooter } from '@/features/applications/apply-footer';
 import { MyApplicationCard } from '@/features/applications/my-application-card';
 import { Hirer } from '@/features/businesses/hirer';
-import { HeldTag, RequirementList } from '@/features/credentials/requirements';
+import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { RatingsDue } from '@/features/ratings/ratings-due';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
@@ -90,13 +90,7 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
       )}
       <Section title="Required certifications">
         {requirements.length === 0 && <Text colour="inkSoft">None asked for.</Text>}
-        {requirements.length > 0 && isOurs && (
-          <RowGroup>
-            {requirements.map(({ type, label }) => (
-              <ListRow key={type} title={label} />
-            ))}
-          </RowGroup>
-        )}
+        {requirements.length > 0 && isOurs && <AskedRequirements requirements={requirements} />}
         {requirements.length > 0 && !isOurs && <RequirementList requirements={requirements} isMine />}
       </Section>
       {!isOurs && <Hirer job={job} />}
