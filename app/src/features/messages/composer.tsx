@@ -142,6 +142,6 @@ const GROWS_WITH_TEXT: object = { fieldSizing: 'content' };
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
   camera: { marginLeft: -space.sm, marginRight: -space.xs },
-  input: { minHeight: TARGET - 2, maxHeight: 3 * TARGET },
+  input: { minHeight: TARGET - 2, maxHeight: 3 * TARGET, lineHeight: 22 },
   photos: { maxHeight: 4 * TARGET },
 });

@@ -47,7 +47,7 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
         histories.catchUpWatched('all');
         outbox.wake();
         onStale(hasMissedEvents ? 'everything' : 'threads');
-        hasMissedEvents = true;
+        hasMissedEvents = false;
         break;
       case 'message':
         typists.stopped(event.message.threadId, event.message.senderId);
@@ -69,7 +69,9 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
   function poll(): void {
     const isLive = connection.isReady();
     histories.catchUpWatched(isLive ? 'behind' : 'all');
-    if (!isLive) onStale('threads');
+    if (isLive) return;
+    hasMissedEvents = true;
+    onStale('threads');
   }
 
   function onLost(): void {
