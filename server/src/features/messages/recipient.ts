@@ -19,12 +19,12 @@ interface Opening {
   topic?: Topic;
 }
 
-export function betweenPeople(one: string, other: string): Sides {
+function betweenPeople(one: string, other: string): Sides {
   const [personId, otherPersonId] = one < other ? [one, other] : [other, one];
   return { personId, otherPersonId, businessId: null };
 }
 
-export const withBusiness = (personId: string, businessId: string): Sides => ({
+const withBusiness = (personId: string, businessId: string): Sides => ({
   personId,
   otherPersonId: null,
   businessId,
