@@ -13,7 +13,7 @@ import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { rewindFeed } from './queries';
+import { restartFeed } from './queries';
 import { useDiscardPrompt } from './use-discard-prompt';
 
 const COUNTED_FROM = MAX_POST_CHARACTERS - 500;
@@ -41,7 +41,7 @@ export function ComposeScreen() {
         throw error;
       });
       stopAsking();
-      rewindFeed(queries);
+      void restartFeed(queries);
       toast('Posted');
       goBack('/feed');
     },

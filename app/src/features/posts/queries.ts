@@ -17,21 +17,26 @@ const restartsAtom = atom(0);
 
 const isPastFirstPage = (feed: unknown) => ((feed as Feed | undefined)?.pages.length ?? 0) > 1;
 
-/** Drops all but the first page and goes back to the top, so that a refresh is one request. */
-export function rewindFeed(queries: QueryClient): void {
+async function whenNotFetching(queries: QueryClient): Promise<void> {
+  await queries
+    .getQueryCache()
+    .find({ queryKey })
+    ?.promise?.catch(() => undefined);
+}
+
+/** Goes back to the top and refreshes. Later pages are dropped first, so that it takes one request. */
+export function restartFeed(queries: QueryClient): Promise<void> {
   queries.setQueryData<Feed>(
     queryKey,
     (feed) => feed && { pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1) },
   );
   getDefaultStore().set(restartsAtom, (count) => count + 1);
+  return queries.refetchQueries({ queryKey });
 }
 
 /** Changes the posts in place. A page on its way would put the old ones back, so it lands first. */
 export async function editFeed(queries: QueryClient, edit: (posts: Post[]) => Post[]): Promise<void> {
-  await queries
-    .getQueryCache()
-    .find({ queryKey })
-    ?.promise?.catch(() => undefined);
+  await whenNotFetching(queries);
   queries.setQueryData<Feed>(
     queryKey,
     (feed) => feed && { ...feed, pages: feed.pages.map((page) => ({ ...page, items: edit(page.items) })) },
@@ -48,15 +53,16 @@ export function useFeed() {
     staleTime: ({ state }) => (isPastFirstPage(state.data) ? 'static' : 0),
   });
   const query = usePagedQuery('GET /posts', {}, { isSaved: true });
-  const { refetch: fetchAgain } = query;
   const isOffline = useIsOffline();
   const leftAt = useRef(0);
 
   const refetch = useCallback(async () => {
-    if (isOffline) return;
-    rewindFeed(queries);
-    await fetchAgain();
-  }, [queries, fetchAgain, isOffline]);
+    if (!isOffline) await restartFeed(queries);
+  }, [queries, isOffline]);
+
+  // A list that has just been cut short reaches its end, and asking for more would cancel the refresh.
+  const fetchNextPage = () =>
+    whenNotFetching(queries).then(() => query.fetchNextPage({ cancelRefetch: false }));
 
   useFocusEffect(
     useCallback(() => {
@@ -68,5 +74,5 @@ export function useFeed() {
     }, [queries, refetch]),
   );
 
-  return { query: { ...query, refetch }, topFor: String(useAtomValue(restartsAtom)) };
+  return { query: { ...query, refetch, fetchNextPage }, topFor: String(useAtomValue(restartsAtom)) };
 }
