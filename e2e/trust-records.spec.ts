@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { addMonths } from '@treejobs/domain/dates/months';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import { PDF_FILE } from './support/files';
@@ -106,7 +107,7 @@ test('business credentials follow the permission and the seat', async ({ site, o
   await expect(link(page, 'Add')).toHaveAttribute('href', '/plans');
 });
 
-test('CPD is logged, totalled, charted, edited and deleted', async ({ site, open }) => {
+test('CPD is logged, totalled, charted, edited, exported and deleted', async ({ site, open }) => {
   const worker = await subscriber(site);
   const page = await open(worker, '/cpd');
   await link(page, 'Log your first entry').click();
@@ -132,6 +133,8 @@ test('CPD is logged, totalled, charted, edited and deleted', async ({ site, open
   await field(page, 'Hours').fill('2');
   await button(page, 'Save').click();
   await expect(shown(page, '8 hours')).toBeVisible();
+  const [csv] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
+  expect(await readFile(await csv.path(), 'utf8')).toContain(',2,"Drop zones",Yes');
   await link(page, /^Rescue day/).click();
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();

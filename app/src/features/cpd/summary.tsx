@@ -2,6 +2,7 @@ import type { CpdSummary } from '@treejobs/domain/cpd/contract';
 import { formatHours } from '@treejobs/domain/cpd/hours';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { ExportButton } from './export-button';
 import { MonthChart } from './month-chart';
 
 function Total({ label, hours }: { label: string; hours: number }) {
@@ -22,6 +23,7 @@ export function Summary({ summary }: { summary: CpdSummary }) {
       </Row>
       <MonthChart months={summary.months} />
       <Text variant="detail">Your two totals show on your public profile. The entries are private.</Text>
+      <ExportButton />
     </Column>
   );
 }
