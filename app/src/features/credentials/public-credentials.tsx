@@ -10,7 +10,7 @@ import { CredentialGroups } from './credential-groups';
 import { CredentialTag, describeStanding, ownWording, statusToday } from './status';
 
 /** Someone else's record. Its reference, serial number and scan show wherever the server sent them. */
-export function CredentialRow({ credential }: { credential: Credential }) {
+function CredentialRow({ credential }: { credential: Credential }) {
   const { label, issuer, reference, route, serialNumber, examiner, examinedOn, fileUrl, fileKind } =
     credential;
   const source = [
