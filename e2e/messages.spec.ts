@@ -126,7 +126,7 @@ test('a question about a job quotes it, and the next account on the device inher
   const [hirer, worker, next] = await Promise.all([owner(site), subscriber(site), freeMember(site)]);
   const job = await postJob(hirer);
   await apply(worker, job);
-  const page = await open(worker, `/jobs/${job.id}`, { ...DESK, serviceWorkers: 'block' });
+  const page = await open(worker, `/jobs/${job.id}`, DESK);
   await button(page, 'Message the hirer').click();
   await send(page, 'Is there a MEWP?');
   await expect(bubbles(page, 'Wyn Worker')).toContainText(job.title);
