@@ -103,6 +103,15 @@ test('a browser turns push on, shows one and opens its screen, and gets no more 
 
   await setStatus('shortlisted');
   await expect.poll(() => browser.received.length).toBe(1);
+  const [serviceWorker] = context.serviceWorkers();
+  // Polling for notifications while one is on its way makes Chromium forget it.
+  await serviceWorker.evaluate(() => {
+    const show = self.registration.showNotification.bind(self.registration);
+    self.whenShown = new Promise((resolve, reject) => {
+      self.registration.showNotification = (title, options) =>
+        show(title, options).then(() => resolve(title), reject);
+    });
+  });
   const devTools = await context.newCDPSession(page);
   const registered = new Promise((resolve) =>
     devTools.on('ServiceWorker.workerRegistrationUpdated', resolve),
@@ -113,14 +122,7 @@ test('a browser turns push on, shows one and opens its screen, and gets no more 
     registrationId: (await registered).registrations[0].registrationId,
     data: JSON.stringify(browser.received[0].push),
   });
-  const [serviceWorker] = context.serviceWorkers();
-  await expect
-    .poll(() =>
-      serviceWorker.evaluate(async () =>
-        (await self.registration.getNotifications()).map(({ title }) => title),
-      ),
-    )
-    .toEqual([`Shortlisted: ${job.title}`]);
+  expect(await serviceWorker.evaluate(() => self.whenShown)).toBe(`Shortlisted: ${job.title}`);
   await serviceWorker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
     const tap = new NotificationEvent('notificationclick', { notification });
