@@ -104,7 +104,7 @@ test('a browser turns push on, shows one and opens its screen, and gets no more 
   await setStatus('shortlisted');
   await expect.poll(() => browser.received.length).toBe(1);
   const [serviceWorker] = context.serviceWorkers();
-  // Polling for notifications while one is on its way makes Chromium forget it.
+  // Polling getNotifications while the push was on its way never found it, so this waits on the call itself.
   await serviceWorker.evaluate(() => {
     const show = self.registration.showNotification.bind(self.registration);
     self.whenShown = new Promise((resolve, reject) => {
