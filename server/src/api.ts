@@ -13,7 +13,6 @@ import { cpdRelations } from './features/cpd/relations';
 import { cpdHandlers } from './features/cpd/routes';
 import { credentialRelations } from './features/credentials/relations';
 import { credentialHandlers } from './features/credentials/routes';
-import { directoryRelations } from './features/directory/relations';
 import { directoryHandlers } from './features/directory/routes';
 import { entitlementHandlers } from './features/entitlements/routes';
 import { jobRelations } from './features/jobs/relations';
@@ -29,12 +28,10 @@ import { notificationHandlers } from './features/notifications/routes';
 import { postcodeHandlers } from './features/postcodes/routes';
 import { postRelations } from './features/posts/relations';
 import { postHandlers } from './features/posts/routes';
-import { ratingRelations } from './features/ratings/relations';
 import { ratingHandlers } from './features/ratings/routes';
 import { siteHandlers } from './features/site/routes';
 import { teamRelations } from './features/teams/relations';
 import { teamHandlers } from './features/teams/routes';
-import { tipSiteRelations } from './features/tip-sites/relations';
 import { tipSiteHandlers } from './features/tip-sites/routes';
 import { isProduction } from './platform/config';
 import { mountContract } from './platform/http/mount';
@@ -55,12 +52,9 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...notificationRelations(services),
       ...cpdRelations(services),
       ...teamRelations(services),
-      ...directoryRelations(services),
-      ...ratingRelations(services),
       ...connectionRelations(services),
       ...listingRelations(services),
       ...messageRelations(services),
-      ...tipSiteRelations(services),
       ...postRelations(services),
     }),
     handlers: {

@@ -1,10 +1,13 @@
 /** Stand-ins for the native modules alone. Requests go to a real server. */
+import { createRequire } from 'node:module';
 import { runInThisContext } from 'node:vm';
 import { timeoutManager } from '@tanstack/react-query';
 import '@shopify/flash-list/jestSetup';
 
 // Expo's own fetch is native code, so Node's takes its place.
 Object.defineProperty(globalThis, 'fetch', { value: runInThisContext('fetch'), writable: true });
+// Node 20 has no WebSocket, and Jest would resolve `ws` to its stub for browsers.
+globalThis.WebSocket = createRequire(__filename)('ws');
 
 // The cache's timers run for days, and would keep Jest waiting.
 timeoutManager.setTimeoutProvider({

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +5,9 @@ import { Button } from './button';
 import { Awaiting, type Loading, shownData } from './loaded';
 import { usePullToRefresh } from './pull-to-refresh';
 import { space, useColours } from './theme';
+import { VirtualList, type VirtualListRef } from './virtual-list';
 
 const COLUMN_WIDTH = 640;
-const SPARE_ROWS = 6;
 
 export interface Paging<Item> extends Loading<Item[]> {
   hasNextPage: boolean;
@@ -37,7 +36,7 @@ export function PagedList<Item extends { id: string }>({
   topFor,
   isReadingWidth,
 }: Props<Item>) {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<VirtualListRef>(null);
   const [width, setWidth] = useState(0);
   const pull = usePullToRefresh(query.refetch);
   const { bottom } = useSafeAreaInsets();
@@ -58,7 +57,7 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={items}
       keyExtractor={(item) => item.id}
@@ -71,15 +70,11 @@ export function PagedList<Item extends { id: string }>({
         padding: space.lg,
         paddingHorizontal: Math.max(space.lg, (width - COLUMN_WIDTH) / 2),
       }}
-      // Or every row that a hard fling drew would stay mounted for good.
-      maxItemsInRecyclePool={SPARE_ROWS}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       {...pull}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // New items belong at the top, in view, not scrolled away above what was first before.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -3,15 +3,12 @@ import type { Permission } from '../businesses/permissions';
 import type { ConnectionRelation } from '../connections/contract';
 import type { CpdRelation } from '../cpd/contract';
 import type { TeamCredentialRelation } from '../credentials/contract';
-import type { DirectoryRelation } from '../directory/contract';
 import type { Feature } from '../entitlements/tiers';
 import type { ListingRelation } from '../listings/contract';
 import type { MessageRelation } from '../messages/contract';
 import type { NotificationRelation } from '../notifications/contract';
 import type { PostRelation } from '../posts/contract';
-import type { RatingRelation } from '../ratings/contract';
 import type { TeamRelation } from '../teams/contract';
-import type { TipSiteRelation } from '../tip-sites/contract';
 
 /** How the caller stands to the record that a route's `{id}` names. */
 export type Relation =
@@ -29,12 +26,9 @@ export type Relation =
   | TeamCredentialRelation
   | CpdRelation
   | TeamRelation
-  | DirectoryRelation
-  | RatingRelation
   | ConnectionRelation
   | ListingRelation
   | MessageRelation
-  | TipSiteRelation
   | PostRelation;
 
 /** One way for a signed-in person to be let through. Every part that is given must hold. */

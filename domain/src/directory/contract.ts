@@ -11,8 +11,6 @@ import { NearbyFilters } from '../geo/contract';
 import { RatingSummary } from '../ratings/contract';
 import { MAX_STARS } from '../ratings/rules';
 
-export type DirectoryRelation = never;
-
 const DirectorySearch = NearbyFilters.merge(PageQuery).merge({
   'minRating?': numeric('minRating', 1, MAX_STARS),
 });

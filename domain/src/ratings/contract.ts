@@ -6,8 +6,6 @@ import { APPLICATION_STATUSES } from '../applications/transitions';
 import { JOB_TYPES } from '../jobs/kinds';
 import { MAX_COMMENT_CHARACTERS, MAX_STARS } from './rules';
 
-export type RatingRelation = never;
-
 export const RatingSummary = type({
   /** To one decimal place. Null until the first rating. */
   average: 'number | null',

@@ -8,8 +8,6 @@ import { idsOf } from '../text/labels';
 import { SITE_FACTS, SITE_STATES } from './kinds';
 import { TIP_MATERIALS } from './materials';
 
-export type TipSiteRelation = never;
-
 /** Once each and in the catalogue's order, so that the same choice is always stored the same way. */
 const materials = choice('a material', TIP_MATERIALS)
   .array()

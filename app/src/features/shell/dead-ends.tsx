@@ -2,7 +2,6 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { Platform, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import type { IconName } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { useColours } from '@/ui/theme';
 
@@ -15,17 +14,6 @@ export function NotFoundScreen() {
         message="The link may be old or mistyped."
       >
         <Button kind="primary" label="Go to Jobs" href="/jobs" />
-      </EmptyState>
-    </Screen>
-  );
-}
-
-/** A tab whose feature this version doesn't have. */
-export function NotOpenScreen({ title, icon, purpose }: { title: string; icon: IconName; purpose: string }) {
-  return (
-    <Screen title={title}>
-      <EmptyState icon={icon} title="Not open yet" message={`${purpose} This version doesn't have it.`}>
-        <Button label="Browse jobs" href="/jobs" />
       </EmptyState>
     </Screen>
   );
