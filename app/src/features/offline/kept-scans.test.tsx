@@ -1,0 +1,24 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { keptFiles } from '@/platform/kept-files';
+import { setToken } from '@/platform/session';
+import { openApp, signInAs } from '@/testing/open-app';
+
+test("a phone keeps its owner's scans, shows them from its own disk, and drops them with the session", async () => {
+  const api = await signInAs('Climber');
+  const { items } = await api('GET /credentials', { query: { limit: 100 } });
+  const scanned = items.filter(({ fileUrl }) => fileUrl);
+  await keptFiles.put('someone-else.jpg', new ArrayBuffer(1), 'image/jpeg');
+  openApp('/credentials');
+
+  await waitFor(async () => expect(await keptFiles.names()).toHaveLength(scanned.length));
+  expect(await keptFiles.names()).not.toContain('someone-else.jpg');
+
+  const { label } = scanned.find(({ fileKind, isReplaced }) => fileKind === 'image' && !isReplaced);
+  fireEvent.press((await screen.findAllByText(label))[0]);
+  await waitFor(() =>
+    expect(screen.getByLabelText(`Preview of ${label}`).props.source.uri).toMatch(/^file:/),
+  );
+
+  setToken(null);
+  await waitFor(async () => expect(await keptFiles.names()).toEqual([]));
+});
