@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.TREEJOBS_E2E_OUTPUT ?? 'test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -1,6 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-const server = { include: ['server/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+// Each file has its own server and database, so files can share the cost of loading the modules.
+const server = {
+  include: ['server/src/**/*.test.ts'],
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  isolate: false,
+};
+
+/** A demo is always on SQLite, and postcodes are in files. */
+const NEVER_ON_POSTGRES = ['server/src/demo/**', 'server/src/features/postcodes/**'];
 
 export default defineConfig({
   test: {
@@ -8,7 +17,14 @@ export default defineConfig({
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { name: 'scripts', include: ['scripts/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { name: 'sqlite', ...server } },
-      { test: { name: 'postgres', ...server, globalSetup: 'server/src/testing/postgres-setup.ts' } },
+      {
+        test: {
+          name: 'postgres',
+          ...server,
+          exclude: NEVER_ON_POSTGRES,
+          globalSetup: 'server/src/testing/postgres-setup.ts',
+        },
+      },
     ],
   },
 });

@@ -45,11 +45,11 @@ export async function startSite(command: 'serve' | 'demo', settings: Record<stri
     dataDir,
     mailTo,
     /** The code in the nth email to this address, once that has been sent. */
-    async codeSentTo(address: string, nth = 1): Promise<string> {
+    async codeSentTo(address: string, nth = 1) {
       await expect
         .poll(async () => (await mailTo(address)).length, { intervals: [25] })
         .toBeGreaterThanOrEqual(nth);
-      return /\b\d{6}\b/.exec((await mailTo(address))[nth - 1].text)[0];
+      return /\b\d{6}\b/.exec((await mailTo(address))[nth - 1]?.text ?? '')?.[0];
     },
     async stop() {
       server.kill('SIGKILL');

@@ -46,7 +46,7 @@ export async function startPostgresCluster() {
 
   const port = await freePort();
   run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
-  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300`;
+  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=off`;
   run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', settings, 'start');
   return {
     url: `postgres://treejobs@127.0.0.1:${port}/postgres`,

@@ -1,7 +1,7 @@
 import { type Contract, contract, type RouteKey } from '@treejobs/domain/api/contract';
 import { API_PREFIX, type Route, splitRouteKey } from '@treejobs/domain/api/route';
 import { type Type, type } from 'arktype';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Gate } from '../../features/access/gate';
 import type { Download, Handlers } from './handlers';
 import { toJsonSchema } from './json-schema';
@@ -28,6 +28,15 @@ function tidyQuery(query: object): object {
   );
 }
 
+function compile({ query, body, response }: Route, reply: FastifyReply) {
+  const isJson = response && response !== 'file';
+  return {
+    readQuery: reader(query),
+    readBody: reader(body),
+    write: isJson && reply.compileSerializationSchema(toJsonSchema(response)),
+  };
+}
+
 interface Mounting {
   handlers: Handlers<Contract>;
   gate: Gate;
@@ -41,27 +50,29 @@ export function mountContract(app: FastifyInstance, { handlers, gate, isProducti
     const { method, path } = splitRouteKey(key);
     const { response } = route;
     const status = route.status ?? (response ? 200 : 204);
-    const readQuery = reader(route.query);
-    const readBody = reader(route.body);
+    let codecs: ReturnType<typeof compile> | undefined;
     const handle = handlers[key] as (request: object) => unknown;
 
     app.route<{ Params: Record<string, string> }>({
       method,
       url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'),
-      schema: response && response !== 'file' ? { response: { [status]: toJsonSchema(response) } } : {},
       async handler(request, reply) {
         const { params, ip } = request;
         // PostgreSQL fails on a NUL where SQLite finds nothing.
         if (Object.values(params).some((value) => value.includes('\0'))) throw notFound();
 
+        // On first use, since compiling every route would hold up the start.
+        codecs ??= compile(route, reply);
         const admission = await gate(route.access, request.headers.authorization, params.id, request.body);
         const upload = route.upload && (await readUpload(request));
-        const query = readQuery(tidyQuery(request.query as object));
-        const body = readBody(upload?.fields ?? request.body);
+        const query = codecs.readQuery(tidyQuery(request.query as object));
+        const body = codecs.readBody(upload?.fields ?? request.body);
         const answer = await handle({ ...admission, params, query, body, file: upload?.file, ip });
 
         reply.status(status).header('cache-control', 'no-store');
-        if (response !== 'file') return reply.send(answer);
+        if (!response) return reply.send();
+        if (codecs.write)
+          return reply.type('application/json').send(codecs.write(answer as Record<string, unknown>));
         const download = answer as Download;
         return reply.type(download.contentType).headers(download.headers).send(download.body);
       },

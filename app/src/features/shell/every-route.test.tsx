@@ -1,0 +1,64 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { openApp, signInAs } from '@/testing/open-app';
+
+const UNKNOWN = '00000000-0000-4000-8000-000000000000';
+
+const files = getMockContext('./src/app')
+  .keys()
+  .filter((file) => !/_layout|\+not-found/.test(file));
+const toPath = (file: string) => file.replace(/^\.|\/\([\w-]+\)|(\/index)?\.tsx$/g, '') || '/';
+
+/** A real record for each address that names one, as the demo's owner finds it. */
+async function recordsFor(api) {
+  const me = await api('GET /me');
+  const first = async (key, request?) => (await api(key, request)).items[0]?.id;
+  const jobs = (await api('GET /businesses/{id}/jobs', { params: { id: me.businessId } })).items;
+  const job = jobs.find(({ applicantCount }) => applicantCount > 0).id;
+  return {
+    '/jobs/': job,
+    '/my-jobs/': job,
+    '/my-jobs/applicant/': await first('GET /jobs/{id}/applications', { params: { id: job } }),
+    '/businesses/': me.businessId,
+    '/business/team/': me.id,
+    '/business/credentials/': await first('GET /credentials', { query: { ownerKind: 'business' } }),
+    '/people/': await first('GET /workers'),
+    '/messages/': await first('GET /threads'),
+    '/listings/': await first('GET /listings'),
+    '/tip-sites/': await first('GET /tip-sites'),
+  };
+}
+
+/** One app walks them all, since mounting it afresh for each would take minutes. */
+async function expectEachDraws(routeFiles: string[], records = {}) {
+  for (const file of routeFiles) {
+    const path = toPath(file).replace(/\[\w+\]/, (_, at, whole) => records[whole.slice(0, at)] ?? UNKNOWN);
+    await act(async () => router.replace(path));
+    await waitFor(() => expect([path, screen.queryAllByLabelText('Loading').length]).toEqual([path, 0]));
+
+    const failure = screen.queryByText(
+      /^(That screen didn't open|That didn't load|There's nothing at this address)$/,
+    );
+    expect([path, failure?.props.children]).toEqual([path, undefined]);
+    expect([path, screen.queryAllByRole('heading').length > 0]).toEqual([path, true]);
+  }
+}
+
+const isSignedOut = (file: string) => file.includes('(signed-out)');
+
+test('every signed-out route draws', async () => {
+  openApp('/welcome');
+  await screen.findByText('Or try the demo');
+  await expectEachDraws(files.filter(isSignedOut));
+});
+
+test('every other route draws', async () => {
+  const records = await recordsFor(await signInAs('Owner'));
+  openApp('/me');
+  await screen.findByText('Edit profile');
+  await expectEachDraws(
+    files.filter((file) => !isSignedOut(file)),
+    records,
+  );
+}, 300_000);
