@@ -93,7 +93,11 @@ test('a shared link survives registering, reloads and the paywall; a profile ask
   await expect(shown(late, 'Already used')).toBeVisible();
   await late.goto(`/people/${ann.id}`);
   await button(late, 'Connect').click();
-  await expect(button(late, 'Requested')).toBeDisabled();
+  await expect(button(desk, 'Accept Siân O’Brien')).toBeVisible();
+  await button(late, 'Requested').click();
+  await button(late, 'Withdraw').click();
+  await expect(button(desk, 'Accept Siân O’Brien')).toHaveCount(0);
+  await button(late, 'Connect').click();
 
   await button(desk, 'Accept Siân O’Brien').click();
   await expect(shown(desk, '2 contacts')).toBeVisible();

@@ -69,6 +69,10 @@ export const connectionContract = {
     access: connecting,
     response: Standing,
   },
+  'DELETE /users/{id}/connection-request': {
+    summary: 'Withdraw my request to this person, if I have one',
+    access: 'signedIn',
+  },
   'GET /connection-requests': {
     summary: 'Requests that are waiting for my answer, newest first',
     access: 'signedIn',

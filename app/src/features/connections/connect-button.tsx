@@ -2,11 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { Standing } from '@treejobs/domain/connections/contract';
 import { useMe } from '@/features/accounts/me';
 import { useApiQuery, useWrite } from '@/platform/api';
+import { confirm } from '@/ui/confirm';
 import { FieldError } from '@/ui/form/field';
 import type { IconName } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
+import { describeOutcome } from './queries';
 
 const FACES: Record<Standing['status'], { label: string; icon: IconName }> = {
   none: { label: 'Connect', icon: 'connect' },
@@ -15,18 +17,31 @@ const FACES: Record<Standing['status'], { label: string; icon: IconName }> = {
   connected: { label: 'Connected', icon: 'check' },
 };
 
-/** Asks someone to connect, or accepts their request. It draws nothing on one's own profile. */
+const WITHDRAW = {
+  title: 'Withdraw your request?',
+  message: "It leaves their list, and they won't be told.",
+  yes: 'Withdraw',
+  no: 'Keep waiting',
+};
+
+/** Asks someone to connect, accepts their request or withdraws one's own. It draws nothing on one's own profile. */
 export function ConnectButton({ userId, grow }: { userId: string; grow?: boolean }) {
   const isMe = useMe().id === userId;
   const queries = useQueryClient();
   const request = { params: { id: userId } };
   const status =
     useApiQuery('GET /users/{id}/connection', request, { enabled: !isMe }).data?.status ?? 'none';
-  const connect = useWrite(async (api) => {
-    const standing = await api('POST /users/{id}/connection', request);
+  const change = useWrite(async (api, isWithdrawing: boolean) => {
+    const standing: Standing = isWithdrawing
+      ? await api('DELETE /users/{id}/connection-request', request).then(() => ({ status: 'none' }))
+      : await api('POST /users/{id}/connection', request);
     queries.setQueryData(['GET /users/{id}/connection', request], standing);
-    toast(standing.status === 'connected' ? "You're connected" : 'Request sent');
+    toast(isWithdrawing ? 'Request withdrawn' : describeOutcome(standing));
   });
+  async function press() {
+    const isWithdrawing = status === 'requested';
+    if (!isWithdrawing || (await confirm(WITHDRAW))) change.mutate(isWithdrawing);
+  }
 
   if (isMe) return null;
   const isSettled = status === 'requested' || status === 'connected';
@@ -35,11 +50,11 @@ export function ConnectButton({ userId, grow }: { userId: string; grow?: boolean
       <WriteButton
         {...FACES[status]}
         kind={isSettled ? 'secondary' : 'primary'}
-        disabled={isSettled}
-        isBusy={connect.isPending}
-        onPress={() => connect.mutate()}
+        disabled={status === 'connected'}
+        isBusy={change.isPending}
+        onPress={press}
       />
-      {connect.error && <FieldError message={connect.error.message} />}
+      {change.error && <FieldError message={change.error.message} />}
     </Column>
   );
 }

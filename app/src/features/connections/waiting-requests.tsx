@@ -8,12 +8,16 @@ import { Section } from '@/ui/section';
 import { Tappable } from '@/ui/tappable';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
+import { describeOutcome } from './queries';
 
 function RequestCard({ request: { id, from } }: { request: ConnectionRequest }) {
   const answer = useWrite(async (api, isAccepted: boolean) => {
-    if (isAccepted) await api('POST /users/{id}/connection', { params: { id: from.id } });
-    else await api('DELETE /connection-requests/{id}', { params: { id } });
-    toast(isAccepted ? "You're connected" : "Declined. They won't be told");
+    if (isAccepted) {
+      toast(describeOutcome(await api('POST /users/{id}/connection', { params: { id: from.id } })));
+      return;
+    }
+    await api('DELETE /connection-requests/{id}', { params: { id } });
+    toast("Declined. They won't be told");
   });
   const answering = (label: string, isAccepted: boolean) => ({
     label,

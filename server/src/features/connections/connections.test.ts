@@ -17,6 +17,8 @@ const accept = (member: Member, code: string) =>
 const look = (member: Member, code: string) => member.api('GET /invites/{code}', { params: { code } });
 const ask = (member: Member, { id }: { id: string }) =>
   member.api('POST /users/{id}/connection', { params: { id } });
+const withdraw = (member: Member, { id }: Member) =>
+  member.api('DELETE /users/{id}/connection-request', { params: { id } });
 const standing = async (member: Member, { id }: Member) =>
   (await member.api('GET /users/{id}/connection', { params: { id } })).status;
 const entries = async (member: Member) => (await member.api('GET /connections')).items;
@@ -241,6 +243,31 @@ describe('a request', () => {
     expect(await standing(ann, ben)).toBe('none');
     await ask(ann, ben);
     expect(await waitingFor(ben)).toHaveLength(1);
+  });
+
+  it("can't be accepted once withdrawn", async () => {
+    const [ann, ben] = await people('Ann', 'Ben');
+    await ask(ann, ben);
+    await withdraw(ben, ann);
+    expect(await waitingFor(ben)).toHaveLength(1);
+    await withdraw(ann, ben);
+    expect([await standing(ann, ben), await standing(ben, ann), await waitingFor(ben)]).toEqual([
+      'none',
+      'none',
+      [],
+    ]);
+    expect(await ask(ben, ann)).toEqual({ status: 'requested' });
+  });
+
+  it('that is withdrawn and sent again notifies nobody twice, and stays declined', async () => {
+    const [ann, ben] = await people('Ann', 'Ben');
+    const askAgain = () => withdraw(ann, ben).then(() => ask(ann, ben));
+    await ask(ann, ben);
+    await askAgain();
+    await ben.api('DELETE /connection-requests/{id}', { params: (await waitingFor(ben))[0] });
+    await askAgain();
+    expect([await standing(ann, ben), await waitingFor(ben)]).toEqual(['requested', []]);
+    expect(await noticesTo(ben)).toEqual(['Ann wants to connect']);
   });
 
   it('is refused to oneself, to nobody, and past the daily limit even when sent together', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { ConnectionRequest, Standing } from '@treejobs/domain/connections/contract';
 import { DAY_MS, toIso } from '../../platform/clock';
+import { toFlag } from '../../platform/database/columns';
 import { pagedByCreation } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
 import { toPage } from '../../platform/http/cursor';
@@ -25,11 +26,11 @@ function requestsWithin({ db, clock }: Needs, spanMs: number) {
     .where('createdAt', '>', clock.now() - spanMs);
 }
 
+const openRequests = (services: Needs) =>
+  requestsWithin(services, REQUEST_LIFE_MS).where('isWithdrawn', '=', 0);
+
 function findRequest(services: Needs, fromId: string, toId: string) {
-  return requestsWithin(services, REQUEST_LIFE_MS)
-    .where('fromId', '=', fromId)
-    .where('toId', '=', toId)
-    .executeTakeFirst();
+  return openRequests(services).where('fromId', '=', fromId).where('toId', '=', toId).executeTakeFirst();
 }
 
 /** To its sender, a declined request looks like one that has not been answered. */
@@ -39,13 +40,37 @@ export async function readStanding(services: Needs, myId: string, theirId: strin
   return { status: (await findRequest(services, myId, theirId)) ? 'requested' : 'none' };
 }
 
+/** Answers whether it changed anything. A request that has run out is left alone. */
+async function setWithdrawn(
+  { db, clock, live }: Services,
+  fromId: string,
+  toId: string,
+  isWithdrawn: boolean,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('connectionRequests')
+    .set({ isWithdrawn: toFlag(isWithdrawn) })
+    .where((eb) => eb.and({ fromId, toId, isWithdrawn: toFlag(!isWithdrawn) }))
+    .where('createdAt', '>', clock.now() - REQUEST_LIFE_MS)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) live.publish(db, [toId], { type: 'refresh' });
+  return numUpdatedRows > 0;
+}
+
+export function withdrawRequest(services: Services, fromId: string, toId: string): Promise<void> {
+  return inTransaction(services, async (inside) => {
+    await lockPair(inside.db, fromId, toId);
+    await setWithdrawn(inside, fromId, toId, true);
+  });
+}
+
 async function sendRequest(services: Services, fromId: string, toId: string): Promise<void> {
   const { db, clock } = services;
   const recent = await requestsWithin(services, DAY_MS).where('fromId', '=', fromId).execute();
   const madeAt = recent.map((row) => row.createdAt);
   refusePastDailyLimit(madeAt, MAX_REQUESTS_A_DAY, 'requests to connect', clock.now());
 
-  const fresh = { isDeclined: 0, createdAt: clock.now() } as const;
+  const fresh = { isDeclined: 0, isWithdrawn: 0, createdAt: clock.now() } as const;
   await db
     .insertInto('connectionRequests')
     .values({ id: randomUUID(), fromId, toId, ...fresh })
@@ -71,7 +96,9 @@ export async function askOrAccept(services: Services, myId: string, theirId: str
       if (hasAsked) await announce(inside, 'accepted', myId, theirId);
       return { status: 'connected' };
     }
-    if (!(await findRequest(inside, myId, theirId))) await sendRequest(inside, myId, theirId);
+    if (await findRequest(inside, myId, theirId)) return { status: 'requested' };
+    // One that was withdrawn comes back as it was, so withdrawing and asking again notifies nobody twice.
+    if (!(await setWithdrawn(inside, myId, theirId, false))) await sendRequest(inside, myId, theirId);
     return { status: 'requested' };
   });
 }
@@ -81,7 +108,7 @@ export async function listRequests(
   toId: string,
   query: PageQuery,
 ): Promise<Page<ConnectionRequest>> {
-  const rows = await requestsWithin(services, REQUEST_LIFE_MS)
+  const rows = await openRequests(services)
     .where('toId', '=', toId)
     .where('isDeclined', '=', 0)
     .$call(pagedByCreation('connectionRequests', 'desc', query))

@@ -3,7 +3,7 @@ import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { acceptInvite, createInvite, viewInvite } from './invites';
-import { askOrAccept, listRequests, readStanding } from './requests';
+import { askOrAccept, listRequests, readStanding, withdrawRequest } from './requests';
 import { listConnections, viewConnection } from './views';
 
 export function connectionHandlers(services: Services): Handlers<typeof connectionContract> {
@@ -28,6 +28,9 @@ export function connectionHandlers(services: Services): Handlers<typeof connecti
     'GET /users/{id}/connection': ({ caller, params }) => readStanding(services, caller.id, params.id),
 
     'POST /users/{id}/connection': ({ caller, params }) => askOrAccept(services, caller.id, params.id),
+
+    'DELETE /users/{id}/connection-request': ({ caller, params }) =>
+      withdrawRequest(services, caller.id, params.id),
 
     'GET /connection-requests': ({ caller, query }) => listRequests(services, caller.id, query),
 

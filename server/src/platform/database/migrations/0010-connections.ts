@@ -23,6 +23,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('fromId', 'text', partOf('users'))
     .addColumn('toId', 'text', partOf('users'))
     .addColumn('isDeclined', 'integer', required)
+    .addColumn('isWithdrawn', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .addUniqueConstraint('oneConnectionRequestEach', ['fromId', 'toId'])
     .execute();

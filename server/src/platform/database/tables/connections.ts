@@ -9,7 +9,14 @@ export interface ConnectionTables {
     nickname: string | null;
     createdAt: Instant;
   };
-  /** A declined request stays, so that its sender can't ask again straight away. */
-  connectionRequests: { id: string; fromId: string; toId: string; isDeclined: Flag; createdAt: Instant };
+  /** A declined or withdrawn request stays, so that its sender can't pester by asking again. */
+  connectionRequests: {
+    id: string;
+    fromId: string;
+    toId: string;
+    isDeclined: Flag;
+    isWithdrawn: Flag;
+    createdAt: Instant;
+  };
   connectionInvites: { codeHash: string; inviterId: string; usedById: string | null; createdAt: Instant };
 }

@@ -30,6 +30,7 @@ export const cases: AccessCases<typeof connectionContract> = {
   'DELETE /connections/{id}': { request: workersEntry, allowed: WORKER },
   'GET /users/{id}/connection': { request: someoneElse, allowed: SIGNED_IN },
   'POST /users/{id}/connection': { request: someoneElse, ...NEEDS_A_PLAN },
+  'DELETE /users/{id}/connection-request': { request: someoneElse, allowed: SIGNED_IN },
   'GET /connection-requests': { allowed: SIGNED_IN },
   'DELETE /connection-requests/{id}': {
     async request({ worker }, server) {
