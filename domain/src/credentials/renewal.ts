@@ -1,18 +1,27 @@
 import { credentialType, OTHER_TYPE } from './catalogue';
+import { meets } from './compliance';
 import type { Credential } from './contract';
 import { keyOf } from './name-index';
 import { byExpiry } from './status';
 
 type Renewable = Pick<
   Credential,
-  'id' | 'type' | 'category' | 'writtenAs' | 'issuer' | 'issuedOn' | 'expiresOn'
+  'id' | 'type' | 'category' | 'writtenAs' | 'issuer' | 'route' | 'issuedOn' | 'expiresOn'
 >;
 
-/** The same for a record and its renewals. Two ropes are two ropes, so equipment is only ever itself. */
-function lineageOf({ id, type, category, writtenAs, issuer }: Renewable): string {
-  if (category === 'equipment') return id;
+/** The same for a record and its renewals. */
+function lineageOf({ type, category, writtenAs, issuer }: Renewable): string {
   if (type === OTHER_TYPE) return `${type} ${category} ${keyOf(writtenAs ?? '')}`;
   return credentialType(type)?.isPerIssuer ? `${type} ${keyOf(issuer ?? '')}` : type;
+}
+
+/** A day's attendance doesn't stand in for an assessed ticket, however much later it was. */
+const isWeaker = (one: Renewable, other: Renewable) => !meets(one, one.type) && meets(other, other.type);
+
+/** As when first aid is renewed with the forestry unit. A firm holds its safety schemes side by side. */
+function isUpgrade(later: Renewable, earlier: Renewable): boolean {
+  const isCovered = later.type !== earlier.type && meets(later, earlier.type);
+  return isCovered && earlier.expiresOn !== null && earlier.category !== 'accreditation';
 }
 
 /**
@@ -20,9 +29,20 @@ function lineageOf({ id, type, category, writtenAs, issuer }: Renewable): string
  * Their dates say which is later, so that logging an old certificate does not displace the current one.
  */
 export function replacedIds(records: readonly Renewable[]): Set<string> {
-  const oldestFirst = [...records].sort(
-    (a, b) => byExpiry(a.expiresOn, b.expiresOn) || (a.issuedOn ?? '').localeCompare(b.issuedOn ?? ''),
-  );
-  const current = new Set(new Map(oldestFirst.map((record) => [lineageOf(record), record.id])).values());
-  return new Set(records.map(({ id }) => id).filter((id) => !current.has(id)));
+  const latestFirst = [...records]
+    .sort((a, b) => byExpiry(a.expiresOn, b.expiresOn) || (a.issuedOn ?? '').localeCompare(b.issuedOn ?? ''))
+    .reverse();
+  const current: { record: Renewable; lineage: string }[] = [];
+  const replaced = new Set<string>();
+  for (const record of latestFirst) {
+    // Two ropes are two ropes.
+    if (record.category === 'equipment') continue;
+    const lineage = lineageOf(record);
+    const isReplaced = current.some((later) =>
+      later.lineage === lineage ? !isWeaker(later.record, record) : isUpgrade(later.record, record),
+    );
+    if (isReplaced) replaced.add(record.id);
+    else current.push({ record, lineage });
+  }
+  return replaced;
 }

@@ -1,5 +1,6 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, type OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { ownWording } from '@treejobs/domain/credentials/own-wording';
 import { REFRESH_YEARS } from '@treejobs/domain/credentials/refresher';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { formatPence } from '@treejobs/domain/money/pence';
@@ -17,7 +18,7 @@ import { CredentialActions } from './credential-actions';
 import { HOLDERS, type HolderProps, useHolder } from './holder';
 import { NeedsPrompt } from './needs-prompt';
 import { useCredentials } from './queries';
-import { CredentialTag, describeDates, isRefresherDue, ownWording } from './status';
+import { CredentialTag, describeDates, isRefresherDue } from './status';
 import { typesOf } from './type-options';
 
 function factsOf(credential: Credential) {

@@ -3,14 +3,13 @@ import { EmptyState } from '@/ui/empty-state';
 import { Loaded, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
-import { ListRow } from '@/ui/section';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { CredentialDetail } from './credential-detail';
 import { CredentialGroups, groupCredentials } from './credential-groups';
+import { CredentialRow } from './credential-row';
 import { ASK_TO_EDIT, type HolderProps, useHolder } from './holder';
 import { useCredentials } from './queries';
-import { CredentialTag, describeStanding, ownWording } from './status';
 
 export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
   const query = useCredentials(ownerKind);
@@ -42,18 +41,12 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
                   <CredentialGroups
                     credentials={credentials}
                     renderRow={(credential) => (
-                      <ListRow
+                      <CredentialRow
                         key={credential.id}
+                        credential={credential}
+                        note={!credential.hasScan && 'No scan'}
                         href={`${home}/${credential.id}`}
                         {...itemProps(credential.id)}
-                        title={credential.label}
-                        details={[
-                          ownWording(credential),
-                          [...describeStanding(credential), ...(credential.hasScan ? [] : ['No scan'])].join(
-                            ' · ',
-                          ),
-                        ]}
-                        status={<CredentialTag credential={credential} />}
                       />
                     )}
                   />

@@ -3,14 +3,14 @@ import { ASSESSMENT_ROUTES } from '@treejobs/domain/credentials/kinds';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { Scan } from '@/features/media/scan';
 import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { CredentialGroups } from './credential-groups';
-import { CredentialTag, describeStanding, ownWording, statusToday } from './status';
+import { CredentialRow } from './credential-row';
+import { statusToday } from './status';
 
 /** Someone else's record. Its reference, serial number and scan show wherever the server sent them. */
-function CredentialRow({ credential }: { credential: Credential }) {
+function PublicRow({ credential }: { credential: Credential }) {
   const { label, issuer, reference, route, serialNumber, examiner, examinedOn, fileUrl, fileKind } =
     credential;
   const source = [
@@ -18,19 +18,16 @@ function CredentialRow({ credential }: { credential: Credential }) {
     reference,
     serialNumber && `Serial ${serialNumber}`,
     route !== 'independent' && ASSESSMENT_ROUTES[route],
-    !fileUrl && (credential.hasScan ? 'Scan attached' : 'No scan attached'),
   ];
   return (
     <Column>
-      <ListRow
-        title={label}
+      <CredentialRow
+        credential={credential}
+        note={!fileUrl && (credential.hasScan ? 'Scan attached' : 'No scan attached')}
         details={[
-          ownWording(credential),
-          describeStanding(credential).join(' · '),
           examinedOn && `Examined ${formatDay(examinedOn)}${examiner ? ` by ${examiner}` : ''}`,
           source.filter(Boolean).join(' · '),
         ]}
-        status={<CredentialTag credential={credential} />}
       />
       {fileUrl && fileKind && (
         <Row style={{ paddingBottom: space.md }}>
@@ -57,7 +54,7 @@ export function PublicCredentials({ credentials }: { credentials: Credential[] }
       <CredentialGroups
         isByKindOnly
         credentials={credentials.filter(stillCounts)}
-        renderRow={(credential) => <CredentialRow key={credential.id} credential={credential} />}
+        renderRow={(credential) => <PublicRow key={credential.id} credential={credential} />}
       />
       <Text variant="detail">Credentials are self-declared. Check the originals before work starts.</Text>
     </>

@@ -1,9 +1,7 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { formatCover } from '@treejobs/domain/credentials/cover';
 import { CREDENTIAL_STATUSES, type CredentialStatus } from '@treejobs/domain/credentials/kinds';
 import { credentialStatus, dayStatus } from '@treejobs/domain/credentials/status';
 import { type CalendarDay, daysBetween, formatDay } from '@treejobs/domain/dates/calendar-day';
-import { plural } from '@treejobs/domain/text/plural';
 import { today } from '@/platform/today';
 import { Tag } from '@/ui/tag';
 import type { Tone } from '@/ui/tone';
@@ -32,9 +30,8 @@ function describeDeadline(day: CalendarDay, ahead: string, past: string): string
   if (status === 'expired') return `${past} ${formatDay(day)}`;
   if (status === 'valid') return `${ahead} ${formatDay(day)}`;
   const daysLeft = daysBetween(today(), day);
-  return daysLeft === 0
-    ? `${ahead} today`
-    : `${ahead} in ${plural(daysLeft, 'day')}, on ${formatDay(day, today())}`;
+  if (daysLeft <= 1) return `${ahead} ${daysLeft === 0 ? 'today' : 'tomorrow'}`;
+  return `${ahead} in ${daysLeft} days, on ${formatDay(day, today())}`;
 }
 
 export function describeDates({ expiresOn, lolerDueOn, refresherDueOn }: Credential): string[] {
@@ -46,18 +43,4 @@ export function describeDates({ expiresOn, lolerDueOn, refresherDueOn }: Credent
       : []),
   ];
   return lines.length > 0 ? lines : ['No expiry date'];
-}
-
-/** The sum insured, if there is one, and then the dates. */
-export function describeStanding(credential: Credential): string[] {
-  const { sumInsuredPence } = credential;
-  return [
-    ...(sumInsuredPence ? [`${formatCover(sumInsuredPence)} cover`] : []),
-    ...describeDates(credential),
-  ];
-}
-
-/** The holder's own name for it, where that says more than the label does. */
-export function ownWording({ writtenAs, label }: Credential): string | null {
-  return writtenAs && !label.toLowerCase().includes(writtenAs.toLowerCase()) ? writtenAs : null;
 }

@@ -109,8 +109,22 @@ describe('a refresher', () => {
       (await Promise.all(items.map(read))).map(({ refresherDueOn }) => refresherDueOn);
     await add({ type: 'cs32', issuedOn: '2020-02-29' });
     expect(await dueDays()).toEqual(['2025-02-28', '2025-02-28', '2020-01-01']);
+    await add({
+      type: 'fisa_refresher',
+      route: 'attendance',
+      issuedOn: '2025-01-01',
+      expiresOn: '2028-01-01',
+    });
+    expect(await dueDays()).toEqual(['2025-02-28', '2025-02-28', '2020-01-01']);
     await add({ type: 'fisa_refresher', issuedOn: '2026-04-01', expiresOn: '2029-04-01' });
     expect(await dueDays()).toEqual(['2031-04-01', '2031-04-01', '2020-01-01']);
+  });
+
+  it('that was logged on an earlier record of the ticket still counts', async () => {
+    await add({ type: 'cs38', issuedOn: '2010-01-01', refreshedOn: '2025-01-01' });
+    expect(await add({ type: 'cs38', issuedOn: '2015-01-01' })).toMatchObject({
+      refresherDueOn: '2030-01-01',
+    });
   });
 
   it('is not asked of a ticket with no issue date, a printed expiry, a replacement or no such custom', async () => {
