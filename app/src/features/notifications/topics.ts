@@ -7,6 +7,6 @@ export const TOPIC_DETAILS: Record<Topic, { icon: IconName; covers: string }> = 
   messages: { icon: 'messages', covers: 'New chat messages' },
   reminders: { icon: 'clock', covers: '30 and 7 days before an expiry or LOLER date' },
   team: { icon: 'people', covers: 'Invitations and changes to the team' },
-  ratings: { icon: 'star', covers: 'A rating to give, or one about you' },
-  connections: { icon: 'connect', covers: 'Someone connects with you' },
+  ratings: { icon: 'star', covers: 'A finished job is ready to rate' },
+  connections: { icon: 'connect', covers: 'Someone connects with you, or asks to' },
 };

@@ -10,36 +10,30 @@ import { type NotifyNeeds, notify } from '../notifications/notify';
 interface Facts {
   /** Whoever the reader is dealing with: the business or the applicant. */
   who: string;
-  title: string;
   terms: string;
   reason: string | null;
 }
 
+/** The heading goes before the job's title, so the text need not name the job again. */
 const NOTICES = {
-  applied: ['New applicant', ({ who, title }) => `${who} has applied for "${title}".`],
-  shortlisted: ['Shortlisted', ({ who, title }) => `${who} has shortlisted you for "${title}".`],
-  accepted: ['Accepted', ({ who, title, terms }) => `${who} has accepted you for "${title}".\n\n${terms}`],
-  rejected: ['Not this time', ({ who, title }) => `${who} has turned down your application for "${title}".`],
-  submitted: [
-    'Back in the running',
-    ({ who, title }) => `${who} is looking again at your application for "${title}".`,
-  ],
+  applied: ['New applicant', ({ who }) => `${who} has applied.`],
+  shortlisted: ['Shortlisted', ({ who }) => `${who} has put you on the shortlist.`],
+  accepted: ['Accepted', ({ who, terms }) => `${who} has booked you.\n\n${terms}`],
+  rejected: ['Not this time', ({ who }) => `${who} has turned down your application.`],
+  submitted: ['Back in the running', ({ who }) => `${who} is looking at your application again.`],
   unaccepted: [
     'No longer booked',
-    ({ who, title }) => `${who} has undone your acceptance for "${title}". You are back on the shortlist.`,
+    ({ who }) => `${who} has undone your acceptance. You are back on the shortlist.`,
   ],
-  withdrawn: ['Application withdrawn', ({ who, title }) => `${who} has withdrawn from "${title}".`],
-  cancelled: [
-    'Booking cancelled',
-    ({ who, title, reason }) => `${who} has cancelled the booking for "${title}".\n\nReason: ${reason}`,
-  ],
-  closed: ['Job closed', ({ who, title }) => `${who} has closed "${title}", which ends your application.`],
+  withdrawn: ['Application withdrawn', ({ who }) => `${who} has pulled out.`],
+  cancelled: ['Booking cancelled', ({ who, reason }) => `${who} has cancelled.\n\nReason: ${reason}`],
+  closed: ['Job closed', ({ who }) => `${who} has closed the job, which ends your application.`],
   changed: [
     'Please reconfirm',
-    ({ who, title, terms }) =>
-      `${who} has changed the pay, place or dates of "${title}". Reconfirm if you can still do it.\n\n${terms}`,
+    ({ who, terms }) =>
+      `${who} has changed the pay, place or dates. Reconfirm if you can still do it.\n\n${terms}`,
   ],
-  reconfirmed: ['Reconfirmed', ({ who, title }) => `${who} has agreed to the changes to "${title}".`],
+  reconfirmed: ['Reconfirmed', ({ who }) => `${who} has agreed to the changes.`],
 } satisfies Record<string, [heading: string, body: (facts: Facts) => string]>;
 
 export type ApplicationEvent = keyof typeof NOTICES;
@@ -64,7 +58,7 @@ export async function announce(
   ].join('\n');
   const wording = (who: string) => ({
     title: `${heading}: ${job.title}`,
-    body: body({ who, title: job.title, terms, reason: first.cancelReason }),
+    body: body({ who, terms, reason: first.cancelReason }),
   });
 
   if (by === 'hirer') {

@@ -41,6 +41,8 @@ test('a year, a day at a time, over both clock changes and a three-day outage', 
   const editor = await addTeamMember(year, owner, { editCredentials: true });
   const poster = await addTeamMember(year, owner, { postJobs: true });
   const phone = await addPhone(year, climber);
+  const stillInUse = Date.parse('2028-07-01');
+  await db.updateTable('sessions').set({ createdAt: stillInUse, lastSeenAt: stillInUse }).execute();
   const hold = (writtenAs, expiresOn) => addCredential(year, climber.id, { writtenAs, expiresOn });
 
   await hold('Autumn', '2027-11-07');
@@ -83,26 +85,26 @@ test('a year, a day at a time, over both clock changes and a three-day outage', 
       .map(({ createdAt, title }) => `${new Date(createdAt).toISOString().slice(0, 13)} ${title}`)
       .sort();
   expect(told(climber)).toEqual([
-    '2027-07-16T07 LOLER due in 30 days: Rope',
-    '2027-08-08T07 LOLER due in 7 days: Rope',
-    '2027-08-31T07 Expires in 30 days: Renewed',
-    '2027-10-08T07 Expires in 30 days: Autumn',
-    '2027-10-31T08 Expires in 7 days: Autumn',
-    '2027-11-10T08 Expires in 30 days: Moved',
-    '2027-12-16T08 Expires in 11 days: Added late',
-    '2027-12-19T08 Expires in 30 days: Outage',
-    '2027-12-20T08 Expires in 7 days: Added late',
-    '2028-01-13T08 Expires in 5 days: Outage',
-    '2028-02-09T08 Expires in 30 days: Moved',
-    '2028-03-03T08 Expires in 7 days: Moved',
-    '2028-03-26T07 Expires in 30 days: Spring',
-    '2028-04-18T07 Expires in 7 days: Spring',
-    '2028-05-02T07 Expires in 30 days: Renewed',
-    '2028-05-21T07 Expires in 30 days: Rope',
-    '2028-05-25T07 Expires in 7 days: Renewed',
-    '2028-06-13T07 Expires in 7 days: Rope',
+    '2027-07-16T07 LOLER due 15 Aug: Rope',
+    '2027-08-08T07 LOLER due 15 Aug: Rope',
+    '2027-08-31T07 Expires 30 Sep: Renewed',
+    '2027-10-08T07 Expires 7 Nov: Autumn',
+    '2027-10-31T08 Expires 7 Nov: Autumn',
+    '2027-11-10T08 Expires 10 Dec: Moved',
+    '2027-12-16T08 Expires 27 Dec: Added late',
+    '2027-12-19T08 Expires 18 Jan 2028: Outage',
+    '2027-12-20T08 Expires 27 Dec: Added late',
+    '2028-01-13T08 Expires 18 Jan: Outage',
+    '2028-02-09T08 Expires 10 Mar: Moved',
+    '2028-03-03T08 Expires 10 Mar: Moved',
+    '2028-03-26T07 Expires 25 Apr: Spring',
+    '2028-04-18T07 Expires 25 Apr: Spring',
+    '2028-05-02T07 Expires 1 Jun: Renewed',
+    '2028-05-21T07 Expires 20 Jun: Rope',
+    '2028-05-25T07 Expires 1 Jun: Renewed',
+    '2028-06-13T07 Expires 20 Jun: Rope',
   ]);
-  const cover = ['2028-01-30T08 Expires in 30 days: Cover', '2028-02-22T08 Expires in 7 days: Cover'];
+  const cover = ['2028-01-30T08 Expires 29 Feb: Cover', '2028-02-22T08 Expires 29 Feb: Cover'];
   expect([owner, editor, poster].map(told)).toEqual([cover, cover, []]);
 
   const titles = told(climber).map((line) => line.slice(14));
@@ -122,8 +124,7 @@ test('a ticket with 7 days left gets one reminder however often the job runs, an
 
   expect((await waiting.api('GET /notifications')).items).toMatchObject([
     {
-      title: expect.stringMatching(/^Expires in 7 days: CS38/),
-      body: expect.stringContaining('8 Jul 2027'),
+      title: expect.stringMatching(/^Expires 8 Jul: CS38/),
       href: `/credentials/${id}`,
     },
   ]);
@@ -132,15 +133,15 @@ test('a ticket with 7 days left gets one reminder however often the job runs, an
 
 test('five days left is one reminder, and kit that is due together is one notice', async () => {
   const member = await addMember(server);
-  for (const reference of ['R1', 'R2', 'R3']) {
-    await addCredential(server, member.id, { ...ROPE, reference, lolerDueOn: addDays(TODAY, 5) });
+  for (const mark of [{ reference: 'R1' }, { reference: 'R2' }, { serialNumber: 'R3' }]) {
+    await addCredential(server, member.id, { ...ROPE, ...mark, lolerDueOn: addDays(TODAY, 5) });
   }
   for (const days of [0, 1, 5, 6]) {
     server.setTime(TEST_START + days * DAY_MS);
     await sendDueReminders(server.services);
   }
   const { items } = await member.api('GET /notifications');
-  expect(items).toMatchObject([{ title: 'LOLER due in 5 days: 3 items of kit', href: '/credentials' }]);
+  expect(items).toMatchObject([{ title: 'LOLER due 6 Jul: 3 items of kit', href: '/credentials' }]);
   for (const reference of ['R1', 'R2', 'R3']) expect(items[0].body).toContain(`Rope (${reference})`);
 });
 
@@ -153,8 +154,8 @@ test('a date that passed during an outage is reported once, but not one logged o
     await sendDueReminders(server.services);
   }
   expect(await toldTo(server, member)).toEqual([
-    '2027-07-01 Expires in 9 days: Missed',
-    '2027-07-13 Expired: Missed',
+    '2027-07-01 Expires 10 Jul: Missed',
+    '2027-07-13 Expired 10 Jul: Missed',
   ]);
 });
 
@@ -170,6 +171,6 @@ test("a second server on the same database runs the day's jobs as it starts, and
     await other.stop();
     await server.drainTasks();
   }
-  expect(await toldTo(server, member)).toEqual(['2027-07-02 Expires tomorrow: Before the run']);
+  expect(await toldTo(server, member)).toEqual(['2027-07-02 Expires 3 Jul: Before the run']);
   expect(await server.mailTo(member.email)).toHaveLength(1);
 });

@@ -1,61 +1,58 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { type CalendarDay, daysBetween, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { ownWording } from '@treejobs/domain/credentials/own-wording';
+import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
 import type { RemindedDate } from '@treejobs/domain/reminders/due';
-import { plural } from '@treejobs/domain/text/plural';
 import type { Notice } from '../notifications/notify';
 
 const MAX_NAMED = 12;
 
 const WORDS = {
-  expiresOn: {
-    coming: 'Expires',
-    past: 'Expired',
-    date: 'Expiry date',
-    several: 'credentials',
-    advice: 'Add the renewal when you have it.',
-  },
-  lolerDueOn: {
-    coming: 'LOLER due',
-    past: 'LOLER overdue',
-    date: 'LOLER due date',
-    several: 'items of kit',
-    advice: 'Book the thorough examination, then record the next date.',
-  },
+  expiresOn: { coming: 'Expires', past: 'Expired' },
+  lolerDueOn: { coming: 'LOLER due', past: 'LOLER was due' },
 } satisfies Record<RemindedDate, object>;
 
-function inDays(days: number): string {
-  if (days === 0) return 'today';
-  return days === 1 ? 'tomorrow' : `in ${plural(days, 'day')}`;
+const isKit = ({ category }: Credential) => category === 'equipment';
+
+function adviceOn(credentials: Credential[], field: RemindedDate): string {
+  if (field === 'lolerDueOn') return 'Book the thorough examination, then record the next date.';
+  return credentials.every(isKit)
+    ? 'Take it out of use after that date.'
+    : 'Add the renewal when you have it.';
 }
 
-/** Kit is told apart by its serial number. Other references are private, and stay off lock screens. */
-const nameOf = ({ label, category, reference }: Credential) =>
-  category === 'equipment' && reference ? `${label} (${reference})` : label;
+/** One rope has to be told from the next. Other references are private, and stay off lock screens. */
+function nameOf(credential: Credential): string {
+  const { label, reference, serialNumber } = credential;
+  const mark = isKit(credential) && (ownWording(credential) || reference || serialNumber);
+  return mark ? `${label} (${mark})` : label;
+}
 
-/** One notice for all of an owner's records that share a date, as a whole kit bag's LOLER dates do. */
+/**
+ * One notice for all of an owner's records that share a date, as a whole kit bag's LOLER dates do.
+ * It gives the date and not the days left, which would be wrong by the next morning.
+ */
 export function reminderNotice(
   credentials: [Credential, ...Credential[]],
   field: RemindedDate,
   dueOn: CalendarDay,
   today: CalendarDay,
 ): Notice {
-  const { coming, past, date, several, advice } = WORDS[field];
   const [first] = credentials;
   const isOne = credentials.length === 1;
   const isForBusiness = first.ownerKind === 'business';
-  const daysLeft = daysBetween(today, dueOn);
-  const heading = daysLeft < 0 ? past : `${coming} ${inDays(daysLeft)}`;
+  const heading = `${WORDS[field][dueOn < today ? 'past' : 'coming']} ${formatDay(dueOn, today)}`;
+  const several = `${credentials.length} ${credentials.every(isKit) ? 'items of kit' : 'credentials'}`;
   const names = credentials.slice(0, MAX_NAMED).map(nameOf).join(', ');
   const unnamed = credentials.length - MAX_NAMED;
   const lines = [
-    `${date}: ${formatDay(dueOn)}. ${advice}`,
     !isOne && (unnamed > 0 ? `${names} and ${unnamed} more.` : `${names}.`),
+    adviceOn(credentials, field),
     isForBusiness && "This is on your business's record.",
   ];
   const list = isForBusiness ? '/business/credentials' : '/credentials';
   return {
     topic: 'reminders',
-    title: `${heading}: ${isOne ? nameOf(first) : `${credentials.length} ${several}`}`,
+    title: `${heading}: ${isOne ? nameOf(first) : several}`,
     body: lines.filter(Boolean).join('\n'),
     href: isOne ? `${list}/${first.id}` : list,
   };
