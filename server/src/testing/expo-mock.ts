@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
@@ -12,8 +12,8 @@ interface Message {
   data: { id: string; href: string };
 }
 
-/** How sends to one token go wrong: an HTTP status, a ticket's error, a receipt's error, or no receipt. */
-type Fault = { status: number } | { ticket: string } | { receipt: string | null };
+/** How sends to one token go wrong: an HTTP status, a ticket's error or a receipt's. Null is no answer. */
+type Fault = { status: number | null } | { ticket: string } | { receipt: string | null };
 
 const MAX_PAYLOAD_BYTES = 4096;
 
@@ -29,6 +29,7 @@ export const newPushToken = () => `ExponentPushToken[${randomUUID()}]`;
 export async function startExpoMock() {
   const byTicket = new Map<string, Message>();
   const faults = new Map<string, Fault>();
+  const unanswered: ServerResponse[] = [];
 
   function ticketFor(message: Message) {
     const fault = faults.get(message.to);
@@ -47,7 +48,7 @@ export async function startExpoMock() {
     return fault.receipt ? refusal(token, fault.receipt) : undefined;
   }
 
-  function answer(path: string | undefined, body: unknown): [status: number, body: object] {
+  function answer(path: string | undefined, body: unknown): [status: number | null, body: object] {
     if (path === '/--/api/v2/push/getReceipts') {
       const { ids } = body as { ids: string[] };
       return [200, { data: Object.fromEntries(ids.map((id) => [id, receiptFor(id)])) }];
@@ -63,6 +64,7 @@ export async function startExpoMock() {
   const server = createServer(async (request, response) => {
     const isZipped = request.headers['content-encoding'] === 'gzip';
     const [status, body] = answer(request.url, await json(isZipped ? request.pipe(createGunzip()) : request));
+    if (status === null) return void unanswered.push(response);
     response
       .writeHead(status, { 'content-type': 'application/json', connection: 'close' })
       .end(JSON.stringify(body));
@@ -71,6 +73,7 @@ export async function startExpoMock() {
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    unanswered,
     sentTo: (token: string) => [...byTicket.values()].filter(({ to }) => to === token),
     fail: (token: string, fault: Fault) => void faults.set(token, fault),
     mend: (token: string) => void faults.delete(token),

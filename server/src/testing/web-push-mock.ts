@@ -32,8 +32,8 @@ function createBrowser() {
 
 interface Subscriber extends ReturnType<typeof createBrowser> {
   address: string;
-  /** What the service answers for this subscription. */
-  status: number;
+  /** What the service answers for this subscription. Null is no answer. */
+  status: number | null;
   attempts: number;
   received: { push: Record<string, string>; headers: IncomingHttpHeaders; bytes: number }[];
 }
@@ -52,6 +52,7 @@ export async function startWebPushMock() {
         bytes: body.length,
       });
     }
+    if (subscriber?.status === null) return;
     response.writeHead(subscriber?.status ?? 404, { connection: 'close' }).end();
   });
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');

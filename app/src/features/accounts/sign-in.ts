@@ -1,9 +1,11 @@
-import { onlineManager } from '@tanstack/react-query';
 import { type ApiClient, UnreachableError } from '@treejobs/domain/api/client';
 import { atom } from 'jotai';
 import { push } from '@/platform/push';
 import { setToken, useApi, useSession } from '@/platform/session';
 import { confirm } from '@/ui/confirm';
+
+/** By the clock, since a device with one bar of signal counts as online throughout. */
+const SIGN_OUT_RETRY_MS = 15_000;
 
 /** Where the last code went. Kept out of the address bar, so a reload forgets it. */
 export const codeSentToAtom = atom('your email address');
@@ -16,15 +18,10 @@ export async function signIn(api: ApiClient, { email, password }: { email: strin
   setToken(token);
 }
 
-/** With no signal it waits for one. If the app closes first, the session ends by going unused. */
+/** With no signal it keeps trying. If the app closes first, the session ends by going unused. */
 function endSession(api: ApiClient): void {
   void api('POST /auth/sign-out').catch((error: unknown) => {
-    if (!(error instanceof UnreachableError)) return;
-    const stopWaiting = onlineManager.subscribe((isOnline) => {
-      if (!isOnline) return;
-      stopWaiting();
-      endSession(api);
-    });
+    if (error instanceof UnreachableError) setTimeout(endSession, SIGN_OUT_RETRY_MS, api);
   });
 }
 

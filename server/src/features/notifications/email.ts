@@ -42,7 +42,7 @@ export function releaseHeldEmail(services: Pick<Services, 'db' | 'clock'>, notif
       .returning(['userId', 'topic'])
       .executeTakeFirst();
     if (!held) return;
-    const reach = (await reachOf(db, [held.userId], held.topic)).get(held.userId);
+    const reach = (await reachOf({ db, clock }, [held.userId], held.topic)).get(held.userId);
     if (!reach?.wantsEmail || reach.deviceIds.length > 0) return;
     await db.updateTable('notifications').set({ isEmailHeld: 0 }).where('id', '=', notificationId).execute();
     await enqueue(db, clock.now(), 'notificationMail', { notificationId });

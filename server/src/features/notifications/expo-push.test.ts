@@ -5,6 +5,7 @@ import { newPushToken } from '../../testing/expo-mock';
 import { addMember } from '../../testing/members';
 import { addPhone } from '../../testing/push';
 import { refusalOf, serverForFile, startTestServer } from '../../testing/test-server';
+import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
 import { notify } from './notify';
 
 const server = serverForFile();
@@ -124,6 +125,22 @@ describe('devices', () => {
   test.each(['POST /auth/sign-out', 'DELETE /push/device'])('%s turns pushes into emails', async (key) => {
     const { member, phone } = await memberWithPhone();
     await member.api(key);
+    await tell(member);
+    expect(await server.pushesTo(phone)).toEqual([]);
+    expect(await server.mailTo(member.email)).toHaveLength(1);
+  });
+
+  test.each([
+    ['createdAt', SESSION_LIFE_MS],
+    ['lastSeenAt', SESSION_IDLE_MS],
+  ])('a session that has run out by its %s gets emails, not pushes', async (column, limitMs) => {
+    const { member, phone } = await memberWithPhone();
+    const { db, clock } = server.services;
+    await db
+      .updateTable('sessions')
+      .set(column, clock.now() - limitMs)
+      .where('userId', '=', member.id)
+      .execute();
     await tell(member);
     expect(await server.pushesTo(phone)).toEqual([]);
     expect(await server.mailTo(member.email)).toHaveLength(1);

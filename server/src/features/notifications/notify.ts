@@ -39,7 +39,7 @@ function pushesTo(deviceIds: string[], { id, topic, title, body, href }: Push) {
 
 async function notifySome({ db, clock, live }: NotifyNeeds, userIds: string[], { key, ...notice }: Notice) {
   const now = clock.now();
-  const deliveries = [...(await reachOf(db, userIds, notice.topic))].map(
+  const deliveries = [...(await reachOf({ db, clock }, userIds, notice.topic))].map(
     ([userId, { deviceIds, wantsEmail }]) => {
       const isEmailHeld = wantsEmail && deviceIds.length > 0 && !isEmailedBesidePush(notice.topic);
       const row = {
@@ -93,7 +93,7 @@ export async function pushOnly(
   push: Push,
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const deviceIds = [...(await reachOf(db, userIds, push.topic)).values()].flatMap(
+  const deviceIds = [...(await reachOf({ db, clock }, userIds, push.topic)).values()].flatMap(
     (reach) => reach.deviceIds,
   );
   await enqueue(db, clock.now(), 'push', ...pushesTo(deviceIds, push));

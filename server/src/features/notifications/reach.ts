@@ -1,5 +1,6 @@
 import { defaultChannels, type Topic } from '@treejobs/domain/notifications/topics';
-import type { Db } from '../../platform/database/database';
+import type { Services } from '../../services';
+import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
 
 export interface Reach {
   /** Empty for someone who has turned the topic's pushes off. */
@@ -8,13 +9,23 @@ export interface Reach {
 }
 
 /** How each of these people can be told about a topic, given their devices and choices. */
-export async function reachOf(db: Db, userIds: string[], topic: Topic): Promise<Map<string, Reach>> {
+export async function reachOf(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  userIds: string[],
+  topic: Topic,
+): Promise<Map<string, Reach>> {
   const rows = await db
     .selectFrom('users')
     .leftJoin('notificationChoices as choice', (join) =>
       join.onRef('choice.userId', '=', 'users.id').on('choice.topic', '=', topic),
     )
-    .leftJoin('sessions', 'sessions.userId', 'users.id')
+    // A session's row outlasts the session by up to a month, while its device shows Sign in.
+    .leftJoin('sessions', (join) =>
+      join
+        .onRef('sessions.userId', '=', 'users.id')
+        .on('sessions.createdAt', '>', clock.now() - SESSION_LIFE_MS)
+        .on('sessions.lastSeenAt', '>', clock.now() - SESSION_IDLE_MS),
+    )
     .leftJoin('pushDevices', 'pushDevices.sessionId', 'sessions.id')
     .select(['users.id', 'choice.push', 'choice.email', 'pushDevices.id as deviceId'])
     .where('users.id', 'in', userIds)

@@ -1,6 +1,6 @@
 import { createPublicKey } from 'node:crypto';
 import { jwtVerify } from 'jose';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MINUTE_MS } from '../../platform/clock';
 import { readConfig } from '../../platform/config';
 import { loadKeys } from '../../platform/keys';
@@ -49,6 +49,7 @@ test('a push is encrypted for its browser, under 3 KB, and signed with the publi
 });
 
 test.each([
+  { status: 403, isRetried: false, emails: 1 },
   { status: 404, isRetried: false, emails: 1 },
   { status: 410, isRetried: false, emails: 1 },
   { status: 400, isRetried: false, emails: 0 },
@@ -65,6 +66,24 @@ test.each([
     expect(browser.attempts).toBe(isRetried ? 2 : 1);
   },
 );
+
+test('a service that never answers is given up on, and tried again later', async () => {
+  const member = await addMember(server);
+  const browser = Object.assign(service.subscribe(), { status: null });
+  await register(member, browser);
+  const timeout = AbortSignal.timeout.bind(AbortSignal);
+  const hurried = vi.spyOn(AbortSignal, 'timeout').mockImplementation(() => timeout(50));
+  onTestFinished(() => hurried.mockRestore());
+  await notify(server.services, [member.id], NOTICE);
+  await server.drainTasks();
+  expect(server.logged.at(-1)).toMatch(/timeout.*will be tried again/);
+
+  hurried.mockRestore();
+  browser.status = 201;
+  server.setTime(TEST_START + MINUTE_MS);
+  await server.drainTasks();
+  expect(browser.received).not.toEqual([]);
+});
 
 test('a subscription is refused for an unlisted service, or for keys that cannot be used', async () => {
   const member = await addMember(server);

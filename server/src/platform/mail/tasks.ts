@@ -1,5 +1,6 @@
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import type { Services } from '../../services';
+import { DAY_MS } from '../clock';
 import type { Config } from '../config';
 import type { Db } from '../database/database';
 import { enqueue } from '../tasks/queue';
@@ -19,7 +20,8 @@ export async function enqueueSealedMail(
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
     .setExpirationTime(new Date(clock.now() + lifeMs))
     .encrypt(keys.sealedMail);
-  await enqueue(trx, clock.now(), 'sealedMail', { sealed });
+  // Backdated, since someone is waiting for it and the morning's reminders may fill the queue.
+  await enqueue(trx, clock.now() - DAY_MS, 'sealedMail', { sealed });
 }
 
 export const mailSender = (config: Config, print: (text: string) => void): SendMail =>

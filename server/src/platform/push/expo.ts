@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Expo, ExpoPushErrorReceipt } from 'expo-server-sdk';
 import type { Config } from '../config';
 import { PermanentFailure } from '../tasks/runner';
 import { DeviceGone, PUSH_LIFE_SECONDS, PUSH_TIMEOUT_MS, type Push } from './push';
+
+/** Expo takes 600 a second from a project, which leaves room for six servers. */
+const PUSHES_A_SECOND = 100;
 
 /** Expo's own messages quote the token, which is kept out of the log. */
 function toFailure({ details }: ExpoPushErrorReceipt): Error {
@@ -17,7 +21,8 @@ async function openClient({ expoPushUrl, expoAccessToken }: Config): Promise<Exp
   // The SDK takes its address from here and nowhere else, as it is imported.
   process.env.EXPO_BASE_URL = expoPushUrl;
   const sdk = await import('expo-server-sdk');
-  return new sdk.Expo({ accessToken: expoAccessToken });
+  // A call that has timed out would keep its place in the SDK's queue, and pushes behind it would go twice.
+  return new sdk.Expo({ accessToken: expoAccessToken, maxConcurrentRequests: Number.POSITIVE_INFINITY });
 }
 
 /** The SDK has no time limit of its own, and a call that hangs would hold up other tasks. */
@@ -28,7 +33,19 @@ function inTime<Answer>(call: Promise<Answer>): Promise<Answer> {
   });
 }
 
+/** Gives each caller the milliseconds to wait, so that no more than `perSecond` go in a second. */
+export function pacer(perSecond: number): (now: number) => number {
+  let nextTurn = 0;
+  return (now) => {
+    const turn = Math.max(now, nextTurn);
+    nextTurn = turn + 1000 / perSecond;
+    return turn - now;
+  };
+}
+
+/** Each push is a request of its own, since Expo refuses a whole batch if one token is another project's. */
 export function expoPusher(config: Config) {
+  const waitAt = pacer(PUSHES_A_SECOND);
   let opened: Promise<Expo> | undefined;
   const client = () => {
     opened ??= openClient(config);
@@ -38,6 +55,7 @@ export function expoPusher(config: Config) {
     /** Answers a ticket's id, which means only that Expo has queued the push. */
     async send(token: string, { id, title, body, href }: Push): Promise<string> {
       const expo = await client();
+      await sleep(waitAt(performance.now()));
       const [ticket] = await inTime(
         expo.sendPushNotificationsAsync([
           {

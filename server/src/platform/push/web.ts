@@ -43,7 +43,8 @@ export function areUsableKeys({ p256dh, auth }: PushSubscription['keys']): boole
 
 function toFailure(status: number): Error {
   const description = `The browser's push service answered ${status}`;
-  if (status === 404 || status === 410) return new DeviceGone(description);
+  // The first two mean that it was made for another key. The app subscribes afresh when it is next opened.
+  if ([401, 403, 404, 410].includes(status)) return new DeviceGone(description);
   return status === 429 || status >= 500 ? new Error(description) : new PermanentFailure(description);
 }
 

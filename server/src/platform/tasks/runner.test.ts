@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { serverForFile, TEST_START } from '../../testing/test-server';
 import { createClock, DAY_MS, HOUR_MS, MINUTE_MS } from '../clock';
+import { enqueueSealedMail } from '../mail/tasks';
 import { enqueue } from './queue';
 import { PermanentFailure, startTaskRunner } from './runner';
 
@@ -24,6 +25,19 @@ test('three runners share the tasks, run each once and delete it', async () => {
   await Promise.all(runners.map(({ drain }) => drain()));
   expect(done.sort()).toEqual(names.sort());
   expect(await waiting()).toEqual([]);
+});
+
+test('a sign-in code goes ahead of a backlog', async () => {
+  for (let index = 0; index < 20; index++) await add('backlog');
+  const services = { ...server.services, clock: createClock(() => LATER + HOUR_MS) };
+  await enqueueSealedMail(services, services.db, { to: 'waiting', subject: '', text: '' }, HOUR_MS);
+  const started = [];
+  const runner = startTaskRunner(services, {
+    mail: async () => void started.push('backlog'),
+    sealedMail: async () => void started.push('code'),
+  });
+  await runner.drain().finally(runner.stop);
+  expect(started.indexOf('code')).toBe(0);
 });
 
 test('a task goes when its transaction is rolled back', async () => {

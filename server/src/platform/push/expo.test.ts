@@ -1,0 +1,35 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { newPushToken, startExpoMock } from '../../testing/expo-mock';
+import { expoPusher, pacer } from './expo';
+import { PUSH_TIMEOUT_MS } from './push';
+
+const PUSH = { id: '1', topic: 'team', title: 'Hello', body: 'There', href: '/business' };
+
+test('calls that Expo never answers are given up, and hold up no later push', async () => {
+  const mock = await startExpoMock();
+  const expo = expoPusher({ expoPushUrl: mock.url });
+  const [silent, working] = [newPushToken(), newPushToken()];
+  mock.fail(silent, { status: null });
+  await expo.send(working, PUSH);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+    for (const response of mock.unanswered) response.destroy();
+  });
+
+  // One more than the SDK lets through at once by default.
+  const failures = Array.from({ length: 7 }, () => expo.send(silent, PUSH).catch(({ message }) => message));
+  while (mock.unanswered.length < failures.length) await setImmediate();
+  vi.advanceTimersByTime(PUSH_TIMEOUT_MS);
+  vi.useRealTimers();
+  expect(new Set(await Promise.all(failures))).toEqual(new Set(['Expo took too long to answer']));
+
+  await expo.send(working, PUSH);
+  expect(mock.sentTo(working)).toHaveLength(2);
+});
+
+test('a burst is spread out, and a quiet spell earns no burst', () => {
+  const waitAt = pacer(100);
+  expect([0, 0, 0, 5, 5000, 5000].map((now) => waitAt(now))).toEqual([0, 10, 20, 25, 0, 10]);
+});
