@@ -12,15 +12,27 @@ const FRESH_ENOUGH_MS = 3_600_000;
 
 type List = { [Key in ListKey]: [Key, RequestOf<Key>] }[ListKey];
 
-/** Each request is the one that its screen makes when first opened, or the screen would not find it. */
-function mainLists(point: Point): List[] {
-  const nearest = { ...point, q: '', sort: 'nearest' } as const;
+/** The search that a list's screen last made, with the filters and order that it remembers. */
+function lastSearch(queries: QueryClient, key: ListKey): Point | undefined {
+  const [latest] = queries
+    .getQueryCache()
+    .findAll({ queryKey: [key], predicate: ({ meta }) => meta?.isSaved === true })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return (latest?.queryKey[1] as { query: Point } | undefined)?.query;
+}
+
+/** Each request is the one that its screen will next make, or the screen would not find it. */
+function mainLists(queries: QueryClient, point: Point): List[] {
+  const search = <Query>(key: ListKey, first: Query) => ({
+    query: { ...first, ...lastSearch(queries, key), ...point, q: '' },
+  });
+  const sort = 'nearest' as const;
   return [
-    ['GET /jobs', { query: { ...toJobQuery(ANY_JOB), ...nearest } }],
+    ['GET /jobs', search('GET /jobs', { ...toJobQuery(ANY_JOB), sort })],
     ['GET /threads', {}],
     ['GET /posts', {}],
-    ['GET /listings', { query: { ...toKitQuery(ANY_KIT), ...nearest } }],
-    ['GET /tip-sites', { query: { ...point, q: '', maxMiles: TRAVEL_MILES.usual, accepts: '' } }],
+    ['GET /listings', search('GET /listings', { ...toKitQuery(ANY_KIT), sort })],
+    ['GET /tip-sites', search('GET /tip-sites', { maxMiles: TRAVEL_MILES.usual, accepts: '' })],
     ['GET /applications', {}],
     ['GET /connections', CONTACTS_REQUEST],
   ];
@@ -28,10 +40,7 @@ function mainLists(point: Point): List[] {
 
 /** Where the job list was last measured from, which may be the device's position, and otherwise home. */
 function originOf(queries: QueryClient): Point | undefined {
-  const searched = queries.getQueriesData({ queryKey: ['GET /jobs'] }).at(-1)?.[0][1] as
-    | { query: Point }
-    | undefined;
-  const { lat, lng } = searched?.query ?? queries.getQueryData<Me>(['GET /me', {}]) ?? {};
+  const { lat, lng } = lastSearch(queries, 'GET /jobs') ?? queries.getQueryData<Me>(['GET /me', {}]) ?? {};
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
 }
 
@@ -40,7 +49,7 @@ export async function warmLists(queries: QueryClient, api: ApiClient): Promise<v
   const origin = originOf(queries);
   if (!origin) return;
   const read = api as (...list: List) => Promise<Page<unknown>>;
-  for (const list of mainLists(origin)) {
+  for (const list of mainLists(queries, origin)) {
     // A list that is on screen is that screen's to refresh.
     const saved = queries.getQueryCache().find({ queryKey: list });
     if (saved?.isActive() || Date.now() - (saved?.state.dataUpdatedAt ?? 0) < FRESH_ENOUGH_MS) continue;
