@@ -63,8 +63,9 @@ export const FullJob = ViewedJob.merge({
   kitProvided: 'boolean',
   /** The requirements, marked against the caller's own credentials. */
   compliance: Compliance,
-  /** Null for anyone outside the business. */
+  /** Both are null for anyone outside the business. */
   applicantCount: 'number.integer | null',
+  acceptedCount: 'number.integer | null',
 });
 export type FullJob = typeof FullJob.infer;
 

@@ -4,6 +4,9 @@ import type { BudgetUnit, JobStatus } from './kinds';
 
 const HOURS_A_DAY = 8;
 
+export const TERMS_ARE_FIXED =
+  'This job is over, so its pay, place and dates are fixed. Duplicate it to book more days.';
+
 /** Hourly and daily rates compare at eight hours a day. Other units match only themselves. */
 export function comparableBudget(pence: number, unit: BudgetUnit): { pence: number; unit: BudgetUnit } {
   return unit === 'hour' ? { pence: pence * HOURS_A_DAY, unit: 'day' } : { pence, unit };

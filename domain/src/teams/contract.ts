@@ -68,8 +68,8 @@ export const teamContract = {
     access: [{ relation: 'businessMember' }],
   },
   'POST /businesses/{id}/handover': {
-    summary: 'Make a member the owner. The plan stays with the business, and I stay in the team',
-    access: MANAGER,
+    summary: 'Make a member the owner, on any tier. The plan stays with the business, and I stay in the team',
+    access: [{ relation: 'businessOwner' }],
     body: type({ userId: 'string.uuid' }),
   },
   'POST /businesses/{id}/invitations': {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Permissions } from '@treejobs/domain/businesses/permissions';
 import type { PaidTier } from '@treejobs/domain/entitlements/tiers';
+import { startBusiness } from '../features/businesses/start-business';
+import { takeSeat, toFlags } from '../features/teams/seats';
 import { DAY_MS } from '../platform/clock';
-import { toFlag } from '../platform/database/columns';
 import type { TestServer } from './test-server';
 
 export const ABERYSTWYTH = { postcode: 'SY23 1AA', district: 'Ceredigion', lat: 52.41, lng: -4.08 };
@@ -52,33 +53,12 @@ export async function addSubscriber(server: TestServer, displayName?: string) {
   return member;
 }
 
-async function seat(server: TestServer, userId: string, businessId: string, granted: Partial<Permissions>) {
-  await server.services.db
-    .insertInto('teamMembers')
-    .values({
-      userId,
-      businessId,
-      postJobs: toFlag(granted.postJobs ?? false),
-      manageApplicants: toFlag(granted.manageApplicants ?? false),
-      message: toFlag(granted.message ?? false),
-      editCredentials: toFlag(granted.editCredentials ?? false),
-      joinedAt: server.services.clock.now(),
-    })
-    .execute();
-}
-
 /** The owner of a new business that is on the Business plan. */
 export async function addOwner(server: TestServer, name = 'Test Trees Ltd') {
-  const { db, clock } = server.services;
   const member = await addMember(server, 'Test Owner');
-  const businessId = randomUUID();
-  await db
-    .insertInto('businesses')
-    .values({ id: businessId, name, ownerId: member.id, cardSlug: businessId, createdAt: clock.now() })
-    .execute();
-  await seat(server, member.id, businessId, {});
+  const { id: businessId, cardSlug } = await startBusiness(server.services, member.id, name);
   await addPlan(server, member.id, businessId, 'business');
-  return Object.assign(member, { businessId });
+  return Object.assign(member, { businessId, cardSlug });
 }
 export type Owner = Awaited<ReturnType<typeof addOwner>>;
 
@@ -88,7 +68,8 @@ export async function addTeamMember(
   granted: Partial<Permissions>,
 ) {
   const member = await addMember(server, 'Test Team Member');
-  await seat(server, member.id, businessId, granted);
+  const { db, clock } = server.services;
+  await takeSeat(db, { userId: member.id, businessId, joinedAt: clock.now(), ...toFlags(granted) });
   return Object.assign(member, { businessId });
 }
 

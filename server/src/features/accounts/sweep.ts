@@ -1,4 +1,5 @@
 import type { Services } from '../../services';
+import { sweepInvitations } from '../teams/invitations';
 import { CHALLENGE_LIFE_MS } from './challenges';
 import { SESSION_IDLE_MS } from './sessions';
 
@@ -10,6 +11,7 @@ export async function sweepAccounts({ db, clock }: Pick<Services, 'db' | 'clock'
     .where('sentAt', '<=', now - CHALLENGE_LIFE_MS)
     .execute();
   await db.deleteFrom('throttles').where('endsAt', '<=', now).execute();
+  await sweepInvitations({ db, clock });
   await db
     .deleteFrom('sessions')
     .where('lastSeenAt', '<=', now - SESSION_IDLE_MS)

@@ -1,4 +1,5 @@
 import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
+import { lockRow } from '../../platform/database/database';
 import { toPosition } from '../../platform/nearby/position';
 import type { Services } from '../../services';
 import { locate } from '../postcodes/locate';
@@ -13,19 +14,23 @@ export async function baseColumns(postcodes: PostcodeLookup, typed: string) {
   return { outwardCode, district, ...toPosition({ lat, lng }) };
 }
 
-/** Bases this person's business where they live, unless it has a base already. */
+/** Bases this person's business where they live, unless it has a base already. Call it in a transaction. */
 export async function adoptOwnersBase(
   { db, postcodes }: Pick<Services, 'db' | 'postcodes'>,
   ownerId: string,
 ) {
-  const business = await db
+  const withoutBase = db
     .selectFrom('teamMembers as seat')
     .innerJoin('businesses', 'businesses.id', 'seat.businessId')
     .innerJoin('users', 'users.id', 'businesses.ownerId')
     .select(['businesses.id', 'name', 'services', 'areaText', 'users.postcode'])
     .where((eb) => eb.and({ 'seat.userId': ownerId, 'businesses.ownerId': ownerId }))
-    .where('businesses.outwardCode', 'is', null)
-    .executeTakeFirst();
+    .where('businesses.outwardCode', 'is', null);
+  const found = await withoutBase.executeTakeFirst();
+  if (!found) return;
+  await lockRow(db, 'businesses', found.id);
+  // The card may have been edited while this waited for the lock.
+  const business = await withoutBase.executeTakeFirst();
   const outwardCode = business?.postcode && outwardOf(business.postcode);
   if (!outwardCode || !(await postcodes.find(outwardCode)).found) return;
 

@@ -35,9 +35,9 @@ test('namesakes started at once get an address each, and renaming keeps it', asy
   expect(new Set(slugs).size).toBe(3);
   expect(slugs).toContain('ash-ltd');
 
-  const owner = await addOwner(server);
+  const owner = await addOwner(server, 'Elm Ltd');
   const { cardSlug } = await edit(owner, { name: 'Renamed' });
-  expect([cardSlug, (await publicCard(cardSlug.toUpperCase())).name]).toEqual([owner.businessId, 'Renamed']);
+  expect([cardSlug, (await publicCard(cardSlug.toUpperCase())).name]).toEqual(['elm-ltd', 'Renamed']);
 });
 
 test("a business starts at the centre of its owner's outward code, even if that is given later", async () => {
@@ -58,7 +58,7 @@ test("a business starts at the centre of its owner's outward code, even if that 
 
 test('the public card has what the owner published, tidied, and nothing private', async () => {
   const owner = await addOwner(server);
-  expect(await publicCard(owner.businessId)).toMatchObject({ phone: null, email: null, website: null });
+  expect(await publicCard(owner.cardSlug)).toMatchObject({ phone: null, email: null, website: null });
 
   const saved = await edit(owner, {
     services: [' Stump  grinding', '', 'Stump grinding', 'Planting'],
@@ -77,7 +77,7 @@ test('the public card has what the owner published, tidied, and nothing private'
     await owner.api('POST /credentials', { body: { ownerKind: 'business', ...body } });
   }
 
-  const card = await publicCard(owner.businessId);
+  const card = await publicCard(owner.cardSlug);
   expect(card).toMatchObject({
     services: ['Stump grinding', 'Planting'],
     district: 'Ceredigion',
@@ -140,7 +140,7 @@ test("a link preview has the card's words as text, and an unknown card is a 404 
     logoUrl,
   });
 
-  const { text } = await rawHttp(server.url, `/c/${owner.businessId}`);
+  const { text } = await rawHttp(server.url, `/c/${owner.cardSlug}`);
   const name = 'Ash &quot;&amp;&quot; &lt;b&gt;Oak&lt;/b&gt; $&amp; $&#39;';
   expect(text).toContain(`<title>${name}</title>`);
   expect(text).toContain(`<meta property="og:title" content="${name}">`);
@@ -158,7 +158,7 @@ test('the vCard keeps text as text, and carries the logo', async () => {
     website: 'example.com',
     logoUrl: await addLogo(owner),
   });
-  const { headers, bytes } = await download(server, `/api/v1/cards/${owner.businessId}/vcard`);
+  const { headers, bytes } = await download(server, `/api/v1/cards/${owner.cardSlug}/vcard`);
   expect(headers['content-type']).toBe('text/vcard; charset=utf-8');
 
   const lines = bytes.toString().replaceAll('\r\n ', '').split('\r\n');
@@ -168,7 +168,7 @@ test('the vCard keeps text as text, and carries the logo', async () => {
   expect(valuesOf('NOTE')).toEqual(['North\\\\South']);
   expect(valuesOf('TEL')).toEqual(['+441632960123']);
   expect(valuesOf('EMAIL')).toEqual([]);
-  expect(valuesOf('URL')).toEqual(['https://example.com/', `${server.url}/c/${owner.businessId}`]);
+  expect(valuesOf('URL')).toEqual(['https://example.com/', `${server.url}/c/${owner.cardSlug}`]);
   expect(await sharp(Buffer.from(valuesOf('PHOTO')[0], 'base64')).metadata()).toMatchObject({
     format: 'jpeg',
   });

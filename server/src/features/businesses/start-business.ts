@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { lockRow } from '../../platform/database/database';
+import type { Insertable } from 'kysely';
+import { type Db, lockRow, type Tables } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import { attachWaitingPlan } from '../entitlements/waiting-plan';
@@ -8,11 +9,25 @@ import { adoptOwnersBase } from './base';
 import { searchColumns } from './columns';
 import { slugsFor } from './slug';
 
+/** Returns the address that its card was given. */
+async function insertBusiness(trx: Db, business: Omit<Insertable<Tables['businesses']>, 'cardSlug'>) {
+  for (const cardSlug of slugsFor(business)) {
+    const inserted = await trx
+      .insertInto('businesses')
+      .values({ ...business, cardSlug })
+      .onConflict((conflict) => conflict.column('cardSlug').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (inserted) return cardSlug;
+  }
+  throw new Error("An address that holds the business's own id was taken");
+}
+
 export function startBusiness(
   services: Pick<Services, 'db' | 'clock' | 'postcodes'>,
   ownerId: string,
   name: string,
-): Promise<{ id: string }> {
+): Promise<{ id: string; cardSlug: string }> {
   const card = { name, services: '[]', areaText: '', district: null };
   const business = {
     id: randomUUID(),
@@ -24,15 +39,7 @@ export function startBusiness(
   return inTransaction(services, async (inside) => {
     const { db } = inside;
     await lockRow(db, 'users', ownerId);
-    for (const cardSlug of slugsFor(business)) {
-      const inserted = await db
-        .insertInto('businesses')
-        .values({ ...business, cardSlug })
-        .onConflict((conflict) => conflict.column('cardSlug').doNothing())
-        .returning('id')
-        .executeTakeFirst();
-      if (inserted) break;
-    }
+    const cardSlug = await insertBusiness(db, business);
     await takeSeat(db, {
       userId: ownerId,
       businessId: business.id,
@@ -41,6 +48,6 @@ export function startBusiness(
     });
     await adoptOwnersBase(inside, ownerId);
     await attachWaitingPlan(db, ownerId, business.id);
-    return business;
+    return { id: business.id, cardSlug };
   });
 }

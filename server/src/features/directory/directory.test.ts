@@ -4,7 +4,6 @@ import { addMember, addOwner, addSubscriber, addTeamMember, lapse } from '../../
 import { finishedJob, rate } from '../../testing/ratings';
 import { register } from '../../testing/registration';
 import { refusalOf, serverForFile } from '../../testing/test-server';
-import { searchColumns } from '../businesses/columns';
 
 const server = serverForFile();
 
@@ -127,13 +126,10 @@ test('there is no profile before setup, or for a business', async () => {
 test('businesses are found by distance, name, service and rating while they are on a plan', async () => {
   async function addFirm(name, postcode, services) {
     const owner = await addOwner(server, name);
-    await edit(owner, { postcode });
-    const card = { name, services: JSON.stringify(services), areaText: '', district: null };
-    await server.services.db
-      .updateTable('businesses')
-      .set({ ...card, ...searchColumns(card) })
-      .where('id', '=', owner.businessId)
-      .execute();
+    await owner.api('PATCH /businesses/{id}', {
+      params: { id: owner.businessId },
+      body: { postcode, services },
+    });
     return owner;
   }
   const near = await addFirm('Stump Lane Trees', 'TR1', ['Hedge cutting']);

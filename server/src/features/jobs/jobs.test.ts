@@ -166,7 +166,11 @@ describe('draft, published, closed', () => {
     expect(await refusalOf(openJob(stranger, job))).toMatchObject({ status: 404 });
     expect(await refusalOf(applyTo(stranger, job))).toMatchObject({ status: 404 });
     expect(await refusalOf(applyTo(applicant, job))).toMatchObject({ status: 409, code: 'conflict' });
-    expect(await openJob(applicant, job)).toMatchObject({ locked: false, applicantCount: null });
+    expect(await openJob(applicant, job)).toMatchObject({
+      locked: false,
+      applicantCount: null,
+      acceptedCount: null,
+    });
     expect(await openJob(owner, job)).toMatchObject({ locked: false });
   });
 

@@ -3,8 +3,9 @@ import type { Handlers } from '../../platform/http/handlers';
 import { originOf } from '../../platform/nearby/query';
 import type { Services } from '../../services';
 import { deleteDraft, editJob, postJob } from './edit';
+import { listOwnJobs } from './own-jobs';
 import { findPins, searchJobs } from './search';
-import { listOwnJobs, viewJob, viewSavedJob } from './views';
+import { viewJob, viewSavedJob } from './views';
 
 export function jobHandlers(services: Services): Handlers<typeof jobContract> {
   return {

@@ -1,18 +1,14 @@
-import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Point } from '@treejobs/domain/geo/distance';
-import type { FullJob, Job, OwnJob } from '@treejobs/domain/jobs/contract';
-import type { JobStatus } from '@treejobs/domain/jobs/kinds';
+import type { FullJob, Job } from '@treejobs/domain/jobs/contract';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { APPLICANT_COUNTS, countApplicants } from '../applications/counts';
+import { countApplicants } from '../applications/counts';
 import { findApplication, toApplication } from '../applications/records';
 import { credentialsOf } from '../credentials/queries';
-import { CARD_COLUMNS, toCard } from './cards';
+import { toCard } from './cards';
 import { requirementsOf } from './columns';
 import { jobCompliance } from './compliance';
 
@@ -41,6 +37,7 @@ async function toFullJob(
 ): Promise<FullJob> {
   const today = clock.today();
   const held = (await credentialsOf(db, [caller.id], today)).get(caller.id) ?? [];
+  const counts = isOwn ? await countApplicants(db, job.id) : undefined;
   return {
     ...summary,
     locked: false,
@@ -55,7 +52,8 @@ async function toFullJob(
     minPublicLiabilityPence: job.minPublicLiabilityPence,
     kitProvided: job.kitProvided === 1,
     compliance: jobCompliance(job, held, today),
-    applicantCount: isOwn ? (await countApplicants(db, job.id)).applicantCount : null,
+    applicantCount: counts?.applicantCount ?? null,
+    acceptedCount: counts?.acceptedCount ?? null,
   };
 }
 
@@ -75,36 +73,4 @@ export async function viewJob(
 /** A job as the member who has just saved it sees it. */
 export async function viewSavedJob(services: Needs, caller: Caller, id: string): Promise<FullJob> {
   return toFullJob(services, caller, await readJob(services.db, caller, id, caller.home));
-}
-
-export async function listOwnJobs(
-  db: Db,
-  businessId: string,
-  origin: Point | null,
-  { status, ...paging }: PageQuery & { status?: JobStatus },
-): Promise<Page<OwnJob>> {
-  const page = db
-    .selectFrom('jobs')
-    .select([...CARD_COLUMNS, 'places', 'createdAt'])
-    .where((job) => job.and({ businessId, status }))
-    .$call(pagedByCreation('jobs', 'desc', paging));
-  const { items, nextCursor } = toPage(await page.execute(), paging.limit, ({ createdAt }) => createdAt);
-  if (items.length === 0) return { items: [], nextCursor };
-
-  const ids = items.map(({ id }) => id);
-  const counts = await db
-    .selectFrom('applications')
-    .select(['jobId', ...APPLICANT_COUNTS])
-    .where('jobId', 'in', ids)
-    .groupBy('jobId')
-    .execute();
-  const none = { applicantCount: 0, newCount: 0, acceptedCount: 0 };
-  return {
-    items: items.map((job) => ({
-      ...toCard(job, origin),
-      ...(counts.find(({ jobId }) => jobId === job.id) ?? none),
-      places: job.places,
-    })),
-    nextCursor,
-  };
 }

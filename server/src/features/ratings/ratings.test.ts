@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../platform/clock';
-import { allPages, applyTo, move, postJob } from '../../testing/jobs';
+import { allPages, applyTo, editJob, move, postJob } from '../../testing/jobs';
 import { addOwner, addSubscriber, addTeamMember, lapse } from '../../testing/members';
 import { finishedJob, rate } from '../../testing/ratings';
+import { accept, invite } from '../../testing/teams';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { offerDueRatings } from './offer';
 import { ratingSummaries } from './summaries';
@@ -57,6 +58,30 @@ describe('when a job can be rated', () => {
     }
   });
 
+  test.each([
+    ['extending a finished job', {}, '2027-07-15', { endDate: '2027-07-20' }],
+    ['rewriting its pay', {}, '2027-07-15', { budgetPence: 100 }],
+    ['restarting an open-ended post', OPEN_ENDED, '2027-07-10', { startDate: '2027-08-01' }],
+    ['backdating an open-ended post', OPEN_ENDED, '2027-07-01', { startDate: '2027-05-01' }],
+    ['closing a job as if it were over', {}, '2027-07-13', { endDate: '2027-07-12', status: 'closed' }],
+  ])("a hirer can't change that by %s", async (_, fields, today, change) => {
+    const { owner, job } = await booked(fields);
+    server.setTime(`${today}T09:00Z`);
+    expect(await refusalOf(editJob(owner, job, change))).toMatchObject({
+      status: 409,
+      errors: [{ field: Object.keys(change)[0] }],
+    });
+    expect(await editJob(owner, job, { status: 'closed' })).toMatchObject({ status: 'closed' });
+  });
+
+  test('a job that is under way can still be put off by the weather, or finish early', async () => {
+    const { owner, job } = await booked();
+    server.setTime('2027-07-13T09:00Z');
+    for (const change of [{ endDate: '2027-07-13' }, { startDate: '2027-07-19', endDate: '2027-07-21' }]) {
+      expect(await editJob(owner, job, change)).toMatchObject(change);
+    }
+  });
+
   test('a rating outlasts a later cancellation', async () => {
     const { owner, worker, application } = await booked({ ...OPEN_ENDED, startDate: '2027-05-01' });
     await rate(worker, application, { stars: 1 });
@@ -84,11 +109,7 @@ test('a side rates once, however many of its people try at the same moment', asy
 test('a worker who joins the business still rates it, and never themselves', async () => {
   const [owner, worker] = [await addOwner(server), await addSubscriber(server)];
   const application = await finishedJob(server, owner, worker);
-  const seat = { postJobs: 0, manageApplicants: 1, message: 0, editCredentials: 0, joinedAt: TEST_START };
-  await server.services.db
-    .insertInto('teamMembers')
-    .values({ userId: worker.id, businessId: owner.businessId, ...seat })
-    .execute();
+  await accept(worker, await invite(owner, worker.email, { manageApplicants: true }));
   expect(await due(worker)).toMatchObject([{ ratee: { kind: 'business' } }]);
   expect(await rate(worker, application, { stars: 5 })).toMatchObject({ rateeId: owner.businessId });
   expect(await refusalOf(rate(worker, application, { stars: 5 }))).toMatchObject({ status: 409 });

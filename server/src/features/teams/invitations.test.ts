@@ -7,6 +7,7 @@ import { addPhone } from '../../testing/push';
 import { freshEmail, startRegistering } from '../../testing/registration';
 import { accept, invite, outcomesOf, remove, teamOf } from '../../testing/teams';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
+import { sweepAccounts } from '../accounts/sweep';
 import { SENDS_A_DAY } from './invitations';
 import { toFlags } from './seats';
 
@@ -91,6 +92,20 @@ test('an invitation expires, and resending it or inviting again brings it back',
   await accept(first, await resend(owner, invitation));
   await accept(second, await invite(owner, second.email));
   expect((await teamOf(owner)).members).toHaveLength(3);
+});
+
+test('an expired invitation is forgotten after as long again', async () => {
+  const owner = await addOwner(server);
+  await invite(owner, freshEmail());
+  const forgottenAt = EXPIRY + INVITATION_LIFE_DAYS * DAY_MS;
+  for (const [now, count] of [
+    [forgottenAt - 1, 1],
+    [forgottenAt, 0],
+  ]) {
+    server.setTime(now);
+    await sweepAccounts(server.services);
+    expect((await teamOf(owner)).invitations).toHaveLength(count);
+  }
 });
 
 test('revoking races with accepting, and one of them wins whole', async () => {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { byPermission } from '@treejobs/domain/businesses/permissions';
 import type { Invitation, InvitationFields } from '@treejobs/domain/teams/contract';
 import { INVITATION_LIFE_DAYS, MAX_TEAM_SIZE } from '@treejobs/domain/teams/rules';
 import { DAY_MS } from '../../platform/clock';
@@ -9,8 +8,8 @@ import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from '../accounts/digest';
 import { countUse } from '../accounts/throttle';
-import { sendInvitation, type TeamNeeds, tell } from './notices';
-import { lockOwnTeam, lockTeam, takeSeat, toFlags } from './seats';
+import { sendInvitation, type TeamNeeds } from './notices';
+import { lockOwnTeam, lockTeamOf, toFlags } from './seats';
 import { toInvitation } from './views';
 
 type Needs = TeamNeeds & Pick<Services, 'keys'>;
@@ -91,15 +90,6 @@ export function invite(
   });
 }
 
-async function lockTeamOf(trx: Db, invitationId: string) {
-  const { businessId } = await trx
-    .selectFrom('teamInvitations')
-    .select('businessId')
-    .where('id', '=', invitationId)
-    .executeTakeFirstOrThrow(notFound);
-  return lockTeam(trx, businessId);
-}
-
 export function resend(services: Needs, id: string) {
   return inTransaction(services, async (inside) => {
     const { name } = await lockTeamOf(inside.db, id);
@@ -113,34 +103,10 @@ export function resend(services: Needs, id: string) {
   });
 }
 
-/** Deleting the row is what makes an invitation single-use, and what settles a race with revoking it. */
-async function useUp(trx: Db, id: string) {
-  const business = await lockTeamOf(trx, id);
-  const invitation = await trx
+/** An expired invitation stays in the hub for as long again, to be resent. Then its address is forgotten. */
+export async function sweepInvitations({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
+  await db
     .deleteFrom('teamInvitations')
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(notFound);
-  return { business, invitation };
-}
-
-export function accept(services: Needs, userId: string, id: string): Promise<void> {
-  return inTransaction(services, async (inside) => {
-    const { db, clock, live } = inside;
-    const { business, invitation } = await useUp(db, id);
-    const flags = byPermission((permission) => invitation[permission]);
-    await takeSeat(db, { userId, businessId: business.id, joinedAt: clock.now(), ...flags });
-    await tell(
-      inside,
-      business.ownerId,
-      'Someone has joined your team',
-      `${invitation.email} accepted your invitation.`,
-    );
-    live.publish(db, [userId], { type: 'refresh' });
-  });
-}
-
-/** The owner is not told of a refusal, since it would show that the address has an account. */
-export function withdraw(services: Needs, id: string): Promise<void> {
-  return inTransaction(services, async ({ db }) => void (await useUp(db, id)));
+    .where('expiresAt', '<=', clock.now() - LIFE_MS)
+    .execute();
 }

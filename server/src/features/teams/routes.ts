@@ -1,7 +1,8 @@
 import type { teamContract } from '@treejobs/domain/teams/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
-import { accept, invite, resend, withdraw } from './invitations';
+import { accept, withdraw } from './answers';
+import { invite, resend } from './invitations';
 import { handOver, leave, removeMember, setPermissions } from './members';
 import { listReceived, readTeam } from './views';
 

@@ -40,3 +40,12 @@ export async function lockOwnTeam(trx: Db, businessId: string, callerId: string)
   if (business.ownerId !== callerId) throw notFound();
   return business;
 }
+
+export async function lockTeamOf(trx: Db, invitationId: string) {
+  const { businessId } = await trx
+    .selectFrom('teamInvitations')
+    .select('businessId')
+    .where('id', '=', invitationId)
+    .executeTakeFirstOrThrow(notFound);
+  return lockTeam(trx, businessId);
+}

@@ -4,8 +4,7 @@ import { type Cast, EVERYONE, SIGNED_IN, TEAM, WORKER } from '../cast';
 
 const body = { name: 'New Name Trees' };
 
-/** A test business's card is at its id. */
-const card = ({ owner }: Cast) => ({ params: { slug: owner.businessId } });
+const card = ({ owner }: Cast) => ({ params: { slug: owner.cardSlug } });
 
 export const cases: AccessCases<typeof businessContract> = {
   'POST /businesses': {

@@ -28,7 +28,7 @@ export const cases: AccessCases<typeof teamContract> = {
   },
   'POST /businesses/{id}/handover': {
     request: (cast) => ({ ...team(cast), body: { userId: cast.poster.id } }),
-    ...ON_THE_PLAN,
+    allowed: OWNER,
   },
   'POST /businesses/{id}/invitations': {
     request: (cast) => ({ ...team(cast), body: { email: 'someone@example.com' } }),
