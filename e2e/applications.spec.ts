@@ -55,6 +55,7 @@ test('at a desk, a hirer rejects, undoes it and accepts; a change of pay is reco
     await button(page, action).click();
     await expect(shown(card, status)).toBeVisible();
   }
+  await expect(shown(page, 'Every place is filled')).toBeVisible();
 
   await hirer.api('PATCH /jobs/{id}', { params: { id: job.id }, body: { budgetPence: 19_000 } });
   const phone = await open(worker, `/jobs/${job.id}`);

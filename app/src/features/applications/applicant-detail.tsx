@@ -6,35 +6,43 @@ import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { ComplianceBadge, RequirementList } from '@/features/credentials/requirements';
+import { describeDates } from '@/features/jobs/wording';
+import { MessageButton } from '@/features/messages/message-button';
 import { RatePrompt } from '@/features/ratings/rate-prompt';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { RatingsList } from '@/features/ratings/ratings-list';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
 import { Card, Row } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { ContactButtons } from './contact-buttons';
 import { ApplicationTag } from './status-tag';
 import { TransitionButtons } from './transition-buttons';
 
 function File({ file }: { file: ApplicantFile }) {
-  const { applicant, compliance, credentials, cancelReason } = file;
+  const { applicant, compliance, credentials, cancelReason, job } = file;
+  const mayMessage = useMe().business?.permissions.message;
   return (
     <>
       <PersonHeading person={applicant} isLarge />
       <Row wrap>
         <ComplianceBadge compliance={compliance} />
-        <ApplicationTag application={file} />
+        <ApplicationTag application={file} job={job} />
         <RatingSummaryTag rating={file.rating} />
       </Row>
-      <ContactButtons application={file} />
-      {isRatable(file.status, file.job, today()) && <RatePrompt applicationId={file.id} />}
+      <Row wrap>
+        <Button grow icon="me" label="Profile" href={`/people/${applicant.id}`} />
+        {mayMessage && <MessageButton grow to={{ applicationId: file.id }} />}
+      </Row>
+      {isRatable(file.status, job, today()) && <RatePrompt applicationId={file.id} />}
       <Card gap="xs">
-        <Text variant="detail">Their message</Text>
+        <Text variant="detail">
+          Applied for {job.title} · {describeDates(job)}
+        </Text>
         <Text selectable>{file.message}</Text>
       </Card>
       {cancelReason && (

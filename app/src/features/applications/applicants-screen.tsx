@@ -1,11 +1,15 @@
 import type { Applicant } from '@treejobs/domain/applications/contract';
 import type { JobCard } from '@treejobs/domain/jobs/card';
+import { plural } from '@treejobs/domain/text/plural';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { ComplianceBadge, ComplianceReasons } from '@/features/credentials/requirements';
+import { FilledNotice } from '@/features/jobs/hirer-actions';
 import { useJob } from '@/features/jobs/queries';
 import { describeDates } from '@/features/jobs/wording';
+import { MessageButton } from '@/features/messages/message-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
@@ -19,7 +23,6 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
 import { ApplicantDetail } from './applicant-detail';
-import { ContactButtons } from './contact-buttons';
 import { ApplicationTag } from './status-tag';
 import { TransitionButtons } from './transition-buttons';
 
@@ -39,8 +42,9 @@ function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
   const { id, applicant, compliance, message, rating, isRatingDue } = application;
   // On a wide screen the buttons are beside the list, under the person's details.
   const hasButtons = !useIsWide() && job;
+  const mayMessage = useMe().business?.permissions.message;
   return (
-    <Column role="group" aria-label={applicant.displayName} gap="md" style={useCardStyle(isSelected)}>
+    <Column role="group" aria-label={applicant.displayName} gap="sm" style={useCardStyle(isSelected)}>
       <Tappable
         href={`/my-jobs/applicant/${id}`}
         onPress={onPress}
@@ -50,14 +54,16 @@ function ApplicantCard({ application, job, isSelected, onPress }: CardProps) {
         <PersonHeading person={applicant} />
         <Row wrap>
           <ComplianceBadge compliance={compliance} />
-          <ApplicationTag application={application} />
-          <RatingSummaryTag rating={rating} />
+          <ApplicationTag application={application} job={job} />
         </Row>
         <ComplianceReasons compliance={compliance} />
         <Text numberOfLines={2}>{message}</Text>
       </Tappable>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <RatingSummaryTag rating={rating} />
+        {hasButtons && mayMessage && <MessageButton kind="quiet" to={{ applicationId: id }} />}
+      </Row>
       {isRatingDue && <Button kind="primary" icon="star" label="Rate their work" href={`/rate/${id}`} />}
-      {hasButtons && <ContactButtons application={application} />}
       {hasButtons && (
         <TransitionButtons
           key={id}
@@ -89,9 +95,14 @@ export function ApplicantsScreen() {
           <Text variant="heading" level={2}>
             {job.title}
           </Text>
-          <Text variant="detail">{describeDates(job)} · Credentials are self-declared</Text>
+          <Text variant="detail">
+            {describeDates(job)}
+            {!job.locked && ` · ${job.acceptedCount ?? 0} of ${plural(job.places, 'place')} filled`}
+          </Text>
+          <Text variant="detail">Credentials are self-declared</Text>
         </Column>
       )}
+      {job && !job.locked && <FilledNotice job={job} />}
       <Segmented label="Show" options={VIEWS} value={status} onChange={setStatus} />
     </Column>
   );

@@ -30,7 +30,7 @@ export function MyApplicationsScreen() {
           empty={EMPTY}
           renderItem={(application) => (
             <JobCard job={application.job} {...itemProps(application.jobId)}>
-              <ApplicationTag application={application} />
+              <ApplicationTag application={application} job={application.job} />
               {application.isRatingDue && <Tag tone="warn" icon="star" label="Rate this job" />}
             </JobCard>
           )}

@@ -1,5 +1,12 @@
 import type { Application } from '@treejobs/domain/applications/application';
-import { APPLICATION_STATUSES, type ApplicationStatus } from '@treejobs/domain/applications/transitions';
+import {
+  APPLICATION_STATUSES,
+  type ApplicationStatus,
+  OPEN_STATUSES,
+} from '@treejobs/domain/applications/transitions';
+import type { JobCard } from '@treejobs/domain/jobs/card';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { today } from '@/platform/today';
 import type { IconName } from '@/ui/icon';
 import { Tag } from '@/ui/tag';
 import type { Tone } from '@/ui/tone';
@@ -13,9 +20,16 @@ const LOOKS: Record<ApplicationStatus, { tone: Tone; icon?: IconName }> = {
   cancelled: { tone: 'bad' },
 };
 
-export function ApplicationTag({ application }: { application: Application }) {
-  const { status, endedByClosure, needsReconfirming } = application;
+interface Props {
+  application: Application;
+  job: JobCard | undefined;
+}
+
+export function ApplicationTag({ application: { status, endedByClosure, needsReconfirming }, job }: Props) {
+  const isOver = job && hasEnded(job, today());
   if (endedByClosure) return <Tag tone="neutral" icon="lock" label="Job closed" />;
-  if (needsReconfirming) return <Tag tone="warn" label="Accepted, to reconfirm" />;
+  // The hirer never answered, and now can't take them on.
+  if (isOver && OPEN_STATUSES.includes(status)) return <Tag tone="neutral" icon="clock" label="Job ended" />;
+  if (needsReconfirming && !isOver) return <Tag tone="warn" label="Accepted, to reconfirm" />;
   return <Tag {...LOOKS[status]} label={APPLICATION_STATUSES[status]} />;
 }

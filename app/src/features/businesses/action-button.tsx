@@ -12,8 +12,8 @@ interface Props extends ButtonProps {
   write: (api: ApiClient) => Promise<unknown>;
 }
 
-/** A button that makes one change to a team, with the reason beneath it if that fails. */
-export function TeamAction({ question, write, grow, ...button }: Props) {
+/** A button that makes one change, with the reason beneath it if that fails. */
+export function ActionButton({ question, write, grow, ...button }: Props) {
   const change = useWrite(write);
   async function press() {
     if (!question || (await confirm(question))) change.mutate();

@@ -4,7 +4,6 @@ import { CredentialAlerts } from '@/features/credentials/credential-alerts';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { MemberDetail } from '@/features/teams/member-detail';
 import { useTeam } from '@/features/teams/queries';
-import { TeamAction } from '@/features/teams/team-action';
 import { TeamList } from '@/features/teams/team-list';
 import { WaitingInvitations } from '@/features/teams/waiting-invitations';
 import { Button } from '@/ui/button';
@@ -15,6 +14,7 @@ import { ListRow, RowGroup } from '@/ui/section';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { ActionButton } from './action-button';
 import { BusinessDetail } from './business-detail';
 import { BusinessLogo } from './business-logo';
 import { useBusiness } from './queries';
@@ -24,7 +24,7 @@ const CARD = { id: 'card' };
 
 function LeaveButton({ business: { id, name } }: { business: Membership }) {
   return (
-    <TeamAction
+    <ActionButton
       kind="danger"
       label="Leave the team"
       question={{

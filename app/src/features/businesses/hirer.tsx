@@ -19,7 +19,7 @@ function Standing({ credentials }: { credentials: Credential[] }) {
 }
 
 /** Who a worker would be working for. The name comes with the job, so it shows before the rest has loaded. */
-export function Hirer({ job: { id: jobId, businessId, businessName } }: { job: FullJob }) {
+export function Hirer({ job: { id: jobId, businessId, businessName, myApplication } }: { job: FullJob }) {
   const business = useBusiness(businessId).data;
   return (
     <Section title="The hirer">
@@ -33,7 +33,7 @@ export function Hirer({ job: { id: jobId, businessId, businessName } }: { job: F
         </Row>
         <Row wrap>
           <Button grow label="Business card" href={`/businesses/${businessId}`} />
-          <MessageButton grow to={{ businessId, jobId }} />
+          {!myApplication && <MessageButton grow to={{ businessId, jobId }} />}
         </Row>
       </Card>
       {business && <Standing credentials={business.credentials} />}

@@ -1,10 +1,13 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { takesApplications } from '@treejobs/domain/jobs/rules';
 import { router } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
+import { ActionButton } from '@/features/businesses/action-button';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { useWrite } from '@/platform/api';
-import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
+import { today } from '@/platform/today';
+import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Footer } from '@/ui/screen';
@@ -25,41 +28,53 @@ const DELETE = {
   isDestructive: true,
 };
 
-export function HirerActions({ job: { id, status } }: { job: FullJob }) {
-  const mayPost = useMe().business?.permissions.postJobs;
-  const editHref = useGatedHref('postJobs', `/my-jobs/${id}/edit`);
-  const duplicateHref = useGatedHref('postJobs', `/my-jobs/new?from=${id}`);
+/** Closes a published job or deletes a draft, after asking. */
+function EndButton({ job: { id, status }, ...look }: { job: FullJob } & Pick<ButtonProps, 'kind' | 'grow'>) {
   const isDraft = status === 'draft';
-
-  const end = useWrite(async (api) => {
+  async function end(api: ApiClient) {
     await (isDraft
       ? api('DELETE /jobs/{id}', { params: { id } })
       : api('PATCH /jobs/{id}', { params: { id }, body: { status: 'closed' } }));
     toast(isDraft ? 'Draft deleted' : 'Job closed');
     if (isDraft) router.dismissTo('/my-jobs');
-  });
-  async function askToEnd() {
-    if (await confirm(isDraft ? DELETE : CLOSE)) end.mutate();
   }
-
-  if (!mayPost) return null;
   return (
-    <>
-      <Row wrap>
-        {status !== 'closed' && <Button grow icon="edit" label="Edit" href={editHref} />}
-        <Button grow icon="copy" label="Duplicate" href={duplicateHref} />
-        {status !== 'closed' && (
-          <WriteButton
-            grow
-            kind="danger"
-            label={isDraft ? 'Delete' : 'Close job'}
-            isBusy={end.isPending}
-            onPress={askToEnd}
-          />
-        )}
-      </Row>
-      {end.error && <Notice tone="bad" message={end.error.message} />}
-    </>
+    <ActionButton
+      {...look}
+      label={isDraft ? 'Delete' : 'Close job'}
+      question={isDraft ? DELETE : CLOSE}
+      write={end}
+    />
+  );
+}
+
+export function HirerActions({ job }: { job: FullJob }) {
+  const mayPost = useMe().business?.permissions.postJobs;
+  const editHref = useGatedHref('postJobs', `/my-jobs/${job.id}/edit`);
+  const duplicateHref = useGatedHref('postJobs', `/my-jobs/new?from=${job.id}`);
+  if (!mayPost) return null;
+  const isClosed = job.status === 'closed';
+  return (
+    <Row wrap style={{ alignItems: 'flex-start' }}>
+      {!isClosed && <Button grow icon="edit" label="Edit" href={editHref} />}
+      <Button grow icon="copy" label="Duplicate" href={duplicateHref} />
+      {!isClosed && <EndButton grow kind="danger" job={job} />}
+    </Row>
+  );
+}
+
+/** A full job stays on the list, so people go on applying, and waiting, until it is closed. */
+export function FilledNotice({ job }: { job: FullJob }) {
+  const mayClose = useMe().business?.permissions.postJobs;
+  if (job.acceptedCount !== job.places || !takesApplications(job, today())) return null;
+  return (
+    <Notice
+      tone="good"
+      title="Every place is filled"
+      message="Closing the job takes it off the list and tells anyone who is still waiting."
+    >
+      {mayClose && <EndButton job={job} />}
+    </Notice>
   );
 }
 

@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { HirerActions, HirerFooter } from './hirer-actions';
 import { JobStatusTag } from './job-status-tag';
 import { useJob, useListedCard } from './queries';
-import { describeDates, describeKind, describePlace, SECTOR_ICONS } from './wording';
+import { describeDates, describeKind, describePlace, describePlaces, SECTOR_ICONS } from './wording';
 
 function Summary({ job, isOurs }: { job: JobCard; isOurs: boolean }) {
   return (
@@ -75,12 +75,12 @@ function FullDetails({ job, isOurs }: { job: FullJob; isOurs: boolean }) {
     <>
       <Details
         entries={{
-          Hirer: job.businessName,
+          Hirer: !isOurs && job.businessName,
           Postcode: job.postcode,
           'Job type': JOB_TYPES[job.jobType],
           Experience: EXPERIENCE_LEVELS[job.experience],
           Kit: job.kitProvided ? 'Provided' : 'Bring your own',
-          Places: String(job.places),
+          Places: describePlaces(job),
         }}
       />
       {job.description !== '' && (

@@ -28,7 +28,8 @@ function OurJob({ id, children }: { id: string; children: (job: FullJob) => Reac
 function toCopy({
   id: _id,
   status: _status,
-  applicantCount: _count,
+  applicantCount: _applicants,
+  acceptedCount: _accepted,
   startDate,
   endDate,
   ...job

@@ -10,7 +10,7 @@ import {
   type JobStatus,
   SECTORS,
 } from '@treejobs/domain/jobs/kinds';
-import { scheduleProblem } from '@treejobs/domain/jobs/rules';
+import { hasEnded, scheduleProblem, TERMS_ARE_FIXED } from '@treejobs/domain/jobs/rules';
 import { toTypedPounds } from '@treejobs/domain/money/pence';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
@@ -18,6 +18,7 @@ import { useRef } from 'react';
 import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
 import { toPickOption } from '@/features/credentials/pick-option';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
+import { today } from '@/platform/today';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { DateField } from '@/ui/form/date-field';
 import { FieldPair } from '@/ui/form/field';
@@ -55,6 +56,13 @@ function toValues(start: Partial<FullJob>) {
     minPublicLiabilityPence: toTypedCover(start.minPublicLiabilityPence),
     kitProvided: start.kitProvided ?? false,
   };
+}
+
+function BookedNotice(job: Pick<FullJob, 'endDate'>) {
+  const message = hasEnded(job, today())
+    ? TERMS_ARE_FIXED
+    : "If you change the pay, place or dates, anyone you've accepted is asked to reconfirm.";
+  return <Notice tone="info" message={message} />;
 }
 
 interface Props {
@@ -99,12 +107,7 @@ export function JobForm({ start, draft }: Props) {
     <>
       <Body>
         <RestoredDraft form={form} />
-        {hasApplicants && (
-          <Notice
-            tone="info"
-            message="If you change the pay, place or dates, anyone you've accepted is asked to reconfirm."
-          />
-        )}
+        {!!start.acceptedCount && <BookedNotice endDate={start.endDate ?? null} />}
         <Section title="The work">
           <Card gap="lg">
             <TextField

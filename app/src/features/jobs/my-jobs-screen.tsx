@@ -21,6 +21,7 @@ import { Tag } from '@/ui/tag';
 import { JobCard } from './job-card';
 import { JobDetail } from './job-detail';
 import { JobStatusTag } from './job-status-tag';
+import { describePlaces } from './wording';
 
 const SHELVES: { id: JobStatus; label: string; none: string; why: string }[] = [
   {
@@ -50,7 +51,7 @@ function Counts({ job }: { job: OwnJob }) {
       {!takesApplications(job, today()) && <JobStatusTag job={job} />}
       <Tag tone="neutral" icon="people" label={plural(job.applicantCount, 'applicant')} />
       {job.newCount > 0 && <Tag tone="info" icon="clock" label={`${job.newCount} new`} />}
-      {job.acceptedCount > 0 && <Tag tone="good" label={`${job.acceptedCount} of ${job.places} filled`} />}
+      {job.acceptedCount > 0 && <Tag tone="good" label={describePlaces(job)} />}
     </>
   );
 }
@@ -92,7 +93,10 @@ function BusinessJobs({ business }: { business: Membership }) {
     <Screen
       title="My jobs"
       parent="/me"
-      action={mayPost && <Button kind="primary" icon="plus" label="Post" href={postHref} />}
+      action={
+        mayPost &&
+        query.data?.length !== 0 && <Button kind="primary" icon="plus" label="Post" href={postHref} />
+      }
     >
       <SplitView detail={selectedId && <JobDetail key={selectedId} id={selectedId} />}>
         <PagedList

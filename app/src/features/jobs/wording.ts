@@ -1,5 +1,6 @@
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import type { JobCard } from '@treejobs/domain/jobs/card';
+import type { FullJob } from '@treejobs/domain/jobs/contract';
 import { EMPLOYMENT_TYPES, SECTORS, type Sector } from '@treejobs/domain/jobs/kinds';
 import { plural } from '@treejobs/domain/text/plural';
 import { today } from '@/platform/today';
@@ -30,4 +31,9 @@ export function describePlace({
 }: Pick<JobCard, 'district' | 'distanceMiles'>): string {
   if (distanceMiles === null) return district;
   return `${distanceMiles === 0 ? 'Under a mile' : plural(distanceMiles, 'mile')} · ${district}`;
+}
+
+/** Only its own team is told how many of a job's places are filled. */
+export function describePlaces({ places, acceptedCount }: Pick<FullJob, 'places' | 'acceptedCount'>): string {
+  return acceptedCount ? `${acceptedCount} of ${places} filled` : String(places);
 }

@@ -28,7 +28,7 @@ export function StarsField<Values extends FieldValues>({ control, name, label }:
         ))}
       </Row>
       <Text variant="strong" colour={chosen ? 'brand' : 'inkSoft'}>
-        {STAR_MEANINGS[chosen - 1] ?? 'Choose a star'}
+        {STAR_MEANINGS[chosen - 1] ?? 'How did it go?'}
       </Text>
       <FieldError message={fieldState.error?.message} />
     </Column>

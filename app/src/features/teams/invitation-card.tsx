@@ -2,13 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { describePermissions } from '@treejobs/domain/businesses/permissions';
 import type { ReceivedInvitation } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
+import { ActionButton } from '@/features/businesses/action-button';
 import { BusinessLogo } from '@/features/businesses/business-logo';
 import { Card, Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Fact } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { TeamAction } from './team-action';
 
 interface Props {
   invitation: ReceivedInvitation;
@@ -48,7 +48,7 @@ export function InvitationCard({ invitation: { id, business, permissions }, onAn
         <Text variant="detail">Joining is free. You keep your own profile, tickets and applications.</Text>
       )}
       <Row wrap style={{ alignItems: 'flex-start' }}>
-        <TeamAction
+        <ActionButton
           grow
           label="Decline"
           question={{
@@ -61,7 +61,7 @@ export function InvitationCard({ invitation: { id, business, permissions }, onAn
             api('DELETE /team-invitations/{id}', { params }).then(() => answered('Invitation declined'))
           }
         />
-        <TeamAction
+        <ActionButton
           grow
           kind="primary"
           label="Join the team"

@@ -3,6 +3,7 @@ import type { TeamMember } from '@treejobs/domain/teams/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
+import { ActionButton } from '@/features/businesses/action-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
@@ -15,7 +16,6 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { PermissionFields, PermissionList } from './permission-fields';
 import { useTeam } from './queries';
-import { TeamAction } from './team-action';
 
 function PermissionsForm({ member: { businessId: id, userId, permissions } }: { member: TeamMember }) {
   const form = useApiForm({
@@ -43,7 +43,7 @@ function OwnerActions({ member: { businessId: id, userId, person }, onRemoved }:
   const name = person.displayName;
   return (
     <Row wrap style={{ alignItems: 'flex-start' }}>
-      <TeamAction
+      <ActionButton
         grow
         icon="handOver"
         label="Make owner"
@@ -60,7 +60,7 @@ function OwnerActions({ member: { businessId: id, userId, person }, onRemoved }:
           )
         }
       />
-      <TeamAction
+      <ActionButton
         grow
         kind="danger"
         label="Remove from team"
@@ -106,7 +106,11 @@ export function MemberDetail({ member, onRemoved }: Props) {
           </>
         )}
       </Section>
-      {mayManage && <OwnerActions member={member} onRemoved={onRemoved} />}
+      {mayManage && (
+        <Section title="Their place in the team">
+          <OwnerActions member={member} onRemoved={onRemoved} />
+        </Section>
+      )}
     </Body>
   );
 }

@@ -2,6 +2,7 @@ import { describePermissions } from '@treejobs/domain/businesses/permissions';
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { Invitation, Team, TeamMember } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
+import { ActionButton } from '@/features/businesses/action-button';
 import { Avatar } from '@/ui/avatar';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row, useCardStyle } from '@/ui/layout';
@@ -11,11 +12,11 @@ import { Tag } from '@/ui/tag';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { TeamAction } from './team-action';
 
 function MemberCard({ member, isSelected, onPress }: { member: TeamMember } & SelectableProps) {
   const { displayName, photoUrl } = member.person;
   const isMe = useMe().id === member.userId;
+  const role = member.isOwner ? 'Owner' : describePermissions(member.permissions);
   return (
     <Tappable
       href={`/business/team/${member.userId}`}
@@ -26,8 +27,8 @@ function MemberCard({ member, isSelected, onPress }: { member: TeamMember } & Se
       <Row gap="md">
         <Avatar name={displayName} photoUrl={photoUrl} />
         <Column grow>
-          <Text variant="strong">{isMe ? `${displayName} (you)` : displayName}</Text>
-          <Text variant="detail">{member.isOwner ? 'Owner' : describePermissions(member.permissions)}</Text>
+          <Text variant="strong">{displayName}</Text>
+          <Text variant="detail">{isMe ? `You · ${role}` : role}</Text>
         </Column>
         <Icon name="forward" colour="inkSoft" />
       </Row>
@@ -51,15 +52,11 @@ function SentInvitation({
         {status === 'expired' ? (
           <Tag tone="warn" label="Expired" />
         ) : (
-          <Tag
-            tone="info"
-            icon="clock"
-            label={`Invited, until ${formatDay(londonDay(Date.parse(expiresAt)))}`}
-          />
+          <Tag tone="info" icon="clock" label={`Open until ${formatDay(londonDay(Date.parse(expiresAt)))}`} />
         )}
       </Row>
       <Row wrap style={{ alignItems: 'flex-start' }}>
-        <TeamAction
+        <ActionButton
           grow
           icon="send"
           label="Resend"
@@ -67,7 +64,7 @@ function SentInvitation({
             api('POST /team-invitations/{id}/resend', { params }).then(() => toast('Sent again'))
           }
         />
-        <TeamAction
+        <ActionButton
           grow
           label="Revoke"
           question={{
@@ -85,21 +82,32 @@ function SentInvitation({
   );
 }
 
-export function TeamList({ team, itemProps }: { team: Team; itemProps: (id: string) => SelectableProps }) {
-  const isAlone = team.members.length + team.invitations.length === 1;
+export function TeamList({
+  team: { members, invitations },
+  itemProps,
+}: {
+  team: Team;
+  itemProps: (id: string) => SelectableProps;
+}) {
   return (
-    <Section title="Team">
-      {team.members.map((member) => (
-        <MemberCard key={member.userId} member={member} {...itemProps(member.userId)} />
-      ))}
-      {team.invitations.map((invitation) => (
-        <SentInvitation key={invitation.id} invitation={invitation} />
-      ))}
-      {isAlone && (
-        <Text variant="detail">
-          It's just you so far. Invite the office or a foreman to post jobs and deal with applicants.
-        </Text>
+    <>
+      <Section title="Team">
+        {members.map((member) => (
+          <MemberCard key={member.userId} member={member} {...itemProps(member.userId)} />
+        ))}
+        {members.length + invitations.length === 1 && (
+          <Text variant="detail">
+            It's just you so far. Invite the office or a foreman to post jobs and deal with applicants.
+          </Text>
+        )}
+      </Section>
+      {invitations.length > 0 && (
+        <Section title="Invited">
+          {invitations.map((invitation) => (
+            <SentInvitation key={invitation.id} invitation={invitation} />
+          ))}
+        </Section>
       )}
-    </Section>
+    </>
   );
 }
