@@ -50,7 +50,7 @@ export function ListRow({ icon, title, details = [], status, isSelected, ...tap 
     <Row gap="md" style={{ paddingVertical: space.md }}>
       {icon && <IconTile icon={icon} />}
       <Row wrap grow>
-        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: details.length > 0 ? 170 : 100 }}>
           <Text variant="strong">{title}</Text>
           {details.map(
             (line) =>

@@ -51,7 +51,7 @@ export function MeScreen() {
         <Card>
           <PersonHeading person={{ ...me, displayName: me.displayName ?? '' }} isLarge />
           <Row wrap>
-            <Button grow icon="edit" label="Edit profile" href="/profile" />
+            <Button grow label="Edit profile" href="/profile" />
             <Button grow label="Public profile" href={`/people/${me.id}`} />
           </Row>
         </Card>
