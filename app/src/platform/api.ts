@@ -13,12 +13,12 @@ import { router, useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useApi } from './session';
 
-interface ReadOptions<Data> {
+interface ReadOptions {
   enabled?: boolean;
-  /** Kept on the device for when there is no signal. Other people's details are not. */
+  /** Kept on the device for when there is no signal. Never for other people's references. */
   isSaved?: boolean;
-  /** Shown until the answer comes: `previous` is the answer to the last request. */
-  meanwhile?: 'previous' | (() => Data | undefined);
+  /** Shows the answer to the last request until this one's comes. */
+  meanwhile?: 'previous';
 }
 
 type UntypedClient = (key: string, request: object) => Promise<never>;
@@ -31,7 +31,7 @@ export function isRefusal(error: unknown, code: ProblemCode): error is RefusedEr
 export function useApiQuery<Key extends RouteKey>(
   key: Key,
   request: RequestOf<Key>,
-  { enabled, isSaved, meanwhile }: ReadOptions<ResponseOf<Key>> = {},
+  { enabled, isSaved, meanwhile }: ReadOptions = {},
 ) {
   const api = useApi() as UntypedClient;
   return useQuery<ResponseOf<Key>>({
@@ -40,7 +40,7 @@ export function useApiQuery<Key extends RouteKey>(
     subscribed: useIsFocused(),
     enabled,
     meta: { isSaved },
-    placeholderData: (meanwhile === 'previous' ? keepPreviousData : meanwhile) as never,
+    placeholderData: meanwhile && (keepPreviousData as never),
   });
 }
 
@@ -52,7 +52,7 @@ export type ItemOf<Key extends ListKey> = { id: string } & (ResponseOf<Key> exte
 export function usePagedQuery<Key extends ListKey>(
   key: Key,
   request: RequestOf<Key>,
-  { enabled, isSaved, meanwhile }: ReadOptions<never> = {},
+  { enabled, isSaved, meanwhile }: ReadOptions = {},
 ) {
   const api = useApi() as UntypedClient;
   const query = useInfiniteQuery({

@@ -1,5 +1,5 @@
 import { type DehydratedState, dehydrate, hydrate, QueryCache, QueryClient } from '@tanstack/react-query';
-import { UnreachableError } from '@treejobs/domain/api/client';
+import { RefusedError, UnreachableError } from '@treejobs/domain/api/client';
 import { getDefaultStore } from 'jotai';
 import { isServerSilentAtom } from './online';
 import type { Store } from './storage';
@@ -38,6 +38,10 @@ export function createQueryClient(store?: Store): QueryClient {
   return client;
 }
 
+/** Saved data outlasts a lost signal, but not the server saying that it is no longer ours to see. */
+export const isWithheld = (error: Error | null) =>
+  error instanceof RefusedError && error.problem.status < 500;
+
 function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] } | null) {
   if (!data?.pages) return data;
   return {
@@ -48,7 +52,8 @@ function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] } | nu
 
 function snapshot(client: QueryClient): DehydratedState {
   const { queries } = dehydrate(client, {
-    shouldDehydrateQuery: ({ meta, state }) => meta?.isSaved === true && state.data !== undefined,
+    shouldDehydrateQuery: ({ meta, state }) =>
+      meta?.isSaved === true && state.data !== undefined && !isWithheld(state.error),
     serializeData: firstPagesOnly,
   });
   // What is in use comes first, however old: that includes the account, without which no screen opens.

@@ -1,6 +1,6 @@
-import { RefusedError } from '@treejobs/domain/api/client';
 import type { ReactNode } from 'react';
 import { isRefusal } from '@/platform/api';
+import { isWithheld } from '@/platform/query-cache';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Skeleton } from './skeleton';
@@ -12,9 +12,8 @@ export interface Loading<Data> {
   refetch(): Promise<unknown>;
 }
 
-/** Saved data outlasts a lost signal, but not the server saying that it is no longer ours to see. */
 export function shownData<Data>({ data, error }: Loading<Data>): Data | undefined {
-  return error instanceof RefusedError && error.problem.status < 500 ? undefined : data;
+  return isWithheld(error) ? undefined : data;
 }
 
 /** What stands in for data that isn't here: a skeleton, or why not and what to do. */
