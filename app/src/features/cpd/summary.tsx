@@ -7,20 +7,22 @@ import { MonthChart } from './month-chart';
 
 function Total({ label, hours }: { label: string; hours: number }) {
   return (
-    <Card accessible gap="xs" style={{ flexGrow: 1, maxWidth: '100%' }}>
+    <Column accessible gap="xs" style={{ flexGrow: 1, maxWidth: '100%' }}>
       <Text variant="detail">{label}</Text>
       <Text variant="title">{formatHours(hours)}</Text>
-    </Card>
+    </Column>
   );
 }
 
 export function Summary({ summary }: { summary: CpdSummary }) {
   return (
     <Column gap="md">
-      <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
-        <Total label="Last 12 months" hours={summary.lastYearHours} />
-        <Total label="Last 3 years" hours={summary.lastThreeYearsHours} />
-      </Row>
+      <Card>
+        <Row wrap gap="md">
+          <Total label="Last 12 months" hours={summary.lastYearHours} />
+          <Total label="Last 3 years" hours={summary.lastThreeYearsHours} />
+        </Row>
+      </Card>
       <MonthChart months={summary.months} />
       <Text variant="detail">Your two totals show on your public profile. The entries are private.</Text>
       <ExportButton />

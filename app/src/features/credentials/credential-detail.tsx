@@ -6,6 +6,7 @@ import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { formatPence } from '@treejobs/domain/money/pence';
 import { useLocalSearchParams } from 'expo-router';
 import { Scan } from '@/features/media/scan';
+import { Button } from '@/ui/button';
 import { Details } from '@/ui/details';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
@@ -25,7 +26,7 @@ function factsOf(credential: Credential) {
   const { category, sumInsuredPence, issuedOn, refreshedOn, examinedOn, route } = credential;
   const isKit = category === 'equipment';
   return {
-    Kind: CREDENTIAL_CATEGORIES[category],
+    'Listed under': CREDENTIAL_CATEGORIES[category],
     [isKit ? 'Known as' : 'Written as']: ownWording(credential),
     'Sum insured': category === 'insurance' && (sumInsuredPence ? formatPence(sumInsuredPence) : 'Not given'),
     'Serial number': credential.serialNumber,
@@ -40,8 +41,8 @@ function factsOf(credential: Credential) {
 }
 
 function Record({ credential, onDeleted }: { credential: Credential; onDeleted?: () => void }) {
-  const { label, ownerKind, hasScan, fileUrl, fileKind } = credential;
-  const { mayEdit, noScan, scanPrivacy } = useHolder(ownerKind);
+  const { id, label, ownerKind, hasScan, fileUrl, fileKind } = credential;
+  const { mayEdit, formHref, noScan, scanPrivacy } = useHolder(ownerKind);
   return (
     <>
       <Body>
@@ -66,6 +67,11 @@ function Record({ credential, onDeleted }: { credential: Credential; onDeleted?:
             <Scan key={fileUrl} url={fileUrl} kind={fileKind} name={label} hasPreview />
           ) : (
             <Text colour="inkSoft">{hasScan ? `Attached. ${scanPrivacy}` : noScan}</Text>
+          )}
+          {!hasScan && mayEdit && (
+            <Row>
+              <Button icon="camera" label="Add a scan" href={formHref(`${id}/edit`)} />
+            </Row>
           )}
         </Section>
         {ownerKind === 'user' && <NeedsPrompt types={typesOf(credential.type)} />}

@@ -5,6 +5,7 @@ import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { CredentialDetail } from './credential-detail';
 import { CredentialGroups, groupCredentials } from './credential-groups';
 import { CredentialRow } from './credential-row';
@@ -18,6 +19,9 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
     groupCredentials(shownData(query) ?? []).flatMap(({ items }) => items),
   );
 
+  // A person's own list is in the side bar, and so has nothing to go back to.
+  const isTopLevel = useIsWide() && ownerKind === 'user';
+
   const add = (label: string) =>
     mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
   const empty = (
@@ -26,7 +30,7 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
     </EmptyState>
   );
   return (
-    <Screen title={title} parent={parent} action={add('Add')}>
+    <Screen title={title} parent={isTopLevel ? undefined : parent} action={add('Add')}>
       <SplitView
         detail={selectedId && <CredentialDetail key={selectedId} ownerKind={ownerKind} id={selectedId} />}
       >

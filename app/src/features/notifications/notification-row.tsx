@@ -31,9 +31,7 @@ export function NotificationRow({
       <IconTile icon={TOPIC_DETAILS[topic].icon} />
       <Column grow gap="xs">
         <Text variant={isRead ? 'body' : 'strong'}>{title}</Text>
-        <Text variant="detail" numberOfLines={4}>
-          {body.replaceAll('\n\n', '\n')}
-        </Text>
+        <Text variant="detail">{body.replaceAll('\n\n', '\n')}</Text>
         <Row>
           {!isRead && (
             <Row gap="xs">
