@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PDF_FILE, photoFile } from './support/files';
 import { freeMember, inDays, owner, PASSWORD, type Person, postJob, subscriber } from './support/people';
 import { startRelay } from './support/relay';
@@ -47,13 +47,13 @@ test('with no network the app opens on saved jobs and scans, and the next accoun
     relay.isCut = isOffline;
     await page.context().setOffline(isOffline);
   }
-  await installed(page);
   await link(page, 'Sign in').click();
   await signIn(page, worker.email, PASSWORD);
   await expect.poll(() => keptFiles(page)).toBe(3);
   await worker.api('DELETE /credentials/{id}', { params: { id: sold.id } });
   await page.reload();
   await expect.poll(() => keptFiles(page)).toBe(2);
+  await installed(page);
   await expect.poll(() => saved(page)).toContain('GET /connections');
 
   // No tab but Me has been opened.
@@ -61,13 +61,18 @@ test('with no network the app opens on saved jobs and scans, and the next accoun
   await go('/');
   await expect(link(page, new RegExp(job.title))).toBeVisible();
   await expect(shown(page, BANNER)).toBeVisible();
-  for (const path of ['/feed', '/messages', '/market', '/tip-sites', '/applications', '/connections']) {
-    await go(path);
-    await expect(
-      page.getByRole('heading', { level: 2, name: /^No/ }),
-      `${path} knows that it is empty`,
-    ).toBeVisible();
+  async function opensEmpty(control: Locator, url: RegExp) {
+    await control.click();
+    await expect(page).toHaveURL(url);
+    await expect(page.getByRole('heading', { level: 2, name: /^No/ })).toBeVisible();
   }
+  await opensEmpty(link(page, 'Feed'), /feed$/);
+  await opensEmpty(link(page, 'Market'), /market$/);
+  await opensEmpty(page.getByRole('radio', { name: 'Tip sites' }), /tip-sites$/);
+  await opensEmpty(link(page, 'Messages'), /messages$/);
+  await opensEmpty(link(page, 'Connections').first(), /connections$/);
+  await go('/me');
+  await opensEmpty(link(page, 'My applications'), /applications$/);
 
   await go(`/credentials/${ticket.id}`);
   await expect(button(page, 'Delete')).toBeDisabled();
@@ -90,7 +95,7 @@ test('with no network the app opens on saved jobs and scans, and the next accoun
   await setOffline(false);
   await link(page, 'Sign in').click();
   await signIn(page, next.email, PASSWORD);
-  await expect.poll(() => saved(page)).toContain('GET /connections');
+  await expect.poll(() => saved(page)).toContain('GET /credentials');
   await setOffline(true);
   await go(`/credentials/${ticket.id}`);
   await expect(shown(page, "That isn't one of your credentials.")).toBeVisible();
