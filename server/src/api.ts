@@ -23,7 +23,6 @@ import { mediaRelations } from './features/media/relations';
 import { mediaHandlers } from './features/media/routes';
 import { messageRelations } from './features/messages/relations';
 import { messageHandlers } from './features/messages/routes';
-import { notificationRelations } from './features/notifications/relations';
 import { notificationHandlers } from './features/notifications/routes';
 import { postcodeHandlers } from './features/postcodes/routes';
 import { postRelations } from './features/posts/relations';
@@ -49,7 +48,6 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...credentialRelations(services),
       ...jobRelations(services),
       ...applicationRelations(services),
-      ...notificationRelations(services),
       ...cpdRelations(services),
       ...teamRelations(services),
       ...connectionRelations(services),

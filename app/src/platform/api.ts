@@ -13,12 +13,12 @@ import { router, useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useApi } from './session';
 
-interface ReadOptions {
+interface ReadOptions<Data> {
   enabled?: boolean;
   /** Kept on the device for when there is no signal. Never for other people's references. */
   isSaved?: boolean;
-  /** Shows the answer to the last request until this one's comes. */
-  meanwhile?: 'previous';
+  /** Shown until the answer comes: `previous` is the answer to the last request. */
+  meanwhile?: 'previous' | (() => Data | undefined);
 }
 
 type UntypedClient = (key: string, request: object) => Promise<never>;
@@ -31,7 +31,7 @@ export function isRefusal(error: unknown, code: ProblemCode): error is RefusedEr
 export function useApiQuery<Key extends RouteKey>(
   key: Key,
   request: RequestOf<Key>,
-  { enabled, isSaved, meanwhile }: ReadOptions = {},
+  { enabled, isSaved, meanwhile }: ReadOptions<ResponseOf<Key>> = {},
 ) {
   const api = useApi() as UntypedClient;
   return useQuery<ResponseOf<Key>>({
@@ -40,7 +40,7 @@ export function useApiQuery<Key extends RouteKey>(
     subscribed: useIsFocused(),
     enabled,
     meta: { isSaved },
-    placeholderData: meanwhile && (keepPreviousData as never),
+    placeholderData: (meanwhile === 'previous' ? keepPreviousData : meanwhile) as never,
   });
 }
 
@@ -52,7 +52,7 @@ export type ItemOf<Key extends ListKey> = { id: string } & (ResponseOf<Key> exte
 export function usePagedQuery<Key extends ListKey>(
   key: Key,
   request: RequestOf<Key>,
-  { enabled, isSaved, meanwhile }: ReadOptions = {},
+  { enabled, isSaved, meanwhile }: ReadOptions<never> = {},
 ) {
   const api = useApi() as UntypedClient;
   const query = useInfiniteQuery({

@@ -6,7 +6,6 @@ import type { TeamCredentialRelation } from '../credentials/contract';
 import type { Feature } from '../entitlements/tiers';
 import type { ListingRelation } from '../listings/contract';
 import type { MessageRelation } from '../messages/contract';
-import type { NotificationRelation } from '../notifications/contract';
 import type { PostRelation } from '../posts/contract';
 import type { TeamRelation } from '../teams/contract';
 
@@ -22,7 +21,6 @@ export type Relation =
   | 'credentialOwner'
   | 'scanOwner'
   | 'scanReviewer'
-  | NotificationRelation
   | TeamCredentialRelation
   | CpdRelation
   | TeamRelation

@@ -4,9 +4,6 @@ import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { TOPICS } from './topics';
 
-/** Every route here concerns the caller's own rows, so none names a record. */
-export type NotificationRelation = never;
-
 export const Notification = type({
   id: 'string',
   topic: oneOf(TOPICS),
