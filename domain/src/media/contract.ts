@@ -16,7 +16,7 @@ const Size = type({ size: "'full' | 'thumb' = 'full'" });
 
 export const mediaContract = {
   'POST /media': {
-    summary: 'Upload a photo, or a scan as a photo or PDF',
+    summary: 'Upload a public photo, a photo to attach to a message, or a scan as a photo or PDF',
     access: 'signedIn',
     upload: true,
     body: type({ purpose: choice('a purpose', MEDIA_PURPOSES) }),
@@ -24,6 +24,12 @@ export const mediaContract = {
     status: 201,
   },
   'GET /photos/{id}': { summary: 'Download a photo', access: 'public', query: Size, response: 'file' },
+  'GET /attachments/{id}': {
+    summary: 'Download a photo from one of my threads, or one that I have yet to send',
+    access: [{ relation: 'attachmentReader' }],
+    query: Size,
+    response: 'file',
+  },
   'GET /scans/{id}': {
     summary: "Download a scan: my own, my business's or a current applicant's",
     access: [

@@ -4,7 +4,7 @@ import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { MAX_MESSAGE_PHOTOS, MAX_SEQ, MAX_TEXT_CHARACTERS, TYPING_MS } from './limits';
 
-export type MessageRelation = 'threadMember';
+export type MessageRelation = 'threadMember' | 'attachmentReader';
 
 const Id = type(/^[\w-]{1,64}$/).describe('an id');
 const seq = (name: string) => numeric(name, 0, MAX_SEQ, 'whole number');
@@ -87,6 +87,7 @@ const NewMessage = type({
   id: type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).describe('a UUID'),
   text: text({ max: MAX_TEXT_CHARACTERS, multiline: true }).default(''),
   'replyToId?': Id.or('null'),
+  /** Uploaded with the purpose `attachment`. */
   'photoUrls?': type('string[]').narrow(
     (urls, ctx) =>
       urls.length <= MAX_MESSAGE_PHOTOS ||

@@ -1,7 +1,9 @@
+import { API_PREFIX } from '@treejobs/domain/api/route';
 import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsOffline } from '@/platform/online';
 import { SERVER_ORIGIN } from '@/platform/server-origin';
+import { useSession } from '@/platform/session';
 import { Icon } from '@/ui/icon';
 import { useColours } from '@/ui/theme';
 import { Picture } from './picture';
@@ -21,7 +23,9 @@ export function Photo({ url, size, label, isWhole, style }: Props) {
   const { sunken } = useColours();
   const thumb = `${SERVER_ORIGIN}${url}?size=thumb`;
   const uri = size === 'thumb' ? thumb : SERVER_ORIGIN + url;
-  const fit = isWhole ? 'contain' : 'cover';
+  const session = useSession();
+  const token = url.startsWith(`${API_PREFIX}/attachments/`) ? session?.token : undefined;
+  const picture = { fit: isWhole ? 'contain' : 'cover', token } as const;
   const [failedUri, setFailedUri] = useState<string>();
   const isOffline = useIsOffline();
 
@@ -33,8 +37,10 @@ export function Photo({ url, size, label, isWhole, style }: Props) {
     <View style={[styles.box, !isWhole && { backgroundColor: sunken }, style]}>
       {failedUri === uri && <Icon name="photo" size={32} colour="control" />}
       {/* The thumbnail is usually cached, and stands in underneath while the full size loads. */}
-      {size === 'full' && <Picture uri={thumb} label="" fit={fit} />}
-      {failedUri !== uri && <Picture uri={uri} label={label} fit={fit} onError={() => setFailedUri(uri)} />}
+      {size === 'full' && <Picture uri={thumb} label="" {...picture} />}
+      {failedUri !== uri && (
+        <Picture uri={uri} label={label} {...picture} onError={() => setFailedUri(uri)} />
+      )}
     </View>
   );
 }

@@ -17,7 +17,7 @@ interface Choice {
 
 const CAMERA: Choice = { source: 'camera', label: 'Take a photo', icon: 'camera' };
 const LIBRARY: Choice = { source: 'library', label: 'Choose a photo', icon: 'photo' };
-const CHOICES: Record<MediaPurpose, Choice[]> = HAS_SEPARATE_CAMERA
+const CHOICES: Record<'photo' | 'scan', Choice[]> = HAS_SEPARATE_CAMERA
   ? {
       photo: [CAMERA, LIBRARY],
       scan: [CAMERA, LIBRARY, { source: 'document', label: 'Choose a PDF', icon: 'document' }],
@@ -31,7 +31,7 @@ export function PickButtons({
   purpose: MediaPurpose;
   onPick(source: PickSource): void;
 }) {
-  return CHOICES[purpose].map(({ source, ...button }) => (
+  return CHOICES[purpose === 'scan' ? 'scan' : 'photo'].map(({ source, ...button }) => (
     <WriteButton key={source} {...button} onPress={() => onPick(source)} />
   ));
 }

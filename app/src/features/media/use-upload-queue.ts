@@ -75,7 +75,9 @@ export function useUploadQueue(purpose: MediaPurpose, onUploaded: (media: Media)
         const added = files.slice(0, room).map((file) => ({ ...file, key: nextKey++ }));
         setEntries((all) => [...all, ...added]);
         if (files.length > room)
-          setPickError(`There was room for only ${plural(room, purpose)}, so the rest were left out.`);
+          setPickError(
+            `There was room for only ${plural(room, purpose === 'scan' ? 'scan' : 'photo')}, so the rest were left out.`,
+          );
       } catch (error) {
         setPickError((error as Error).message);
       }

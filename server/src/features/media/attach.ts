@@ -14,7 +14,9 @@ export const scanUrl = (id: string | null) => id && urlOfMedia('scan', id);
 export const mediaIdOf = (url: string) => /[\w-]*$/.exec(url)?.[0] ?? '';
 
 export function notOwnMedia(purpose: MediaPurpose, field: string): Refusal {
-  return invalidInput({ field, message: `That isn't a ${purpose} that you uploaded. Attach it again.` });
+  const what =
+    purpose === 'attachment' ? 'photo that you uploaded for a message' : `${purpose} that you uploaded`;
+  return invalidInput({ field, message: `That isn't a ${what}. Attach it again.` });
 }
 
 /** The person or business whose credentials use a scan. There is never more than one. */

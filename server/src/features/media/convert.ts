@@ -8,24 +8,30 @@ import type { MediaFiles } from './files';
 import { decodeHeic } from './heic';
 
 const MAX_PIXELS = MAX_MEGAPIXELS * 1_000_000;
-/** A photo's fills a phone's width in the feed. */
-const THUMB_EDGES = { photo: 800, scan: 480 };
 const PICTURES = ['jpg', 'png', 'apng', 'webp', 'avif', 'heic'];
 
-/** A photo may be a logo, so it keeps its transparency. A scan is paper, and opens anywhere once saved. */
+/** It may be a logo, so it keeps its transparency. Its thumbnail fills a phone's width in the feed. */
+const PHOTO = {
+  extension: 'webp',
+  contentType: 'image/webp',
+  edge: 2048,
+  thumbEdge: 800,
+  encode: (image: Sharp) => image.webp(),
+  advice: 'Choose a JPEG, PNG, WebP, HEIC or AVIF photo.',
+};
+
 export const PICTURE_FORMATS = {
-  photo: { extension: 'webp', contentType: 'image/webp', edge: 2048, encode: (image: Sharp) => image.webp() },
+  photo: PHOTO,
+  attachment: PHOTO,
+  // A scan is paper, and opens anywhere once saved.
   scan: {
     extension: 'jpg',
     contentType: 'image/jpeg',
     edge: 3000,
+    thumbEdge: 480,
     encode: (image: Sharp) => image.flatten({ background: 'white' }).jpeg({ quality: 85 }),
+    advice: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or AVIF photo.',
   },
-};
-
-const WRONG_TYPE = {
-  photo: 'Choose a JPEG, PNG, WebP, HEIC or AVIF photo.',
-  scan: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or AVIF photo.',
 };
 
 function refuseFile(code: ProblemCode, message: string): Refusal {
@@ -46,11 +52,11 @@ async function openPicture(bytes: Buffer, isHeic: boolean): Promise<Sharp | unde
 
 /** Encoding afresh is what drops the metadata: sharp writes none unless asked. */
 async function renderSizes(image: Sharp, purpose: MediaPurpose): Promise<MediaFiles> {
-  const { edge, encode } = PICTURE_FORMATS[purpose];
+  const { edge, thumbEdge, encode } = PICTURE_FORMATS[purpose];
   const render = (source: Sharp, longest: number) =>
     encode(source.resize(longest, longest, { fit: 'inside', withoutEnlargement: true })).toBuffer();
   const full = await render(image, edge);
-  return { full, thumb: await render(sharp(full), THUMB_EDGES[purpose]) };
+  return { full, thumb: await render(sharp(full), thumbEdge) };
 }
 
 /** The files to keep for an upload. Its name and declared type are not asked: pickers get both wrong. */
@@ -63,7 +69,7 @@ export async function convertUpload(
   if (!PICTURES.includes(format)) {
     throw refuseFile(
       'unsupported_media_type',
-      `That kind of file can't be used here. ${WRONG_TYPE[purpose]}`,
+      `That kind of file can't be used here. ${PICTURE_FORMATS[purpose].advice}`,
     );
   }
 

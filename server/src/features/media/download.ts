@@ -13,6 +13,7 @@ const SHARING = {
     'cache-control': 'public, max-age=31536000, immutable',
     'cross-origin-resource-policy': 'cross-origin',
   },
+  attachment: { 'cache-control': 'no-store' },
   scan: { 'cache-control': 'no-store' },
 };
 

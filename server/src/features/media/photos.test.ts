@@ -30,7 +30,8 @@ test('every column that holds a photo is checked before one is deleted', async (
   const holders = tables.flatMap(({ name, columns }) =>
     columns.flatMap((column) => (/(photo|logo)Id$/i.test(column.name) ? [[name, column.name]] : [])),
   );
-  expect([...PHOTO_COLUMNS].sort()).toEqual(holders.sort());
+  const attachments = ['messagePhotos', 'photoId'];
+  expect([...PHOTO_COLUMNS, attachments].sort()).toEqual(holders.sort());
 });
 
 test('deleting removes the files of a photo that nothing shows, and keeps the rest', async () => {

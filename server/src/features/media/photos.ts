@@ -1,3 +1,4 @@
+import type { PhotoPurpose } from '@treejobs/domain/media/limits';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
@@ -14,8 +15,9 @@ export async function ownPhotoIds(
   urls: readonly string[],
   alreadyAttachedIds: readonly string[],
   field: string,
+  purpose: PhotoPurpose = 'photo',
 ): Promise<string[]> {
-  if (urls.some((url) => url !== urlOfMedia('photo', mediaIdOf(url)))) throw notOwnMedia('photo', field);
+  if (urls.some((url) => url !== urlOfMedia(purpose, mediaIdOf(url)))) throw notOwnMedia(purpose, field);
   const ids = [...new Set(urls.map(mediaIdOf))];
   const added = ids.filter((id) => !alreadyAttachedIds.includes(id));
   if (added.length === 0) return ids;
@@ -23,20 +25,19 @@ export async function ownPhotoIds(
   const own = await db
     .selectFrom('media')
     .select('id')
-    .where((eb) => eb.and({ uploaderId, purpose: 'photo' }))
+    .where((eb) => eb.and({ uploaderId, purpose }))
     .where('id', 'in', added)
     .execute();
-  if (own.length < added.length) throw notOwnMedia('photo', field);
+  if (own.length < added.length) throw notOwnMedia(purpose, field);
   return ids;
 }
 
-/** Every column that holds a photo. One upload may be on several records at once. */
+/** Every column that holds a public photo. One upload may be on several records at once. */
 export const PHOTO_COLUMNS = [
   ['users', 'photoId'],
   ['businesses', 'logoId'],
   ['listingPhotos', 'photoId'],
   ['postPhotos', 'photoId'],
-  ['messagePhotos', 'photoId'],
 ] as const;
 
 /** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */

@@ -18,6 +18,8 @@ export function mediaHandlers(services: Services): Handlers<typeof mediaContract
       return takeTurn(caller.id, () => storeMedia(services, caller.id, purpose, file));
     },
     'GET /photos/{id}': ({ params, query }) => downloadMedia(services, 'photo', params.id, query.size),
+    'GET /attachments/{id}': ({ params, query }) =>
+      downloadMedia(services, 'attachment', params.id, query.size),
     'GET /scans/{id}': ({ params, query }) => downloadMedia(services, 'scan', params.id, query.size),
   };
 }

@@ -45,7 +45,7 @@ export async function messageViews(db: Db, rows: MessageRow[]): Promise<(row: Me
     text,
     photoUrls: photos
       .filter(({ messageId }) => messageId === id)
-      .map(({ photoId }) => urlOfMedia('photo', photoId)),
+      .map(({ photoId }) => urlOfMedia('attachment', photoId)),
   });
   return (row) => {
     const { id, threadId, seq, replyToId, topic, sentAt } = row;

@@ -5,8 +5,9 @@ import { MINUTE_MS } from '../../platform/clock';
 import { allPages } from '../../testing/jobs';
 import { addOwner, addSubscriber, addTeamMember, lapse, type Member } from '../../testing/members';
 import { addPair, markRead, openThread, say, unreadOf, viewThread } from '../../testing/messages';
+import { remove } from '../../testing/teams';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
-import { picture, upload } from '../../testing/uploads';
+import { download, picture, upload } from '../../testing/uploads';
 
 const server = serverForFile();
 
@@ -57,7 +58,7 @@ test('a reply quotes a message of the same thread, and photos must be the sender
   const { ann, bob, thread } = await addPair(server);
   const urls = [];
   for (const colour of ['red', 'blue']) {
-    urls.push((await upload(ann, 'photo', await picture(8, 8, colour).png().toBuffer())).url);
+    urls.push((await upload(ann, 'attachment', await picture(8, 8, colour).png().toBuffer())).url);
   }
   const photos = await say(ann, thread, '', { photoUrls: urls });
   expect(photos.photoUrls).toEqual(urls);
@@ -71,6 +72,28 @@ test('a reply quotes a message of the same thread, and photos must be the sender
   expect(await fieldFor({ replyToId: secret.id })).toBe('replyToId');
   expect(await fieldFor({ photoUrls: urls })).toBe('photoUrls');
   expect(await fieldFor({ photoUrls: Array(5).fill(urls[0]) })).toBe('photoUrls');
+});
+
+test('a photo opens only for its uploader until it is sent, and then only for the thread’s members', async () => {
+  const [owner, worker] = [await addOwner(server), await addSubscriber(server)];
+  const member = await addTeamMember(server, owner, { message: true });
+  const thread = await openThread(worker, { businessId: owner.businessId });
+  const bytes = await picture().png().toBuffer();
+  const { url } = await upload(member, 'attachment', bytes);
+  const statuses = () =>
+    Promise.all([member, owner, worker].map(async (reader) => (await download(server, url, reader)).status));
+
+  expect(await statuses()).toEqual([200, 404, 404]);
+  await say(member, thread, '', { photoUrls: [url] });
+  expect(await statuses()).toEqual([200, 200, 200]);
+  expect((await download(server, url, worker)).headers['cache-control']).toBe('no-store');
+  await remove(owner, member);
+  expect(await statuses()).toEqual([404, 200, 200]);
+
+  const asPublic = url.replace('attachments', 'photos');
+  expect((await download(server, asPublic, worker)).status).toBe(404);
+  const photoUrls = [(await upload(worker, 'photo', bytes)).url];
+  expect((await refusalOf(say(worker, thread, '', { photoUrls }))).detail).toContain('for a message');
 });
 
 test('unread counts leave out one’s own messages, and a read mark only moves forward', async () => {

@@ -81,7 +81,7 @@ test('a business reaches a worker only once they are in the directory', async ()
   expect(await codeOf(openThread(await addSubscriber(server), { userId: worker.id }))).toBe('not_permitted');
 });
 
-test('only a business’s own published job can be quoted to it', async () => {
+test('only a business’s own listed job can be quoted to it, and asking tells a free member nothing', async () => {
   const [owner, other, worker] = [
     await addOwner(server),
     await addOwner(server),
@@ -91,7 +91,13 @@ test('only a business’s own published job can be quoted to it', async () => {
   expect(await codeOf(about(await postJob(owner, { status: 'draft' })))).toBe('not_found');
   expect(await codeOf(about(await postJob(other)))).toBe('not_found');
 
-  const thread = await about(await postJob(owner));
+  const [job, closed, free] = [await postJob(owner), await postJob(owner), await addMember(server)];
+  await owner.api('PATCH /jobs/{id}', { params: { id: closed.id }, body: { status: 'closed' } });
+  expect(await codeOf(about(closed))).toBe('not_found');
+  const guess = ({ businessId }) => refusalOf(openThread(free, { businessId, jobId: job.id }));
+  expect(await guess(other)).toEqual(await guess(owner));
+
+  const thread = await about(job);
   expect(thread.topic.kind).toBe('job');
   await worker.api('DELETE /threads/{id}/topic', { params: { id: thread.id } });
   expect((await say(worker, thread, 'About something else')).topic).toBeNull();

@@ -9,6 +9,8 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { areContacts } from '../connections/contacts';
 import { isListedWorker } from '../directory/listing';
+import { jobRelations } from '../jobs/relations';
+import { viewJob } from '../jobs/views';
 import { listingQuote } from '../listings/quote';
 import { type Sides, sharedBusinessOf } from './membership';
 
@@ -76,7 +78,7 @@ async function aboutListing({ db }: Needs, caller: Caller, id: string): Promise<
   };
 }
 
-async function toBusiness(services: Needs, caller: Caller, id: string, jobId?: string): Promise<Opening> {
+async function toBusiness(services: Services, caller: Caller, id: string, jobId?: string): Promise<Opening> {
   const { db } = services;
   if (id === caller.business?.id) throw refuse('This is your own business.');
   if (!(await db.selectFrom('businesses').select('id').where('id', '=', id).executeTakeFirst()))
@@ -84,13 +86,11 @@ async function toBusiness(services: Needs, caller: Caller, id: string, jobId?: s
   const sides = withBusiness(caller.id, id);
   if (!jobId) return { sides };
 
-  const job = await db
-    .selectFrom('jobs')
-    .select(JOB_COLUMNS)
-    .where((row) => row.and({ id: jobId, businessId: id }))
-    .where('publishedAt', 'is not', null)
-    .executeTakeFirst();
-  if (!job) throw notFound();
+  // Read as its own page would be, since who posted a job is one of its locked details.
+  if (!(await jobRelations(services).jobViewer(caller, jobId))) throw notFound();
+  const job = await viewJob(services, caller, jobId, null);
+  if (job.locked) throw new Refusal('plan_required', explainGate('jobDetails'));
+  if (job.businessId !== id) throw notFound();
   return { sides, topic: jobTopic(services, job) };
 }
 
@@ -139,7 +139,7 @@ async function toPerson(services: Needs, caller: Caller, userId: string): Promis
   throw refuse('Connect with this person first. You can message them once they accept.');
 }
 
-export function resolveRecipient(services: Needs, caller: Caller, to: Recipient): Promise<Opening> {
+export function resolveRecipient(services: Services, caller: Caller, to: Recipient): Promise<Opening> {
   if (to.applicationId) return aboutApplication(services, caller, to.applicationId);
   if (to.listingId) return aboutListing(services, caller, to.listingId);
   if (to.businessId) return toBusiness(services, caller, to.businessId, to.jobId);

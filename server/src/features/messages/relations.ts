@@ -1,8 +1,23 @@
 import type { MessageRelation } from '@treejobs/domain/messages/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
-import { findReadableThread } from './membership';
+import { isOwnMedia } from '../media/attach';
+import { findReadableThread, isReadableBy } from './membership';
 
 export function messageRelations({ db }: Services): Relations<MessageRelation> {
-  return { threadMember: async (caller, id) => (await findReadableThread(db, caller, id)) !== undefined };
+  return {
+    threadMember: async (caller, id) => (await findReadableThread(db, caller, id)) !== undefined,
+
+    // Once it is sent, a photo is the thread's and no longer its uploader's.
+    async attachmentReader(caller, id) {
+      const sent = db.selectFrom('messagePhotos').select('messageId').where('photoId', '=', id);
+      const readable = await sent
+        .innerJoin('messages', 'messages.id', 'messageId')
+        .innerJoin('threads', 'threads.id', 'messages.threadId')
+        .where(isReadableBy(caller))
+        .executeTakeFirst();
+      if (readable) return true;
+      return !(await sent.executeTakeFirst()) && isOwnMedia(db, caller.id, id, 'attachment');
+    },
+  };
 }

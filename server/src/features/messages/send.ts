@@ -82,7 +82,7 @@ export function sendMessage(
       });
     }
     if (replyToId) await requireInThread(db, threadId, replyToId);
-    const photoIds = await ownPhotoIds(db, senderId, photoUrls, [], 'photoUrls');
+    const photoIds = await ownPhotoIds(db, senderId, photoUrls, [], 'photoUrls', 'attachment');
 
     const [seq, sentAt] = [thread.lastSeq + 1, clock.now()];
     const row = await db

@@ -2,6 +2,7 @@ import { basename } from 'node:path';
 import type { mediaContract } from '@treejobs/domain/media/contract';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
 import { applyTo, postJob } from '../../jobs';
+import { openThread, say } from '../../messages';
 import { PDF, picture, upload } from '../../uploads';
 import type { AccessCases } from '../cases';
 import { EVERYONE, ON_A_PLAN, SIGNED_IN, TEAM, WITH_NO_PLAN, WORKER } from '../cast';
@@ -29,6 +30,14 @@ export const cases: AccessCases<typeof mediaContract> = {
       return { params: { id: basename(url) } };
     },
     allowed: EVERYONE,
+  },
+  'GET /attachments/{id}': {
+    async request({ worker, owner }) {
+      const { url } = await upload(worker, 'attachment', await picture().png().toBuffer());
+      await say(worker, await openThread(worker, { businessId: owner.businessId }), '', { photoUrls: [url] });
+      return { params: { id: basename(url) } };
+    },
+    allowed: [...WORKER, ...TEAM],
   },
   'GET /scans/{id}': [
     {
