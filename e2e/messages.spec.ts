@@ -54,10 +54,12 @@ test('two people talk: unread counts, presence, typing that clears, a reply, a l
   await expect(shown(hers, 'Bob Birch is typing…')).toBeHidden({ timeout: 8000 });
   await his.keyboard.press('Enter');
   await expect(bubbles(hers, 'Bob Birch')).toContainText(/You.*Map \(see.*Found it/);
+  await expect(hers.locator('[aria-live=polite]')).toHaveText('Bob Birch: Found it');
 
   await chooseFile(hers, 'Add photos', await photoFile());
   await button(hers, 'Send').click();
-  await expect(bubbles(his, 'Ann Ash').locator('img')).toBeVisible();
+  await expect(bubbles(his, 'Ann Ash').locator('img')).toHaveJSProperty('complete', true);
+  await expect(bubbles(his, 'Ann Ash').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   for (const page of [hers, his]) expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
 
@@ -115,6 +117,13 @@ test('with no socket a long thread opens at its end, polls for more and scrolls 
     await page.mouse.wheel(0, -3000);
     await expect(shown(page, 'Load 1')).toBeInViewport({ timeout: 250 });
   }).toPass({ intervals: [0] });
+  const inPageOrder = Array.from({ length: 90 }, (_, index) => `Load ${index + 1}`);
+  await expect(bubbles(page, 'Bob Birch')).toContainText(inPageOrder);
+
+  await say(bob, 'One more');
+  await page.clock.fastForward(4000);
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect(shown(page, 'Load 1')).toBeInViewport();
   await send(page, 'Thanks');
   await expect(shown(page, 'Thanks')).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import { Field } from '@/ui/form/field';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
 import { Photo } from './photo';
 import { PickButtons, UploadFailure } from './upload-controls';
@@ -26,8 +27,38 @@ function Tile({ removal, onRemove, children }: { removal: string; onRemove(): vo
   );
 }
 
-/** `error` is the form's own complaint about the photos. */
-export function PhotoPicker({ photos, error }: { photos: Photos; error?: string }) {
+function CoverChoice({ index, onChoose }: { index: number; onChoose(): void }) {
+  const { canopy, surface } = useColours();
+  const isCover = index === 0;
+  const caption = (
+    <Text
+      variant="tab"
+      colour={isCover ? 'onCanopy' : 'ink'}
+      numberOfLines={1}
+      style={[styles.caption, { backgroundColor: isCover ? canopy : surface }]}
+    >
+      {isCover ? 'Cover' : 'Make cover'}
+    </Text>
+  );
+  if (isCover) return <View style={styles.foot}>{caption}</View>;
+  return (
+    <Tappable aria-label={`Make cover: photo ${index + 1}`} onPress={onChoose} style={styles.foot}>
+      {caption}
+    </Tappable>
+  );
+}
+
+interface Props {
+  photos: Photos;
+  /** The form's own complaint about the photos. */
+  error?: string;
+  /** The first photo stands for them all, and can be chosen. */
+  hasCover?: boolean;
+  /** False where the screen has its own way to add one. */
+  hasButtons?: boolean;
+}
+
+export function PhotoPicker({ photos, error, hasCover, hasButtons = true }: Props) {
   const { urls, queue, room, max } = photos;
   const { brand } = useColours();
   const sending = queue.filter((upload) => !upload.error);
@@ -38,6 +69,7 @@ export function PhotoPicker({ photos, error }: { photos: Photos; error?: string 
           {urls.map((url, index) => (
             <Tile key={url} removal={`Remove photo ${index + 1}`} onRemove={() => photos.remove(url)}>
               <Photo url={url} size="thumb" label={`Photo ${index + 1}`} style={StyleSheet.absoluteFill} />
+              {hasCover && <CoverChoice index={index} onChoose={() => photos.putFirst(url)} />}
             </Tile>
           ))}
           {sending.map(({ key, name, giveUp }) => (
@@ -50,7 +82,7 @@ export function PhotoPicker({ photos, error }: { photos: Photos; error?: string 
       {queue.map((upload) => (
         <UploadFailure key={upload.key} title={`Upload failed: ${upload.name}`} upload={upload} />
       ))}
-      {room > 0 && (
+      {hasButtons && room > 0 && (
         <Row wrap>
           <PickButtons purpose="photo" onPick={photos.pick} />
         </Row>
@@ -62,5 +94,12 @@ export function PhotoPicker({ photos, error }: { photos: Photos; error?: string 
 const styles = StyleSheet.create({
   tile: { width: TILE, height: TILE, borderRadius: radius.md, overflow: 'hidden', justifyContent: 'center' },
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.xs },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, justifyContent: 'flex-end', padding: space.xs },
+  caption: {
+    textAlign: 'center',
+    paddingVertical: space.xs / 2,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
   cross: { padding: space.xs, borderRadius: radius.round },
 });

@@ -1,3 +1,4 @@
+import type { Thread } from '@treejobs/domain/messages/contract';
 import { quoteOf } from '@treejobs/domain/messages/quote';
 import type { Outgoing, Unsent } from '@treejobs/domain/messages/sync/outbox';
 import { StyleSheet, View } from 'react-native';
@@ -64,8 +65,11 @@ function Remedies({ message }: { message: Unsent }) {
 
 export type OnReply = (quote: Outgoing['replyTo']) => void;
 
-export function Bubble({ entry, onReply }: { entry: Entry; onReply: OnReply | undefined }) {
-  const { message, isOurs, day, writer, isLatestSent } = entry;
+export interface BubbleProps extends Entry, Pick<Thread, 'other'> {
+  onReply: OnReply | undefined;
+}
+
+export function Bubble({ message, isOurs, day, writer, isLatestSent, other, onReply }: BubbleProps) {
   const { brandTint, surface, line, bad } = useColours();
   const quote = message.status === 'sent' && { id: message.id, ...quoteOf(message) };
   const paint = {
@@ -93,15 +97,17 @@ export function Bubble({ entry, onReply }: { entry: Entry; onReply: OnReply | un
             </Text>
           )}
           {message.status === 'sent' && message.topic && <TopicCard topic={message.topic} />}
-          {message.replyTo && <ReplyQuote quote={message.replyTo} />}
+          {message.replyTo && <ReplyQuote quote={message.replyTo} other={other} />}
           <PhotoGrid urls={message.photoUrls} />
-          {message.text !== '' && <LinkedText selectable text={message.text} />}
-          <Row style={styles.footnote}>
-            <Text variant="tab" colour="inkSoft">
-              {clockTime.format(instantOf(message))}
-            </Text>
-            {(isLatestSent || message.status !== 'sent') && <Status status={message.status} />}
-          </Row>
+          <View style={styles.words}>
+            {message.text !== '' && <LinkedText selectable text={message.text} style={styles.text} />}
+            <Row style={styles.footnote}>
+              <Text variant="tab" colour="inkSoft">
+                {clockTime.format(instantOf(message))}
+              </Text>
+              {(isLatestSent || message.status !== 'sent') && <Status status={message.status} />}
+            </Row>
+          </View>
         </Column>
         {quote && onReply ? (
           <Tappable
@@ -133,7 +139,10 @@ const styles = StyleSheet.create({
   },
   ours: { borderBottomRightRadius: space.xs },
   theirs: { borderBottomLeftRadius: space.xs },
-  footnote: { justifyContent: 'flex-end', marginTop: -space.xs / 2 },
+  // The time shares the line of a short message, and drops below a long one.
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  footnote: { marginLeft: 'auto' },
   reply: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   margin: { width: TARGET },
   remedies: { alignItems: 'flex-end', marginTop: space.xs },

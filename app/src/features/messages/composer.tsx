@@ -59,7 +59,12 @@ interface Props {
 export function Composer({ thread, drafting: { draft, change, take }, input }: Props) {
   const chat = useChat();
   const isOffline = useIsOffline();
-  const photos = usePhotos(draft.photoUrls, (photoUrls) => change({ photoUrls }), MAX_MESSAGE_PHOTOS);
+  const photos = usePhotos(
+    draft.photoUrls,
+    (photoUrls) => change({ photoUrls }),
+    MAX_MESSAGE_PHOTOS,
+    'attachment',
+  );
   const [isChoosingSource, setChoosingSource] = useState(false);
   const [isOutOfRoom, setOutOfRoom] = useState(false);
   const excess = countCharacters(draft.text) - MAX_TEXT_CHARACTERS;
@@ -86,12 +91,12 @@ export function Composer({ thread, drafting: { draft, change, take }, input }: P
       <NextTopic thread={thread} />
       {draft.replyTo && (
         <Attached removal="Cancel reply" onRemove={() => change({ replyTo: null })}>
-          <ReplyQuote quote={draft.replyTo} />
+          <ReplyQuote quote={draft.replyTo} other={thread.other} />
         </Attached>
       )}
       {(isChoosingSource || photos.room < photos.max || !!photos.pickError) && (
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.photos}>
-          <PhotoPicker photos={photos} />
+          <PhotoPicker photos={photos} hasButtons={isChoosingSource} />
         </ScrollView>
       )}
       <FieldError message={excess > 0 ? `That is ${plural(excess, 'character')} too long.` : undefined} />

@@ -17,6 +17,10 @@ export interface Entry {
 export const instantOf = (message: Message | Unsent) =>
   message.status === 'sent' ? Date.parse(message.sentAt) : message.queuedAt;
 
+/** The other side goes by the name in the heading, which may be a nickname. */
+export const nameIn = (other: Pick<Thread['other'], 'id' | 'name'>, userId: string, name: string) =>
+  userId === other.id ? other.name : name;
+
 function nameDay(day: CalendarDay, today: CalendarDay): string {
   if (day === today) return 'Today';
   return day === addDays(today, -1) ? 'Yesterday' : formatDay(day, today);

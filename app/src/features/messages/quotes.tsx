@@ -1,4 +1,4 @@
-import type { Quote, Topic } from '@treejobs/domain/messages/contract';
+import type { Quote, Thread, Topic } from '@treejobs/domain/messages/contract';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/features/accounts/me';
 import { Photo } from '@/features/media/photo';
@@ -7,17 +7,18 @@ import { Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { radius, space, useColours } from '@/ui/theme';
+import { nameIn } from './entries';
 
 const PICTURE = 44;
 
 /** The message that is being answered. */
-export function ReplyQuote({ quote }: { quote: Quote }) {
+export function ReplyQuote({ quote, other }: { quote: Quote } & Pick<Thread, 'other'>) {
   const { ground, brand } = useColours();
   const isMine = quote.senderId === useMe().id;
   return (
     <Column style={[styles.quote, styles.barred, { backgroundColor: ground, borderColor: brand }]}>
       <Text variant="label" colour="brand" numberOfLines={1}>
-        {isMine ? 'You' : quote.senderName}
+        {isMine ? 'You' : nameIn(other, quote.senderId, quote.senderName)}
       </Text>
       <Text variant="detail" numberOfLines={2}>
         {quote.text}

@@ -6,15 +6,16 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useMe } from '@/features/accounts/me';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { nameIn } from './entries';
 import { useChatState } from './use-chat';
 
-/** The other side goes by the name in the heading, which may be a nickname. */
-const nameOf = ({ other }: Thread, userId: string, name: string) => (userId === other.id ? other.name : name);
+/** A browser has no call for an announcement, and iOS has no live regions. */
+const IS_WEB = Platform.OS === 'web';
 
 /** Always takes its line, so that the messages don't jump when it comes and goes. */
 export function Typing({ thread }: { thread: Thread }) {
   const typists = useChatState((chat) => chat.typists()).filter(({ threadId }) => threadId === thread.id);
-  const names = typists.map(({ userId, name }) => nameOf(thread, userId, name));
+  const names = typists.map(({ userId, name }) => nameIn(thread.other, userId, name));
   return (
     <View role="status" style={styles.typing}>
       <Text variant="detail" colour="brand" numberOfLines={1}>
@@ -34,15 +35,14 @@ export function Arrivals({ thread }: { thread: Thread }) {
   const latest = messages?.findLast(({ senderId }) => senderId !== myId);
   const arrived = latest && latest.seq > (openedAtSeq ?? latest.seq) ? latest : undefined;
   const words =
-    arrived && `${nameOf(thread, arrived.senderId, arrived.senderName)}: ${quoteOf(arrived).text}`;
+    arrived && `${nameIn(thread.other, arrived.senderId, arrived.senderName)}: ${quoteOf(arrived).text}`;
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: the same words sent twice are said twice
   useEffect(() => {
-    if (words) AccessibilityInfo.announceForAccessibilityWithOptions?.(words, { queue: true });
+    if (words && !IS_WEB) AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
   }, [arrived?.id]);
 
-  // A browser has no call for it, and iOS has no live regions.
-  if (Platform.OS !== 'web') return null;
+  if (!IS_WEB) return null;
   return (
     <View aria-live="polite" style={styles.unseen}>
       {words && <Text key={arrived.id}>{words}</Text>}

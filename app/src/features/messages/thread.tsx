@@ -43,7 +43,7 @@ function Conversation({ thread }: { thread: Thread }) {
 }
 
 function useStanding(thread: Thread | undefined): string {
-  const facts = [useIsOnline(thread?.other) && 'Online', thread?.isShared && 'Your team can read this'];
+  const facts = [thread?.isShared && 'Your team can read this', useIsOnline(thread?.other) && 'Online'];
   return facts.filter(Boolean).join(' · ');
 }
 

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { Thread } from '@treejobs/domain/messages/contract';
 import { hasOlder } from '@treejobs/domain/messages/sync/histories';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { plural } from '@treejobs/domain/text/plural';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/features/accounts/me';
 import { useIsOffline } from '@/platform/online';
@@ -11,30 +11,21 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Awaiting } from '@/ui/loaded';
 import { Body, READING_WIDTH } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
-import { Bubble, type OnReply } from './bubble';
-import { type Entry, toEntries } from './entries';
+import { radius, space } from '@/ui/theme';
+import { Bubble, type BubbleProps, type OnReply } from './bubble';
+import { BubbleList, type BubbleListRef } from './bubble-list';
+import { toEntries } from './entries';
+import { Arrivals, Typing } from './thread-news';
 import { useChat, useChatState } from './use-chat';
 
-const STAY_AT_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+/** Further back than this, a button offers the way down. */
+const AWAY_SCREENS = 0.2;
 
-/** Always takes its line, so that the messages don't jump when it comes and goes. */
-function Typing({ thread: { id, other } }: { thread: Thread }) {
-  const typists = useChatState((chat) => chat.typists()).filter(({ threadId }) => threadId === id);
-  const names = typists.map(({ userId, name }) => (userId === other.id ? other.name : name));
-  return (
-    <View role="status" style={[styles.column, styles.typing]}>
-      <Text variant="detail" colour="brand" numberOfLines={1}>
-        {names.length > 0 && `${names.join(' and ')} ${names.length === 1 ? 'is' : 'are'} typing…`}
-      </Text>
-    </View>
-  );
-}
+const Line = memo((bubble: BubbleProps) => (
+  <View style={styles.column}>
+    <Bubble {...bubble} />
+  </View>
+));
 
 function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undefined }) {
   const { id, isShared, other } = thread;
@@ -42,7 +33,11 @@ function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undef
   const { messages, error } = useChatState(({ historyOf }) => historyOf(id));
   const unsent = useChatState((state) => state.unsent());
   const older = useMutation({ mutationFn: () => chat.fetchOlder(id) });
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<BubbleListRef>(null);
+  /** The latest message when the reader scrolled back, for as long as they stay back. */
+  const [leftAtSeq, setLeftAtSeq] = useState<number>();
+  const latestSeq = messages?.at(-1)?.seq ?? 0;
+  const missed = latestSeq - (leftAtSeq ?? latestSeq);
 
   const entries = useMemo(() => {
     const sent = messages ?? [];
@@ -54,10 +49,10 @@ function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undef
 
   // Sending brings the end into view, however far back the writer had scrolled.
   const last = entries.at(-1)?.message;
-  const justSent = last?.status === 'sending' ? last.id : undefined;
-  useEffect(() => {
-    if (justSent) list.current?.scrollToEnd({ animated: false });
-  }, [justSent]);
+  const showEnd = () => list.current?.scrollToEnd({ animated: false });
+  const follow = useEffectEvent(() => (last?.status === 'sending' || leftAtSeq === undefined) && showEnd());
+  const lastId = last?.id;
+  useEffect(() => void (lastId && follow()), [lastId]);
 
   if (entries.length === 0) {
     const readers =
@@ -79,24 +74,32 @@ function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undef
   const loadOlder = () => isPartial && !older.isPending && older.mutate();
   const label = older.isError ? "Couldn't load earlier messages. Try again" : 'Earlier messages';
   return (
-    <FlashList
-      ref={list}
-      data={entries}
-      keyExtractor={({ message }) => message.id}
-      renderItem={({ item }) => (
-        <View style={styles.column}>
-          <Bubble entry={item} onReply={onReply} />
-        </View>
+    <View style={{ flex: 1 }}>
+      <BubbleList
+        ref={list}
+        entries={entries}
+        renderEntry={(entry) => <Line {...entry} other={other} onReply={onReply} />}
+        header={
+          isPartial ? (
+            <Button kind="quiet" label={label} isBusy={older.isPending} onPress={loadOlder} />
+          ) : null
+        }
+        onNearStart={() => older.isError || loadOlder()}
+        onScroll={(screens) =>
+          setLeftAtSeq((left) => (screens > AWAY_SCREENS ? (left ?? latestSeq) : undefined))
+        }
+      />
+      {leftAtSeq !== undefined && (
+        <Button
+          kind={missed > 0 ? 'primary' : 'secondary'}
+          icon="down"
+          iconOnly={missed === 0}
+          label={missed > 0 ? plural(missed, 'new message') : 'Latest messages'}
+          onPress={showEnd}
+          style={styles.down}
+        />
       )}
-      ListHeaderComponent={
-        isPartial ? <Button kind="quiet" label={label} isBusy={older.isPending} onPress={loadOlder} /> : null
-      }
-      onStartReached={loadOlder}
-      onStartReachedThreshold={1}
-      maintainVisibleContentPosition={STAY_AT_BOTTOM}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-    />
+    </View>
   );
 }
 
@@ -104,11 +107,14 @@ function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undef
 export const Timeline = memo((props: { thread: Thread; onReply: OnReply | undefined }) => (
   <View style={{ flex: 1 }}>
     <Bubbles {...props} />
-    <Typing thread={props.thread} />
+    <View style={styles.column}>
+      <Typing thread={props.thread} />
+    </View>
+    <Arrivals thread={props.thread} />
   </View>
 ));
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
-  typing: { minHeight: space.xl },
+  down: { position: 'absolute', bottom: space.sm, alignSelf: 'center', borderRadius: radius.round },
 });
