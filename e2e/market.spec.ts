@@ -26,7 +26,10 @@ test('a seller lists a chipper with photos, edits it, withdraws it and relists i
   await field(page, 'Title').fill('Six-inch chipper');
   for (const name of ['front.jpg', 'side.jpg'])
     await chooseFile(page, 'Choose a photo', await photoFile(name));
-  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  const pictureOf = (name: string) => page.getByRole('img', { name, exact: true });
+  const second = await pictureOf('Photo 2').getAttribute('src');
+  await button(page, 'Make cover: photo 2').click();
+  await expect(pictureOf('Photo 1')).toHaveAttribute('src', second);
   await radio(page, 'For hire').click();
   await radio(page, 'a week').click();
   await field(page, 'Price').fill('12,50');
@@ -129,7 +132,7 @@ test('an operator imports tip sites while serving; a member finds, confirms, cor
 
   await expect(link(page, 'Directions')).toHaveAttribute('href', /google\.com\/maps\/dir\/.*SY23%201AA/);
   await button(page, 'Still taking loads').click();
-  await expect(shown(page, /^Taking loads on \d+ \w+/).first()).toBeVisible();
+  await expect(shown(page, /^Taking loads as of \d+ \w+/).first()).toBeVisible();
   await button(page, 'Closed').click();
   await button(page, 'Report closed').click();
   await expect(shown(page, /^Reported closed on \d+ \w+/).first()).toBeVisible();

@@ -81,10 +81,8 @@ export function ListingForm({ start }: { start: Partial<Listing> }) {
               hint="Age, hours, service history and what comes with it."
               multiline
             />
-            <PhotoPicker photos={photos} error={fieldState.error?.message} />
-            <Text variant="detail">
-              The first photo is the cover. Keep number plates and signs that name your yard out of shot.
-            </Text>
+            <PhotoPicker hasCover photos={photos} error={fieldState.error?.message} />
+            <Text variant="detail">Keep number plates and signs that name your yard out of shot.</Text>
           </Card>
         </Section>
         <Section title="The deal">

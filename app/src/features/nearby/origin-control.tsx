@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -25,7 +26,7 @@ export function OriginControl({
         />
       )}
       <Row wrap>
-        <Row style={{ flexGrow: 1, flexBasis: 150 }}>
+        <Row style={{ flexGrow: 100, flexBasis: 150 }}>
           <Button
             iconOnly
             icon={isAwayFromHome ? 'home' : 'locate'}
@@ -37,7 +38,8 @@ export function OriginControl({
             Within {maxMiles} miles{'\n'}of <Text variant="label">{origin.name}</Text>
           </Text>
         </Row>
-        {children}
+        {/* On the smallest phones it gets a line of its own, and fills it. */}
+        {children && <View style={{ flexGrow: 1 }}>{children}</View>}
       </Row>
     </>
   );

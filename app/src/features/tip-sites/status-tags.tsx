@@ -11,7 +11,7 @@ type Confirmation = TipSite['confirmations'][number];
 
 export function describeConfirmation({ state, at }: Confirmation): string {
   const day = formatDay(londonDay(Date.parse(at)), today());
-  return state === 'open' ? `Taking loads on ${day}` : `Reported closed on ${day}`;
+  return state === 'open' ? `Taking loads as of ${day}` : `Reported closed on ${day}`;
 }
 
 function ConfirmationTag({ latest }: { latest: Confirmation }) {
