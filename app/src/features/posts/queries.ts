@@ -2,9 +2,9 @@ import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/r
 import type { Page } from '@treejobs/domain/api/paging';
 import { MINUTE_MS } from '@treejobs/domain/dates/time-ago';
 import type { Post } from '@treejobs/domain/posts/contract';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { usePagedQuery } from '@/platform/api';
 import { useIsOffline } from '@/platform/online';
 
@@ -43,6 +43,14 @@ export async function editFeed(queries: QueryClient, edit: (posts: Post[]) => Po
   );
 }
 
+/** A browser can't scroll a list that another screen covers, so a restart counts once the feed is back in view. */
+function useRestartsSeen(): number {
+  const restarts = useAtomValue(restartsAtom);
+  const [seen, setSeen] = useState(restarts);
+  if (useIsFocused() && seen !== restarts) setSeen(restarts);
+  return seen;
+}
+
 /**
  * Someone who has read past the first page keeps their place: refreshing by itself would fetch every
  * page again and push what they are reading down. It starts afresh at launch, or after a while away.
@@ -74,5 +82,5 @@ export function useFeed() {
     }, [queries, refetch]),
   );
 
-  return { query: { ...query, refetch, fetchNextPage }, topFor: String(useAtomValue(restartsAtom)) };
+  return { query: { ...query, refetch, fetchNextPage }, topFor: String(useRestartsSeen()) };
 }
