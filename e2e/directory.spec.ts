@@ -2,6 +2,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { freeMember, inDays, owner, subscriber } from './support/people';
 import { button, DESK, expect, field, link, pick, shown, test } from './support/test';
 
+/** Its name gains a count once the inbox has loaded. */
+const ME_TAB = /^Me(,|$)/;
+
 const faultsOn = async (page) =>
   (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']).analyze())
     .violations;
@@ -55,7 +58,7 @@ test.describe('in the demo', () => {
   test('the climber rates a firm from the job, and the owner rates a worker from Me', async ({ open }) => {
     const climber = await open(null, '/');
     await button(climber, /^Climber/).click();
-    await link(climber, 'Me').click();
+    await link(climber, ME_TAB).click();
     await link(climber, /^My applications/).click();
     await climber
       .getByRole('link', { name: /Accepted/ })
@@ -77,7 +80,7 @@ test.describe('in the demo', () => {
 
     const hirer = await open(null, '/');
     await button(hirer, /^Owner/).click();
-    await link(hirer, 'Me').click();
+    await link(hirer, ME_TAB).click();
     await link(hirer, /^Rate Marek/).click();
     await hirer.getByRole('radio', { name: /^5 stars/ }).click();
     await field(hirer, 'Comment (optional)').fill('Neat on the chipper');

@@ -81,6 +81,8 @@ test("each permission comes and goes on a member's open screens, and removal tak
   const jobPage = await open(member, `/join/${id}`);
   await button(jobPage, 'Join the team').click();
   await expect(shown(jobPage, "You're in the team")).toBeVisible();
+  await jobPage.goto('/my-jobs/new');
+  await expect(shown(jobPage, "You can't post jobs")).toBeVisible();
   await jobPage.goto(`/jobs/${job.id}`);
   const [inbox, wallet] = [await open(member, '/messages'), await open(member, '/business/credentials')];
   await expect(jobPage.getByRole('heading', { name: job.title })).toBeVisible();

@@ -29,8 +29,8 @@ import { TransitionButtons } from './transition-buttons';
 const VIEWS = [
   { id: '', label: 'All' },
   { id: 'submitted', label: 'New' },
-  { id: 'shortlisted', label: 'Shortlisted' },
-  { id: 'accepted', label: 'Accepted' },
+  { id: 'shortlisted', label: 'Shortlist' },
+  { id: 'accepted', label: 'Booked' },
 ];
 
 interface CardProps extends SelectableProps {

@@ -17,7 +17,7 @@ import { WriteButton } from '@/ui/write-button';
 const CLOSE = {
   title: 'Close this job?',
   message:
-    "It leaves the list for good, and anyone still waiting is told that it has closed. People you've accepted stay booked.",
+    "It leaves the list for good and can no longer be edited. Anyone still waiting is told. People you've accepted stay booked.",
   yes: 'Close job',
   isDestructive: true,
 };

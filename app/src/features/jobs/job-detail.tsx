@@ -1,7 +1,7 @@
 import type { JobCard } from '@treejobs/domain/jobs/card';
-import type { FullJob } from '@treejobs/domain/jobs/contract';
+import type { FullJob, Job } from '@treejobs/domain/jobs/contract';
 import { BUDGET_UNITS, EXPERIENCE_LEVELS, JOB_TYPES } from '@treejobs/domain/jobs/kinds';
-import { takesApplications } from '@treejobs/domain/jobs/rules';
+import { hasEnded, takesApplications } from '@treejobs/domain/jobs/rules';
 import { formatPence } from '@treejobs/domain/money/pence';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
@@ -26,7 +26,12 @@ import { JobStatusTag } from './job-status-tag';
 import { useJob, useListedCard } from './queries';
 import { describeDates, describeKind, describePlace, describePlaces, SECTOR_ICONS } from './wording';
 
-function Summary({ job, isOurs }: { job: JobCard; isOurs: boolean }) {
+/** "Closed" is left off for someone who is booked, who would read it as "called off". */
+function needsStatus(job: Job): boolean {
+  return job.myApplication?.status === 'accepted' ? hasEnded(job, today()) : !takesApplications(job, today());
+}
+
+function Summary({ job, hasStatus }: { job: JobCard; hasStatus: boolean }) {
   return (
     <Column gap="md">
       <Row wrap>
@@ -34,7 +39,7 @@ function Summary({ job, isOurs }: { job: JobCard; isOurs: boolean }) {
         <Text variant="label" colour="inkSoft">
           {describeKind(job)}
         </Text>
-        {(isOurs || !takesApplications(job, today())) && <JobStatusTag job={job} />}
+        {hasStatus && <JobStatusTag job={job} />}
       </Row>
       <Text variant="title" level={2}>
         {job.title}
@@ -116,7 +121,7 @@ export function JobDetail({ id }: { id: string }) {
   if (!job) {
     return (
       <Body>
-        {listed && <Summary job={listed} isOurs={false} />}
+        {listed && <Summary job={listed} hasStatus={false} />}
         <Awaiting query={query} />
       </Body>
     );
@@ -125,7 +130,7 @@ export function JobDetail({ id }: { id: string }) {
   return (
     <>
       <Body onRefresh={query.refetch}>
-        <Summary job={job} isOurs={!!ours} />
+        <Summary job={job} hasStatus={!!ours || needsStatus(job)} />
         {!job.locked && !ours && <HeldTag compliance={job.compliance} />}
         {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
         {ours && <RatingsDue jobId={job.id} />}

@@ -1,3 +1,4 @@
+import { PERMISSIONS } from '@treejobs/domain/businesses/permissions';
 import type { FullJob, Job } from '@treejobs/domain/jobs/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,6 +9,20 @@ import { EmptyState } from '@/ui/empty-state';
 import { FreshRecord } from '@/ui/form/fresh-record';
 import { Screen } from '@/ui/screen';
 import { JobForm } from './job-form';
+
+/** Says so before the form is filled in, and not after. */
+function PostersOnly({ children }: { children: ReactNode }) {
+  const { business } = useMe();
+  if (!business) return <NoBusiness />;
+  if (business.permissions.postJobs) return children;
+  return (
+    <EmptyState
+      icon="lock"
+      title="You can't post jobs"
+      message={`Ask the owner of ${business.name} for the "${PERMISSIONS.postJobs}" permission.`}
+    />
+  );
+}
 
 function OurJob({ id, children }: { id: string; children: (job: FullJob) => ReactNode }) {
   const { businessId } = useMe();
@@ -39,14 +54,15 @@ function toCopy({
 
 export function NewJobScreen() {
   const { from } = useLocalSearchParams<{ from?: string }>();
-  const { business } = useMe();
   return (
     <Screen title={from ? 'Duplicate job' : 'Post a job'} parent="/my-jobs">
-      {!business && <NoBusiness />}
-      {business && !from && <JobForm start={{}} draft="job/new" />}
-      {business && from && (
-        <OurJob id={from}>{(job) => <JobForm start={toCopy(job)} draft={`job/from/${from}`} />}</OurJob>
-      )}
+      <PostersOnly>
+        {from ? (
+          <OurJob id={from}>{(job) => <JobForm start={toCopy(job)} draft={`job/from/${from}`} />}</OurJob>
+        ) : (
+          <JobForm start={{}} draft="job/new" />
+        )}
+      </PostersOnly>
     </Screen>
   );
 }
@@ -55,7 +71,9 @@ export function EditJobScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title="Edit job" parent={`/jobs/${id}`}>
-      <OurJob id={id}>{(job) => <JobForm start={job} draft={`job/${id}`} />}</OurJob>
+      <PostersOnly>
+        <OurJob id={id}>{(job) => <JobForm start={job} draft={`job/${id}`} />}</OurJob>
+      </PostersOnly>
     </Screen>
   );
 }
