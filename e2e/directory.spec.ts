@@ -64,10 +64,13 @@ test.describe('in the demo', () => {
       .getByRole('link', { name: /Accepted/ })
       .first()
       .hover();
+    // The list draws only the rows near the screen.
+    const finished = link(climber, /Rate this job/);
     await expect(async () => {
       await climber.mouse.wheel(0, 300);
-      await link(climber, /Rate this job/).click({ timeout: 300 });
+      await expect(finished).toBeAttached({ timeout: 300 });
     }).toPass();
+    await finished.click();
     await link(climber.getByRole('group', { name: 'Your application' }), /^Rate Wenlock/).click();
     await button(climber, 'Send rating').click();
     await expect(shown(climber, 'Choose from 1 to 5 stars.')).toBeVisible();
