@@ -1,17 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { openApp, signInAs } from '@/testing/open-app';
 
 test('a phone folds a post by the lines that it drew, and opens its link in the browser', async () => {
   const api = await signInAs('Free member');
-  const text = 'Worth a read (see https://example.org/oak).';
+  // Both presets may be posting to one server at once.
+  const address = `https://example.org/oak-${Platform.OS}`;
+  const text = `Worth a read (see ${address}).`;
   const { id } = await api('POST /posts', { body: { text } });
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   openApp('/feed');
 
-  fireEvent.press(await screen.findByRole('link', { name: 'https://example.org/oak' }));
-  expect(openURL).toHaveBeenCalledWith('https://example.org/oak');
+  fireEvent.press(await screen.findByRole('link', { name: address }));
+  expect(openURL).toHaveBeenCalledWith(address);
 
   const drawIn = (count) =>
     fireEvent(screen.UNSAFE_getAllByProps({ children: text, numberOfLines: 6 })[0], 'textLayout', {
