@@ -1,6 +1,6 @@
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import { apply, freeMember, inDays, owner, PASSWORD, postJob, subscriber } from './support/people';
-import { button, expect, field, link, pick, shown, signIn, test } from './support/test';
+import { button, expect, field, link, pick, shown, signIn, tab, test } from './support/test';
 
 test('check 1: a free member sees the summary, a locked description, and Apply opens the paywall', async ({
   site,
@@ -133,7 +133,7 @@ test('check 12: on a fresh install a paid account unlocks without a restart, how
 
   release();
   await button(page, 'Back').click();
-  await link(page, 'Me').click();
+  await tab(page, 'Me').click();
   await expect(shown(page, 'Subscriber plan')).toBeVisible();
   await link(page, /^Credentials/).click();
   await link(page, 'Add').click();

@@ -1,6 +1,6 @@
 import { photoFile } from './support/files';
 import { freeMember, owner, PASSWORD, postJob, subscriber } from './support/people';
-import { button, chooseFile, expect, field, link, shown, signIn, signOut, test } from './support/test';
+import { button, chooseFile, expect, field, link, shown, signIn, signOut, tab, test } from './support/test';
 
 test('a business registers from a link to a job, and ends up at that job', async ({ site, open }) => {
   const job = await postJob(await owner(site));
@@ -65,7 +65,7 @@ test('a forgotten password is reset, then changed, which ends the session on ano
 
   const other = await open(null, '/sign-in');
   await signIn(other, email, 'second-hand chipper');
-  await link(other, 'Me').click();
+  await tab(other, 'Me').click();
   await link(other, 'Edit profile').click();
   await field(other, 'Your name').fill('Half typed');
 
@@ -78,7 +78,7 @@ test('a forgotten password is reset, then changed, which ends the session on ano
   await button(other, 'Save').click();
   await expect(shown(other, /^Your session has ended/)).toBeVisible();
   await signIn(other, email, 'a third good password');
-  await link(other, 'Me').click();
+  await tab(other, 'Me').click();
   await link(other, 'Edit profile').click();
   await expect(field(other, 'Your name')).toHaveValue('Half typed');
 });

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, DESK, expect, link, shown, test } from './support/test';
+import { button, DESK, expect, link, shown, tab, test } from './support/test';
 
 test.use({ command: 'demo' });
 
@@ -45,7 +45,7 @@ test('the demo says that it is one, and its team member manages applicants but c
   const page = await open(null, '/');
   await button(page, /^Team member/).click();
   await expect(shown(page, /^Demo: /)).toBeVisible();
-  await link(page, 'Me').click();
+  await tab(page, 'Me').click();
   await link(page, /^My jobs/).click();
   await link(page, /\d new/)
     .first()

@@ -69,7 +69,7 @@ test('with no network the app opens on saved jobs and scans, and the next accoun
   await opensEmpty(link(page, 'Feed'), /feed$/);
   await opensEmpty(link(page, 'Market'), /market$/);
   await opensEmpty(page.getByRole('radio', { name: 'Tip sites' }), /tip-sites$/);
-  await opensEmpty(link(page, 'Messages'), /messages$/);
+  await opensEmpty(tab(page, 'Messages'), /messages$/);
   await opensEmpty(link(page, 'Connections').first(), /connections$/);
   await go('/me');
   await opensEmpty(link(page, 'My applications'), /applications$/);
@@ -132,7 +132,7 @@ test('the app can be installed, and an open tab outlives a new build and a full 
       } catch {}
     }
   });
-  await link(page, 'Me').click();
+  await tab(page, 'Me').click();
   await link(page, 'Edit profile').click();
   await field(page, 'Your name').fill('Wyn With No Room');
   await button(page, 'Save').click();

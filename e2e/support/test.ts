@@ -54,6 +54,8 @@ export const button = (within: Pick<Page, 'getByRole'>, name: string | RegExp) =
   within.getByRole('button', { name, exact: true });
 export const link = (within: Pick<Page, 'getByRole'>, name: string | RegExp) =>
   within.getByRole('link', { name, exact: true });
+/** A tab's name grows an unread count. */
+export const tab = (page: Page, name: string) => link(page, new RegExp(`^${name}(,|$)`));
 export const field = (within: Pick<Page, 'getByRole'>, name: string) =>
   within.getByRole('textbox', { name, exact: true });
 
@@ -85,7 +87,7 @@ export async function signIn(page: Page, email: string, password: string) {
 }
 
 export async function signOut(page: Page) {
-  await link(page, 'Me').click();
+  await tab(page, 'Me').click();
   await button(page, /^Sign out/).click();
   await button(page.getByRole('dialog'), 'Sign out').click();
 }

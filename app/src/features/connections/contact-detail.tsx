@@ -1,23 +1,21 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
 import type { Connection } from '@treejobs/domain/connections/contract';
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { MessageButton } from '@/features/messages/message-button';
-import { useWrite } from '@/platform/api';
-import { confirm } from '@/ui/confirm';
+import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Row } from '@/ui/layout';
 import { Awaiting } from '@/ui/loaded';
-import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Fact, ListRow, RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
 import { nameOf, useContacts } from './queries';
 
 function NicknameSheet({ connection, onClose }: { connection: Connection; onClose: () => void }) {
@@ -53,15 +51,16 @@ function NicknameSheet({ connection, onClose }: { connection: Connection; onClos
 function Contact({ connection, onRemoved }: { connection: Connection; onRemoved?: () => void }) {
   const { id, contact, nickname, createdAt } = connection;
   const [isNaming, setNaming] = useState(false);
-  const remove = useWrite(async (api) => {
+  const question = {
+    title: `Remove ${nameOf(connection)}?`,
+    message: "They leave your list, and won't be told. Your messages with them are kept.",
+    yes: 'Remove',
+    isDestructive: true,
+  };
+  async function remove(api: ApiClient) {
     await api('DELETE /connections/{id}', { params: { id } });
     toast('Contact removed');
     onRemoved?.();
-  });
-  async function askToRemove() {
-    const title = `Remove ${nameOf(connection)}?`;
-    const message = "They leave your list, and won't be told. Your messages with them are kept.";
-    if (await confirm({ title, message, yes: 'Remove', isDestructive: true })) remove.mutate();
   }
 
   return (
@@ -85,9 +84,8 @@ function Contact({ connection, onRemoved }: { connection: Connection; onRemoved?
         </RowGroup>
       </Body>
       <Footer>
-        {remove.error && <Notice tone="bad" message={remove.error.message} />}
         <Row wrap>
-          <WriteButton kind="danger" label="Remove" isBusy={remove.isPending} onPress={askToRemove} />
+          <ActionButton kind="danger" label="Remove" question={question} write={remove} />
           <MessageButton grow kind="primary" to={{ userId: contact.id }} />
         </Row>
       </Footer>

@@ -1,11 +1,11 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
 import type { CpdEntry } from '@treejobs/domain/cpd/contract';
 import { formatHours, readHours } from '@treejobs/domain/cpd/hours';
 import { cpdProblems } from '@treejobs/domain/cpd/rules';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import { useLocalSearchParams } from 'expo-router';
-import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
-import { confirm } from '@/ui/confirm';
+import { ActionButton } from '@/ui/action-button';
 import { DateField } from '@/ui/form/date-field';
 import { FieldPair } from '@/ui/form/field';
 import { FreshRecord } from '@/ui/form/fresh-record';
@@ -13,10 +13,8 @@ import { RestoredDraft, Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { TickField } from '@/ui/form/tick-field';
 import { useApiForm } from '@/ui/form/use-api-form';
-import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
 
 /** With an entry this edits it. Without one it adds one. */
 function EntryForm({ entry }: { entry?: CpdEntry }) {
@@ -37,15 +35,10 @@ function EntryForm({ entry }: { entry?: CpdEntry }) {
       goBack('/cpd');
     },
   });
-  const remove = useWrite(async (api, id: string) => {
+  async function remove(api: ApiClient, { id }: CpdEntry) {
     await api('DELETE /cpd/{id}', { params: { id } });
     toast('Entry deleted');
     goBack('/cpd');
-  });
-  async function askToRemove({ id, hours }: CpdEntry) {
-    const message = `Your totals will no longer count its ${formatHours(hours)}.`;
-    if (await confirm({ title: 'Delete this entry?', message, yes: 'Delete', isDestructive: true }))
-      remove.mutate(id);
   }
 
   const { control } = form;
@@ -75,16 +68,20 @@ function EntryForm({ entry }: { entry?: CpdEntry }) {
         />
       </Body>
       <Footer>
-        {remove.error && <Notice tone="bad" message={remove.error.message} />}
         <Submit form={form} label="Save">
           {entry && (
-            <WriteButton
+            <ActionButton
               kind="danger"
               icon="trash"
               iconOnly
               label="Delete"
-              isBusy={remove.isPending}
-              onPress={() => askToRemove(entry)}
+              question={{
+                title: 'Delete this entry?',
+                message: `Your totals will no longer count its ${formatHours(entry.hours)}.`,
+                yes: 'Delete',
+                isDestructive: true,
+              }}
+              write={(api) => remove(api, entry)}
             />
           )}
         </Submit>

@@ -1,14 +1,12 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
 import { credentialType } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import { useState } from 'react';
-import { useWrite } from '@/platform/api';
+import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { Footer } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
 import { useHolder } from './holder';
 import { InspectionSheet, RefresherSheet } from './log-sheets';
 import { isRefresherDue, statusToday } from './status';
@@ -47,28 +45,23 @@ export function CredentialActions({
 }) {
   const { id, label, ownerKind } = credential;
   const { formHref } = useHolder(ownerKind);
-  const remove = useWrite(async (api) => {
+  const message = `${label} and its scan will be deleted, and other people will stop seeing it.`;
+  async function remove(api: ApiClient) {
     await api('DELETE /credentials/{id}', { params: { id } });
     toast('Credential deleted');
     onDeleted?.();
-  });
-  async function askToRemove() {
-    const message = `${label} and its scan will be deleted, and other people will stop seeing it.`;
-    if (await confirm({ title: 'Delete this credential?', message, yes: 'Delete', isDestructive: true }))
-      remove.mutate();
   }
 
   return (
     <Footer>
-      {remove.error && <Notice tone="bad" message={remove.error.message} />}
       <Row wrap>
-        <WriteButton
+        <ActionButton
           kind="danger"
           icon="trash"
           iconOnly
           label="Delete"
-          isBusy={remove.isPending}
-          onPress={askToRemove}
+          question={{ title: 'Delete this credential?', message, yes: 'Delete', isDestructive: true }}
+          write={remove}
         />
         <Button grow icon="edit" label="Edit" href={formHref(`${id}/edit`)} />
         {!credential.isReplaced && <KeepCurrent credential={credential} />}

@@ -3,7 +3,7 @@ import type { TeamMember } from '@treejobs/domain/teams/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
-import { ActionButton } from '@/features/businesses/action-button';
+import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';

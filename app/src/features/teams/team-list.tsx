@@ -2,7 +2,7 @@ import { describePermissions } from '@treejobs/domain/businesses/permissions';
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { Invitation, Team, TeamMember } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
-import { ActionButton } from '@/features/businesses/action-button';
+import { ActionButton } from '@/ui/action-button';
 import { Avatar } from '@/ui/avatar';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row, useCardStyle } from '@/ui/layout';

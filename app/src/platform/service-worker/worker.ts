@@ -64,4 +64,5 @@ function keepRecent(path: string, cacheName: string, maxEntries: number): void {
   );
 }
 keepRecent('/photos/', PHOTO_CACHE, 200);
+keepRecent('/attachments/', PHOTO_CACHE, 200);
 keepRecent('/postcode-areas/', 'postcode-areas', 12);

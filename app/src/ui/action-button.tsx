@@ -1,10 +1,10 @@
 import type { ApiClient } from '@treejobs/domain/api/client';
 import { useWrite } from '@/platform/api';
-import type { ButtonProps } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
-import { FieldError } from '@/ui/form/field';
-import { Column } from '@/ui/layout';
-import { WriteButton } from '@/ui/write-button';
+import type { ButtonProps } from './button';
+import { confirm } from './confirm';
+import { FieldError } from './form/field';
+import { Column } from './layout';
+import { WriteButton } from './write-button';
 
 interface Props extends ButtonProps {
   /** Asked first, for a change that is hard to undo. */
