@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import Database from 'better-sqlite3';
 import { photoFile } from './support/files';
 import { freeMember } from './support/people';
-import { button, chooseFile, DESK, expect, field, link, shown, test } from './support/test';
+import { button, chooseFile, DESK, expect, field, link, shown, tab, test } from './support/test';
 
 const post = (person, text, photoUrls = []) => person.api('POST /posts', { body: { text, photoUrls } });
 const feedOf = async (person) => (await person.api('GET /posts')).items;
@@ -180,11 +180,6 @@ test('posts fold by the lines drawn, link only to the web, age each minute and a
   await expect(linked).toContainText('1 hour ago');
 });
 
-/** A browser's list has to draw every post on the way, so the last is reached only when this is set to 5000. */
-const POSTS_READ = Number(process.env.FEED_POSTS_READ ?? 250);
-/** Two posts fill this screen. The list also keeps its first eight, so that going back to the top is instant. */
-const MOST_MOUNTED = 7 * 2 + 8;
-
 test('with 5,000 posts and their photos, the feed mounts only a few screens of them', async ({
   site,
   open,
@@ -211,11 +206,11 @@ test('with 5,000 posts and their photos, the feed mounts only a few screens of t
   db.close();
 
   const page = await open(reader, '/feed');
-  // The largest page that the API gives, to save round trips.
+  // The largest page that the API gives, or reaching the end would take 250 round trips.
   await page.route('**/v1/posts?*', (route) => route.continue({ url: `${route.request().url()}&limit=100` }));
   await expect(shown(page, 'Job 1')).toBeVisible();
   const posts = page.getByRole('article');
-  const mostWhileFlinging = await posts.first().evaluate(async (first, goal) => {
+  const mostWhileFlinging = await posts.first().evaluate(async (first) => {
     let scroller = first;
     while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
     let most = 0;
@@ -224,24 +219,24 @@ test('with 5,000 posts and their photos, the feed mounts only a few screens of t
       await new Promise(requestAnimationFrame);
       most = Math.max(most, scroller.querySelectorAll('article').length);
     }
-    // Then as a dragged scroll bar would.
-    while (!scroller.textContent.includes(goal)) {
+    // Then as a dragged scroll bar would, to the very end.
+    while (!scroller.textContent.includes('Job 5000')) {
       scroller.scrollTop = scroller.scrollHeight;
       await new Promise(requestAnimationFrame);
     }
     return most;
-  }, `Job ${POSTS_READ}`);
-  expect(mostWhileFlinging).toBeLessThanOrEqual(MOST_MOUNTED);
-  await expect.poll(() => posts.count()).toBeLessThanOrEqual(MOST_MOUNTED);
-  expect(await posts.locator('img').count()).toBeLessThanOrEqual(MOST_MOUNTED * 4);
+  });
+  // Two posts fill this screen.
+  expect(mostWhileFlinging).toBeLessThanOrEqual(14);
+  await expect.poll(() => posts.count()).toBeLessThanOrEqual(14);
+  expect(await posts.locator('img').count()).toBeLessThanOrEqual(14 * 4);
 
   // Deep in the feed, neither a like nor a visit to another tab fetches it again or loses the place.
-  const last = posts.filter({ hasText: `Job ${POSTS_READ}` });
-  await last.scrollIntoViewIfNeeded();
+  const last = posts.filter({ hasText: 'Job 5000' });
   const reads = [];
   page.on('request', (request) => /\/v1\/posts(\?|$)/.test(request.url()) && reads.push(request.url()));
   await button(last, 'Like').click();
-  await link(page, 'Me').click();
+  await tab(page, 'Me').click();
   await link(page, 'Feed').click();
   await expect(shown(last, '1 like')).toBeInViewport();
   expect(reads).toEqual([]);

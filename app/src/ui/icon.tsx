@@ -6,9 +6,7 @@ import shop from 'lucide-react-native/icons/building';
 import business from 'lucide-react-native/icons/building-2';
 import calendar from 'lucide-react-native/icons/calendar';
 import camera from 'lucide-react-native/icons/camera';
-import level from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import check from 'lucide-react-native/icons/check';
-import delivered from 'lucide-react-native/icons/check-check';
 import down from 'lucide-react-native/icons/chevron-down';
 import forward from 'lucide-react-native/icons/chevron-right';
 import checkCircle from 'lucide-react-native/icons/circle-check';
@@ -21,7 +19,6 @@ import contact from 'lucide-react-native/icons/contact';
 import copy from 'lucide-react-native/icons/copy';
 import download from 'lucide-react-native/icons/download';
 import water from 'lucide-react-native/icons/droplets';
-import more from 'lucide-react-native/icons/ellipsis';
 import show from 'lucide-react-native/icons/eye';
 import hide from 'lucide-react-native/icons/eye-off';
 import document from 'lucide-react-native/icons/file-text';
@@ -100,9 +97,7 @@ const ICONS = {
   download,
   chipper,
   handOver,
-  more,
   contact,
-  delivered,
   alert,
   applications,
   back,
@@ -127,7 +122,6 @@ const ICONS = {
   jobs,
   key,
   kit,
-  level,
   list,
   locate,
   lock,

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Awaiting, type Loading, shownData } from './loaded';
 import { usePullToRefresh } from './pull-to-refresh';
+import type { VirtualListRef } from './recycling-list';
 import { space, useColours } from './theme';
-import { VirtualList, type VirtualListRef } from './virtual-list';
+import { VirtualList } from './virtual-list';
 
 const COLUMN_WIDTH = 640;
 
@@ -25,6 +26,8 @@ interface Props<Item> {
   topFor?: string;
   /** Centres the items in a column, while the whole width still scrolls. */
   isReadingWidth?: boolean;
+  /** `RecyclingList`, for thousands of rows that are never put in another order. */
+  list?: typeof VirtualList;
 }
 
 /** The one endless list: skeleton, error, empty state, pull to refresh and the next page. */
@@ -35,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   topFor,
   isReadingWidth,
+  list: List = VirtualList,
 }: Props<Item>) {
   const list = useRef<VirtualListRef>(null);
   const [width, setWidth] = useState(0);
@@ -57,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <VirtualList
+    <List
       ref={list}
       data={items}
       keyExtractor={(item) => item.id}

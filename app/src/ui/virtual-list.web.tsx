@@ -1,9 +1,16 @@
 import { FlatList, type FlatListProps } from 'react-native';
-import type { VirtualListProps } from './virtual-list';
+import type { VirtualListProps } from './recycling-list';
 
 const SCREENS_MOUNTED = 5;
+const FIRST_ROWS = 6;
 
 /** FlashList reuses rows out of order in the page, which is the order that Tab and screen readers follow. */
 export function VirtualList<Item>(list: VirtualListProps<Item>) {
-  return <FlatList windowSize={SCREENS_MOUNTED} initialNumToRender={8} {...(list as FlatListProps<Item>)} />;
+  return (
+    <FlatList
+      windowSize={SCREENS_MOUNTED}
+      initialNumToRender={FIRST_ROWS}
+      {...(list as FlatListProps<Item>)}
+    />
+  );
 }

@@ -18,9 +18,12 @@ it('limits text by the characters that a person sees', () => {
   expect(refusal(field(' \t'))).toBe('Enter a name.');
 });
 
-it.each(['a\0', 'a\ud83c'])('refuses %j, which a database would not keep', (typed) => {
-  expect(refusal(text({ max: 9 })(typed))).toContain('unreadable character');
-});
+it.each(['a\0', 'a\ud83c', 'a\u001b[2J'])(
+  'refuses %j, which a database would not keep or a terminal would obey',
+  (typed) => {
+    expect(refusal(text({ max: 9 })(typed))).toContain('unreadable character');
+  },
+);
 
 it('turns a blank into null, and passes on the reason for anything else', () => {
   const fields = type({ expiresOn: orBlank(day) });

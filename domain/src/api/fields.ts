@@ -7,7 +7,8 @@ import { idsOf, type Labels } from '../text/labels';
 
 /** Stops one "character" from being a megabyte of combining marks. The longest emoji takes 15. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
-const UNSTORABLE = /[\p{Cs}\0]/u;
+/** Half a surrogate pair, or a control character other than a tab or a new line. */
+const UNSTORABLE = /\p{Cs}|[^\P{Cc}\t\n]/u;
 
 interface TextRules {
   max: number;
@@ -20,7 +21,7 @@ export function text({ max, required, multiline = false }: TextRules) {
   return type('string')
     .describe(`text of up to ${max} characters`)
     .pipe((typed, ctx) => {
-      const tidy = (multiline ? typed.replace(/\r\n?/g, '\n') : typed.replace(/\s+/g, ' ')).trim();
+      const tidy = (multiline ? typed.replace(/\r\n?|[\v\f]/g, '\n') : typed.replace(/\s+/g, ' ')).trim();
       if (required && tidy === '') return ctx.error({ message: required });
       if (UNSTORABLE.test(tidy))
         return ctx.error({ message: 'Remove the unreadable character from this text.' });

@@ -3,6 +3,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
+import { RecyclingList } from '@/ui/recycling-list';
 import { Screen, useHeaderButtonKind } from '@/ui/screen';
 import { PostCard } from './post-card';
 import { useFeed } from './queries';
@@ -34,6 +35,7 @@ export function FeedScreen() {
   return (
     <Screen title="Feed" action={action}>
       <PagedList
+        list={RecyclingList}
         isReadingWidth
         query={query}
         topFor={topFor}
