@@ -13,8 +13,8 @@ import { readLocalMail } from '../platform/mail/local-mailbox';
 import { startServer } from '../server';
 import { startExpoMock } from './expo-mock';
 
-/** Expo's SDK reads its address once, so every server in a process shares one mock. */
-const sharedExpo = startExpoMock();
+/** Expo's SDK reads its address once, so every test in a process shares one mock. */
+export const sharedExpo = startExpoMock();
 
 /** A Thursday in British Summer Time. */
 export const TEST_START = Date.parse('2027-07-01T09:00:00Z');

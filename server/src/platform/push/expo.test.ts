@@ -1,13 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { newPushToken, startExpoMock } from '../../testing/expo-mock';
+import { newPushToken } from '../../testing/expo-mock';
+import { sharedExpo } from '../../testing/test-server';
 import { expoPusher, pacer } from './expo';
 import { PUSH_TIMEOUT_MS } from './push';
 
 const PUSH = { id: '1', topic: 'team', title: 'Hello', body: 'There', href: '/business' };
 
 test('calls that Expo never answers are given up, and hold up no later push', async () => {
-  const mock = await startExpoMock();
+  const mock = await sharedExpo;
   const expo = expoPusher({ expoPushUrl: mock.url });
   const [silent, working] = [newPushToken(), newPushToken()];
   mock.fail(silent, { status: null });
@@ -15,7 +16,7 @@ test('calls that Expo never answers are given up, and hold up no later push', as
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => {
     vi.useRealTimers();
-    for (const response of mock.unanswered) response.destroy();
+    for (const response of mock.unanswered.splice(0)) response.destroy();
   });
 
   // One more than the SDK lets through at once by default.
