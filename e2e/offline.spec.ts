@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { PDF_FILE, photoFile } from './support/files';
 import { freeMember, inDays, owner, PASSWORD, type Person, postJob, subscriber } from './support/people';
 import { startRelay } from './support/relay';
-import { test as base, button, expect, field, link, shown, signIn, signOut } from './support/test';
+import { test as base, button, expect, field, link, shown, signIn, signOut, tab } from './support/test';
 
 const test = base.extend<{ relay: Awaited<ReturnType<typeof startRelay>> }>({
   async relay({ site }, use) {
