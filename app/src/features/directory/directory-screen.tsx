@@ -38,7 +38,6 @@ export function DirectoryScreen() {
   const [filters, setFilters] = usePreference(`directory-filters/${side}`, NO_FILTERS);
   const { accountType, isListed } = useMe();
   const kind = useHeaderButtonKind();
-  const { maxMiles } = filters;
   const screen = {
     title: 'Directory',
     parent: '/me',
@@ -46,11 +45,11 @@ export function DirectoryScreen() {
       <Segmented label="Find" options={SIDES} value={side} onChange={(show) => router.setParams({ show })} />
     ),
     filtering: {
-      maxMiles,
+      filters,
+      none: NO_FILTERS,
+      onChange: setFilters,
       query: toQuery(filters),
       count: countFilters(filters),
-      travel: (miles: number) => setFilters({ ...filters, maxMiles: miles }),
-      clear: () => setFilters({ ...NO_FILTERS, maxMiles }),
       renderSheet: (close: () => void) => (
         <DirectoryFilterSheet side={side} filters={filters} onApply={setFilters} onClose={close} />
       ),

@@ -22,18 +22,17 @@ export function JobsScreen() {
   const mayPost = useMe().business?.permissions.postJobs;
   const href = useGatedHref('postJobs', '/my-jobs/new');
   const [filters, setFilters] = usePreference('job-filters', NO_FILTERS);
-  const { maxMiles } = filters;
   return (
     <NearbyScreen
       title="Jobs"
       subject={JOBS}
       create={mayPost ? { short: 'Post', label: 'Post a job', href } : undefined}
       filtering={{
-        maxMiles,
+        filters,
+        none: NO_FILTERS,
+        onChange: setFilters,
         query: toQuery(filters),
         count: countFilters(filters),
-        travel: (miles) => setFilters({ ...filters, maxMiles: miles }),
-        clear: () => setFilters({ ...NO_FILTERS, maxMiles }),
         renderSheet: (close) => <JobFilterSheet filters={filters} onApply={setFilters} onClose={close} />,
       }}
     />

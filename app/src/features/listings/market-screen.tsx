@@ -28,7 +28,6 @@ const LISTINGS: Subject<'GET /listings'> = {
 function KitSearch({ switcher }: { switcher: ReactNode }) {
   const href = useGatedHref('sellKit', '/listings/new');
   const [filters, setFilters] = usePreference('kit-filters', NO_FILTERS);
-  const { maxMiles } = filters;
   const kind = useHeaderButtonKind();
   const isWide = useIsWide();
   return (
@@ -39,11 +38,11 @@ function KitSearch({ switcher }: { switcher: ReactNode }) {
       action={<Button kind={kind} label={isWide ? 'My listings' : 'Mine'} href="/listings/mine" />}
       create={{ short: 'List kit', label: 'List kit', href }}
       filtering={{
-        maxMiles,
+        filters,
+        none: NO_FILTERS,
+        onChange: setFilters,
         query: toQuery(filters),
         count: countFilters(filters),
-        travel: (miles) => setFilters({ ...filters, maxMiles: miles }),
-        clear: () => setFilters({ ...NO_FILTERS, maxMiles }),
         renderSheet: (close) => <KitFilterSheet filters={filters} onApply={setFilters} onClose={close} />,
       }}
     />

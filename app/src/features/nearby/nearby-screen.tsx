@@ -21,13 +21,14 @@ import { ResultsMap } from './results-map';
 import type { Search, Subject } from './subject';
 import { useOrigin } from './use-origin';
 
-export interface Filtering {
-  maxMiles: number;
-  /** The other filters, as the list route takes them. */
+interface Filtering<Filters> {
+  filters: Filters;
+  /** What clearing goes back to, apart from the distance, which is kept. */
+  none: Filters;
+  onChange(filters: Filters): void;
+  /** The filters but the distance, as the list route takes them. */
   query: object;
   count: number;
-  travel(maxMiles: number): void;
-  clear(): void;
   renderSheet(close: () => void): ReactElement;
 }
 
@@ -55,11 +56,11 @@ function Results<Key extends ListKey>({ subject, search, header, empty }: Result
   );
 }
 
-interface Props<Key extends ListKey> {
+interface Props<Key extends ListKey, Filters> {
   title: string;
   parent?: string;
   subject: Subject<Key>;
-  filtering: Filtering;
+  filtering: Filtering<Filters>;
   /** Adding one of these, for those who may. */
   create?: { short: string; label: string; href: string };
   /** More buttons beside the title. */
@@ -71,7 +72,7 @@ interface Props<Key extends ListKey> {
 }
 
 /** The one search by distance: text, filters, order, an endless list and a map. */
-export function NearbyScreen<Key extends ListKey>({
+export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: number }>({
   title,
   parent,
   subject,
@@ -80,7 +81,7 @@ export function NearbyScreen<Key extends ListKey>({
   action,
   switcher,
   top,
-}: Props<Key>) {
+}: Props<Key, Filters>) {
   const origin = useOrigin();
   const isWide = useIsWide();
   const kind = useHeaderButtonKind();
@@ -89,7 +90,8 @@ export function NearbyScreen<Key extends ListKey>({
   const [isFiltering, setFiltering] = useState(false);
   const [typed, setTyped] = useState('');
 
-  const { maxMiles, count } = filtering;
+  const { filters, count, onChange } = filtering;
+  const { maxMiles } = filters;
   const search = { ...filtering.query, ...origin.point, maxMiles, q: useDebounced(typed.trim()) };
   const isMap = view === 'map';
 
@@ -151,14 +153,14 @@ export function NearbyScreen<Key extends ListKey>({
 
   function clearSearch() {
     setTyped('');
-    filtering.clear();
+    onChange({ ...filtering.none, maxMiles });
   }
   const empty = (
     <NothingNearby
       subject={subject}
       origin={origin}
       maxMiles={maxMiles}
-      onTravel={filtering.travel}
+      onTravel={(miles) => onChange({ ...filters, maxMiles: miles })}
       onClear={search.q || count > 0 ? clearSearch : undefined}
     >
       {create && <Button kind="primary" label={create.label} href={create.href} />}

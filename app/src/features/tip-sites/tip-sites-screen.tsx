@@ -54,18 +54,18 @@ function SiteFilterSheet({ filters: applied, onApply, onClose }: SheetProps) {
 
 export function TipSiteSearch(screen: { title: string; parent?: string; switcher?: ReactNode }) {
   const [filters, setFilters] = usePreference('tip-site-filters', NO_FILTERS);
-  const { maxMiles, accepts } = filters;
+  const { accepts } = filters;
   return (
     <NearbyScreen
       {...screen}
       subject={TIP_SITES}
       create={{ short: 'Add', label: 'Add a tip site', href: '/tip-sites/new' }}
       filtering={{
-        maxMiles,
+        filters,
+        none: NO_FILTERS,
+        onChange: setFilters,
         query: { accepts: accepts.join() },
         count: accepts.length,
-        travel: (miles) => setFilters({ accepts, maxMiles: miles }),
-        clear: () => setFilters({ ...NO_FILTERS, maxMiles }),
         renderSheet: (close) => <SiteFilterSheet filters={filters} onApply={setFilters} onClose={close} />,
       }}
     />
