@@ -2,19 +2,25 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { createGate } from './features/access/gate';
 import { accountHandlers } from './features/accounts/routes';
+import { adminHandlers } from './features/admin/routes';
 import { applicationRelations } from './features/applications/relations';
 import { applicationHandlers } from './features/applications/routes';
+import { auditHandlers } from './features/audits/routes';
 import { mountCardPage } from './features/businesses/card-page';
 import { businessRelations } from './features/businesses/relations';
 import { businessHandlers } from './features/businesses/routes';
+import { calendarHandlers } from './features/calendar/routes';
 import { connectionRelations } from './features/connections/relations';
 import { connectionHandlers } from './features/connections/routes';
 import { cpdRelations } from './features/cpd/relations';
 import { cpdHandlers } from './features/cpd/routes';
 import { credentialRelations } from './features/credentials/relations';
 import { credentialHandlers } from './features/credentials/routes';
+import { crewRelations } from './features/crew/relations';
+import { crewHandlers } from './features/crew/routes';
 import { directoryHandlers } from './features/directory/routes';
 import { entitlementHandlers } from './features/entitlements/routes';
+import { importHandlers } from './features/imports/routes';
 import { jobRelations } from './features/jobs/relations';
 import { jobHandlers } from './features/jobs/routes';
 import { listingRelations } from './features/listings/relations';
@@ -23,12 +29,25 @@ import { mediaRelations } from './features/media/relations';
 import { mediaHandlers } from './features/media/routes';
 import { messageRelations } from './features/messages/relations';
 import { messageHandlers } from './features/messages/routes';
+import { moderationRelations } from './features/moderation/relations';
+import { moderationHandlers } from './features/moderation/routes';
 import { notificationHandlers } from './features/notifications/routes';
+import { packRelations } from './features/packs/relations';
+import { packHandlers } from './features/packs/routes';
+import { paymentHandlers } from './features/payments/routes';
+import { mountWebhooks } from './features/payments/webhooks';
 import { postcodeHandlers } from './features/postcodes/routes';
 import { postRelations } from './features/posts/relations';
 import { postHandlers } from './features/posts/routes';
+import { privacyRelations } from './features/privacy/relations';
+import { privacyHandlers } from './features/privacy/routes';
 import { ratingHandlers } from './features/ratings/routes';
+import { savedSearchRelations } from './features/saved-searches/relations';
+import { savedSearchHandlers } from './features/saved-searches/routes';
+import { mountAppLinks } from './features/site/app-links';
 import { siteHandlers } from './features/site/routes';
+import { staffingRelations } from './features/staffing/relations';
+import { staffingHandlers } from './features/staffing/routes';
 import { teamRelations } from './features/teams/relations';
 import { teamHandlers } from './features/teams/routes';
 import { tipSiteHandlers } from './features/tip-sites/routes';
@@ -40,6 +59,8 @@ import type { Services } from './services';
 export async function mountApi(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(multipart);
   mountCardPage(app, services);
+  mountAppLinks(app, services);
+  await mountWebhooks(app, services);
   mountContract(app, {
     isProduction: isProduction(services.config),
     gate: createGate(services, {
@@ -54,6 +75,12 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...listingRelations(services),
       ...messageRelations(services),
       ...postRelations(services),
+      ...moderationRelations(services),
+      ...privacyRelations(services),
+      ...savedSearchRelations(services),
+      ...staffingRelations(services),
+      ...crewRelations(services),
+      ...packRelations(services),
     }),
     handlers: {
       ...siteHandlers(services),
@@ -75,6 +102,17 @@ export async function mountApi(app: FastifyInstance, services: Services): Promis
       ...messageHandlers(services),
       ...tipSiteHandlers(services),
       ...postHandlers(services),
+      ...paymentHandlers(services),
+      ...moderationHandlers(services),
+      ...adminHandlers(services),
+      ...privacyHandlers(services),
+      ...savedSearchHandlers(services),
+      ...calendarHandlers(services),
+      ...staffingHandlers(services),
+      ...crewHandlers(services),
+      ...auditHandlers(services),
+      ...packHandlers(services),
+      ...importHandlers(services),
     },
   });
 }

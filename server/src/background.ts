@@ -1,9 +1,17 @@
 import { sweepAccounts } from './features/accounts/sweep';
+import { reviewBookings } from './features/crew/review-bookings';
+import { crewTasks } from './features/crew/tasks';
+import { sweepUploads } from './features/media/sweep';
 import { notificationMailTask } from './features/notifications/email';
 import { sweepInbox } from './features/notifications/inbox';
 import { pushTasks } from './features/notifications/push-tasks';
+import { reconcileSubscriptions } from './features/payments/reconcile';
+import { paymentTasks } from './features/payments/tasks';
+import { privacyTasks } from './features/privacy/tasks';
 import { offerDueRatings } from './features/ratings/offer';
 import { sendDueReminders } from './features/reminders/send';
+import { sendDigests } from './features/saved-searches/digest';
+import { savedSearchTasks } from './features/saved-searches/tasks';
 import { HOUR_MS, MINUTE_MS } from './platform/clock';
 import { mailSender, mailTasks } from './platform/mail/tasks';
 import { type DailyJob, queueDailyJobs } from './platform/tasks/daily';
@@ -17,6 +25,10 @@ const DAILY: Record<DailyJob, (services: Services) => Promise<void>> = {
   reminders: sendDueReminders,
   ratings: offerDueRatings,
   inboxSweep: sweepInbox,
+  subscriptions: reconcileSubscriptions,
+  jobDigests: sendDigests,
+  bookings: reviewBookings,
+  uploadSweep: sweepUploads,
 };
 
 /** The work that no request waits for. */
@@ -26,6 +38,10 @@ export async function startBackground(services: Services, print: (text: string) 
     ...mailTasks(services, sendMail),
     ...notificationMailTask(services, sendMail),
     ...pushTasks(services),
+    ...paymentTasks(services),
+    ...savedSearchTasks(services),
+    ...crewTasks(services),
+    ...privacyTasks(services),
     daily: ({ job }) => DAILY[job](services),
   });
   const report = (what: string) => (err: unknown) => services.log.error({ err }, what);

@@ -1,13 +1,18 @@
 import back from 'lucide-react-native/icons/arrow-left';
 import handOver from 'lucide-react-native/icons/arrow-right-left';
 import axe from 'lucide-react-native/icons/axe';
+import block from 'lucide-react-native/icons/ban';
 import bell from 'lucide-react-native/icons/bell';
+import bookmark from 'lucide-react-native/icons/bookmark';
 import shop from 'lucide-react-native/icons/building';
 import business from 'lucide-react-native/icons/building-2';
 import calendar from 'lucide-react-native/icons/calendar';
+import free from 'lucide-react-native/icons/calendar-check';
+import busy from 'lucide-react-native/icons/calendar-x';
 import camera from 'lucide-react-native/icons/camera';
 import check from 'lucide-react-native/icons/check';
 import down from 'lucide-react-native/icons/chevron-down';
+import previous from 'lucide-react-native/icons/chevron-left';
 import forward from 'lucide-react-native/icons/chevron-right';
 import checkCircle from 'lucide-react-native/icons/circle-check';
 import me from 'lucide-react-native/icons/circle-user-round';
@@ -17,15 +22,20 @@ import posts from 'lucide-react-native/icons/clipboard-list';
 import clock from 'lucide-react-native/icons/clock';
 import contact from 'lucide-react-native/icons/contact';
 import copy from 'lucide-react-native/icons/copy';
+import card from 'lucide-react-native/icons/credit-card';
 import download from 'lucide-react-native/icons/download';
 import water from 'lucide-react-native/icons/droplets';
+import more from 'lucide-react-native/icons/ellipsis';
 import show from 'lucide-react-native/icons/eye';
 import hide from 'lucide-react-native/icons/eye-off';
 import document from 'lucide-react-native/icons/file-text';
+import flag from 'lucide-react-native/icons/flag';
+import pack from 'lucide-react-native/icons/folder-check';
 import globe from 'lucide-react-native/icons/globe';
 import learn from 'lucide-react-native/icons/graduation-cap';
 import site from 'lucide-react-native/icons/hard-hat';
 import heart from 'lucide-react-native/icons/heart';
+import history from 'lucide-react-native/icons/history';
 import home from 'lucide-react-native/icons/house';
 import ticket from 'lucide-react-native/icons/id-card';
 import photo from 'lucide-react-native/icons/image';
@@ -43,6 +53,7 @@ import map from 'lucide-react-native/icons/map';
 import pin from 'lucide-react-native/icons/map-pin';
 import messages from 'lucide-react-native/icons/message-circle';
 import minus from 'lucide-react-native/icons/minus';
+import devices from 'lucide-react-native/icons/monitor-smartphone';
 import directions from 'lucide-react-native/icons/navigation';
 import feed from 'lucide-react-native/icons/newspaper';
 import scan from 'lucide-react-native/icons/paperclip';
@@ -57,10 +68,12 @@ import applications from 'lucide-react-native/icons/send';
 import send from 'lucide-react-native/icons/send-horizontal';
 import share from 'lucide-react-native/icons/share-2';
 import shield from 'lucide-react-native/icons/shield-check';
+import admin from 'lucide-react-native/icons/shield-user';
 import filter from 'lucide-react-native/icons/sliders-horizontal';
 import plan from 'lucide-react-native/icons/sparkles';
 import star from 'lucide-react-native/icons/star';
 import market from 'lucide-react-native/icons/store';
+import table from 'lucide-react-native/icons/table-2';
 import chipper from 'lucide-react-native/icons/tractor';
 import road from 'lucide-react-native/icons/traffic-cone';
 import rail from 'lucide-react-native/icons/train-track';
@@ -70,6 +83,8 @@ import jobs from 'lucide-react-native/icons/trees';
 import alert from 'lucide-react-native/icons/triangle-alert';
 import tip from 'lucide-react-native/icons/truck';
 import undo from 'lucide-react-native/icons/undo-2';
+import upload from 'lucide-react-native/icons/upload';
+import checked from 'lucide-react-native/icons/user-check';
 import connect from 'lucide-react-native/icons/user-plus';
 import people from 'lucide-react-native/icons/users';
 import power from 'lucide-react-native/icons/utility-pole';
@@ -158,6 +173,21 @@ const ICONS = {
   site,
   leaf,
   survey,
+  more,
+  flag,
+  block,
+  upload,
+  table,
+  bookmark,
+  pack,
+  devices,
+  admin,
+  card,
+  history,
+  free,
+  busy,
+  previous,
+  checked,
 };
 export type IconName = keyof typeof ICONS;
 

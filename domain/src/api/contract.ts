@@ -1,20 +1,31 @@
 import { accountContract } from '../accounts/contract';
+import { adminContract } from '../admin/contract';
 import { applicationContract } from '../applications/contract';
+import { auditContract } from '../audits/contract';
 import { businessContract } from '../businesses/contract';
+import { calendarContract } from '../calendar/contract';
 import { connectionContract } from '../connections/contract';
 import { cpdContract } from '../cpd/contract';
 import { credentialContract } from '../credentials/contract';
+import { crewContract } from '../crew/contract';
 import { directoryContract } from '../directory/contract';
 import { entitlementContract } from '../entitlements/contract';
+import { importContract } from '../imports/contract';
 import { jobContract } from '../jobs/contract';
 import { listingContract } from '../listings/contract';
 import { mediaContract } from '../media/contract';
 import { messageContract } from '../messages/contract';
+import { moderationContract } from '../moderation/contract';
 import { notificationContract } from '../notifications/contract';
+import { packContract } from '../packs/contract';
+import { paymentContract } from '../payments/contract';
 import { postcodeContract } from '../postcodes/contract';
 import { postContract } from '../posts/contract';
+import { privacyContract } from '../privacy/contract';
 import { ratingContract } from '../ratings/contract';
+import { savedSearchContract } from '../saved-searches/contract';
 import { siteContract } from '../site/contract';
+import { staffingContract } from '../staffing/contract';
 import { teamContract } from '../teams/contract';
 import { tipSiteContract } from '../tip-sites/contract';
 
@@ -39,6 +50,17 @@ export const contract = {
   ...messageContract,
   ...tipSiteContract,
   ...postContract,
+  ...paymentContract,
+  ...moderationContract,
+  ...adminContract,
+  ...privacyContract,
+  ...savedSearchContract,
+  ...calendarContract,
+  ...staffingContract,
+  ...crewContract,
+  ...auditContract,
+  ...packContract,
+  ...importContract,
 };
 
 export type Contract = typeof contract;

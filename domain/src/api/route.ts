@@ -3,10 +3,16 @@ import type { Permission } from '../businesses/permissions';
 import type { ConnectionRelation } from '../connections/contract';
 import type { CpdRelation } from '../cpd/contract';
 import type { TeamCredentialRelation } from '../credentials/contract';
+import type { CrewRelation } from '../crew/contract';
 import type { Feature } from '../entitlements/tiers';
 import type { ListingRelation } from '../listings/contract';
 import type { MessageRelation } from '../messages/contract';
+import type { ModerationRelation } from '../moderation/contract';
+import type { PackRelation } from '../packs/contract';
 import type { PostRelation } from '../posts/contract';
+import type { PrivacyRelation } from '../privacy/contract';
+import type { SavedSearchRelation } from '../saved-searches/contract';
+import type { StaffingRelation } from '../staffing/contract';
 import type { TeamRelation } from '../teams/contract';
 
 /** How the caller stands to the record that a route's `{id}` names. */
@@ -27,7 +33,13 @@ export type Relation =
   | ConnectionRelation
   | ListingRelation
   | MessageRelation
-  | PostRelation;
+  | PostRelation
+  | ModerationRelation
+  | PrivacyRelation
+  | SavedSearchRelation
+  | StaffingRelation
+  | CrewRelation
+  | PackRelation;
 
 /** One way for a signed-in person to be let through. Every part that is given must hold. */
 export interface AccessRule {

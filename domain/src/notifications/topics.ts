@@ -2,6 +2,10 @@
 export const TOPICS = {
   applicationStatus: 'Your applications',
   applicants: 'Applicants',
+  jobInvitations: 'Invitations to jobs',
+  jobAlerts: 'Saved searches',
+  crew: 'Your crew',
+  account: 'Your account and plan',
   messages: 'Messages',
   reminders: 'Expiry reminders',
   team: 'Your team',

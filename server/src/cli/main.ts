@@ -1,7 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { adminCommand } from './admin';
+import { backupCommand } from './backup';
 import { demoCommand } from './demo';
 import { postcodesCommand } from './postcodes';
+import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
 import { tipSitesCommand } from './tip-sites';
 
@@ -10,7 +13,10 @@ const program = new Command('treejobs')
   .addCommand(serveCommand())
   .addCommand(demoCommand())
   .addCommand(postcodesCommand())
-  .addCommand(tipSitesCommand());
+  .addCommand(tipSitesCommand())
+  .addCommand(adminCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand());
 
 try {
   await program.parseAsync();

@@ -2,7 +2,8 @@ import { hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Config, MIN_KEY_LENGTH } from './config';
+import type { Config } from './config';
+import { MIN_KEY_LENGTH } from './setting-formats';
 
 /** One key for each use, all derived from the signing key. */
 export type Keys = Record<'sessions' | 'digests' | 'sealedMail' | 'webPush', Uint8Array<ArrayBuffer>>;

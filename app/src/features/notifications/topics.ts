@@ -4,6 +4,10 @@ import type { IconName } from '@/ui/icon';
 export const TOPIC_DETAILS: Record<Topic, { icon: IconName; covers: string }> = {
   applicationStatus: { icon: 'applications', covers: 'Shortlisted, accepted, or a job has changed' },
   applicants: { icon: 'posts', covers: 'Someone applies to your jobs, or pulls out' },
+  jobInvitations: { icon: 'site', covers: 'A hirer invites you to a job' },
+  jobAlerts: { icon: 'bookmark', covers: 'New jobs that match a search you saved' },
+  crew: { icon: 'table', covers: "Regulars, and changes to a booked worker's tickets" },
+  account: { icon: 'card', covers: 'Payments, reports and anything taken down' },
   messages: { icon: 'messages', covers: 'New chat messages' },
   reminders: { icon: 'clock', covers: '30 and 7 days before an expiry or LOLER date' },
   team: { icon: 'people', covers: 'Invitations and changes to the team' },

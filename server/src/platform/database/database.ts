@@ -5,16 +5,25 @@ import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { AccountTables } from './tables/accounts';
+import type { CalendarTables } from './tables/calendar';
 import type { ConnectionTables } from './tables/connections';
 import type { CpdTables } from './tables/cpd';
 import type { CredentialTables } from './tables/credentials';
+import type { CrewTables } from './tables/crew';
 import type { DirectoryTables } from './tables/directory';
+import type { InstanceTables } from './tables/instances';
 import type { JobTables } from './tables/jobs';
 import type { ListingTables } from './tables/listings';
 import type { MessageTables } from './tables/messages';
+import type { ModerationTables } from './tables/moderation';
 import type { NotificationTables } from './tables/notifications';
+import type { PackTables } from './tables/packs';
+import type { PaymentTables } from './tables/payments';
 import type { PostTables } from './tables/posts';
+import type { PrivacyTables } from './tables/privacy';
 import type { RatingTables } from './tables/ratings';
+import type { SavedSearchTables } from './tables/saved-searches';
+import type { StaffingTables } from './tables/staffing';
 import type { TaskTables } from './tables/tasks';
 import type { TeamTables } from './tables/teams';
 import type { TipSiteTables } from './tables/tip-sites';
@@ -33,7 +42,16 @@ export interface Tables
     ListingTables,
     MessageTables,
     TipSiteTables,
-    PostTables {}
+    PostTables,
+    PaymentTables,
+    ModerationTables,
+    PrivacyTables,
+    SavedSearchTables,
+    CalendarTables,
+    StaffingTables,
+    CrewTables,
+    PackTables,
+    InstanceTables {}
 
 /**
  * The database or a transaction on it. Inside a transaction use only its handle: SQLite has one

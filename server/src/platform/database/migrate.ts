@@ -13,6 +13,15 @@ import * as listings from './migrations/0011-listings';
 import * as messages from './migrations/0012-messages';
 import * as tipSites from './migrations/0013-tip-sites';
 import * as posts from './migrations/0014-posts';
+import * as payments from './migrations/0015-payments';
+import * as moderation from './migrations/0016-moderation';
+import * as privacy from './migrations/0017-privacy';
+import * as savedSearches from './migrations/0018-saved-searches';
+import * as calendar from './migrations/0019-calendar';
+import * as staffing from './migrations/0020-staffing';
+import * as crew from './migrations/0021-crew';
+import * as packs from './migrations/0022-packs';
+import * as instances from './migrations/0023-instances';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -30,6 +39,15 @@ const MIGRATIONS = {
   '0012-messages': messages,
   '0013-tip-sites': tipSites,
   '0014-posts': posts,
+  '0015-payments': payments,
+  '0016-moderation': moderation,
+  '0017-privacy': privacy,
+  '0018-saved-searches': savedSearches,
+  '0019-calendar': calendar,
+  '0020-staffing': staffing,
+  '0021-crew': crew,
+  '0022-packs': packs,
+  '0023-instances': instances,
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {

@@ -2,7 +2,15 @@ import type { Services } from '../../services';
 import { inTransaction } from '../database/transaction';
 import { enqueue } from './queue';
 
-const DAILY_JOBS = ['reminders', 'ratings', 'inboxSweep'] as const;
+const DAILY_JOBS = [
+  'reminders',
+  'ratings',
+  'inboxSweep',
+  'subscriptions',
+  'jobDigests',
+  'bookings',
+  'uploadSweep',
+] as const;
 export type DailyJob = (typeof DAILY_JOBS)[number];
 
 /** In Britain. Late enough for a push not to wake anyone. */

@@ -1,0 +1,4 @@
+// UNWRITTEN
+import type { Routes } from '../api/route';
+
+export const calendarContract = {} as const satisfies Routes;

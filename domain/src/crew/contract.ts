@@ -1,0 +1,6 @@
+// UNWRITTEN
+import type { Routes } from '../api/route';
+
+export type CrewRelation = never;
+
+export const crewContract = {} as const satisfies Routes;

@@ -1,0 +1,4 @@
+// UNWRITTEN
+import type { Routes } from '../api/route';
+
+export const importContract = {} as const satisfies Routes;

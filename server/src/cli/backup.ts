@@ -1,0 +1,4 @@
+// UNWRITTEN
+import { Command } from 'commander';
+
+export const backupCommand = () => new Command('backup');

@@ -1,0 +1,4 @@
+// UNWRITTEN
+import type { Services } from '../../services';
+
+export async function sweepUploads(_services: Services): Promise<void> {}

@@ -1,0 +1,8 @@
+// UNWRITTEN
+import type { Services } from '../../services';
+
+export type PrivacyTasks = Record<never, never>;
+
+export function privacyTasks(_services: Services) {
+  return {};
+}

@@ -1,0 +1,6 @@
+// UNWRITTEN
+import type { ReadSetting } from '../../platform/setting-formats';
+
+export function readOperator(_setting: ReadSetting) {
+  return {};
+}

@@ -1,0 +1,6 @@
+// UNWRITTEN
+import type { ReadSetting } from '../../platform/setting-formats';
+
+export function readPhoneApps(_setting: ReadSetting) {
+  return {};
+}

@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type CalendarTables = Record<never, never>;

@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type CrewTables = Record<never, never>;

@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type InstanceTables = Record<never, never>;

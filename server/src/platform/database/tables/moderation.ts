@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type ModerationTables = Record<never, never>;

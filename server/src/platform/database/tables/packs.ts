@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type PackTables = Record<never, never>;

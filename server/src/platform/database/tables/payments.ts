@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type PaymentTables = Record<never, never>;

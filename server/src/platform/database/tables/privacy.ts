@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type PrivacyTables = Record<never, never>;

@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type SavedSearchTables = Record<never, never>;

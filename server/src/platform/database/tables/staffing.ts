@@ -1,0 +1,2 @@
+// UNWRITTEN
+export type StaffingTables = Record<never, never>;
