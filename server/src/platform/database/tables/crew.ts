@@ -1,2 +1,66 @@
-// UNWRITTEN
-export type CrewTables = Record<never, never>;
+import type { RequirementState } from '@treejobs/domain/credentials/kinds';
+import type { Sharing } from '@treejobs/domain/crew/rules';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { Flag, Instant } from '../columns';
+
+export interface CrewTables {
+  regulars: { id: string; businessId: string; userId: string; sharing: Sharing; createdAt: Instant };
+  credentialChecks: {
+    id: string;
+    credentialId: string;
+    businessId: string;
+    checkedBy: string | null;
+    createdAt: Instant;
+  };
+  /** A job as its audit names it, from the first acceptance on. */
+  audits: {
+    id: string;
+    jobId: string;
+    businessName: string;
+    title: string;
+    postcode: string;
+    startDate: CalendarDay;
+    endDate: CalendarDay | null;
+  };
+  /** One booking. It outlives the worker's account. */
+  auditEntries: {
+    id: string;
+    jobId: string;
+    applicationId: string | null;
+    workerId: string | null;
+    acceptedAt: Instant;
+    hasAcceptanceRecord: Flag;
+    /** The job's start, or the day of acceptance if that came later. */
+    firstDay: CalendarDay;
+    firstDayRecord: 'due' | 'taken' | 'none';
+    cancelledAt: Instant | null;
+  };
+  /** One requirement as it stood at one moment. */
+  auditRecords: {
+    id: string;
+    entryId: string;
+    moment: 'acceptance' | 'firstDay';
+    day: CalendarDay;
+    position: number;
+    type: string;
+    label: string;
+    state: RequirementState;
+    /** The credential's own name, where it covers the requirement without being it. */
+    heldAs: string | null;
+    expiresOn: CalendarDay | null;
+    minSumPence: number | null;
+    sumInsuredPence: number | null;
+    credentialId: string | null;
+    revision: number | null;
+    /** Set when it was made good in the course of the first day. */
+    updatedAt: Instant | null;
+    checkedBy: string | null;
+    checkedAt: Instant | null;
+    checkUndoneAt: Instant | null;
+  };
+  /** These two hold all in an audit that identifies a person, so it goes when their account does. */
+  auditNames: { entryId: string; userId: string; name: string };
+  auditReferences: { recordId: string; userId: string; reference: string };
+  /** What the hirer has been told about a booking. */
+  bookingAlerts: { entryId: string; key: string };
+}

@@ -1,0 +1,10 @@
+export const MAX_REGULARS = 500;
+
+/** Whether a regular's tickets are on the business's crew matrix, which is for the regular to say. */
+export const SHARING_STATES = {
+  unasked: 'Not asked to share',
+  asked: 'Asked to share',
+  sharing: 'Shares tickets',
+  declined: 'Not sharing',
+} as const;
+export type Sharing = keyof typeof SHARING_STATES;
