@@ -12,6 +12,8 @@ export type NotifyNeeds = Pick<Services, 'db' | 'clock' | 'live'>;
 export interface Notice extends Omit<Push, 'id'> {
   /** Nobody is told twice under one key, for as long as the inbox keeps the first. */
   key?: string;
+  /** The person or business that it names. It leaves the inbox when they do. */
+  aboutId?: string;
 }
 
 /** Keeps each statement well under either database's limit on parameters. */

@@ -36,5 +36,7 @@ export function sqliteDialect(file: string): Dialect {
   // With the default, a power cut can lose a write that was already acknowledged.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Otherwise a deleted row stays readable in the file until its space is next used.
+  sqlite.pragma('secure_delete = ON');
   return new TransactionalDialect({ database: withStatementCache(sqlite) });
 }

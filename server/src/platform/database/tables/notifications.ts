@@ -13,6 +13,8 @@ export interface NotificationTables {
     href: string;
     /** One person is never told twice under the same key. */
     key: string | null;
+    /** The person or business that it names. */
+    aboutId: string | null;
     /** Set while an email is held back for a push, in case the devices turn out to be gone. */
     isEmailHeld: Flag;
     readAt: Instant | null;
