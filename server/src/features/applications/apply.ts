@@ -38,6 +38,7 @@ export function apply(
     if (!mayApply((await findApplication(db, jobId, applicantId))?.status)) {
       throw new Refusal('already_applied', 'You have already applied for this job.');
     }
+    if (job.isFull) throw new Refusal('conflict', 'Every place on this job has been filled.');
     if (!(await isListed(inside, jobId))) {
       throw new Refusal('conflict', 'This job is no longer taking applications.');
     }

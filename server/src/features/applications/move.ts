@@ -6,8 +6,8 @@ import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { lockJob } from '../jobs/lock';
 import { allowedMove } from './allowed-move';
-import { countApplicants } from './counts';
 import { announce } from './notices';
+import { checkPlaceIsFree, settlePlaces } from './places';
 import { toApplication } from './records';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
@@ -29,13 +29,6 @@ function save({ db, clock }: Needs, id: string, changes: Partial<Row<'applicatio
     .executeTakeFirstOrThrow();
 }
 
-async function checkPlaceIsFree(trx: Db, job: Row<'jobs'>): Promise<void> {
-  const { acceptedCount } = await countApplicants(trx, job.id);
-  if (acceptedCount < job.places) return;
-  const filled = job.places === 1 ? "This job's one place is" : `All ${job.places} places on this job are`;
-  throw new Refusal('conflict', `${filled} filled. Raise the number of places to accept someone else.`);
-}
-
 export function moveApplication(
   services: Needs,
   side: Side,
@@ -55,6 +48,7 @@ export function moveApplication(
     const moved = await save(inside, id, { status: to, cancelReason: needsReason ? reason : null });
     const event = from === 'accepted' && to === 'shortlisted' ? 'unaccepted' : to;
     await announce(inside, event, side, job, [moved]);
+    if (from === 'accepted' || to === 'accepted') await settlePlaces(inside, job, id);
     return toApplication(moved);
   });
 }

@@ -1,6 +1,6 @@
 /** Who is told what about an application, in the change's own transaction. */
 import type { Side } from '@treejobs/domain/applications/transitions';
-import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
+import { type CalendarDay, formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
 import type { Row } from '../../platform/database/database';
@@ -27,6 +27,15 @@ const NOTICES = {
   ],
   withdrawn: ['Application withdrawn', ({ who }) => `${who} has pulled out.`],
   cancelled: ['Booking cancelled', ({ who, reason }) => `${who} has cancelled.\n\nReason: ${reason}`],
+  reserve: [
+    "You're a reserve",
+    ({ who }) => `${who} has filled every place. Your application stands, and you'll hear if one comes free.`,
+  ],
+  placeFreed: [
+    'A place has come free',
+    ({ who, terms }) =>
+      `${who} has a place to fill again, and your application still stands. Withdraw it if you can't do it now.\n\n${terms}`,
+  ],
   closed: ['Job closed', ({ who }) => `${who} has closed the job, which ends your application.`],
   changed: [
     'Please reconfirm',
@@ -38,6 +47,14 @@ const NOTICES = {
 
 export type ApplicationEvent = keyof typeof NOTICES;
 
+export function describeTerms(job: Row<'jobs'>, today: CalendarDay): string {
+  return [
+    `When: ${formatDayRange(job.startDate, job.endDate, today)}`,
+    `Where: ${job.postcode}, ${job.district}`,
+    `Pay: ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`,
+  ].join('\n');
+}
+
 /** Tells the other side of each of a job's applications what one side did. */
 export async function announce(
   services: NotifyNeeds,
@@ -46,16 +63,12 @@ export async function announce(
   job: Row<'jobs'>,
   applications: Row<'applications'>[],
 ): Promise<void> {
-  // Only a job's closing or change concerns several at once, and those read the same for all.
+  // Only a change to the job itself concerns several at once, and those read the same for all.
   const [first] = applications;
   if (!first) return;
   const { db, clock } = services;
   const [heading, body] = NOTICES[event];
-  const terms = [
-    `When: ${formatDayRange(job.startDate, job.endDate, clock.today())}`,
-    `Where: ${job.postcode}, ${job.district}`,
-    `Pay: ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`,
-  ].join('\n');
+  const terms = describeTerms(job, clock.today());
   const wording = (who: string) => ({
     title: `${heading}: ${job.title}`,
     body: body({ who, terms, reason: first.cancelReason }),

@@ -27,12 +27,13 @@ test('a double tap on Apply makes one application and one email', async () => {
   expect(await server.mailTo(owner.email)).toHaveLength(1);
 });
 
-test('simultaneous accepts fill the places and no more', async () => {
+test('ten simultaneous accepts for two places accept exactly two', async () => {
   const owner = await addOwner(server);
   const job = await postJob(owner, { places: 2 });
-  const applications = await several(8, async () => applyTo(await addSubscriber(server), job));
+  const applications = await several(10, async () => applyTo(await addSubscriber(server), job));
   const outcomes = await outcomesOf(applications.map((application) => move(owner, application, 'accepted')));
-  expect(outcomes.toSorted()).toEqual([...Array(6).fill('conflict'), 'ok', 'ok']);
+  expect(outcomes.toSorted()).toEqual([...Array(8).fill('conflict'), 'ok', 'ok']);
+  expect(await openJob(owner, job)).toMatchObject({ acceptedCount: 2 });
 
   const waiting = applications[outcomes.indexOf('conflict')];
   expect((await refusalOf(move(owner, waiting, 'accepted'))).detail).toContain('Raise the number of places');

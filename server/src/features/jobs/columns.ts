@@ -31,7 +31,7 @@ export function withCoverRequired<Job extends JobFacts>(job: Job, sent: Partial<
 }
 
 export function withSearchColumns(
-  job: Omit<JobFacts, 'minPublicLiabilityPence'> & Partial<JobFacts>,
+  job: Omit<JobFacts, 'minPublicLiabilityPence' | 'isFull'> & Partial<JobFacts>,
 ): Row<'jobs'> {
   const budget = comparableBudget(job.budgetPence, job.budgetUnit);
   const card = [job.title, SECTORS[job.sector], EMPLOYMENT_TYPES[job.employmentType], job.district];
@@ -42,6 +42,7 @@ export function withSearchColumns(
   return {
     ...job,
     minPublicLiabilityPence: job.minPublicLiabilityPence ?? null,
+    isFull: job.isFull ?? 0,
     comparablePence: budget.pence,
     comparableUnit: budget.unit,
     cardWords: toSearchText(card.join(' ')),

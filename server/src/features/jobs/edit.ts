@@ -4,6 +4,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { askToReconfirm, endOpenApplications } from '../applications/job-changes';
+import { settlePlaces } from '../applications/places';
 import { checkDates, checkEdit, TERMS } from './checks';
 import { encodedColumns, type JobFacts, placeColumns, withCoverRequired, withSearchColumns } from './columns';
 import { lockJob } from './lock';
@@ -29,6 +30,7 @@ export async function postJob(
     description,
     endDate,
     places,
+    isFull: 0,
     requiredCertTypes: '[]',
     kitProvided: 0,
     ...encodedColumns(fields),
@@ -58,8 +60,10 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
     await checkEdit(db, before, job, clock.today());
 
     if (job.status === 'published') job.publishedAt ??= clock.now();
-    await db.updateTable('jobs').set(withSearchColumns(job)).where('id', '=', id).execute();
+    const saved = withSearchColumns(job);
+    await db.updateTable('jobs').set(saved).where('id', '=', id).execute();
     if (job.status === 'closed') await endOpenApplications(inside, job);
+    if (changed.includes('places')) await settlePlaces(inside, saved);
     if (TERMS.some((term) => changed.includes(term))) await askToReconfirm(inside, job);
   });
 }

@@ -205,8 +205,8 @@ describe('who sees the details', () => {
       await addSubscriber(server),
     ];
     const job = await postJob(owner);
-    await move(owner, await applyTo(booked, job), 'accepted');
     await applyTo(waiting, job);
+    await move(owner, await applyTo(booked, job), 'accepted');
     for (const member of [owner, booked, waiting]) await lapse(server, member);
 
     expect(await openJob(booked, job)).toMatchObject({ locked: false, postcode: 'SY23 1AA' });
@@ -240,7 +240,7 @@ describe('a job with applicants', () => {
 
   test('closing ends the open applications, tells those people, and leaves the rest', async () => {
     const owner = await addOwner(server);
-    const job = await postJob(owner);
+    const job = await postJob(owner, { places: 2 });
     const people = [];
     for (const status of ['submitted', 'shortlisted', 'accepted', 'rejected']) {
       const worker = await addSubscriber(server);
@@ -276,7 +276,7 @@ describe('a job with applicants', () => {
       await addSubscriber(server),
       await addSubscriber(server),
     ];
-    const job = await postJob(owner);
+    const job = await postJob(owner, { places: 2 });
     const booking = await move(owner, await applyTo(booked, job), 'accepted');
     const open = await applyTo(waiting, job);
     const reconfirm = ({ api }, { id }) => api('POST /applications/{id}/reconfirm', { params: { id } });
@@ -306,7 +306,7 @@ describe('a job with applicants', () => {
 test("My jobs pages through the business's own, newest first, with counts", async () => {
   const owner = await addOwner(server);
   await postJob(await addOwner(server));
-  const busy = await postJob(owner);
+  const busy = await postJob(owner, { places: 2 });
   for (const status of ['submitted', 'submitted', 'shortlisted', 'accepted', 'withdrawn']) {
     const worker = await addSubscriber(server);
     await move(status === 'withdrawn' ? worker : owner, await applyTo(worker, busy), status);

@@ -4,8 +4,8 @@ import { businessHasPlan } from '../entitlements/live-plans';
 
 type Needs = Pick<Services, 'clock' | 'config'>;
 
-/** The condition of both search indexes. */
-export const IS_PUBLISHED = sql<SqlBool>`status = 'published'`;
+/** The condition of both search indexes: published, and with a place to fill. */
+export const IS_PUBLISHED = sql<SqlBool>`status = 'published' and "isFull" = 0`;
 
 /** What else a published job needs to be on the lists. Both are read afresh, so nothing has to expire it. */
 export function isCurrent(services: Needs) {

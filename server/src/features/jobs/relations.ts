@@ -2,6 +2,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import type { Relations } from '../access/gate';
 import { findApplication } from '../applications/records';
+import { findInvitation } from '../staffing/invitation-records';
 import { isListed } from './listing';
 
 export function jobRelations(services: Services): Relations<'jobHirer' | 'jobViewer'> {
@@ -15,10 +16,11 @@ export function jobRelations(services: Services): Relations<'jobHirer' | 'jobVie
 
   return {
     jobHirer,
-    /** Off the lists, a job is still open to its own team and to those who applied. */
+    /** Off the lists, a job is still open to its own team and to those who applied or were invited. */
     jobViewer: async (caller, id) =>
       (await isListed(services, id)) ||
       (await jobHirer(caller, id)) ||
-      (await findApplication(db, id, caller.id)) !== undefined,
+      (await findApplication(db, id, caller.id)) !== undefined ||
+      (await findInvitation(db, id, caller.id)) !== undefined,
   };
 }

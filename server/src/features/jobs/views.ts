@@ -8,6 +8,7 @@ import type { Caller } from '../access/caller';
 import { countApplicants } from '../applications/counts';
 import { findApplication, toApplication } from '../applications/records';
 import { credentialsOf } from '../credentials/queries';
+import { findInvitation } from '../staffing/invitation-records';
 import { toCard } from './cards';
 import { requirementsOf } from './columns';
 import { jobCompliance } from './compliance';
@@ -23,9 +24,15 @@ async function readJob(db: Db, caller: Caller, id: string, origin: Point | null)
     .where('jobs.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   const mine = await findApplication(db, id, caller.id);
+  const invitation = mine ? undefined : await findInvitation(db, id, caller.id);
+  const answer = invitation?.declinedAt ? ('declined' as const) : ('open' as const);
   return {
     job,
-    summary: { ...toCard(job, origin), myApplication: mine ? toApplication(mine) : null },
+    summary: {
+      ...toCard(job, origin),
+      myApplication: mine ? toApplication(mine) : null,
+      myInvitation: invitation ? answer : null,
+    },
     isOwn: job.businessId === caller.business?.id,
   };
 }

@@ -1,4 +1,67 @@
-// UNWRITTEN
-import type { Kysely } from 'kysely';
+import { type Kysely, type SqlBool, sql } from 'kysely';
+import { partOf, primaryKey, required } from './columns';
+import { SIGNATURE } from './search-columns';
 
-export async function up(_db: Kysely<unknown>): Promise<void> {}
+const SEARCHED = [
+  ...['x', 'y', 'z', 'endDate', 'sector', 'jobType', 'employmentType', 'experience'],
+  ...['comparableUnit', 'comparablePence', 'businessId', ...SIGNATURE],
+];
+
+/** A full job drops out of both search indexes, so a search never has to look at it. */
+async function markFullJobs(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .alterTable('jobs')
+    .addColumn('isFull', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await sql`update jobs set "isFull" = 1 where places <= (
+    select count(*) from applications where "jobId" = jobs.id and status = 'accepted')`.execute(db);
+  for (const [name, leading] of [
+    ['jobsByPosition', ['band', 'lng', 'lat', 'publishedAt', 'id']],
+    ['jobsByDate', ['publishedAt', 'id']],
+  ] as const) {
+    await db.schema.dropIndex(name).execute();
+    await db.schema
+      .createIndex(name)
+      .on('jobs')
+      .columns([...leading, ...SEARCHED])
+      .where(sql<SqlBool>`status = 'published' and "isFull" = 0`)
+      .execute();
+  }
+}
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await markFullJobs(db);
+
+  await db.schema
+    .createTable('jobInvitations')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('jobId', 'text', partOf('jobs'))
+    .addColumn('businessId', 'text', partOf('businesses'))
+    .addColumn('workerId', 'text', partOf('users'))
+    .addColumn('declinedAt', 'bigint')
+    .addColumn('createdAt', 'bigint', required)
+    .addUniqueConstraint('oneJobInvitationEach', ['jobId', 'workerId'])
+    .execute();
+  await db.schema
+    .createIndex('jobInvitationsByWorker')
+    .on('jobInvitations')
+    .columns(['workerId', 'createdAt', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('jobInvitationsByBusiness')
+    .on('jobInvitations')
+    .columns(['businessId', 'createdAt', 'workerId'])
+    .execute();
+
+  await db.schema
+    .createTable('siteBriefs')
+    .addColumn('jobId', 'text', (column) => partOf('jobs')(column).primaryKey())
+    .addColumn('address', 'text', required)
+    .addColumn('startTime', 'text', required)
+    .addColumn('phone', 'text', required)
+    .addColumn('notes', 'text', required)
+    .addColumn('documentId', 'text', (column) => column.references('media.id').onDelete('set null'))
+    .addColumn('updatedAt', 'bigint', required)
+    .execute();
+  await db.schema.createIndex('siteBriefsByDocument').on('siteBriefs').column('documentId').execute();
+}

@@ -35,6 +35,8 @@ export interface JobTables {
       comparablePence: number;
       comparableUnit: BudgetUnit;
       places: number;
+      /** As many are accepted as there are places. Kept by `settlePlaces`. */
+      isFull: Flag;
       requiredCertTypes: JsonText;
       minPublicLiabilityPence: number | null;
       kitProvided: Flag;
