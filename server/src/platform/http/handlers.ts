@@ -22,6 +22,7 @@ export interface ApiRequest<Key extends RouteKey> {
   body: Read<Key, 'body'>;
   file: Contract[Key] extends { upload: true } ? Buffer : undefined;
   ip: string;
+  userAgent: string | undefined;
 }
 
 type Answer<Key extends RouteKey> = Contract[Key] extends { response: 'file' }
