@@ -5,6 +5,7 @@ export const PROBLEM_STATUS = {
   wrong_credentials: 401,
   plan_required: 402,
   not_permitted: 403,
+  suspended: 403,
   not_found: 404,
   conflict: 409,
   already_applied: 409,

@@ -18,6 +18,7 @@ export async function ratingSummaries(
     .selectFrom('ratings')
     .select(({ fn }) => ['rateeId', AVERAGE_TENTHS.as('tenths'), fn.countAll<number>().as('count')])
     .where('rateeId', 'in', [...summaries.keys()])
+    .where('isTakenDown', '=', 0)
     .groupBy('rateeId')
     .execute();
   for (const { rateeId, tenths, count } of rated) summaries.set(rateeId, { average: tenths / 10, count });
@@ -27,5 +28,5 @@ export async function ratingSummaries(
 /** Compares the figure on a card: at 4 stars, 3.95 is in. Someone with no rating is out. */
 export function isRatedAtLeast(rateeId: Expression<string>, stars: number) {
   return sql<SqlBool>`(select ${AVERAGE_TENTHS} from ratings
-    where "rateeId" = ${rateeId} group by "rateeId") >= ${Math.ceil(stars * 10)}`;
+    where "rateeId" = ${rateeId} and "isTakenDown" = 0 group by "rateeId") >= ${Math.ceil(stars * 10)}`;
 }

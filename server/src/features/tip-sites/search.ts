@@ -11,7 +11,7 @@ export function siteSearch(origin: Point, { maxMiles, accepts = [], q = '' }: Ti
   return {
     table: 'tipSites',
     dateColumn: 'createdAt',
-    isIndexed: sql`true`,
+    isIndexed: sql`"isTakenDown" = 0`,
     origin,
     maxMiles,
     filters: [

@@ -1,4 +1,5 @@
-import type { Instant, JsonText } from '../columns';
+import type { Generated } from 'kysely';
+import type { Flag, Instant, JsonText } from '../columns';
 
 export interface MessageTables {
   /** Between one person and either another person or a business. */
@@ -22,6 +23,7 @@ export interface MessageTables {
     text: string;
     replyToId: string | null;
     topic: JsonText | null;
+    isTakenDown: Generated<Flag>;
     sentAt: Instant;
   };
   messagePhotos: { messageId: string; position: number; photoId: string };

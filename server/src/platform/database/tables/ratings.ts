@@ -1,5 +1,6 @@
 import type { Side } from '@treejobs/domain/applications/transitions';
-import type { Instant } from '../columns';
+import type { Generated } from 'kysely';
+import type { Flag, Instant } from '../columns';
 
 export interface RatingTables {
   ratings: {
@@ -12,6 +13,7 @@ export interface RatingTables {
     rateeId: string;
     stars: number;
     comment: string | null;
+    isTakenDown: Generated<Flag>;
     createdAt: Instant;
   };
 }

@@ -1,4 +1,5 @@
 import type { SiteState } from '@treejobs/domain/tip-sites/kinds';
+import type { Generated } from 'kysely';
 import type { Position } from '../../nearby/position';
 import type { Signature } from '../../nearby/words';
 import type { Flag, Instant, JsonText } from '../columns';
@@ -15,6 +16,7 @@ export interface TipSiteTables {
       notes: string;
       fee: string;
       verified: Flag;
+      isTakenDown: Generated<Flag>;
       addedBy: string | null;
       /** The name and postcode, in the form that is unique. */
       identity: string;

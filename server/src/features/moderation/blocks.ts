@@ -1,0 +1,53 @@
+/** Who is kept from whom. A block works both ways, whichever of the two made it. */
+import { type Expression, type SqlBool, sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { isStanding } from './standing';
+
+type Id = Expression<string | null> | string;
+
+/** A subquery for everyone whom this person has blocked or been blocked by. */
+export function blockedWith(userId: Id) {
+  return sql<string>`(
+    select "blockedId" from blocks where "blockerId" = ${userId} and "blockedId" is not null
+    union all select "blockerId" from blocks where "blockedId" = ${userId})`;
+}
+
+/** A condition on a column of people's ids. The subquery runs once, however many rows are tested. */
+export const isNotBlockedWith = (userId: Id, otherId: Id) =>
+  sql<SqlBool>`${otherId} not in ${blockedWith(userId)}`;
+
+/** A condition: no block stands between this person and the business, or the owner who speaks for it. */
+export function isNotBlockedWithBusiness(businessId: string, personId: Id) {
+  const ownerId = sql<string>`(select firm."ownerId" from businesses as firm where firm.id = ${businessId})`;
+  return sql<SqlBool>`(${isNotBlockedWith(ownerId, personId)}
+    and ${personId} not in (select "blockerId" from blocks where blocks."businessId" = ${businessId}))`;
+}
+
+/** Someone who writes to a person or invites them, for themselves or for a business. */
+export interface Approach {
+  userId: string;
+  businessId?: string | null;
+}
+
+/** A condition: this person is not suspended, and no block keeps them from the sender or the business. */
+export function isReachableBy({ userId, businessId }: Approach, personId: Id) {
+  const conditions = [
+    isStanding('person', personId),
+    isNotBlockedWith(userId, personId),
+    ...(businessId ? [isNotBlockedWithBusiness(businessId, personId)] : []),
+  ];
+  return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+}
+
+export async function holds(db: Db, condition: Expression<SqlBool>): Promise<boolean> {
+  const { rows } = await sql`select 1 where ${condition}`.execute(db);
+  return rows.length > 0;
+}
+
+export const canReach = (db: Db, from: Approach, personId: string) =>
+  holds(db, isReachableBy(from, personId));
+
+export async function peopleBlockedWith(db: Db, userId: string): Promise<Set<string>> {
+  const { rows } = await sql<{ blockedId: string }>`select * from ${blockedWith(userId)} as kept`.execute(db);
+  return new Set(rows.map(({ blockedId }) => blockedId));
+}
