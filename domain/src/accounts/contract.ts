@@ -11,7 +11,7 @@ import { PASSWORD_LENGTH } from './password';
 import { ACCOUNT_TYPES, TRADE_ROLES } from './roles';
 
 /** Passwords are checked exactly as typed: never trimmed, cut short or changed in case. */
-const existingPassword = type('string').pipe((typed, ctx) => {
+export const existingPassword = type('string').pipe((typed, ctx) => {
   if (typed === '') return ctx.error({ message: 'Enter your password.' });
   return typed.length <= 2048 ? typed : ctx.error({ message: 'That is too long to be your password.' });
 });

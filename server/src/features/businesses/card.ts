@@ -1,4 +1,5 @@
 import type { Business, CardFields } from '@treejobs/domain/businesses/contract';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
@@ -29,7 +30,7 @@ export async function readBusiness(
   readerId?: string,
 ): Promise<Business> {
   const row = await findBusiness(db, which);
-  if (!row) throw notFound();
+  if (!row || isStandIn(row.id)) throw notFound();
   const { id, ownerId, phone, email, website } = row;
   const held = (await credentialsOf(db, [id], clock.today())).get(id) ?? [];
   return {

@@ -26,5 +26,6 @@ export async function announce(
     topic: 'connections',
     ...WORDING[event](displayName),
     href: '/connections',
+    aboutId: actorId,
   });
 }

@@ -1,6 +1,7 @@
 import type { Person } from '@treejobs/domain/accounts/contract';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Connection } from '@treejobs/domain/connections/contract';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import { pagedByCreation } from '../../platform/database/keyset';
@@ -10,7 +11,7 @@ import { peopleById } from '../accounts/people';
 
 export async function requirePerson(db: Db, id: string): Promise<Person> {
   const person = (await peopleById(db, [id])).get(id);
-  if (!person) throw notFound();
+  if (!person || isStandIn(id)) throw notFound();
   return person;
 }
 

@@ -1,4 +1,5 @@
 import type { PublicProfile } from '@treejobs/domain/directory/contract';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
@@ -14,7 +15,7 @@ export async function readProfile(
 ): Promise<PublicProfile> {
   const { db } = services;
   const person = (await peopleById(db, [id])).get(id);
-  if (!person?.displayName) throw notFound();
+  if (!person?.displayName || isStandIn(id)) throw notFound();
   const today = services.clock.today();
   const [held, cpd, ratings, isListed] = await Promise.all([
     credentialsOf(db, [id], today),

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Side } from '@treejobs/domain/applications/transitions';
 import { addDays, type CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import { STAND_IN_PREFIX } from '@treejobs/domain/privacy/stand-in';
 import type { Booking } from '@treejobs/domain/ratings/contract';
 import { OPEN_ENDED_WAIT_DAYS } from '@treejobs/domain/ratings/rules';
 import { type InferResult, type SqlBool, sql } from 'kysely';
@@ -44,9 +45,12 @@ function toBooking(row: InferResult<ReturnType<typeof bookings>>[number], side: 
   };
 }
 
-/** The domain's `isRatable`, for applications joined to their jobs. */
+/** The domain's `isRatable`, for applications joined to their jobs. Both sides must still be here. */
 export function canBeRated(today: CalendarDay) {
-  return sql<SqlBool>`applications.status = 'accepted' and (jobs."endDate" < ${today}
+  const gone = `${STAND_IN_PREFIX}%`;
+  return sql<SqlBool>`applications.status = 'accepted'
+    and applications."applicantId" not like ${gone} and jobs."businessId" not like ${gone}
+    and (jobs."endDate" < ${today}
     or (jobs."endDate" is null and jobs."startDate" <= ${addDays(today, -OPEN_ENDED_WAIT_DAYS)}))`;
 }
 

@@ -17,6 +17,7 @@ async function ask(services: NotifyNeeds, id: string, side: Side, userIds: strin
     body: `How did "${job.title}" go? Your rating helps ${side === 'hirer' ? 'other hirers' : 'other workers'} decide.`,
     href: `/rate/${id}`,
     key: `rate/${id}`,
+    aboutId: ratee.id,
   });
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Side } from '@treejobs/domain/applications/transitions';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import type { Rating, RatingFields } from '@treejobs/domain/ratings/contract';
 import { whyNotRatable } from '@treejobs/domain/ratings/rules';
 import { toIso } from '../../platform/clock';
@@ -24,6 +25,7 @@ export function rate(
     // A cancellation or a change of dates takes the same lock.
     await lockJob(db, (await readBooking(db, side, applicationId)).job.id);
     const { status, job, ratee } = await readBooking(db, side, applicationId);
+    if (isStandIn(ratee.id)) throw new Refusal('conflict', "They have left Tree Jobs, so can't be rated.");
     const obstacle = whyNotRatable(status, job, clock.today());
     if (obstacle) throw new Refusal('conflict', obstacle);
 
