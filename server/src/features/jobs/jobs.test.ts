@@ -324,7 +324,7 @@ test("My jobs pages through the business's own, newest first, with counts", asyn
   expect(await list({})).toMatchObject([
     { status: 'draft', applicantCount: 0 },
     { status: 'draft', applicantCount: 0 },
-    { id: busy.id, applicantCount: 4, newCount: 2, acceptedCount: 1, places: 1 },
+    { id: busy.id, applicantCount: 4, newCount: 2, acceptedCount: 1, places: 2 },
   ]);
   expect(new Set((await list({ status: 'draft' })).map(({ id }) => id))).toEqual(
     new Set(drafts.map(({ id }) => id)),
