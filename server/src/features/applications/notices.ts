@@ -85,6 +85,7 @@ export async function announce(
       topic: 'applicationStatus',
       ...wording(name),
       href: `/jobs/${job.id}`,
+      aboutId: job.businessId,
     });
   }
   const { displayName } = await db
@@ -96,5 +97,6 @@ export async function announce(
     topic: 'applicants',
     ...wording(displayName ?? ''),
     href: `/my-jobs/applicant/${first.id}`,
+    aboutId: first.applicantId,
   });
 }

@@ -38,6 +38,7 @@ export const PHOTO_COLUMNS = [
   ['businesses', 'logoId'],
   ['listingPhotos', 'photoId'],
   ['postPhotos', 'photoId'],
+  ['reportPhotos', 'photoId'],
 ] as const;
 
 /** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */
