@@ -35,6 +35,7 @@ const BLANK = {
   examinedOn: null,
   lolerDueOn: null,
   scanId: null,
+  revision: 0,
 } as const;
 
 /** The holder's wording and category stay while the type does. */

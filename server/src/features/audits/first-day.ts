@@ -1,0 +1,65 @@
+/**
+ * A first day's record doesn't depend on anything running that day. Whatever could alter it takes it first,
+ * so until it is taken the credentials on file are still the ones that the day began with.
+ */
+import type { Db, Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import type { Services } from '../../services';
+import { type Booking, bookings, bookingsRunningOn } from './bookings';
+import { readRequirements, saveRecords } from './records';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+function firstDayRecords(db: Db, { id, firstDay }: Booking) {
+  return db
+    .selectFrom('auditRecords')
+    .selectAll()
+    .where((eb) => eb.and({ entryId: id, moment: 'firstDay', day: firstDay }))
+    .execute();
+}
+
+async function take(trx: Db, booking: Booking): Promise<void> {
+  // The claim holds the row, so an edit at the same moment waits until the record is safe.
+  const claimed = await trx
+    .updateTable('auditEntries')
+    .set({ firstDayRecord: 'taken' })
+    .where((eb) => eb.and({ id: booking.id, firstDay: booking.firstDay, firstDayRecord: 'due' }))
+    .returning('id')
+    .executeTakeFirst();
+  // A start that was moved away from today and back again has its record already.
+  if (!claimed || (await firstDayRecords(trx, booking)).length > 0) return;
+  await saveRecords(trx, booking, await readRequirements(trx, booking, 'firstDay', booking.firstDay));
+}
+
+/** Takes the records that are due: a worker's, a job's or everyone's. */
+export async function takeFirstDayRecords(services: Needs, only?: { workerId: string } | { jobId: string }) {
+  const due = await bookings(services.db)
+    .where('entry.firstDayRecord', '=', 'due')
+    .where('entry.firstDay', '<=', services.clock.today())
+    .where((eb) => eb.and(only ?? {}))
+    .orderBy('entry.id')
+    .execute();
+  for (const booking of due) await inTransaction(services, ({ db }) => take(db, booking));
+}
+
+function strengthOf({ state, checkedAt, checkUndoneAt }: Row<'auditRecords'>): number {
+  if (state !== 'held') return 0;
+  return checkedAt !== null && checkUndoneAt === null ? 2 : 1;
+}
+
+/** Paperwork is often sorted at the site gate. Until midnight the record takes what makes it good, with the time. */
+export async function improveTodaysRecords({ db, clock }: Needs, workerId: string): Promise<void> {
+  const today = clock.today();
+  const starting = await bookingsRunningOn(db, today)
+    .where((eb) => eb.and({ workerId, firstDay: today, firstDayRecord: 'taken' }))
+    .execute();
+  for (const booking of starting) {
+    const recorded = await firstDayRecords(db, booking);
+    for (const reading of await readRequirements(db, booking, 'firstDay', today)) {
+      const earlier = recorded.find(({ type }) => type === reading.type);
+      if (!earlier || strengthOf(reading) <= strengthOf(earlier)) continue;
+      await db.deleteFrom('auditRecords').where('id', '=', earlier.id).execute();
+      await saveRecords(db, booking, [{ ...reading, updatedAt: clock.now() }]);
+    }
+  }
+}
