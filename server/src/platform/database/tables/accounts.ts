@@ -1,6 +1,7 @@
 import type { AccountType } from '@treejobs/domain/accounts/roles';
 import type { Permission } from '@treejobs/domain/businesses/permissions';
 import type { PaidTier, Period } from '@treejobs/domain/entitlements/tiers';
+import type { Provider } from '@treejobs/domain/payments/subscriptions';
 import type { Flag, Instant, JsonText } from '../columns';
 import type { CardColumns } from './teams';
 
@@ -44,7 +45,8 @@ export interface AccountTables {
     businessId: string | null;
     tier: PaidTier;
     period: Period;
-    source: 'test';
+    source: 'test' | 'grant' | Provider;
+    subscriptionId: string | null;
     expiresAt: Instant;
     createdAt: Instant;
   };

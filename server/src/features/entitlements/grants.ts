@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, type CalendarDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { PaidTier } from '@treejobs/domain/entitlements/tiers';
+import { HOUR_MS } from '../../platform/clock';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { heldBy, lockHolder } from './holder';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
+
+export interface Grant {
+  id: string;
+  tier: PaidTier;
+  /** The last day that it covers. */
+  until: CalendarDay;
+}
+
+function lastInstantOf(day: CalendarDay): number {
+  const inWinter = Date.parse(addDays(day, 1)) - 1;
+  return londonDay(inWinter) === day ? inWinter : inWinter - HOUR_MS;
+}
+
+/**
+ * An administrator's gift of a plan, for those who pay by invoice. Business goes to the business that the
+ * person owns, or waits for their first. It replaces an earlier grant of the same tier.
+ */
+export function grantPlan(
+  services: Needs,
+  userId: string,
+  { tier, until }: Omit<Grant, 'id'>,
+): Promise<Grant> {
+  return inTransaction(services, async ({ db, clock, live }) => {
+    if (until < clock.today())
+      throw invalidInput({ field: 'until', message: 'Choose today or a later day.' });
+    const holder = await lockHolder(db, userId, tier);
+    if (!holder) throw notFound();
+    if (holder.isForAnothersBusiness) {
+      throw invalidInput({ field: 'tier', message: "Grant the Business plan to their business's owner." });
+    }
+
+    const id = randomUUID();
+    const grant = { tier, source: 'grant' } as const;
+    await db
+      .deleteFrom('entitlements')
+      .where((row) => row.and(grant))
+      .where(heldBy(holder))
+      .execute();
+    const term = { period: 'yearly', createdAt: clock.now(), expiresAt: lastInstantOf(until) } as const;
+    await db
+      .insertInto('entitlements')
+      .values({ id, userId, businessId: holder.businessId, ...grant, ...term })
+      .execute();
+    live.publish(db, [userId], { type: 'refresh' });
+    return { id, tier, until };
+  });
+}
+
+/** Answers with what the grant was, and whom it was made to. A plan that was bought can't be revoked. */
+export function revokeGrant(services: Needs, grantId: string): Promise<{ userId: string; tier: PaidTier }> {
+  return inTransaction(services, async ({ db, live }) => {
+    const revoked = await db
+      .deleteFrom('entitlements')
+      .where('id', '=', grantId)
+      .where('source', '=', 'grant')
+      .returning(['userId', 'tier'])
+      .executeTakeFirstOrThrow(notFound);
+    live.publish(db, [revoked.userId], { type: 'refresh' });
+    return revoked;
+  });
+}
+
+/** The grants still running for a person, and for the business that they own. */
+export async function grantsOf({ db, clock }: Pick<Needs, 'db' | 'clock'>, userId: string): Promise<Grant[]> {
+  const owned = db.selectFrom('businesses').select('id').where('ownerId', '=', userId);
+  const grants = await db
+    .selectFrom('entitlements')
+    .select(['id', 'tier', 'expiresAt'])
+    .where('source', '=', 'grant')
+    .where('expiresAt', '>', clock.now())
+    .where((row) => row.or([heldBy({ userId, businessId: null }), row('businessId', 'in', owned)]))
+    .orderBy('tier')
+    .execute();
+  return grants.map(({ id, tier, expiresAt }) => ({ id, tier, until: londonDay(expiresAt) }));
+}

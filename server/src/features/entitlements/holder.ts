@@ -1,0 +1,34 @@
+import type { PaidTier } from '@treejobs/domain/entitlements/tiers';
+import { expressionBuilder } from 'kysely';
+import { type Db, lockRow, type Tables } from '../../platform/database/database';
+
+/** Whose a plan is: the business's where there is one, and otherwise the person's. */
+export interface Holder {
+  userId: string;
+  businessId: string | null;
+}
+
+const plan = expressionBuilder<Tables, 'entitlements'>();
+
+export function heldBy({ userId, businessId }: Holder) {
+  return businessId
+    ? plan('entitlements.businessId', '=', businessId)
+    : plan.and([plan('entitlements.userId', '=', userId), plan('entitlements.businessId', 'is', null)]);
+}
+
+/** Who would hold a plan that this person takes now. Undefined if there is no such person. */
+export async function lockHolder(trx: Db, userId: string, tier: PaidTier) {
+  // Starting a business takes the same lock, so a plan bought at that moment can't miss it.
+  await lockRow(trx, 'users', userId);
+  const person = await trx
+    .selectFrom('users')
+    .leftJoin('teamMembers', 'teamMembers.userId', 'users.id')
+    .leftJoin('businesses', 'businesses.id', 'teamMembers.businessId')
+    .select(['businesses.id as businessId', 'businesses.ownerId'])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  if (!person) return undefined;
+  const businessId = tier === 'business' ? person.businessId : null;
+  const isForAnothersBusiness = businessId !== null && person.ownerId !== userId;
+  return { userId, businessId: isForAnothersBusiness ? null : businessId, isForAnothersBusiness };
+}

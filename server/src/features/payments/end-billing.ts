@@ -1,0 +1,88 @@
+import { type Store, willChargeAgain } from '@treejobs/domain/payments/subscriptions';
+import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { enqueue } from '../../platform/tasks/queue';
+import type { Services } from '../../services';
+import { heldBy } from '../entitlements/holder';
+import { orderStop, subscriptionsWithPlans } from './queries';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+/** A person, for what they pay for, or a business, for its plan. */
+type Party = { userId: string } | { businessId: string };
+
+function subscriptionsOf(db: Db, party: Party) {
+  return subscriptionsWithPlans(db)
+    .where((row) =>
+      'userId' in party ? row('buyerId', '=', party.userId) : row('businessId', '=', party.businessId),
+    )
+    .execute();
+}
+
+/** The stores that would go on charging. Only the buyer can cancel there, so they have to be warned. */
+export async function storesStillBilling(db: Db, party: Party): Promise<Store[]> {
+  const billing = (await subscriptionsOf(db, party)).filter(({ state }) => willChargeAgain(state));
+  return [...new Set(billing.flatMap(({ provider }) => (provider === 'stripe' ? [] : [provider])))];
+}
+
+async function releaseBusiness(services: Needs, businessId: string): Promise<void> {
+  for (const subscription of await subscriptionsOf(services.db, { businessId })) {
+    const { id, provider, buyerId } = subscription;
+    if (provider === 'stripe') await orderStop(services, subscription, 'now');
+    else if (buyerId) {
+      // They are still paying, so the plan waits for their next business.
+      await services.db
+        .updateTable('entitlements')
+        .set({ businessId: null, userId: buyerId })
+        .where('subscriptionId', '=', id)
+        .execute();
+    }
+  }
+}
+
+async function releasePerson({ db, clock }: Needs, userId: string): Promise<void> {
+  await lockRow(db, 'users', userId);
+  for (const { id, provider, businessId, until, expiresAt } of await subscriptionsOf(db, { userId })) {
+    if (businessId && provider !== 'stripe') continue;
+    // A business that was handed over keeps the time that has been paid for.
+    await db
+      .updateTable('entitlements')
+      .set({ expiresAt: Math.min(until, expiresAt) })
+      .where('subscriptionId', '=', id)
+      .execute();
+    await db.deleteFrom('subscriptions').where('id', '=', id).execute();
+  }
+  await db
+    .deleteFrom('entitlements')
+    .where(heldBy({ userId, businessId: null }))
+    .execute();
+  await db
+    .updateTable('entitlements')
+    .set((row) => ({
+      userId: row.selectFrom('businesses').select('ownerId').whereRef('id', '=', 'entitlements.businessId'),
+    }))
+    .where('userId', '=', userId)
+    .execute();
+
+  const customer = await db
+    .updateTable('stripeCustomers')
+    .set({ userId: null })
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirst();
+  if (customer) await enqueue(db, clock.now(), 'closeStripeCustomer', { customerId: customer.id });
+}
+
+/**
+ * Call it in the transaction that deletes a business or a person, just before their row goes, and for a
+ * business before its owner. Stripe is told by a task, and again each day until it has answered.
+ */
+export function endBilling(services: Needs, party: Party): Promise<Store[]> {
+  return inTransaction(services, async (inside) => {
+    const stores = await storesStillBilling(inside.db, party);
+    await ('userId' in party
+      ? releasePerson(inside, party.userId)
+      : releaseBusiness(inside, party.businessId));
+    return stores;
+  });
+}

@@ -1,0 +1,56 @@
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { TIERS } from '@treejobs/domain/entitlements/tiers';
+import { PROVIDERS, unlocksPlan } from '@treejobs/domain/payments/subscriptions';
+import { type NotifyNeeds, notify } from '../notifications/notify';
+import type { Subscription } from './queries';
+
+type Facts = Omit<Subscription, 'stop' | 'createdAt'>;
+
+const ABOUT_PLANS = { topic: 'account', href: '/plans' } as const;
+
+/** After a handover, the person who pays and the person who runs the business are not the same. */
+async function peopleOf({ db }: NotifyNeeds, { buyerId, businessId }: Facts): Promise<string[]> {
+  const business = businessId
+    ? await db.selectFrom('businesses').select('ownerId').where('id', '=', businessId).executeTakeFirst()
+    : undefined;
+  return [...new Set([buyerId, business?.ownerId].filter((id) => typeof id === 'string'))];
+}
+
+function newsOf(before: Facts, after: Facts): { title: string; body: string } | undefined {
+  const plan = `${TIERS[before.tier]} plan`;
+  if (after.state === 'grace' && before.state !== 'grace') {
+    return {
+      title: `A payment for your ${plan} has failed`,
+      body: `Update the payment details by ${formatDay(londonDay(after.until))} to keep it.`,
+    };
+  }
+  const isLost = !unlocksPlan(after.state) || (before.tier === 'business' && after.tier !== 'business');
+  if (!unlocksPlan(before.state) || !isLost) return undefined;
+  return {
+    title: after.state === 'suspended' ? `Your ${plan} is on hold` : `Your ${plan} has ended`,
+    body: 'Nothing has been deleted, and you can pick up where you left off.',
+  };
+}
+
+export async function tellOfChange(
+  services: NotifyNeeds,
+  before: Facts | undefined,
+  after: Facts,
+): Promise<void> {
+  const news = before && newsOf(before, after);
+  if (news) await notify(services, await peopleOf(services, before), { ...ABOUT_PLANS, ...news });
+  else if ((['state', 'until', 'tier'] as const).some((fact) => before?.[fact] !== after[fact])) {
+    services.live.publish(services.db, await peopleOf(services, after), { type: 'refresh' });
+  }
+}
+
+export function tellOfDouble(services: NotifyNeeds, { buyerId, provider, tier }: Facts): Promise<void> {
+  return notify(services, buyerId ? [buyerId] : [], {
+    ...ABOUT_PLANS,
+    title: `A newer subscription has taken over from your ${TIERS[tier]} plan`,
+    body:
+      provider === 'stripe'
+        ? "We've cancelled the older one, so it won't be charged again."
+        : `Cancel the older one through ${PROVIDERS[provider]}, or it will go on being charged.`,
+  });
+}

@@ -1,0 +1,24 @@
+import type { Db, Row } from '../../platform/database/database';
+import { enqueue } from '../../platform/tasks/queue';
+import type { Services } from '../../services';
+
+export function subscriptionsWithPlans(db: Db) {
+  return db
+    .selectFrom('subscriptions')
+    .innerJoin('entitlements', 'entitlements.subscriptionId', 'subscriptions.id')
+    .selectAll('subscriptions')
+    .select(['userId', 'businessId', 'tier', 'period', 'expiresAt']);
+}
+
+export type Subscription = Row<'subscriptions'> &
+  Pick<Row<'entitlements'>, 'userId' | 'businessId' | 'tier' | 'period' | 'expiresAt'>;
+
+/** Kept on the row as well as queued, so that the daily reconciliation carries it out if the task gives up. */
+export async function orderStop(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  { id, provider, reference }: Row<'subscriptions'>,
+  stop: Row<'subscriptions'>['stop'],
+): Promise<void> {
+  await db.updateTable('subscriptions').set({ stop }).where('id', '=', id).execute();
+  await enqueue(db, clock.now(), 'refreshSubscription', { provider, reference });
+}

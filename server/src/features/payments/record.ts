@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { unlocksPlan, willChargeAgain } from '@treejobs/domain/payments/subscriptions';
+import { DAY_MS } from '../../platform/clock';
+import { isProduction } from '../../platform/config';
+import { type Db, lockRow } from '../../platform/database/database';
+import type { Services } from '../../services';
+import { type Holder, heldBy, lockHolder } from '../entitlements/holder';
+import { tellOfChange, tellOfDouble } from './notices';
+import type { Standing } from './provider';
+import { orderStop, type Subscription, subscriptionsWithPlans } from './queries';
+import type { SubscriptionKey } from './refresh';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'live'>;
+
+export type Outcome = { kind: 'recorded'; buyerId: string | null } | { kind: 'unknown' | 'sandbox' };
+
+/** So that a renewal which we hear of late, or only from the daily reconciliation, leaves no gap. */
+const RENEWAL_LEEWAY_MS = 2 * DAY_MS;
+
+function expiryOf({ state, until }: Standing, now: number): number {
+  if (!unlocksPlan(state)) return Math.min(until, now);
+  return state === 'renewing' ? until + RENEWAL_LEEWAY_MS : until;
+}
+
+const find = (db: Db, { provider, reference }: SubscriptionKey) =>
+  subscriptionsWithPlans(db)
+    .where('provider', '=', provider)
+    .where('reference', '=', reference)
+    .executeTakeFirst();
+
+/** The first of these who has an account. */
+async function lockBuyer(db: Db, candidates: (string | null | undefined)[]) {
+  for (const id of candidates.filter((candidate) => typeof candidate === 'string')) {
+    await lockRow(db, 'users', id);
+    const buyer = await db
+      .selectFrom('users')
+      .select(['id', 'email'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (buyer) return buyer;
+  }
+  return undefined;
+}
+
+async function end({ db, clock }: Needs, { id, state, expiresAt }: Subscription): Promise<void> {
+  if (state === 'ended') return;
+  const now = clock.now();
+  await db
+    .updateTable('subscriptions')
+    .set({ state: 'ended', changedAt: now })
+    .where('id', '=', id)
+    .execute();
+  await db
+    .updateTable('entitlements')
+    .set({ expiresAt: Math.min(expiresAt, now) })
+    .where('subscriptionId', '=', id)
+    .execute();
+}
+
+/** A business keeps its plan through a handover, for as long as the subscription runs unbroken as Business. */
+async function holderOf(db: Db, { tier }: Standing, buyerId?: string, earlier?: Subscription) {
+  if (tier === 'business' && earlier?.businessId && (earlier.state !== 'ended' || !buyerId)) {
+    return { userId: buyerId ?? earlier.userId, businessId: earlier.businessId };
+  }
+  const holder = buyerId ? await lockHolder(db, buyerId, tier) : undefined;
+  return holder && { userId: holder.userId, businessId: holder.businessId };
+}
+
+/** Nobody pays twice for one plan: the older subscription is stopped, or its buyer told where we can't. */
+async function retireOthers(services: Needs, subscriptionId: string, holder: Holder): Promise<void> {
+  const others = await subscriptionsWithPlans(services.db)
+    .where(heldBy(holder))
+    .where('subscriptions.id', '!=', subscriptionId)
+    .execute();
+  for (const other of others.filter(({ state }) => willChargeAgain(state))) {
+    if (other.provider === 'stripe')
+      await orderStop(services, other, other.state === 'renewing' ? 'atPeriodEnd' : 'now');
+    await tellOfDouble(services, other);
+  }
+}
+
+/** Turns a provider's answer into a plan. Call it in a transaction, holding the subscription's lease. */
+export async function recordStanding(
+  services: Needs,
+  key: SubscriptionKey,
+  standing: Standing | undefined,
+  claimantId?: string,
+): Promise<Outcome> {
+  const { db, clock, config } = services;
+  const findBoth = async () => [
+    await find(db, key),
+    standing?.follows ? await find(db, { ...key, reference: standing.follows }) : undefined,
+  ];
+  const onRecord = (await findBoth()).map((subscription) => subscription?.buyerId);
+  const buyer = await lockBuyer(db, [standing?.accountId, ...onRecord, claimantId]);
+  // Read again under the lock, which a change of plan, a new business and a deletion all take.
+  const [before, predecessor] = await findBoth();
+
+  const isBarred =
+    standing?.isSandbox && isProduction(config) && !config.payments.testers.includes(buyer?.email ?? '');
+  const holder = standing && !isBarred && (await holderOf(db, standing, buyer?.id, before ?? predecessor));
+  if (!standing || !holder) {
+    if (before) await end(services, before);
+    return { kind: isBarred ? 'sandbox' : 'unknown' };
+  }
+
+  const successor = await db
+    .selectFrom('subscriptions')
+    .select('id')
+    .where('replaces', '=', key.reference)
+    .executeTakeFirst();
+  const { tier, period, until } = standing;
+  const state = successor ? 'ended' : standing.state;
+  const now = clock.now();
+  const facts = {
+    buyerId: buyer?.id ?? null,
+    state,
+    until,
+    // A change of plan that is still waiting to be paid for leaves the old one running.
+    replaces: (unlocksPlan(state) ? standing.follows : undefined) ?? before?.replaces ?? null,
+    changedAt: before?.state === state ? before.changedAt : now,
+  };
+  const { id } = await db
+    .insertInto('subscriptions')
+    .values({ id: randomUUID(), ...key, ...facts, createdAt: now })
+    .onConflict((conflict) => conflict.columns(['provider', 'reference']).doUpdateSet(facts))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const plan = { ...holder, tier, period, expiresAt: expiryOf({ ...standing, state }, now) };
+  await db
+    .insertInto('entitlements')
+    .values({ id: randomUUID(), subscriptionId: id, source: key.provider, ...plan, createdAt: now })
+    .onConflict((conflict) => conflict.column('subscriptionId').doUpdateSet(plan))
+    .execute();
+
+  if (predecessor && facts.replaces) await end(services, predecessor);
+  const isNewToHolder = !before || before.state === 'ended' || before.businessId !== holder.businessId;
+  if (state === 'renewing' && isNewToHolder) await retireOthers(services, id, holder);
+  await tellOfChange(services, before, { id, ...key, ...facts, ...plan });
+  return { kind: 'recorded', buyerId: facts.buyerId };
+}

@@ -1,0 +1,23 @@
+import type Stripe from 'stripe';
+import { PROVIDER_TIMEOUT_MS } from '../provider';
+import type { StripeSettings } from '../settings';
+
+export async function connectStripe({ secretKey, url }: StripeSettings): Promise<Stripe> {
+  const { default: Stripe } = await import('stripe');
+  const { hostname, port, protocol } = new URL(url);
+  const isHttps = protocol === 'https:';
+  return new Stripe(secretKey, {
+    host: hostname,
+    port: port || (isHttps ? 443 : 80),
+    protocol: isHttps ? 'https' : 'http',
+    timeout: PROVIDER_TIMEOUT_MS,
+    // Tasks are tried again, and a person who is waiting is better told at once.
+    maxNetworkRetries: 0,
+    telemetry: false,
+  });
+}
+
+/** For `catch`: an object that Stripe doesn't have becomes undefined. */
+export function unlessMissing(error: { code?: string }): undefined {
+  if (error.code !== 'resource_missing') throw error;
+}

@@ -1,0 +1,77 @@
+import { PAID_TIERS, type Period } from '@treejobs/domain/entitlements/tiers';
+import { idsOf } from '@treejobs/domain/text/labels';
+import type Stripe from 'stripe';
+import { DAY_MS } from '../../../platform/clock';
+import type { Standing } from '../provider';
+import type { StripeSettings } from '../settings';
+import { unlessMissing } from './client';
+
+const GRACE_MS = 7 * DAY_MS;
+
+const PERIOD_OF_INTERVAL: Record<string, Period> = { month: 'monthly', year: 'yearly' };
+
+export const periodOf = ({ recurring }: Stripe.Price) =>
+  recurring?.interval_count === 1 ? PERIOD_OF_INTERVAL[recurring.interval] : undefined;
+
+/** Refunded in full or charged back, neither of which changes the subscription at Stripe. */
+async function wasTakenBack(stripe: Stripe, invoice: Stripe.Invoice | null): Promise<boolean> {
+  if (invoice?.status !== 'paid') return false;
+  const { data } = await stripe.invoicePayments.list({
+    invoice: invoice.id,
+    status: 'paid',
+    expand: ['data.payment.payment_intent.latest_charge'],
+  });
+  return data.some(({ payment }) => {
+    const intent = payment.payment_intent as Stripe.PaymentIntent | undefined;
+    const charge = intent?.latest_charge as Stripe.Charge | null | undefined;
+    return charge?.refunded || charge?.disputed;
+  });
+}
+
+/** From the oldest unpaid invoice, because Stripe starts each new period whether or not the last was paid. */
+async function graceEnd(stripe: Stripe, subscription: string): Promise<number> {
+  const { data } = await stripe.invoices.list({ subscription, status: 'open', limit: 100 });
+  return (data.at(-1)?.created ?? 0) * 1000 + GRACE_MS;
+}
+
+async function stateOf(
+  stripe: Stripe,
+  { id, status, latest_invoice, cancel_at, cancel_at_period_end }: Stripe.Subscription,
+  periodEnd: number,
+): Promise<Pick<Standing, 'state' | 'until' | 'settle'>> {
+  const until = Math.min(periodEnd, cancel_at ?? periodEnd) * 1000;
+  if (status === 'past_due') return { state: 'grace', until: await graceEnd(stripe, id) };
+  if (status === 'unpaid' || status === 'paused') return { state: 'suspended', until };
+  if (status !== 'active' && status !== 'trialing') return { state: 'ended', until };
+
+  const invoice = latest_invoice as Stripe.Invoice | null;
+  // A direct debit can fail days after the subscription turned active, and leave it so.
+  if (invoice?.status === 'void' || invoice?.status === 'uncollectible') return { state: 'suspended', until };
+  if (await wasTakenBack(stripe, invoice)) {
+    return { state: 'ended', until, settle: () => stripe.subscriptions.cancel(id) };
+  }
+  const isLastPeriod = cancel_at_period_end || (cancel_at !== null && cancel_at <= periodEnd);
+  return { state: isLastPeriod ? 'cancelled' : 'renewing', until };
+}
+
+export async function fetchStripeStanding(
+  stripe: Stripe,
+  settings: StripeSettings,
+  reference: string,
+): Promise<Standing | undefined> {
+  const subscription = await stripe.subscriptions
+    .retrieve(reference, { expand: ['latest_invoice'] })
+    .catch(unlessMissing);
+  const item = subscription?.items.data[0];
+  if (!subscription || !item) return undefined;
+  const tier = idsOf(PAID_TIERS).find((id) => settings[id] === item.price.product);
+  const period = periodOf(item.price);
+  if (!tier || !period) return undefined;
+  return {
+    tier,
+    period,
+    ...(await stateOf(stripe, subscription, item.current_period_end)),
+    isSandbox: !subscription.livemode,
+    accountId: subscription.metadata.accountId,
+  };
+}
