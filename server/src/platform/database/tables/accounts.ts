@@ -21,10 +21,12 @@ export interface AccountTables {
     termsAcceptedAt: Instant;
     createdAt: Instant;
   };
-  sessions: { id: string; userId: string; createdAt: Instant; lastSeenAt: Instant };
+  sessions: { id: string; userId: string; createdAt: Instant; lastSeenAt: Instant; device: string | null };
   challenges: {
     id: string;
-    purpose: 'register' | 'reset';
+    purpose: 'register' | 'reset' | 'changeEmail';
+    /** Whose address is to change. */
+    userId: string | null;
     email: string;
     /** A new member's password waits here until they prove that the address is theirs. */
     passwordHash: string | null;
