@@ -1,4 +1,68 @@
-// UNWRITTEN
+import { type } from 'arktype';
+import { choice, day, oneOf, orBlank } from '../api/fields';
 import type { Routes } from '../api/route';
+import { JobCard } from '../jobs/card';
+import { MARKS } from './days';
 
-export const calendarContract = {} as const satisfies Routes;
+/** Both days are included. */
+const DayRange = type({ from: day, to: day });
+export type DayRange = typeof DayRange.infer;
+
+/** A null mark clears the days. */
+export const Marking = DayRange.merge({ mark: orBlank(choice('a mark', MARKS)) });
+export type Marking = typeof Marking.infer;
+
+/** A job that I was accepted for, with those of the days asked about that it takes. */
+const Booking = type({ job: JobCard, days: 'string[]' });
+export type Booking = typeof Booking.infer;
+
+const Calendar = type({
+  marks: type({ day: 'string', mark: oneOf(MARKS) }).array(),
+  bookings: Booking.array(),
+});
+export type Calendar = typeof Calendar.infer;
+
+/** Which of a job's remaining days the worker has given to something else. */
+const Clashes = type({ bookedDays: 'string[]', busyDays: 'string[]' });
+export type Clashes = typeof Clashes.infer;
+
+const Feed = type({ url: 'string | null' });
+
+export const calendarContract = {
+  'GET /calendar': {
+    summary: 'My marked days and accepted jobs in a range of days',
+    access: 'signedIn',
+    query: DayRange,
+    response: Calendar,
+  },
+  'PUT /calendar/days': {
+    summary: 'Mark a range of days free or busy, or clear it',
+    access: 'signedIn',
+    body: Marking,
+  },
+  'GET /jobs/{id}/clashes': {
+    summary: 'What this job would clash with in my calendar',
+    access: [{ relation: 'jobViewer' }],
+    response: Clashes.merge({ bookings: Booking.array() }),
+  },
+  'GET /applications/{id}/clashes': {
+    summary: "The job's days on which an applicant is booked or busy. The other job is never named",
+    access: [{ relation: 'applicationHirer', permission: 'manageApplicants', feature: 'manageApplicants' }],
+    response: Clashes,
+  },
+  'GET /calendar/feed': {
+    summary: "My calendar feed's address, if it is on",
+    access: 'signedIn',
+    response: Feed,
+  },
+  'PUT /calendar/feed': { summary: 'Turn my calendar feed on', access: 'signedIn', response: Feed },
+  'DELETE /calendar/feed': {
+    summary: 'Turn my calendar feed off. Its address never works again',
+    access: 'signedIn',
+  },
+  'GET /calendar/feeds/{secret}/tree-jobs.ics': {
+    summary: 'Accepted jobs as iCalendar, for whoever holds the address',
+    access: 'public',
+    response: 'file',
+  },
+} as const satisfies Routes;

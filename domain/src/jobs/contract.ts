@@ -33,6 +33,10 @@ export const JobFields = type({
 });
 export type JobFields = typeof JobFields.infer;
 
+const flag = type("boolean | 'true' | 'false'")
+  .describe('true or false')
+  .pipe((sent) => String(sent) === 'true');
+
 export const JobFilters = NearbyFilters.merge({
   'sector?': choices('sectors', SECTORS),
   'jobType?': choices('job types', JOB_TYPES),
@@ -41,11 +45,22 @@ export const JobFilters = NearbyFilters.merge({
   'minBudgetPence?': numeric('minBudgetPence', 0, MAX_PENCE, 'whole number'),
   'maxBudgetPence?': numeric('maxBudgetPence', 0, MAX_PENCE, 'whole number'),
   budgetUnit: choice('a budget unit', BUDGET_UNITS).default('day'),
+  /** Only jobs whose every requirement my credentials meet. It needs a plan that shows job details. */
+  'qualified?': flag,
 });
 export type JobFilters = typeof JobFilters.infer;
 
-export const JobSearch = JobFilters.merge(NearbyPaging);
+export const JobSearch = JobFilters.merge(NearbyPaging).merge({
+  /** Only jobs that I would qualify for with this one catalogue ticket, and don't without it. */
+  'openedBy?': 'string <= 120',
+});
 export type JobSearch = typeof JobSearch.infer;
+
+export const FoundJob = JobCard.merge({
+  /** Short names of the requirements that I don't meet. Null for a member who may not see requirements. */
+  unmet: 'string[] | null',
+});
+export type FoundJob = typeof FoundJob.infer;
 
 const ViewedJob = JobCard.merge({ myApplication: Application.or('null') });
 
@@ -91,7 +106,7 @@ export const jobContract = {
     summary: 'Search published jobs',
     access: 'signedIn',
     query: JobSearch,
-    response: pageOf(JobCard),
+    response: pageOf(FoundJob),
   },
   'GET /jobs/pins': {
     summary: 'Every job that a search finds, counted by map pin',

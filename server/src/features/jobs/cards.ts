@@ -1,7 +1,10 @@
 import { distanceMiles, type Point } from '@treejobs/domain/geo/distance';
 import type { JobCard } from '@treejobs/domain/jobs/card';
+import type { FoundJob } from '@treejobs/domain/jobs/contract';
+import { sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
+import { REQUIREMENT_COLUMNS, unmetBy, type Wallet } from './qualification';
 
 export const CARD_COLUMNS = [
   'id',
@@ -43,4 +46,21 @@ export async function cardsById(db: Db, ids: string[], origin: Point | null): Pr
   if (ids.length === 0) return new Map();
   const jobs = await db.selectFrom('jobs').select(CARD_COLUMNS).where('id', 'in', ids).execute();
   return new Map(jobs.map((job) => [job.id, toCard(job, origin)]));
+}
+
+const FOUND_COLUMNS = sql.raw([...CARD_COLUMNS, ...REQUIREMENT_COLUMNS].map((name) => `"${name}"`).join());
+
+/** Cards that say what their reader lacks. Without a wallet they say nothing of the requirements. */
+export async function markedCardsById(db: Db, ids: string[], origin: Point | null, wallet: Wallet | null) {
+  if (ids.length === 0) return new Map<string, FoundJob>();
+  // Written out, because the query builder's work on fifteen columns is a measurable part of a search.
+  const { rows } = await sql<
+    Row<'jobs'>
+  >`select ${FOUND_COLUMNS} from jobs where id in (${sql.join(ids)})`.execute(db);
+  return new Map(
+    rows.map((job) => [
+      job.id,
+      Object.assign(toCard(job, origin), { unmet: wallet && unmetBy(wallet, job) }),
+    ]),
+  );
 }

@@ -1,46 +1,47 @@
 import type { Page } from '@treejobs/domain/api/paging';
+import { credentialType } from '@treejobs/domain/credentials/catalogue';
+import { explainGate } from '@treejobs/domain/entitlements/tiers';
 import type { Pin } from '@treejobs/domain/geo/contract';
-import type { JobCard } from '@treejobs/domain/jobs/card';
-import type { JobFilters, JobSearch } from '@treejobs/domain/jobs/contract';
-import { comparableBudget } from '@treejobs/domain/jobs/rules';
-import { expressionBuilder } from 'kysely';
-import type { Tables } from '../../platform/database/database';
-import { invalidInput } from '../../platform/http/refusal';
+import type { FoundJob, JobFilters, JobSearch } from '@treejobs/domain/jobs/contract';
+import { type SqlBool, sql } from 'kysely';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
 import { nearbyPage, requireOrigin } from '../../platform/nearby/query';
 import { countByPin, type Search } from '../../platform/nearby/search';
-import { hasEveryWord } from '../../platform/nearby/words';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { cardsById } from './cards';
+import { markedCardsById } from './cards';
+import { checkFilters, filterRules } from './filters';
 import { IS_PUBLISHED, isCurrent } from './listing';
+import { qualifiesWith, readWallets, standingOf, type Wallet, withTicket } from './qualification';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
 
-const job = expressionBuilder<Tables, 'jobs'>();
-
-function choiceFilters(filters: JobFilters) {
-  return (['sector', 'jobType', 'employmentType', 'experience'] as const).flatMap((column) => {
-    const chosen = filters[column];
-    return chosen?.length ? [job(column, 'in', chosen)] : [];
-  });
+/** Null for a caller who may not see what jobs require. */
+export async function walletOf({ db, clock }: Needs, { id, features }: Caller): Promise<Wallet | null> {
+  return features.includes('jobDetails') ? (await readWallets(db, [id], clock.today()))(id) : null;
 }
 
-function budgetFilters({ minBudgetPence: min, maxBudgetPence: max, budgetUnit }: JobFilters) {
-  if (min === undefined && max === undefined) return [];
-  if (min !== undefined && max !== undefined && min > max) {
-    throw invalidInput({ field: 'maxBudgetPence', message: "The highest budget can't be below the lowest." });
+export function requireWallet(wallet: Wallet | null): Wallet {
+  if (!wallet) throw new Refusal('plan_required', explainGate('jobDetails'));
+  return wallet;
+}
+
+function isOpenedBy(ticket: string, wallet: Wallet) {
+  if (!credentialType(ticket)) {
+    throw invalidInput({ field: 'openedBy', message: 'openedBy must be the id of a type in the catalogue.' });
   }
-  const lowest = comparableBudget(min ?? 0, budgetUnit);
-  return [
-    job('comparableUnit', '=', lowest.unit),
-    job('comparablePence', '>=', lowest.pence),
-    ...(max === undefined ? [] : [job('comparablePence', '<=', comparableBudget(max, budgetUnit).pence)]),
-  ];
+  const [now, then] = [standingOf(wallet), standingOf(withTicket(wallet, ticket))];
+  return sql<SqlBool>`${qualifiesWith(then)} and not ${qualifiesWith(now)}`;
 }
 
-function toSearch(services: Needs, caller: Caller, filters: JobFilters): Search {
-  // Matching locked text would let a free member read it a word at a time.
-  const words = caller.features.includes('jobDetails') ? 'allWords' : 'cardWords';
+export function toSearch(
+  services: Needs,
+  caller: Caller,
+  filters: JobFilters & Pick<JobSearch, 'openedBy'>,
+  wallet: Wallet | null,
+): Search {
+  checkFilters(filters);
+  if (filters.qualified) requireWallet(wallet);
   return {
     table: 'jobs',
     dateColumn: 'publishedAt',
@@ -48,19 +49,20 @@ function toSearch(services: Needs, caller: Caller, filters: JobFilters): Search 
     origin: requireOrigin(filters, caller),
     maxMiles: filters.maxMiles,
     filters: [
-      ...choiceFilters(filters),
-      ...budgetFilters(filters),
-      ...hasEveryWord('jobs', words, filters.q ?? ''),
+      ...(filters.openedBy ? [isOpenedBy(filters.openedBy, requireWallet(wallet))] : []),
+      ...filterRules(filters, wallet).flatMap((rule) => rule.conditions()),
       isCurrent(services),
     ],
   };
 }
 
-export function searchJobs(services: Needs, caller: Caller, query: JobSearch): Promise<Page<JobCard>> {
-  const search = toSearch(services, caller, query);
-  return nearbyPage(services.db, search, query, (ids) => cardsById(services.db, ids, search.origin));
+export async function searchJobs(services: Needs, caller: Caller, query: JobSearch): Promise<Page<FoundJob>> {
+  const { db } = services;
+  const wallet = await walletOf(services, caller);
+  const search = toSearch(services, caller, query, wallet);
+  return nearbyPage(db, search, query, (ids) => markedCardsById(db, ids, search.origin, wallet));
 }
 
-export function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<Pin[]> {
-  return countByPin(services.db, toSearch(services, caller, filters));
+export async function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<Pin[]> {
+  return countByPin(services.db, toSearch(services, caller, filters, await walletOf(services, caller)));
 }

@@ -1,4 +1,70 @@
-// UNWRITTEN
+import { setImmediate } from 'node:timers/promises';
+import { type SqlBool, sql } from 'kysely';
+import type { Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
+import { notify } from '../notifications/notify';
+import { inBatches } from './batches';
+import { listedJobs, searchesFinding } from './matching';
+import { digestNotice } from './notices';
 
-export async function sendDigests(_services: Services): Promise<void> {}
+const PEOPLE_A_BATCH = 20;
+
+/** A literal, so that the planners can match the partial index. */
+const AWAITS_DIGEST = sql<SqlBool>`"awaitsDigest" = 1`;
+
+/** The jobs that each person is waiting to hear of. A job, or the search that found it, may have changed since. */
+async function stillWanted(services: Services, userIds: string[], cutOff: number) {
+  const waiting = await services.db
+    .selectFrom('jobAlerts')
+    .select(['userId', 'jobId'])
+    .where('userId', 'in', userIds)
+    .where(AWAITS_DIGEST)
+    .where('createdAt', '<=', cutOff)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const wanted = new Map(userIds.map((id): [string, Row<'jobs'>[]] => [id, []]));
+  for (const id of new Set(waiting.map(({ jobId }) => jobId))) {
+    await setImmediate();
+    const job = await listedJobs(services).selectAll().where('id', '=', id).executeTakeFirst();
+    if (!job) continue;
+    const people = waiting.flatMap(({ userId, jobId }) => (jobId === id ? userId : []));
+    const found = await searchesFinding(services, job, people);
+    for (const userId of new Set(found.map((search) => search.userId))) wanted.get(userId)?.push(job);
+  }
+  return wanted;
+}
+
+async function digestSome(services: Services, userIds: string[]): Promise<void> {
+  const cutOff = services.clock.now();
+  const wanted = await stillWanted(services, userIds, cutOff);
+  await inTransaction(services, async (inside) => {
+    for (const [userId, jobs] of wanted) {
+      // Of two runs at once, only one finds the rows still waiting.
+      const claimed = await inside.db
+        .updateTable('jobAlerts')
+        .set({ awaitsDigest: 0 })
+        .where('userId', '=', userId)
+        .where(AWAITS_DIGEST)
+        .where('createdAt', '<=', cutOff)
+        .returning('jobId')
+        .execute();
+      const fresh = jobs.filter(({ id }) => claimed.some(({ jobId }) => jobId === id));
+      if (fresh.length > 0) await notify(inside, [userId], digestNotice(fresh, inside.clock.today()));
+    }
+  });
+}
+
+export function sendDigests(services: Services): Promise<void> {
+  const people = services.db
+    .selectFrom('jobAlerts')
+    .select('userId')
+    .distinct()
+    .where(AWAITS_DIGEST)
+    .orderBy('userId')
+    .limit(PEOPLE_A_BATCH);
+  return inBatches(
+    (after) => people.where('userId', '>', after).execute(),
+    (userIds) => digestSome(services, userIds),
+  );
+}

@@ -1,8 +1,16 @@
-// UNWRITTEN
 import type { SavedSearchRelation } from '@treejobs/domain/saved-searches/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 
-export function savedSearchRelations(_services: Services): Relations<SavedSearchRelation> {
-  return {};
+export function savedSearchRelations({ db }: Pick<Services, 'db'>): Relations<SavedSearchRelation> {
+  return {
+    async searchOwner(caller, id) {
+      const search = await db
+        .selectFrom('savedSearches')
+        .select('userId')
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return search?.userId === caller.id;
+    },
+  };
 }

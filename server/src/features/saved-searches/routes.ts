@@ -1,8 +1,22 @@
-// UNWRITTEN
 import type { savedSearchContract } from '@treejobs/domain/saved-searches/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { listFoundJobs } from './found-jobs';
+import { findOpenings } from './openings';
+import { editSearch, listSearches, saveSearch } from './searches';
 
-export function savedSearchHandlers(_services: Services): Handlers<typeof savedSearchContract> {
-  return {};
+export function savedSearchHandlers(services: Services): Handlers<typeof savedSearchContract> {
+  const { db } = services;
+  return {
+    'GET /jobs/openings': async ({ caller, query }) => ({
+      items: await findOpenings(services, caller, query),
+    }),
+    'GET /saved-searches': ({ caller, query }) => listSearches(db, caller.id, query),
+    'POST /saved-searches': ({ caller, body }) => saveSearch(services, caller, body),
+    'PATCH /saved-searches/{id}': ({ params, body }) => editSearch(db, params.id, body),
+    'DELETE /saved-searches/{id}': async ({ params }) => {
+      await db.deleteFrom('savedSearches').where('id', '=', params.id).execute();
+    },
+    'GET /saved-searches/jobs': ({ caller, query }) => listFoundJobs(services, caller, query),
+  };
 }

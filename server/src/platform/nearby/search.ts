@@ -8,6 +8,7 @@ import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
 import type { Keyset } from '../http/cursor';
 import { atPin, closenessAt, closenessTo, inBoxAround, milesAt } from './geometry';
+import { toPosition } from './position';
 
 type Condition = Expression<SqlBool>;
 
@@ -35,7 +36,18 @@ const WIDE_AREA_MILES = 20;
 const LONGEST_WALK_ROWS = 20_000;
 
 /** The filter compares the rounded figure on a card: at 10 miles, 10.4 is in and 10.5 is out. */
-const reachOf = ({ maxMiles }: Search) => maxMiles + 0.5;
+const reachOf = ({ maxMiles }: Pick<Search, 'maxMiles'>) => maxMiles + 0.5;
+
+/** The columns that store a search's area: its centre, and the closeness of its edge. */
+export type Circle = Record<'x' | 'y' | 'z' | 'edge', number>;
+
+export function toCircle(area: Point & Pick<Search, 'maxMiles'>): Circle {
+  const { x, y, z } = toPosition(area);
+  return { x, y, z, edge: closenessAt(reachOf(area)) };
+}
+
+/** The search turned round: the stored circles whose own search would reach this point. */
+export const circleHolds = (point: Point) => sql<SqlBool>`${closenessTo(point)} > edge`;
 
 const allOf = (conditions: Condition[]) => sql.join(conditions, sql` and `);
 
@@ -97,9 +109,12 @@ export function findNearby(db: Db, search: Search, sort: 'nearest' | 'newest', p
   return sort === 'nearest' ? findNearest(db, search, paging) : findNewest(db, search, paging);
 }
 
+/** The `from` and `where` of everything that a search finds. */
+export const fromAllFound = (search: Search) => fromArea(search, reachOf(search), []);
+
 /** Everything that a search finds, counted by position. */
 export async function countByPin(db: Db, search: Search) {
   const { rows } = await sql<Point & { count: number }>`select lat, lng, count(*) as count
-    ${fromArea(search, reachOf(search), [])} group by band, lng, lat`.execute(db);
+    ${fromAllFound(search)} group by band, lng, lat`.execute(db);
   return rows;
 }

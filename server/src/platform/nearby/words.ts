@@ -49,9 +49,14 @@ export function toSignature(searchText: string): Signature {
   return Object.fromEntries(SIGNATURE_COLUMNS.map((name, column) => [name, numberIn(column)])) as Signature;
 }
 
+/** What was typed, as the pieces that a row's search text must all contain. */
+export function wordsIn(typed: string): string[] {
+  return [...new Set(typed.split(/[\s,]+/).map(toSearchText))].filter(Boolean);
+}
+
 /** Conditions on a table that has a `Signature` of at least the words in this column. */
 export function hasEveryWord(table: string, column: string, typed: string) {
-  const words = [...new Set(typed.split(/[\s,]+/).map(toSearchText))].filter(Boolean);
+  const words = wordsIn(typed);
   if (words.length === 0) return [];
 
   const mayMatch = Object.entries(toSignature(words.join(''))).flatMap(([name, mask]) =>

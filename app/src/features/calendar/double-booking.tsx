@@ -1,0 +1,49 @@
+import type { Clashes } from '@treejobs/domain/calendar/contract';
+import { describeDays } from '@treejobs/domain/calendar/days';
+import { useApiQuery } from '@/platform/api';
+import { useApi } from '@/platform/session';
+import { today } from '@/platform/today';
+import { confirm } from '@/ui/confirm';
+import { Notice } from '@/ui/notice';
+
+const on = (days: string[]) => describeDays(days, today());
+
+/** Empty when nothing clashes. */
+function describeForHirer({ bookedDays, busyDays }: Clashes): string {
+  return [
+    ...(bookedDays.length > 0 ? [`They are booked on another job on ${on(bookedDays)}.`] : []),
+    ...(busyDays.length > 0 ? [`They have marked ${on(busyDays)} as busy.`] : []),
+  ].join(' ');
+}
+
+function Warning({ message }: { message: string }) {
+  return message ? <Notice tone="warn" icon="busy" title="These dates clash" message={message} /> : null;
+}
+
+/** For a worker who is about to apply. */
+export function DoubleBookingWarning({ jobId }: { jobId: string }) {
+  const { data } = useApiQuery('GET /jobs/{id}/clashes', { params: { id: jobId } });
+  if (!data) return null;
+  const sentences = data.bookings.map(({ job, days }) => `You are booked for “${job.title}” on ${on(days)}.`);
+  if (data.busyDays.length > 0) sentences.push(`You have marked ${on(data.busyDays)} as busy.`);
+  return <Warning message={sentences.join(' ')} />;
+}
+
+export function ApplicantClashWarning({ applicationId }: { applicationId: string }) {
+  const { data } = useApiQuery('GET /applications/{id}/clashes', { params: { id: applicationId } });
+  return <Warning message={data ? describeForHirer(data) : ''} />;
+}
+
+/** Looks afresh at the moment of accepting, and asks only if there is a clash or the look failed. */
+export function useConfirmBooking() {
+  const api = useApi();
+  return async (applicationId: string): Promise<boolean> => {
+    const message = await api('GET /applications/{id}/clashes', { params: { id: applicationId } }).then(
+      describeForHirer,
+      () => "Their calendar couldn't be checked.",
+    );
+    return (
+      !message || confirm({ title: 'Accept someone who may not be free?', message, yes: 'Accept anyway' })
+    );
+  };
+}

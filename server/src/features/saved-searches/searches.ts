@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type {
+  NewSearch,
+  SavedFilters,
+  SavedSearch,
+  SearchSettings,
+} from '@treejobs/domain/saved-searches/contract';
+import { MAX_SAVED_SEARCHES } from '@treejobs/domain/saved-searches/rules';
+import { type Db, lockRow, type Row } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { inTransaction } from '../../platform/database/transaction';
+import { toPage } from '../../platform/http/cursor';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import { requireOrigin } from '../../platform/nearby/query';
+import { toCircle } from '../../platform/nearby/search';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { checkFilters } from '../jobs/filters';
+import { requireWallet, walletOf } from '../jobs/search';
+
+export const filtersOf = (search: Pick<Row<'savedSearches'>, 'filters'>): SavedFilters =>
+  JSON.parse(search.filters);
+
+const toSavedSearch = (row: Row<'savedSearches'>) => ({ ...row, filters: filtersOf(row) });
+
+/** In one order and with nothing left out, so that the same search is always the same text. */
+function toSavedFilters(sent: NewSearch, caller: Pick<Caller, 'home'>): SavedFilters {
+  const { lat, lng } = requireOrigin(sent, caller);
+  return {
+    lat,
+    lng,
+    maxMiles: sent.maxMiles,
+    q: sent.q ?? '',
+    sector: (sent.sector ?? []).sort(),
+    jobType: (sent.jobType ?? []).sort(),
+    employmentType: (sent.employmentType ?? []).sort(),
+    experience: (sent.experience ?? []).sort(),
+    minBudgetPence: sent.minBudgetPence,
+    maxBudgetPence: sent.maxBudgetPence,
+    budgetUnit: sent.budgetUnit,
+    qualified: sent.qualified ?? false,
+  };
+}
+
+export function toSearchRow(
+  owner: Pick<Caller, 'id' | 'home'>,
+  sent: NewSearch,
+  now: number,
+): Row<'savedSearches'> {
+  const filters = toSavedFilters(sent, owner);
+  return {
+    id: randomUUID(),
+    userId: owner.id,
+    name: sent.name,
+    frequency: sent.frequency,
+    placeName: sent.placeName || (sent.lat === undefined ? 'home' : 'the saved place'),
+    filters: JSON.stringify(filters),
+    ...toCircle(filters),
+    createdAt: now,
+  };
+}
+
+export async function listSearches(db: Db, userId: string, query: PageQuery): Promise<Page<SavedSearch>> {
+  const rows = await db
+    .selectFrom('savedSearches')
+    .selectAll()
+    .where('userId', '=', userId)
+    .$call(pagedByCreation('savedSearches', 'desc', query))
+    .execute();
+  return toPage(rows.map(toSavedSearch), query.limit, ({ createdAt }) => createdAt);
+}
+
+export async function editSearch(db: Db, id: string, changes: Partial<SearchSettings>): Promise<SavedSearch> {
+  const row = await db
+    .updateTable('savedSearches')
+    // The id gives an edit with no fields something to set.
+    .set({ id, ...changes })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+  return toSavedSearch(row);
+}
+
+export async function saveSearch(
+  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  caller: Caller,
+  sent: NewSearch,
+): Promise<SavedSearch> {
+  checkFilters(sent);
+  if (sent.qualified) requireWallet(await walletOf(services, caller));
+  const row = toSearchRow(caller, sent, services.clock.now());
+  return inTransaction(services, async ({ db }) => {
+    await lockRow(db, 'users', caller.id);
+    const kept = await db
+      .selectFrom('savedSearches')
+      .select(['id', 'filters'])
+      .where('userId', '=', caller.id)
+      .execute();
+    const same = kept.find(({ filters }) => filters === row.filters);
+    if (same) return editSearch(db, same.id, { name: row.name, frequency: row.frequency });
+    if (kept.length >= MAX_SAVED_SEARCHES) {
+      throw new Refusal(
+        'conflict',
+        `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one to save another.`,
+      );
+    }
+    await db.insertInto('savedSearches').values(row).execute();
+    return toSavedSearch(row);
+  });
+}
