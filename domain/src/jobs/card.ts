@@ -19,6 +19,8 @@ export const JobCard = type({
   /** Null when there is nowhere to measure from. */
   distanceMiles: 'number.integer | null',
   status: oneOf(JOB_STATUSES),
+  /** Every place is filled, so it is off the list and open applications are reserves. */
+  isFull: 'boolean',
   publishedAt: 'string | null',
 });
 export type JobCard = typeof JobCard.infer;

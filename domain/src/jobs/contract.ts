@@ -62,7 +62,11 @@ export const FoundJob = JobCard.merge({
 });
 export type FoundJob = typeof FoundJob.infer;
 
-const ViewedJob = JobCard.merge({ myApplication: Application.or('null') });
+const ViewedJob = JobCard.merge({
+  myApplication: Application.or('null'),
+  /** Null once I have applied. */
+  myInvitation: "'open' | 'declined' | null",
+});
 
 export const FullJob = ViewedJob.merge({
   locked: 'false',
@@ -117,7 +121,8 @@ export const jobContract = {
   'POST /jobs': {
     summary: 'Post a job, or save it as a draft',
     access: [{ permission: 'postJobs', feature: 'postJobs' }],
-    body: JobFields,
+    /** `copyBriefFrom` is another job of the business's, whose site brief this one starts with. */
+    body: JobFields.merge({ 'copyBriefFrom?': text({ max: 100 }) }),
     response: FullJob,
     status: 201,
   },

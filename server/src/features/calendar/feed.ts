@@ -9,6 +9,7 @@ import type { Download } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from '../accounts/digest';
+import { isStanding } from '../moderation/standing';
 import { acceptedJobs, SCHEDULE_COLUMNS } from './bookings';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'keys'>;
@@ -48,6 +49,7 @@ async function ownerOf(services: Needs, secret: string): Promise<string> {
     .selectFrom('calendarFeeds')
     .select('userId')
     .where('id', '=', feedId)
+    .where(({ ref }) => isStanding('person', ref('calendarFeeds.userId')))
     .executeTakeFirstOrThrow(notFound);
   return userId;
 }

@@ -19,6 +19,7 @@ export const CARD_COLUMNS = [
   'lat',
   'lng',
   'status',
+  'isFull',
   'publishedAt',
 ] as const;
 
@@ -38,6 +39,7 @@ export function toCard(job: Pick<Row<'jobs'>, (typeof CARD_COLUMNS)[number]>, or
     lng: job.lng,
     distanceMiles: origin && distanceMiles(origin, job),
     status: job.status,
+    isFull: job.isFull === 1,
     publishedAt: toIso(job.publishedAt),
   };
 }

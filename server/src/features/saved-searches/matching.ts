@@ -7,6 +7,7 @@ import { bestPlan } from '../entitlements/live-plans';
 import { filterRules } from '../jobs/filters';
 import { IS_PUBLISHED, isCurrent } from '../jobs/listing';
 import { readWallets } from '../jobs/qualification';
+import { isStanding } from '../moderation/standing';
 import { filtersOf } from './searches';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
@@ -29,6 +30,7 @@ export async function searchesFinding(services: Needs, job: Row<'jobs'>, userIds
     .where('savedSearches.userId', 'in', userIds)
     .where('savedSearches.frequency', '!=', 'never')
     .where(circleHolds(job))
+    .where(isStanding('person', sql.ref('savedSearches.userId')))
     .where(sql`coalesce(seat."businessId", '')`, '!=', job.businessId)
     .execute();
 
