@@ -1,2 +1,18 @@
-// UNWRITTEN
-export type PackTables = Record<never, never>;
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { Instant } from '../columns';
+
+export interface PackTables {
+  packs: {
+    id: string;
+    /** A pack is a person's or a business's, so one of these two is null. */
+    userId: string | null;
+    businessId: string | null;
+    name: string;
+    /** The last day that its link works. */
+    expiresOn: CalendarDay;
+    revokedAt: Instant | null;
+    lastOpenedAt: Instant | null;
+    createdAt: Instant;
+  };
+  packItems: { packId: string; credentialId: string };
+}

@@ -1,0 +1,32 @@
+export type Tone = 'good' | 'warn' | 'bad';
+
+/** A `note` is a smaller line under the text. */
+export type Cell = string | { text: string; note?: string; tone?: Tone };
+
+export interface Table {
+  /** The page's width is divided between the columns by their shares. */
+  columns: { heading: string; share: number }[];
+  rows: Cell[][];
+}
+
+/** Another PDF's pages, as `readPages` gives them. */
+export interface Pages {
+  bytes: Uint8Array;
+  count: number;
+}
+
+/** A picture, and each page of another PDF, takes a page of its own under its caption. */
+export type Block =
+  | { heading: string }
+  | { paragraph: string }
+  | { table: Table }
+  | { caption: string; jpeg: Buffer }
+  | { caption: string; pages: Pages };
+
+export interface PdfDocument {
+  title: string;
+  subtitle: string;
+  /** On every page, beside its number. */
+  footer: string;
+  blocks: Block[];
+}

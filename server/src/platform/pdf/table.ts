@@ -1,0 +1,62 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Cell, Table } from './document';
+import { COLOURS, CONTENT_WIDTH, inStyle, PAGE, TEXT, type TextStyle } from './style';
+
+const PADDING = 6;
+/** So that a row always fits on a page. Longer text ends in an ellipsis. */
+const TALLEST_TEXT = 320;
+
+type Run = { text: string; style: TextStyle };
+
+function runsOf(cell: Cell): Run[] {
+  if (typeof cell === 'string') return runsOf({ text: cell });
+  const { text, note, tone } = cell;
+  const style = tone ? { ...TEXT.strong, colour: COLOURS[tone] } : TEXT.body;
+  return [{ text, style }, ...(note ? [{ text: note, style: TEXT.note }] : [])];
+}
+
+/** Where each run of a row's text goes, measured from the top of the row. */
+function layOut(pdf: PDFKit.PDFDocument, widths: number[], cells: Run[][]) {
+  let left = PAGE.margin + PADDING;
+  const runs = widths.flatMap((columnWidth, column) => {
+    const [x, width] = [left, columnWidth - 2 * PADDING];
+    left += columnWidth;
+    let bottom = PADDING;
+    return (cells[column] ?? []).map((run) => {
+      const y = bottom;
+      bottom += Math.min(inStyle(pdf, run.style).heightOfString(run.text, { width }), TALLEST_TEXT) + 1;
+      return { ...run, x, y, width, bottom };
+    });
+  });
+  return { runs, height: Math.max(0, ...runs.map(({ bottom }) => bottom)) + PADDING };
+}
+
+function drawRow(pdf: PDFKit.PDFDocument, { runs, height }: ReturnType<typeof layOut>): void {
+  const top = pdf.y;
+  for (const { text, style, x, y, width } of runs) {
+    inStyle(pdf, style).text(text, x, top + y, { width, height: TALLEST_TEXT, ellipsis: true });
+  }
+  pdf.rect(PAGE.margin, top + height, CONTENT_WIDTH, 0.5).fill(COLOURS.line);
+  pdf.y = top + height;
+}
+
+/** A row is never split between pages, and each page repeats the headings. */
+export async function drawTable(pdf: PDFKit.PDFDocument, { columns, rows }: Table): Promise<void> {
+  const shares = columns.reduce((sum, { share }) => sum + share, 0);
+  const widths = columns.map(({ share }) => (CONTENT_WIDTH * share) / shares);
+  const headings = columns.map(({ heading }) => [{ text: heading, style: TEXT.strong }]);
+  const header = layOut(pdf, widths, headings);
+
+  for (const [index, cells] of rows.entries()) {
+    const row = layOut(pdf, widths, cells.map(runsOf));
+    const overflows = pdf.y + (index === 0 ? header.height : 0) + row.height > PAGE.bottom;
+    if (overflows) pdf.addPage();
+    if (overflows || index === 0) {
+      pdf.rect(PAGE.margin, pdf.y, CONTENT_WIDTH, header.height).fill(COLOURS.sunken);
+      drawRow(pdf, header);
+    }
+    drawRow(pdf, row);
+    await letOthersRun();
+  }
+  pdf.y += 2 * PADDING;
+}
