@@ -72,6 +72,8 @@ export const Credential = type({
   status: oneOf(CREDENTIAL_STATUSES),
   /** A later record of the same thing has taken its place. */
   isReplaced: 'boolean',
+  /** Goes up with each edit that changes something. */
+  revision: 'number.integer',
   hasScan: 'boolean',
   /** The rest are null for anyone but the owner and a hirer whose access has not ended. */
   reference: 'string | null',

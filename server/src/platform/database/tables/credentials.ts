@@ -2,6 +2,7 @@ import type { AssessmentRoute, CredentialCategory, OwnerKind } from '@treejobs/d
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { MediaKind } from '@treejobs/domain/media/contract';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import type { Generated } from 'kysely';
 import type { Instant } from '../columns';
 
 export interface CredentialTables {
@@ -33,6 +34,8 @@ export interface CredentialTables {
     examinedOn: CalendarDay | null;
     lolerDueOn: CalendarDay | null;
     scanId: string | null;
+    /** How many times it has been edited. */
+    revision: Generated<number>;
     createdAt: Instant;
   };
 }
