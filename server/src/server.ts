@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { mountApi } from './api';
 import { startBackground } from './background';
@@ -6,6 +7,7 @@ import { mountSockets } from './features/messages/sockets';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { createApp } from './platform/http/app';
+import { mountHealth } from './platform/http/health';
 import { urlOf } from './platform/this-machine';
 import { openServices, type Services } from './services';
 
@@ -23,13 +25,17 @@ export interface Surroundings {
 export async function startServer(config: Config, { clock, log, print, beforeListening }: Surroundings) {
   const services = await openServices(config, clock, log);
   const app = await createApp(services);
+  const health = mountHealth(app, services);
+  // Before any task is claimed, or the others would take this server for dead.
+  if (config.databaseUrl) await services.peers.join(config.databaseUrl);
   const tasks = await startBackground(services, print);
   // By the time that a request is answered, the tasks that it queued have been committed.
-  app.addHook('onResponse', async ({ method }) => {
+  app.addHook('onResponse', ({ method }, _reply, done) => {
     if (method !== 'GET') tasks.wake();
+    done();
   });
 
-  async function stop() {
+  async function close() {
     const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     // Node would keep a connection open after answering its last request.
     const hangUps = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -37,7 +43,17 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
     clearInterval(hangUps);
     clearTimeout(patience);
     await tasks.stop();
+    await services.peers.leave();
     await services.db.destroy();
+  }
+
+  /** Serves on for a while as not ready, so that the proxy stops sending before anything is refused. */
+  async function stop() {
+    log.info('Stopping');
+    health.markStopping();
+    if (config.running.drainSeconds > 0) await sleep(config.running.drainSeconds * 1000);
+    await close();
+    log.info('Stopped');
   }
 
   try {
@@ -46,7 +62,7 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
     await beforeListening?.(services);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
-    await stop();
+    await close();
     throw error;
   }
   const { port } = app.server.address() as AddressInfo;

@@ -7,6 +7,7 @@ import type { Clock } from './platform/clock';
 import { type Config, isProduction } from './platform/config';
 import { type Db, openDatabase } from './platform/database/database';
 import { isDemoFolder } from './platform/demo-folder';
+import { createPeers, type Peers } from './platform/instances/peers';
 import { type Keys, loadKeys } from './platform/keys';
 import { createLive, type Live } from './platform/live/live';
 
@@ -19,6 +20,7 @@ export interface Services {
   keys: Keys;
   sessions: Sessions;
   postcodes: PostcodeStore;
+  peers: Peers;
   live: Live;
 }
 
@@ -41,5 +43,6 @@ export async function openServices(config: Config, clock: Clock, log: Logger): P
     const where = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
     throw new Error(`Can't open the database ${where}: ${cause.message || cause.code}`, { cause });
   });
-  return { config, clock, log, db, keys, sessions, postcodes, live: createLive() };
+  const peers = createPeers(log, keys);
+  return { config, clock, log, db, keys, sessions, postcodes, peers, live: createLive(peers) };
 }

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { createClock } from '../platform/clock';
 import { type Config, readConfig } from '../platform/config';
-import { createLog } from '../platform/log';
+import { batched, createLog } from '../platform/log';
 import { isEveryAddress, lanAddresses, urlOf } from '../platform/this-machine';
 import { type Surroundings, startServer } from '../server';
 
@@ -36,11 +36,17 @@ function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Conf
 
 /** Serves until a signal, then finishes what is under way. */
 export async function runServer(config: Config, beforeListening?: Surroundings['beforeListening']) {
-  const surroundings = { clock: createClock(), log: createLog(process.stderr), print: console.log };
+  const log = createLog(batched(process.stderr), config.running.logLevel);
+  const surroundings = { clock: createClock(), log, print: console.log };
   const { url, port, stop } = await startServer(config, { ...surroundings, beforeListening }).catch((error) =>
     Promise.reject(explainListenFailure(error, config)),
   );
 
+  // Node's own report would print whatever a driver had hung on the error.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'Crashed');
+    process.exit(1);
+  });
   // npm passes Ctrl-C on, so one key press can arrive as several signals.
   new Promise((signalled) => process.on('SIGINT', signalled).on('SIGTERM', signalled)).then(stop);
 

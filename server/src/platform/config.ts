@@ -6,6 +6,7 @@ import { idsOf } from '@treejobs/domain/text/labels';
 import { readPaymentSettings } from '../features/payments/settings';
 import { readOperator } from '../features/site/operator';
 import { readPhoneApps } from '../features/site/phone-apps';
+import { readRunningSettings } from './instances/settings';
 import { packageFile } from './package-files';
 import {
   anyText,
@@ -40,6 +41,7 @@ export interface Config {
   /** The only hosts that a browser's push subscription may name. `*.` stands for any subdomain. */
   webPushHosts: string[];
   signingKey?: string;
+  running: ReturnType<typeof readRunningSettings>;
   googleMapsWebKey?: string;
   isWorkSeekingFree: boolean;
   plans: Plan[];
@@ -80,6 +82,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
   }
 
   const publicUrl = setting('TREEJOBS_PUBLIC_URL', origin);
+  const databaseUrl = setting('DATABASE_URL', postgresUrl);
   const mailDomain = publicUrl ? new URL(publicUrl).hostname : 'localhost';
   const config: Config = {
     host: setting('TREEJOBS_HOST', anyText) ?? '127.0.0.1',
@@ -88,7 +91,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     trustedProxies: setting('TREEJOBS_TRUSTED_PROXY', proxies) ?? ['loopback'],
     dataDir: resolve(setting('TREEJOBS_DATA', anyText) ?? '.data/server'),
     webDir: packageFile('dist/web'),
-    databaseUrl: setting('DATABASE_URL', postgresUrl),
+    databaseUrl,
     smtpUrl: setting('SMTP_URL', smtpUrl),
     mailFrom: setting('TREEJOBS_MAIL_FROM', sender) ?? `Tree Jobs <no-reply@${mailDomain}>`,
     expoPushUrl: setting('EXPO_BASE_URL', origin) ?? (publicUrl && 'https://exp.host'),
@@ -97,6 +100,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     signingKey: setting('TREEJOBS_SIGNING_KEY', key),
     googleMapsWebKey: setting('TREEJOBS_GOOGLE_MAPS_WEB_KEY', anyText),
     isWorkSeekingFree: setting('TREEJOBS_FREE_FOR_WORKERS', onOrOff) ?? false,
+    running: readRunningSettings(setting, { isLocal: !publicUrl, isShared: !!databaseUrl }),
     payments: readPaymentSettings(setting),
     operator: readOperator(setting),
     phoneApps: readPhoneApps(setting),

@@ -1,16 +1,31 @@
-import { hkdfSync, randomBytes } from 'node:crypto';
+import { hkdfSync, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { link, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Config } from './config';
+import { syncFolder } from './disk';
 import { MIN_KEY_LENGTH } from './setting-formats';
 
 /** One key for each use, all derived from the signing key. */
 export type Keys = Record<'sessions' | 'digests' | 'sealedMail' | 'webPush', Uint8Array<ArrayBuffer>>;
 
+/** The file appears whole or not at all, and of servers that start together only the first makes it. */
+async function generateKey(file: string): Promise<void> {
+  const draft = `${file}.${randomUUID()}`;
+  try {
+    await writeFile(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    await link(draft, file);
+  } catch (error) {
+    if (!existsSync(file)) throw error;
+  } finally {
+    await rm(draft, { force: true });
+  }
+  await syncFolder(dirname(file));
+}
+
 async function keptKey(dataDir: string): Promise<string> {
   const file = join(dataDir, 'signing-key');
-  if (!existsSync(file)) await writeFile(file, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx' });
+  if (!existsSync(file)) await generateKey(file);
   const key = (await readFile(file, 'utf8')).trim();
   if (key.length >= MIN_KEY_LENGTH) return key;
   throw new Error(`${file} is damaged. Restore it, or delete it, which signs everyone out.`);

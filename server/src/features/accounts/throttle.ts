@@ -1,6 +1,6 @@
 import { plural } from '@treejobs/domain/text/plural';
-import ipaddr from 'ipaddr.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import { networkOf } from '../../platform/http/network';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from './digest';
@@ -23,12 +23,6 @@ export interface Attempt {
 }
 
 type Needs = Pick<Services, 'db' | 'clock' | 'keys'>;
-
-/** One IPv6 subscriber has a whole /64 to choose from. */
-function networkOf(ip: string): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
-}
 
 function countersOf({ keys }: Needs, { action, email, ip }: Attempt) {
   const network = networkOf(ip);

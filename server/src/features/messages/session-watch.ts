@@ -5,10 +5,14 @@ import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
 const SESSIONS_PER_QUERY = 1000;
 
 /** Notices sessions ending by looking for their rows, so no way of ending one has to know about sockets. */
-export function watchSessions({ db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>) {
+export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | 'clock' | 'log' | 'peers'>) {
   const watched = new Set<{ sessionId: string; onEnded: () => void }>();
 
+  let latestCheck = Promise.resolve();
+  let isCheckWaiting = false;
+
   async function endMissing(): Promise<void> {
+    isCheckWaiting = false;
     const waiting = [...watched];
     while (waiting.length > 0) {
       const batch = waiting.splice(0, SESSIONS_PER_QUERY);
@@ -25,10 +29,22 @@ export function watchSessions({ db, clock, log }: Pick<Services, 'db' | 'clock' 
     }
   }
 
-  const check = () => endMissing().catch((err: unknown) => log.error({ err }, 'Session check failed'));
+  /** Any number of calls during one check lead to one more. */
+  function check(): void {
+    if (isCheckWaiting) return;
+    isCheckWaiting = true;
+    latestCheck = latestCheck
+      .then(endMissing)
+      .catch((err: unknown) => log.error({ err }, 'Session check failed'));
+  }
+
+  peers.on('sessions', check).on('gap', check);
   const timer = setInterval(check, HEARTBEAT_MS);
   return {
-    check,
+    checkEverywhere() {
+      check();
+      peers.tell({ type: 'sessions' });
+    },
     watch(sessionId: string, onEnded: () => void): () => void {
       const entry = { sessionId, onEnded };
       watched.add(entry);

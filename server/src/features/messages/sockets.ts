@@ -14,7 +14,7 @@ const HELLO_WITHIN_MS = 10_000;
 const MAX_SOCKETS_EACH = 20;
 const CLOSED_WITHOUT_GOODBYE = 1006;
 /** Where a session can end. Sockets are checked at once after these, and otherwise with each heartbeat. */
-const ACCOUNT_ROUTES = new RegExp(`^${API_PREFIX}/(auth|me)\\b`);
+const ACCOUNT_ROUTES = new RegExp(`^${API_PREFIX}/(auth|me|admin)\\b`);
 
 export function mountSockets(app: FastifyInstance, services: Services): void {
   const { live, log, clock } = services;
@@ -42,9 +42,11 @@ export function mountSockets(app: FastifyInstance, services: Services): void {
       const stopListening = live.listen(caller.id, line.send);
       const stopWatching = sessions.watch(caller.sessionId, signOut);
       socket.on('close', (code) => {
-        stopListening();
         stopWatching();
-        if (isStopping || live.isOnline(caller.id)) return;
+        // They count as online until this server has gone, by when most have connected to another.
+        if (isStopping) return;
+        stopListening();
+        if (live.isOnline(caller.id)) return;
         leave(caller, code === CLOSED_WITHOUT_GOODBYE).catch((err: unknown) =>
           log.error({ err }, 'Leaving failed'),
         );
@@ -66,8 +68,9 @@ export function mountSockets(app: FastifyInstance, services: Services): void {
   }
 
   acceptSockets(app, LIVE_PATH, serve);
-  app.addHook('onResponse', async ({ method, url }, { statusCode }) => {
-    if (method !== 'GET' && statusCode < 300 && ACCOUNT_ROUTES.test(url)) await sessions.check();
+  app.addHook('onResponse', ({ method, url }, { statusCode }, done) => {
+    if (method !== 'GET' && statusCode < 300 && ACCOUNT_ROUTES.test(url)) sessions.checkEverywhere();
+    done();
   });
   app.addHook('preClose', async () => {
     isStopping = true;

@@ -1,8 +1,10 @@
 import { join } from 'node:path';
-import { Kysely, type Selectable } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { type Dialect, Kysely, type Selectable } from 'kysely';
 import type { Logger } from 'pino';
+import { isContention } from './failures';
 import { migrate } from './migrate';
-import { postgresDialect } from './postgres';
+import { migrationDialect, postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { AccountTables } from './tables/accounts';
 import type { CalendarTables } from './tables/calendar';
@@ -11,7 +13,6 @@ import type { CpdTables } from './tables/cpd';
 import type { CredentialTables } from './tables/credentials';
 import type { CrewTables } from './tables/crew';
 import type { DirectoryTables } from './tables/directory';
-import type { InstanceTables } from './tables/instances';
 import type { JobTables } from './tables/jobs';
 import type { ListingTables } from './tables/listings';
 import type { MessageTables } from './tables/messages';
@@ -50,8 +51,7 @@ export interface Tables
     CalendarTables,
     StaffingTables,
     CrewTables,
-    PackTables,
-    InstanceTables {}
+    PackTables {}
 
 /**
  * The database or a transaction on it. Inside a transaction use only its handle: SQLite has one
@@ -60,19 +60,35 @@ export interface Tables
 export type Db = Kysely<Tables>;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
+/** How long a start waits for another process to finish migrating SQLite. */
+const PATIENCE_MS = 60_000;
+
+async function migrateThrough(dialect: Dialect): Promise<void> {
+  const db = new Kysely({ dialect });
+  await migrate(db).finally(() => db.destroy());
+}
+
+async function openSqlite(file: string, deadline: number): Promise<Dialect> {
+  try {
+    await migrateThrough(sqliteDialect(file));
+    return sqliteDialect(file);
+  } catch (error) {
+    if (!isContention(error as NodeJS.ErrnoException) || Date.now() > deadline) throw error;
+    await sleep(100);
+    return openSqlite(file, deadline);
+  }
+}
+
+/** Brings the database up to date first. Servers that start together take turns at that. */
 export async function openDatabase(
-  where: { databaseUrl?: string; dataDir: string },
+  { databaseUrl, dataDir }: { databaseUrl?: string; dataDir: string },
   log: Logger,
 ): Promise<Db> {
-  const dialect = where.databaseUrl
-    ? postgresDialect(where.databaseUrl, log)
-    : sqliteDialect(join(where.dataDir, 'treejobs.sqlite'));
-  const db = new Kysely<Tables>({ dialect });
-  await migrate(db).catch(async (error: unknown) => {
-    await db.destroy();
-    throw error;
-  });
-  return db;
+  if (databaseUrl) await migrateThrough(migrationDialect(databaseUrl, log));
+  const dialect = databaseUrl
+    ? postgresDialect(databaseUrl, log)
+    : await openSqlite(join(dataDir, 'treejobs.sqlite'), Date.now() + PATIENCE_MS);
+  return new Kysely<Tables>({ dialect });
 }
 
 type LockableTable = {

@@ -53,5 +53,10 @@ const MIGRATIONS = {
 export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  const unknown = /previously executed migration (\S+) is missing/.exec(String(error))?.[1];
+  if (!unknown) throw error;
+  throw new Error(
+    `A newer version of Tree Jobs has upgraded it (migration ${unknown}). Run that version, or restore a backup from before the upgrade.`,
+  );
 }

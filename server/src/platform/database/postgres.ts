@@ -1,21 +1,83 @@
-import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
+import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { DatabaseUnavailable } from './failures';
 
-export function postgresDialect(url: string, log: Logger): Dialect {
+/** A connection that has said nothing for this long is taken for dead, as after a failover. */
+const QUERY_TIMEOUT_MS = 60_000;
+const MIGRATION_LOCK = 0x74726565;
+
+/** With these, PostgreSQL frees the locks of a machine that has vanished within half a minute. */
+export const NOTICE_DEAD_CLIENTS =
+  'set tcp_keepalives_idle = 10; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3';
+
+const SESSION_SETTINGS = [
+  NOTICE_DEAD_CLIENTS,
+  // The planner overrates a wide search, and would spend 150 ms compiling one that runs in 30.
+  'set jit = off',
+  // Off, it would acknowledge a commit that is not yet on disk.
+  "select set_config('synchronous_commit', 'on', false) where current_setting('synchronous_commit') = 'off'",
+].join('; ');
+
+/** A broken connection, a server that is stopping or starting, and one that has become a read-only standby. */
+const LOST_STATES = /^(08(?!P01)|57P|25006)/;
+
+export const connectionTo = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
+
+/** The driver's own errors are about the connection, apart from those for a value that it can't send. */
+const isLost = (error: Error) =>
+  error instanceof pg.DatabaseError ? LOST_STATES.test(error.code ?? '') : !(error instanceof TypeError);
+
+/** Tells a lost connection from a bad query, and keeps it from going back into the pool. */
+async function checkOut(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch((error) => Promise.reject(new DatabaseUnavailable(error)));
+  let loss: DatabaseUnavailable | undefined;
+  async function query(sql: string, parameters: unknown[]) {
+    // Spares a rollback its own wait for the time-out.
+    if (loss) throw loss;
+    try {
+      return await client.query(sql, parameters);
+    } catch (error) {
+      if (isLost(error as Error)) loss = new DatabaseUnavailable(error as Error);
+      throw loss ?? error;
+    }
+  }
+  const release = (isSpoilt?: boolean) => client.release(loss ?? isSpoilt);
+  // Without the overload for cursors, which nothing here uses.
+  return { query, release } as unknown as PostgresPoolClient;
+}
+
+function pooledDialect(url: string, log: Logger, setUp: string, limits: pg.PoolConfig): Dialect {
   const types = new pg.TypeOverrides();
   // Counts and instants fit a double with room to spare, and SQLite returns them as numbers.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
-  // Without a listener, an idle connection that drops would end the process.
-  pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
-  return new PostgresDialect({
-    pool,
-    // The planner overrates a wide search, and would spend 150 ms compiling one that runs in 30.
-    onCreateConnection: async (connection) => {
-      await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+  const pool = new pg.Pool({
+    ...connectionTo(url),
+    ...limits,
+    types,
+    async onConnect(client) {
+      // The pool listens only while a connection is idle, and an unheard error ends the process.
+      client.on('error', () => undefined);
+      await client.query(setUp);
     },
   });
+  pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
+  return new PostgresDialect({ pool: { connect: () => checkOut(pool), end: () => pool.end() } });
 }
+
+export const postgresDialect = (url: string, log: Logger) =>
+  pooledDialect(url, log, SESSION_SETTINGS, { query_timeout: QUERY_TIMEOUT_MS });
+
+/**
+ * One connection with no time limit, which waits until no other server has one. Kysely's own lock is
+ * taken too late to cover the making of its tables.
+ */
+export const migrationDialect = (url: string, log: Logger) =>
+  pooledDialect(url, log, `${SESSION_SETTINGS}; select pg_advisory_lock(${MIGRATION_LOCK})`, { max: 1 });

@@ -1,15 +1,17 @@
 import compress from '@fastify/compress';
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { MINUTE_MS } from '../clock';
 import { isProduction } from '../config';
 import { mountDemoMailbox } from '../mail/demo-page';
+import { mountMetrics } from './metrics';
 import { openApiDocument } from './openapi';
 import { refuseUnreadable, sendProblem } from './problems';
 import { protect } from './protections';
-import { notFound, Refusal } from './refusal';
+import { limitRates } from './rate-limits';
+import { notFound } from './refusal';
+import { logRequests, PatternsOnly } from './request-log';
 import { mountWebApp } from './web-app';
 
 /** Many clients label every request as JSON, even one with nothing in it. */
@@ -22,9 +24,13 @@ function acceptJsonOrNothing(app: FastifyInstance): void {
 }
 
 /** Everything that the server answers apart from the contract's routes. */
-export async function createApp({ config, db, log }: Services): Promise<FastifyInstance> {
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { config, log } = services;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
+    logController: new PatternsOnly(),
+    // A logger made for each request would cost more than the line that it writes.
+    childLoggerFactory: (shared) => shared,
     trustProxy: isProduction(config) && config.trustedProxies,
     // Long enough for the largest upload on one bar of signal.
     requestTimeout: 5 * MINUTE_MS,
@@ -36,17 +42,12 @@ export async function createApp({ config, db, log }: Services): Promise<FastifyI
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   acceptJsonOrNothing(app);
   await protect(app, config);
+  limitRates(app, services);
+  logRequests(app, log);
+  await mountMetrics(app, services);
 
   await mountWebApp(app, config.webDir);
   await app.register(compress, { encodings: ['br', 'gzip'], threshold: 2048, globalDecompression: false });
-
-  app.get('/healthz', async (_request, reply) => {
-    await sql`select 1`.execute(db).catch((error: unknown) => {
-      log.error({ err: error }, 'Health check failed');
-      throw new Refusal('busy', "The database can't be reached.");
-    });
-    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
-  });
 
   let document: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, async () => (document ??= openApiDocument(config)));

@@ -2,12 +2,25 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { PROBLEM_STATUS, type Problem } from '@treejobs/domain/api/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable, isContention } from '../database/failures';
+import { isDiskFull } from '../disk';
 import { notFound, Refusal } from './refusal';
 
 export const PROBLEM_TYPE = 'application/problem+json';
 
+/** A fault that will pass without a restart, in words for the person who met it. */
+function describeOutage(error: FastifyError): string | undefined {
+  if (error instanceof DatabaseUnavailable)
+    return "The database can't be reached just now. Try again in a moment.";
+  if (isDiskFull(error)) return 'The server is out of storage space, so that was not saved. Try again later.';
+  return isContention(error) ? 'The database is busy. Try again in a moment.' : undefined;
+}
+
 /** Fastify and its plugins refuse some requests before a handler sees them. */
-function toRefusal({ statusCode = 500, message }: FastifyError): Refusal {
+function toRefusal(error: FastifyError): Refusal {
+  const outage = describeOutage(error);
+  if (outage) return new Refusal('busy', outage, { retryAfterSeconds: 5 });
+  const { statusCode = 500, message } = error;
   // The file server answers 403 for a path that leaves its folder, and the router 414 for an overlong id.
   if ([403, 404, 414].includes(statusCode)) return notFound();
   if (statusCode === 413) return new Refusal('too_large', message);
@@ -24,8 +37,10 @@ function toProblem({ code, message, extras }: Refusal): Problem {
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
   const refusal = error instanceof Refusal ? error : toRefusal(error);
   const { code, extras } = refusal;
-  if (code === 'server_error')
-    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  if (refusal !== error && PROBLEM_STATUS[code] >= 500) {
+    const what = code === 'busy' ? 'Request met an outage' : 'Request failed';
+    request.log.error({ err: error, req: request }, what);
+  }
   if (extras.retryAfterSeconds) reply.header('retry-after', extras.retryAfterSeconds);
 
   const problem = toProblem(refusal);

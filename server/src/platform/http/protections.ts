@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { type Config, isProduction } from '../config';
 import { isThisMachine } from '../this-machine';
 import { Refusal } from './refusal';
@@ -60,7 +60,7 @@ export async function protect(app: FastifyInstance, config: Config): Promise<voi
   const isLocal = !isProduction(config);
   // Browsers reject or complain of these three over plain http, which is how a phone reaches a laptop.
   const isHttps = config.publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  const addHeaders = helmet({
     strictTransportSecurity: isHttps,
     crossOriginOpenerPolicy: isHttps,
     originAgentCluster: isHttps,
@@ -70,6 +70,7 @@ export async function protect(app: FastifyInstance, config: Config): Promise<voi
     referrerPolicy: { policy: 'strict-origin' },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', ({ raw }, reply, done) => addHeaders(raw, reply.raw, () => done()));
   if (!isLocal) return;
 
   app.addHook('onRequest', refuseOutsiders);

@@ -1,10 +1,11 @@
 import type { LiveEvent } from '@treejobs/domain/messages/frames';
 import type { Db } from '../database/database';
 import { afterCommit } from '../database/transaction';
+import type { Peers } from '../instances/peers';
 
 type Listener = (event: LiveEvent) => void;
 
-/** Reaches whoever has the app open. Nothing is kept: an app that missed an event catches up over REST. */
+/** Reaches whoever has the app open, on any server. Nothing is kept: an app that missed an event catches up over REST. */
 export interface Live {
   /** Sends to each of these people's devices, once the transaction that `db` may be has committed. */
   publish(db: Db, userIds: Iterable<string>, event: LiveEvent): void;
@@ -14,24 +15,38 @@ export interface Live {
   deviceCount(userId: string): number;
 }
 
-/** Knows only of this process's sockets. */
-export function createLive(): Live {
+export function createLive(peers: Peers): Live {
   const devices = new Map<string, Set<Listener>>();
+
+  function deliver(userIds: Iterable<string>, event: LiveEvent): void {
+    for (const userId of userIds) for (const listener of devices.get(userId) ?? []) listener(event);
+  }
+
+  peers.on('event', deliver);
+  peers.on('gap', () => {
+    for (const type of ['ready', 'refresh'] as const) deliver(devices.keys(), { type });
+  });
+
   return {
     publish(db, userIds, event) {
-      const audience = new Set(userIds);
+      const audience = [...new Set(userIds)];
+      if (audience.length === 0) return;
       afterCommit(db, () => {
-        for (const userId of audience) for (const listener of devices.get(userId) ?? []) listener(event);
+        deliver(audience, event);
+        peers.tell({ type: 'event', userIds: audience, event });
       });
     },
     listen(userId, listener) {
       const listeners = devices.get(userId) ?? new Set();
       devices.set(userId, listeners.add(listener));
+      peers.setOwnDevices(userId, listeners.size);
       return () => {
-        if (listeners.delete(listener) && listeners.size === 0) devices.delete(userId);
+        if (!listeners.delete(listener)) return;
+        if (listeners.size === 0) devices.delete(userId);
+        peers.setOwnDevices(userId, listeners.size);
       };
     },
-    isOnline: (userId) => devices.has(userId),
-    deviceCount: (userId) => devices.get(userId)?.size ?? 0,
+    isOnline: (userId) => peers.deviceCount(userId) > 0,
+    deviceCount: peers.deviceCount,
   };
 }

@@ -5,6 +5,9 @@ import { type WebSocket, WebSocketServer } from 'ws';
 import { Refusal } from '../http/refusal';
 
 const MAX_FRAME_BYTES = 4096;
+/** The standard close code that asks a client to connect again. */
+const SERVICE_RESTART = 1012;
+const GOODBYE_WITHIN_MS = 1000;
 
 /** Node hands over every request that offers an upgrade, such as Java's to HTTP/2. This hands one back. */
 function declineUpgrade(app: FastifyInstance, request: IncomingMessage, socket: Socket, head: Buffer): void {
@@ -43,6 +46,9 @@ export function acceptSockets(app: FastifyInstance, path: string, onSocket: (soc
 
   app.addHook('preClose', async () => {
     isClosing = true;
-    for (const socket of sockets.clients) socket.terminate();
+    for (const socket of sockets.clients) {
+      socket.close(SERVICE_RESTART, 'The server is restarting. Connect again.');
+      setTimeout(() => socket.terminate(), GOODBYE_WITHIN_MS).unref();
+    }
   });
 }

@@ -18,6 +18,17 @@ export interface TaskPayloads extends PaymentTasks, SavedSearchTasks, CrewTasks,
 }
 export type TaskKind = keyof TaskPayloads;
 
+export const LANES = ['mail', 'push', 'work'] as const;
+export type Lane = (typeof LANES)[number];
+
+const OUTGOING: Partial<Record<TaskKind, Lane>> = {
+  mail: 'mail',
+  sealedMail: 'mail',
+  notificationMail: 'mail',
+  push: 'push',
+  pushReceipt: 'push',
+};
+
 /** Pass the transaction that makes the change, so that the two commit together or not at all. */
 export async function enqueue<Kind extends TaskKind>(
   trx: Db,
@@ -26,7 +37,7 @@ export async function enqueue<Kind extends TaskKind>(
   ...payloads: TaskPayloads[Kind][]
 ): Promise<void> {
   if (payloads.length === 0) return;
-  const task = { kind, attempts: 0, runAt, createdAt: runAt };
+  const task = { kind, lane: OUTGOING[kind] ?? 'work', attempts: 0, runAt, createdAt: runAt };
   await trx
     .insertInto('tasks')
     .values(payloads.map((payload) => ({ ...task, id: randomUUID(), payload: JSON.stringify(payload) })))

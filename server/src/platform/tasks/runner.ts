@@ -1,11 +1,11 @@
-import type { Services } from '../../services';
-import { HOUR_MS, MINUTE_MS } from '../clock';
+import type { Logger } from 'pino';
+import { HOUR_MS } from '../clock';
 import type { Row } from '../database/database';
-import type { TaskKind, TaskPayloads } from './queue';
+import { type ClaimNeeds, claim, lanesWithDueTasks, releaseOwn } from './claims';
+import type { Lane, TaskKind, TaskPayloads } from './queue';
 
 const POLL_MS = 1000;
-const MAX_RUNNING = 8;
-const LEASE_MS = 5 * MINUTE_MS;
+const MAX_IN_LANE = 8;
 /** With the waits below, about a day of trying. */
 const MAX_ATTEMPTS = 32;
 const retryDelay = (attempts: number) => Math.min(5000 * 2 ** (attempts - 1), HOUR_MS);
@@ -18,15 +18,19 @@ export type TaskHandlers<Kinds extends TaskKind = TaskKind> = {
   [Kind in Kinds]: (payload: TaskPayloads[Kind], taskId: string) => Promise<void>;
 };
 
-export function startTaskRunner(
-  { db, clock, log }: Pick<Services, 'db' | 'clock' | 'log'>,
-  handlers: TaskHandlers,
-) {
-  const running = new Set<Promise<void>>();
+export function startTaskRunner(services: ClaimNeeds & { log: Logger }, handlers: TaskHandlers) {
+  const { db, clock, log } = services;
+  const running = new Map<Row<'tasks'>, Promise<void>>();
   let latestLook = Promise.resolve();
   let isLookWaiting = false;
   let isStopped = false;
-  const report = (error: unknown) => log.error({ err: error }, 'Could not reach the task table');
+  /** A claim or an outcome may have gone unrecorded, leaving a task under this server's name. */
+  let hasLostTouch = false;
+
+  function report(error: unknown): void {
+    if (!hasLostTouch) log.error({ err: error }, 'Could not reach the task table');
+    hasLostTouch = true;
+  }
 
   async function run({ id, kind, payload, attempts }: Row<'tasks'>) {
     try {
@@ -36,7 +40,7 @@ export function startTaskRunner(
       if (!(error instanceof PermanentFailure) && attempts < MAX_ATTEMPTS) {
         log.warn(about, 'Task failed and will be tried again');
         const runAt = clock.now() + retryDelay(attempts);
-        await db.updateTable('tasks').set({ runAt }).where('id', '=', id).execute();
+        await db.updateTable('tasks').set({ runAt, claimedBy: null }).where('id', '=', id).execute();
         return;
       }
       log.error(about, 'Task failed for good');
@@ -44,35 +48,32 @@ export function startTaskRunner(
     await db.deleteFrom('tasks').where('id', '=', id).execute();
   }
 
+  function start(task: Row<'tasks'>): void {
+    const work = run(task)
+      .catch(report)
+      .finally(() => {
+        running.delete(task);
+        wake();
+      });
+    running.set(task, work);
+  }
+
+  const roomIn = (lane: Lane) =>
+    MAX_IN_LANE - [...running.keys()].filter((task) => task.lane === lane).length;
+
   async function claimDue() {
     isLookWaiting = false;
-    if (isStopped || running.size >= MAX_RUNNING) return;
-    const now = clock.now();
-    const due = await db
-      .selectFrom('tasks')
-      .select('id')
-      .where('runAt', '<=', now)
-      .orderBy('runAt')
-      .limit(MAX_RUNNING - running.size)
-      .execute();
-
-    for (const { id } of due) {
-      // Of several servers that saw this task, only one finds it still due.
-      const task = await db
-        .updateTable('tasks')
-        .set((row) => ({ runAt: now + LEASE_MS, attempts: row('attempts', '+', 1) }))
-        .where('id', '=', id)
-        .where('runAt', '<=', now)
-        .returningAll()
-        .executeTakeFirst();
-      if (!task) continue;
-      const work = run(task)
-        .catch(report)
-        .finally(() => {
-          running.delete(work);
-          wake();
-        });
-      running.add(work);
+    if (isStopped) return;
+    if (hasLostTouch) {
+      await releaseOwn(
+        services,
+        [...running.keys()].map(({ id }) => id),
+      );
+      hasLostTouch = false;
+    }
+    for (const lane of await lanesWithDueTasks(services)) {
+      const room = roomIn(lane);
+      if (room > 0) for (const task of await claim(services, lane, room)) start(task);
     }
   }
 
@@ -90,7 +91,7 @@ export function startTaskRunner(
     do {
       look = latestLook;
       await look;
-      await Promise.all(running);
+      await Promise.all(running.values());
     } while (look !== latestLook);
   }
 

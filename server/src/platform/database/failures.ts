@@ -1,0 +1,9 @@
+/** The database could not be reached, or went away mid-query. A commit that ends so may have gone through. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: NodeJS.ErrnoException) {
+    super(cause.message || cause.code, { cause });
+  }
+}
+
+/** Another writer was in the way: SQLite's lock, or a deadlock that PostgreSQL broke. */
+export const isContention = ({ code = '' }: { code?: string }) => /^(SQLITE_BUSY|40001$|40P01$)/.test(code);

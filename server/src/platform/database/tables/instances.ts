@@ -1,2 +1,0 @@
-// UNWRITTEN
-export type InstanceTables = Record<never, never>;

@@ -1,0 +1,35 @@
+import { mkdir, open, statfs, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+/** Uploads stop this short of a full disk, or at a twentieth of a small one, so that SQLite can still write. */
+const RESERVE_BYTES = 100 * 1024 * 1024;
+const RESERVE_SHARE = 0.05;
+
+/** From the file system, SQLite and PostgreSQL. SQLite reports a quota, or no room for its index, as I/O. */
+const FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100'];
+
+export const isDiskFull = ({ code = '' }: { code?: string }) => FULL_CODES.includes(code);
+
+export async function spaceIn(folder: string) {
+  const { bavail, blocks, bsize } = await statfs(folder);
+  return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
+}
+
+/** A new file's name is on disk only once its folder is. Windows can't open a folder, and has no need to. */
+export async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Writes a private file somewhere under `root`, so that a power cut can't lose it. */
+export async function writeDurably(root: string, file: string, bytes: Buffer): Promise<void> {
+  const { freeBytes, totalBytes } = await spaceIn(root);
+  // Some network volumes report no size at all.
+  if (totalBytes > 0 && freeBytes - bytes.length < Math.min(RESERVE_BYTES, totalBytes * RESERVE_SHARE)) {
+    throw Object.assign(new Error('The data folder is nearly full'), { code: 'ENOSPC' });
+  }
+  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  await writeFile(file, bytes, { mode: 0o600, flush: true });
+  for (let path = file; path.length > root.length; path = dirname(path)) await syncFolder(dirname(path));
+}
