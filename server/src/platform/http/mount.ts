@@ -67,7 +67,8 @@ export function mountContract(app: FastifyInstance, { handlers, gate, isProducti
         const upload = route.upload && (await readUpload(request));
         const query = codecs.readQuery(tidyQuery(request.query as object));
         const body = codecs.readBody(upload?.fields ?? request.body);
-        const answer = await handle({ ...admission, params, query, body, file: upload?.file, ip });
+        const client = { ip, userAgent: request.headers['user-agent'] };
+        const answer = await handle({ ...admission, params, query, body, file: upload?.file, ...client });
 
         reply.status(status).header('cache-control', 'no-store');
         if (!response) return reply.send();
