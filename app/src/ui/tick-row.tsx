@@ -13,7 +13,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function TickRow({ label, detail, isTicked, role = 'checkbox', onPress }: Props) {
+export function TickBox({ isTicked, role }: Pick<Props, 'isTicked' | 'role'>) {
   const { brand, control, surface } = useColours();
   const box = {
     backgroundColor: isTicked ? brand : surface,
@@ -21,8 +21,14 @@ export function TickRow({ label, detail, isTicked, role = 'checkbox', onPress }:
     borderRadius: role === 'radio' ? radius.round : radius.sm,
   };
   return (
+    <View style={[styles.box, box]}>{isTicked && <Icon name="check" size={18} colour="onBrand" />}</View>
+  );
+}
+
+export function TickRow({ label, detail, isTicked, role = 'checkbox', onPress }: Props) {
+  return (
     <Tappable role={role} aria-checked={isTicked} onPress={onPress} style={styles.row}>
-      <View style={[styles.box, box]}>{isTicked && <Icon name="check" size={18} colour="onBrand" />}</View>
+      <TickBox isTicked={isTicked} role={role} />
       <Column grow>
         <Text>{label}</Text>
         {detail && <Text variant="detail">{detail}</Text>}

@@ -16,7 +16,7 @@ const Size = type({ size: "'full' | 'thumb' = 'full'" });
 
 export const mediaContract = {
   'POST /media': {
-    summary: 'Upload a public photo, a photo to attach to a message, or a scan as a photo or PDF',
+    summary: 'Upload a public photo, a photo to attach to a message, or a scan or document as a photo or PDF',
     access: 'signedIn',
     upload: true,
     body: type({ purpose: choice('a purpose', MEDIA_PURPOSES) }),
@@ -27,6 +27,12 @@ export const mediaContract = {
   'GET /attachments/{id}': {
     summary: 'Download a photo from one of my threads, or one that I have yet to send',
     access: [{ relation: 'attachmentReader' }],
+    query: Size,
+    response: 'file',
+  },
+  'GET /documents/{id}': {
+    summary: "Download the risk assessment of my business's job, or of one that I am booked for",
+    access: [{ relation: 'documentReader' }],
     query: Size,
     response: 'file',
   },

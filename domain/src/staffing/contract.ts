@@ -1,6 +1,117 @@
-// UNWRITTEN
+import { type } from 'arktype';
+import { Person } from '../accounts/contract';
+import { oneOf, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { APPLICATION_STATUSES } from '../applications/transitions';
+import { phone } from '../businesses/fields';
+import { NearbyFilters } from '../geo/contract';
+import { JobCard } from '../jobs/card';
+import { Media, mediaUrl } from '../media/contract';
+import { RatingSummary } from '../ratings/contract';
+import { parseClockTime } from './clock-time';
+import { INVITATION_LIMITS, MAX_MATCHES } from './rules';
 
-export type StaffingRelation = never;
+export type StaffingRelation = 'jobInvitee' | 'jobWorker' | 'documentReader';
 
-export const staffingContract = {} as const satisfies Routes;
+const Match = Person.merge({
+  /** From the centre of their outward code to the job's pin. */
+  distanceMiles: 'number.integer',
+  /** They have marked every day of the job as free. */
+  isFree: 'boolean',
+  isRegular: 'boolean',
+  rating: RatingSummary,
+});
+export type Match = typeof Match.infer;
+
+const Invitee = Person.merge({
+  hasDeclined: 'boolean',
+  application: type({ id: 'string', status: oneOf(APPLICATION_STATUSES) }).or('null'),
+});
+export type Invitee = typeof Invitee.infer;
+
+const JobInvitation = type({ id: 'string', job: JobCard, businessName: 'string' });
+export type JobInvitation = typeof JobInvitation.infer;
+
+const workerIds = text({ max: 100 })
+  .array()
+  .pipe((typed, ctx): string[] => {
+    const { atOnce } = INVITATION_LIMITS;
+    const ids = [...new Set(typed)];
+    if (ids.length > 0 && ids.length <= atOnce) return ids;
+    return ctx.error({ message: `Choose between 1 and ${atOnce} people to invite.` }) as never;
+  });
+
+export const BriefFields = type({
+  address: text({ max: 300, multiline: true, required: "Enter the site's address." }),
+  startTime: type('string')
+    .describe('a time of day, as 07:30 or 7.30am')
+    .pipe(
+      (typed, ctx) => parseClockTime(typed) ?? ctx.error({ message: 'Enter a time, like 07:30 or 8am.' }),
+    ),
+  phone,
+  'notes?': text({ max: 2000, multiline: true }),
+  /** The risk assessment, uploaded as a `document`. */
+  'fileUrl?': mediaUrl.or('null'),
+});
+export type BriefFields = typeof BriefFields.infer;
+
+const SiteBrief = type({
+  jobId: 'string',
+  address: 'string',
+  postcode: 'string',
+  startTime: 'string',
+  phone: 'string',
+  notes: 'string',
+  riskAssessment: Media.or('null'),
+  updatedAt: 'string',
+});
+export type SiteBrief = typeof SiteBrief.infer;
+
+const hiring = { relation: 'jobHirer', permission: 'manageApplicants', feature: 'manageApplicants' } as const;
+
+export const staffingContract = {
+  'GET /jobs/{id}/matches': {
+    summary: `The best ${MAX_MATCHES} people to invite: in range, compliant to the last day, and not busy or booked`,
+    access: [hiring],
+    query: NearbyFilters.pick('maxMiles'),
+    response: type({ items: Match.array() }),
+  },
+  'POST /jobs/{id}/invitations': {
+    summary: 'Invite matches to apply. Anyone who is no longer a match is left out',
+    access: [hiring],
+    body: type({ workerIds }),
+    response: type({ invitedIds: 'string[]' }),
+  },
+  'GET /jobs/{id}/invitations': {
+    summary: 'Who was invited to a job, earliest first, and what they did',
+    access: [hiring],
+    response: type({ items: Invitee.array() }),
+  },
+  'POST /jobs/{id}/invitation/decline': {
+    summary: 'Decline my invitation to a job. To take it up, apply',
+    access: [{ relation: 'jobInvitee' }],
+  },
+  'GET /job-invitations': {
+    summary: 'My unanswered invitations to jobs that still need people, newest first',
+    access: 'signedIn',
+    query: PageQuery,
+    response: pageOf(JobInvitation),
+  },
+  'GET /jobs/{id}/brief': {
+    summary: "A job's site brief, for its business and, until it ends, its accepted workers",
+    access: [{ relation: 'jobHirer' }, { relation: 'jobWorker' }],
+    response: type({ brief: SiteBrief.or('null') }),
+  },
+  'PUT /jobs/{id}/brief': {
+    summary: "Write a job's site brief. Accepted workers are told what changed",
+    access: [{ relation: 'jobHirer', permission: 'postJobs', feature: 'postJobs' }],
+    body: BriefFields,
+    response: SiteBrief,
+  },
+  'GET /site-briefs': {
+    summary: 'The brief of each job that I am booked for and that has not ended, soonest first',
+    access: 'signedIn',
+    response: type({ items: SiteBrief.array() }),
+  },
+} as const satisfies Routes;

@@ -4,6 +4,7 @@ import { isRatable } from '@treejobs/domain/ratings/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
+import { ApplicantClashWarning } from '@/features/calendar/double-booking';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { ComplianceBadge, RequirementList } from '@/features/credentials/requirements';
 import { describeDates } from '@/features/jobs/wording';
@@ -38,6 +39,7 @@ function File({ file }: { file: ApplicantFile }) {
         <Button grow icon="me" label="Profile" href={`/people/${applicant.id}`} />
         {mayMessage && <MessageButton grow to={{ applicationId: file.id }} />}
       </Row>
+      <ApplicantClashWarning applicationId={file.id} />
       {isRatable(file.status, job, today()) && <RatePrompt applicationId={file.id} />}
       <Card gap="xs">
         <Text variant="detail">

@@ -1,5 +1,6 @@
 import type { Applicant } from '@treejobs/domain/applications/contract';
 import type { JobCard } from '@treejobs/domain/jobs/card';
+import { needsPeople } from '@treejobs/domain/staffing/rules';
 import { plural } from '@treejobs/domain/text/plural';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { describeDates } from '@/features/jobs/wording';
 import { MessageButton } from '@/features/messages/message-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { usePagedQuery } from '@/platform/api';
+import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row, useCardStyle } from '@/ui/layout';
@@ -116,6 +118,9 @@ export function ApplicantsScreen() {
       title="No applicants yet"
       message="Each person who applies appears here, checked against the certifications that you asked for."
     >
+      {job && needsPeople(job, today()) && (
+        <Button kind="primary" label="Invite people" href={`/my-jobs/${id}/invite`} />
+      )}
       <Button label="View the job" href={`/jobs/${id}`} />
     </EmptyState>
   );

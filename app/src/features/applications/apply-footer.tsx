@@ -1,9 +1,11 @@
 import { MAX_MESSAGE_CHARACTERS, mayApply } from '@treejobs/domain/applications/transitions';
 import type { FullJob, Job } from '@treejobs/domain/jobs/contract';
-import { takesApplications } from '@treejobs/domain/jobs/rules';
+import { needsPeople } from '@treejobs/domain/staffing/rules';
 import { countCharacters } from '@treejobs/domain/text/characters';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { DoubleBookingWarning } from '@/features/calendar/double-booking';
+import { InvitationFooter } from '@/features/staffing/invitation-footer';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/submit';
@@ -42,6 +44,7 @@ function ApplySheet({ job, onClose }: { job: FullJob; onClose: () => void }) {
           message={`You can still apply. Missing or expired: ${lacking.join('; ')}.`}
         />
       )}
+      <DoubleBookingWarning jobId={job.id} />
       <TextField
         control={form.control}
         name="message"
@@ -61,7 +64,8 @@ function ApplySheet({ job, onClose }: { job: FullJob; onClose: () => void }) {
 
 export function ApplyFooter({ job }: { job: Job }) {
   const [isApplying, setApplying] = useState(false);
-  if (!takesApplications(job, today()) || !mayApply(job.myApplication?.status)) return null;
+  if (!needsPeople(job, today()) || !mayApply(job.myApplication?.status)) return null;
+  if (job.myInvitation === 'open' && !job.locked) return <InvitationFooter jobId={job.id} />;
   const label = job.myApplication ? 'Apply again' : 'Apply';
   return (
     <Footer>

@@ -2,6 +2,7 @@ import type { Application } from '@treejobs/domain/applications/application';
 import type { JobCard } from '@treejobs/domain/jobs/card';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { isRatable } from '@treejobs/domain/ratings/rules';
+import { isReserve } from '@treejobs/domain/staffing/rules';
 import { MessageButton } from '@/features/messages/message-button';
 import { RatePrompt } from '@/features/ratings/rate-prompt';
 import { today } from '@/platform/today';
@@ -23,6 +24,12 @@ export function MyApplicationCard({ application, job }: { application: Applicati
         <ApplicationTag application={application} job={job} />
       </Row>
       <Text colour="inkSoft">{message}</Text>
+      {isReserve(application.status, job, today()) && (
+        <Notice
+          tone="info"
+          message="Every place is filled, so you're a reserve. You'll hear at once if one comes free. Until then, feel free to take other work."
+        />
+      )}
       {cancelReason && (
         <Notice tone="neutral" icon="info" title="Why it was cancelled" message={cancelReason} />
       )}

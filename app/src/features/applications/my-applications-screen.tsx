@@ -1,5 +1,6 @@
 import { JobCard } from '@/features/jobs/job-card';
 import { JobDetail } from '@/features/jobs/job-detail';
+import { MyInvitations } from '@/features/staffing/my-invitations';
 import { usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -27,6 +28,7 @@ export function MyApplicationsScreen() {
       <SplitView detail={selectedId && <JobDetail key={selectedId} id={selectedId} />}>
         <PagedList
           query={query}
+          header={<MyInvitations />}
           empty={EMPTY}
           renderItem={(application) => (
             <JobCard job={application.job} {...itemProps(application.jobId)}>

@@ -6,6 +6,7 @@ import {
 } from '@treejobs/domain/applications/transitions';
 import type { JobCard } from '@treejobs/domain/jobs/card';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { isReserve } from '@treejobs/domain/staffing/rules';
 import { today } from '@/platform/today';
 import type { IconName } from '@/ui/icon';
 import { Tag } from '@/ui/tag';
@@ -30,6 +31,7 @@ export function ApplicationTag({ application: { status, endedByClosure, needsRec
   if (endedByClosure) return <Tag tone="neutral" icon="lock" label="Job closed" />;
   // The hirer never answered, and now can't take them on.
   if (isOver && OPEN_STATUSES.includes(status)) return <Tag tone="neutral" icon="clock" label="Job ended" />;
+  if (job && isReserve(status, job, today())) return <Tag tone="info" icon="people" label="Reserve" />;
   if (needsReconfirming && !isOver) return <Tag tone="warn" label="Accepted, to reconfirm" />;
   return <Tag {...LOOKS[status]} label={APPLICATION_STATUSES[status]} />;
 }

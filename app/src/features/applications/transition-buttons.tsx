@@ -2,6 +2,7 @@ import type { Application } from '@treejobs/domain/applications/application';
 import { type Side, type Transition, transitionsFrom } from '@treejobs/domain/applications/transitions';
 import type { JobCard } from '@treejobs/domain/jobs/card';
 import { useState } from 'react';
+import { useConfirmBooking } from '@/features/calendar/double-booking';
 import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
 import { confirm } from '@/ui/confirm';
@@ -63,6 +64,7 @@ interface Props {
 /** Whatever the table of transitions lets this side do now. */
 export function TransitionButtons({ application: { id, status }, job, side, isCompliant }: Props) {
   const [isCancelling, setCancelling] = useState(false);
+  const confirmBooking = useConfirmBooking();
   const move = useWrite((api, to: Transition['to']) =>
     api('PATCH /applications/{id}', { params: { id }, body: { status: to } }),
   );
@@ -71,6 +73,7 @@ export function TransitionButtons({ application: { id, status }, job, side, isCo
     if (needsReason) return setCancelling(true);
     if (to === 'withdrawn' && !(await confirm(WITHDRAW))) return;
     if (to === 'accepted' && isCompliant === false && !(await confirm(NOT_COMPLIANT))) return;
+    if (to === 'accepted' && !(await confirmBooking(id))) return;
     move.mutate(to);
   }
 
@@ -84,7 +87,7 @@ export function TransitionButtons({ application: { id, status }, job, side, isCo
           <WriteButton
             key={transition.label}
             grow
-            kind={transition.to === 'accepted' && isCompliant ? 'primary' : 'secondary'}
+            kind={transition.to === 'accepted' && isCompliant && !job.isFull ? 'primary' : 'secondary'}
             label={transition.label}
             disabled={move.isPending}
             isBusy={move.isPending && move.variables === transition.to}

@@ -63,15 +63,14 @@ export function HirerActions({ job }: { job: FullJob }) {
   );
 }
 
-/** A full job stays on the list, so people go on applying, and waiting, until it is closed. */
 export function FilledNotice({ job }: { job: FullJob }) {
   const mayClose = useMe().business?.permissions.postJobs;
-  if (job.acceptedCount !== job.places || !takesApplications(job, today())) return null;
+  if (!job.isFull || !takesApplications(job, today())) return null;
   return (
     <Notice
       tone="good"
       title="Every place is filled"
-      message="Closing the job takes it off the list and tells anyone who is still waiting."
+      message="The job is off the list, and anyone still waiting is a reserve. It comes back if someone cancels or you add a place."
     >
       {mayClose && <EndButton job={job} />}
     </Notice>
@@ -101,7 +100,7 @@ export function HirerFooter({ job: { id, status, applicantCount } }: { job: Full
         />
       ) : (
         <Button
-          kind="primary"
+          kind={applicantCount ? 'primary' : 'secondary'}
           icon="people"
           label={`Applicants (${applicantCount ?? 0})`}
           href={applicantsHref}

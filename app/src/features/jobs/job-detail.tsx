@@ -1,8 +1,9 @@
 import type { JobCard } from '@treejobs/domain/jobs/card';
 import type { FullJob, Job } from '@treejobs/domain/jobs/contract';
 import { BUDGET_UNITS, EXPERIENCE_LEVELS, JOB_TYPES } from '@treejobs/domain/jobs/kinds';
-import { hasEnded, takesApplications } from '@treejobs/domain/jobs/rules';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { formatPence } from '@treejobs/domain/money/pence';
+import { needsPeople } from '@treejobs/domain/staffing/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { ApplyFooter } from '@/features/applications/apply-footer';
@@ -10,6 +11,9 @@ import { MyApplicationCard } from '@/features/applications/my-application-card';
 import { Hirer } from '@/features/businesses/hirer';
 import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { RatingsDue } from '@/features/ratings/ratings-due';
+import { FillPlaces } from '@/features/staffing/fill-places';
+import { InvitedNotice } from '@/features/staffing/invitation-footer';
+import { MyBrief, OurBrief } from '@/features/staffing/site-brief';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { CanopyPanel } from '@/ui/canopy-panel';
@@ -26,9 +30,9 @@ import { JobStatusTag } from './job-status-tag';
 import { useJob, useListedCard } from './queries';
 import { describeDates, describeKind, describePlace, describePlaces, SECTOR_ICONS } from './wording';
 
-/** "Closed" is left off for someone who is booked, who would read it as "called off". */
+/** "Closed" and "Filled" are left off for someone who is booked, who would read them as "called off". */
 function needsStatus(job: Job): boolean {
-  return job.myApplication?.status === 'accepted' ? hasEnded(job, today()) : !takesApplications(job, today());
+  return job.myApplication?.status === 'accepted' ? hasEnded(job, today()) : !needsPeople(job, today());
 }
 
 function Summary({ job, hasStatus }: { job: JobCard; hasStatus: boolean }) {
@@ -122,6 +126,7 @@ export function JobDetail({ id }: { id: string }) {
     return (
       <Body>
         {listed && <Summary job={listed} hasStatus={false} />}
+        <MyBrief jobId={id} />
         <Awaiting query={query} />
       </Body>
     );
@@ -132,9 +137,13 @@ export function JobDetail({ id }: { id: string }) {
       <Body onRefresh={query.refetch}>
         <Summary job={job} hasStatus={!!ours || needsStatus(job)} />
         {!job.locked && !ours && <HeldTag compliance={job.compliance} />}
+        {!job.locked && <InvitedNotice job={job} />}
+        {job.myApplication?.status === 'accepted' && <MyBrief jobId={id} />}
         {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
         {ours && <RatingsDue jobId={job.id} />}
         {ours && <HirerActions job={ours} />}
+        {ours && <FillPlaces job={ours} />}
+        {ours && <OurBrief job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
         <TipSitesLink job={job} />
       </Body>

@@ -12,12 +12,15 @@ import {
 } from '@treejobs/domain/jobs/kinds';
 import { hasEnded, scheduleProblem, TERMS_ARE_FIXED } from '@treejobs/domain/jobs/rules';
 import { toTypedPounds } from '@treejobs/domain/money/pence';
+import { formatPostcode, parsePostcode } from '@treejobs/domain/postcodes/shape';
+import type { SiteBrief } from '@treejobs/domain/staffing/contract';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
 import { toPickOption } from '@/features/credentials/pick-option';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
+import { describeSite } from '@/features/staffing/wording';
 import { today } from '@/platform/today';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { DateField } from '@/ui/form/date-field';
@@ -32,8 +35,10 @@ import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { TickRow } from '@/ui/tick-row';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
+import { QuickDates } from './quick-dates';
 
 const CERTIFICATIONS = REQUIRABLE_TYPES.map(toPickOption);
 const searchCertifications = (typed: string) => searchTypes(typed, REQUIRABLE_TYPES).map(toPickOption);
@@ -68,14 +73,22 @@ function BookedNotice(job: Pick<FullJob, 'endDate'>) {
 interface Props {
   /** With an id this is edited. Without one it is what a new job starts from. */
   start: Partial<FullJob>;
+  /** Given when the new job is a duplicate. */
+  original?: { brief: SiteBrief | null };
   draft: string;
 }
 
-export function JobForm({ start, draft }: Props) {
+export function JobForm({ start, original, draft }: Props) {
   const { id } = start;
   const isLive = start.status === 'published';
   const hasApplicants = (start.applicantCount ?? 0) > 0;
   const saveAs = useRef<JobStatus>('draft');
+  const [wantsBrief, setWantsBrief] = useState(true);
+  /** Another site needs a brief of its own. */
+  function briefFor(typed: string) {
+    const postcode = parsePostcode(typed);
+    return postcode && formatPostcode(postcode) === original?.brief?.postcode ? original.brief : null;
+  }
 
   const form = useApiForm({
     schema: 'Job',
@@ -84,9 +97,10 @@ export function JobForm({ start, draft }: Props) {
     check: (fields) => [scheduleProblem(fields) ?? []].flat(),
     async save(api, fields) {
       const body = { ...fields, status: saveAs.current };
+      const copyBriefFrom = wantsBrief ? briefFor(fields.postcode)?.jobId : undefined;
       const job = await (id
         ? api('PATCH /jobs/{id}', { params: { id }, body })
-        : api('POST /jobs', { body }));
+        : api('POST /jobs', { body: { ...body, copyBriefFrom } }));
       const published = isLive ? 'Changes saved' : 'Job published';
       toast(job.status === 'draft' ? 'Draft saved' : published);
       if (id) goBack(`/jobs/${id}`);
@@ -102,11 +116,38 @@ export function JobForm({ start, draft }: Props) {
   function dropSumWithInsurance(toggledId: string) {
     if (toggledId === PUBLIC_LIABILITY && asksForInsurance) form.setValue('minPublicLiabilityPence', '');
   }
+  const brief = briefFor(form.watch('postcode'));
+  const quickDates = (
+    <QuickDates
+      startDate={form.watch('startDate')}
+      endDate={form.watch('endDate')}
+      onPick={(day) => {
+        for (const name of ['startDate', 'endDate'] as const) {
+          form.setValue(name, day, { shouldValidate: form.invalidCount > 0 });
+        }
+      }}
+    />
+  );
 
   return (
     <>
       <Body>
         <RestoredDraft form={form} />
+        {original && (
+          <Section title="Need cover quickly?">
+            <Card>
+              {quickDates}
+              {brief && (
+                <TickRow
+                  label="Use the same site brief"
+                  detail={`${describeSite(brief)}, at ${brief.startTime}${brief.riskAssessment ? ', with its risk assessment' : ''}`}
+                  isTicked={wantsBrief}
+                  onPress={() => setWantsBrief(!wantsBrief)}
+                />
+              )}
+            </Card>
+          </Section>
+        )}
         {!!start.acceptedCount && <BookedNotice endDate={start.endDate ?? null} />}
         <Section title="The work">
           <Card gap="lg">
@@ -142,6 +183,7 @@ export function JobForm({ start, draft }: Props) {
                 hint={form.watch('budgetUnit') === 'year' ? 'Leave blank for a permanent post' : undefined}
               />
             </FieldPair>
+            {!original && !isLive && quickDates}
           </Card>
         </Section>
         <Section title="Pay">

@@ -72,11 +72,13 @@ interface Props {
   kind: MediaKind;
   /** What it is a scan of. */
   name: string;
+  /** The button's text, where the name alone says what opens. */
+  label?: string;
   hasPreview?: boolean;
 }
 
 /** Opens a private scan: a picture in a sheet, and a PDF in the device's own viewer. */
-export function Scan({ url, kind, name, hasPreview }: Props) {
+export function Scan({ url, kind, name, label: given, hasPreview }: Props) {
   const { token = '', userId = '' } = useSession() ?? {};
   const [isOpen, setOpen] = useState(false);
   const pdf = useMutation({
@@ -86,14 +88,14 @@ export function Scan({ url, kind, name, hasPreview }: Props) {
     },
   });
   const isPdf = kind === 'pdf';
-  const label = isPdf ? 'Open PDF' : 'View scan';
+  const label = given ?? (isPdf ? 'Open PDF' : 'View scan');
   return (
     <Column gap="sm">
       {hasPreview && !isPdf && <ScanImage url={url} size="thumb" label={`Preview of ${name}`} height={200} />}
       <Button
         icon={isPdf ? 'document' : 'photo'}
         label={label}
-        aria-label={`${label}: ${name}`}
+        aria-label={given ?? `${label}: ${name}`}
         isBusy={pdf.isPending}
         onPress={() => (isPdf ? pdf.mutate() : setOpen(true))}
       />

@@ -1,4 +1,4 @@
-import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import { isPaper, type MediaPurpose } from '@treejobs/domain/media/limits';
 import { HAS_SEPARATE_CAMERA, type PickSource } from '@/platform/pickers';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/form/field';
@@ -31,7 +31,7 @@ export function PickButtons({
   purpose: MediaPurpose;
   onPick(source: PickSource): void;
 }) {
-  return CHOICES[purpose === 'scan' ? 'scan' : 'photo'].map(({ source, ...button }) => (
+  return CHOICES[isPaper(purpose) ? 'scan' : 'photo'].map(({ source, ...button }) => (
     <WriteButton key={source} {...button} onPress={() => onPick(source)} />
   ));
 }

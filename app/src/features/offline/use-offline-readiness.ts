@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useCredentials } from '@/features/credentials/queries';
+import { useMyBriefs } from '@/features/staffing/queries';
 import { files } from '@/platform/files';
 import { useIsShowingSavedData } from '@/platform/online';
 import { useApi, useSession } from '@/platform/session';
@@ -16,10 +17,11 @@ const ignore = () => undefined;
 function useKeptScans(isOnline: boolean): void {
   const session = useSession();
   const { data, hasNextPage } = useCredentials('user');
-  // Part of the list would make the scans on its other pages look deleted.
-  const scans = hasNextPage
-    ? undefined
-    : data?.flatMap(({ fileUrl: url, fileKind: kind }) => (url && kind ? [{ url, kind }] : []));
+  const briefs = useMyBriefs();
+  const assessments = briefs.data?.items.flatMap(({ riskAssessment }) => riskAssessment ?? []) ?? [];
+  const own = data?.flatMap(({ fileUrl: url, fileKind: kind }) => (url && kind ? [{ url, kind }] : []));
+  // Part of the list would make the rest look deleted.
+  const scans = own && !hasNextPage && !briefs.isPending ? [...own, ...assessments] : undefined;
   const keep = useEffectEvent(
     (signal: AbortSignal) => session && scans && keepScans(session, scans, signal).catch(ignore),
   );

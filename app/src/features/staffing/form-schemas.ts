@@ -1,2 +1,3 @@
-// UNWRITTEN
-export const formSchemas = {};
+import { BriefFields } from '@treejobs/domain/staffing/contract';
+
+export const formSchemas = { SiteBrief: BriefFields };

@@ -4,6 +4,7 @@ import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { recordAcceptance, recordBookingEnd } from '../audits/booking-changes';
 import { lockJob } from '../jobs/lock';
 import { allowedMove } from './allowed-move';
 import { announce } from './notices';
@@ -46,6 +47,8 @@ export function moveApplication(
     if (to === 'accepted') await checkPlaceIsFree(inside.db, job);
 
     const moved = await save(inside, id, { status: to, cancelReason: needsReason ? reason : null });
+    if (to === 'accepted') await recordAcceptance(inside, id);
+    if (from === 'accepted') await recordBookingEnd(inside, id);
     const event = from === 'accepted' && to === 'shortlisted' ? 'unaccepted' : to;
     await announce(inside, event, side, job, [moved]);
     if (from === 'accepted' || to === 'accepted') await settlePlaces(inside, job, id);

@@ -11,6 +11,7 @@ import { invalidInput } from '../../platform/http/refusal';
 import { toPosition } from '../../platform/nearby/position';
 import { type Signature, toSearchText, toSignature } from '../../platform/nearby/words';
 import { locate } from '../postcodes/locate';
+import { toNeedBits } from './needs';
 
 type SearchColumn = 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords' | keyof Signature;
 
@@ -48,6 +49,7 @@ export function withSearchColumns(
     cardWords: toSearchText(card.join(' ')),
     allWords,
     ...toSignature(allWords),
+    ...toNeedBits(requirementsOf(job)),
   };
 }
 

@@ -5,6 +5,9 @@ import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { askToReconfirm, endOpenApplications } from '../applications/job-changes';
 import { settlePlaces } from '../applications/places';
+import { recordJobChange } from '../audits/booking-changes';
+import { queueJobAlerts } from '../saved-searches/tasks';
+import { copyBrief } from '../staffing/briefs';
 import { checkDates, checkEdit, TERMS } from './checks';
 import { encodedColumns, type JobFacts, placeColumns, withCoverRequired, withSearchColumns } from './columns';
 import { lockJob } from './lock';
@@ -13,10 +16,11 @@ type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'live'>;
 
 /** Returns the new job's id. */
 export async function postJob(
-  { db, clock, postcodes }: Omit<Needs, 'live'>,
+  services: Omit<Needs, 'live'>,
   poster: Pick<JobFacts, 'businessId' | 'postedBy'>,
-  fields: JobFields,
+  { copyBriefFrom, ...fields }: JobFields & { copyBriefFrom?: string },
 ): Promise<string> {
+  const { clock, postcodes } = services;
   const { status = 'draft', description = '', endDate = null, places = 1 } = fields;
   if (status === 'closed') {
     throw invalidInput({ field: 'status', message: 'Publish a new job, or save it as a draft.' });
@@ -39,10 +43,14 @@ export async function postJob(
     createdAt: clock.now(),
   };
   checkDates(undefined, job, clock.today());
-  await db
-    .insertInto('jobs')
-    .values(withSearchColumns(withCoverRequired(job, fields)))
-    .execute();
+  await inTransaction(services, async (inside) => {
+    await inside.db
+      .insertInto('jobs')
+      .values(withSearchColumns(withCoverRequired(job, fields)))
+      .execute();
+    if (copyBriefFrom) await copyBrief(inside, copyBriefFrom, job);
+    if (status === 'published') await queueJobAlerts(inside, job.id);
+  });
   return job.id;
 }
 
@@ -62,6 +70,8 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
     if (job.status === 'published') job.publishedAt ??= clock.now();
     const saved = withSearchColumns(job);
     await db.updateTable('jobs').set(saved).where('id', '=', id).execute();
+    await recordJobChange(inside, id);
+    if (before.status === 'draft' && job.status === 'published') await queueJobAlerts(inside, id);
     if (job.status === 'closed') await endOpenApplications(inside, job);
     if (changed.includes('places')) await settlePlaces(inside, saved);
     if (TERMS.some((term) => changed.includes(term))) await askToReconfirm(inside, job);

@@ -1,6 +1,6 @@
 import type { ProblemCode } from '@treejobs/domain/api/problem';
 import type { MediaKind } from '@treejobs/domain/media/contract';
-import { MAX_MEGAPIXELS, type MediaPurpose } from '@treejobs/domain/media/limits';
+import { isPaper, MAX_MEGAPIXELS, type MediaPurpose } from '@treejobs/domain/media/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/http/refusal';
@@ -20,19 +20,17 @@ const PHOTO = {
   advice: 'Choose a JPEG, PNG, WebP, HEIC or AVIF photo.',
 };
 
-export const PICTURE_FORMATS = {
-  photo: PHOTO,
-  attachment: PHOTO,
-  // A scan is paper, and opens anywhere once saved.
-  scan: {
-    extension: 'jpg',
-    contentType: 'image/jpeg',
-    edge: 3000,
-    thumbEdge: 480,
-    encode: (image: Sharp) => image.flatten({ background: 'white' }).jpeg({ quality: 85 }),
-    advice: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or AVIF photo.',
-  },
+/** It opens anywhere once saved. */
+const PAPER = {
+  extension: 'jpg',
+  contentType: 'image/jpeg',
+  edge: 3000,
+  thumbEdge: 480,
+  encode: (image: Sharp) => image.flatten({ background: 'white' }).jpeg({ quality: 85 }),
+  advice: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or AVIF photo.',
 };
+
+export const PICTURE_FORMATS = { photo: PHOTO, attachment: PHOTO, scan: PAPER, document: PAPER };
 
 function refuseFile(code: ProblemCode, message: string): Refusal {
   return new Refusal(code, message, { errors: [{ field: 'file', message }] });
@@ -65,7 +63,7 @@ export async function convertUpload(
   purpose: MediaPurpose,
 ): Promise<MediaFiles & { kind: MediaKind }> {
   const format = (await fileTypeFromBuffer(bytes))?.ext ?? '';
-  if (format === 'pdf' && purpose === 'scan') return { kind: 'pdf', full: bytes };
+  if (format === 'pdf' && isPaper(purpose)) return { kind: 'pdf', full: bytes };
   if (!PICTURES.includes(format)) {
     throw refuseFile(
       'unsupported_media_type',

@@ -15,6 +15,7 @@ const SHARING = {
   },
   attachment: { 'cache-control': 'no-store' },
   scan: { 'cache-control': 'no-store' },
+  document: { 'cache-control': 'no-store' },
 };
 
 export async function downloadMedia(

@@ -1,11 +1,6 @@
-import { type Kysely, type SqlBool, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
+import { rebuildJobSearchIndexes } from './0018-saved-searches';
 import { partOf, primaryKey, required } from './columns';
-import { SIGNATURE } from './search-columns';
-
-const SEARCHED = [
-  ...['x', 'y', 'z', 'endDate', 'sector', 'jobType', 'employmentType', 'experience'],
-  ...['comparableUnit', 'comparablePence', 'businessId', ...SIGNATURE],
-];
 
 /** A full job drops out of both search indexes, so a search never has to look at it. */
 async function markFullJobs(db: Kysely<unknown>): Promise<void> {
@@ -15,18 +10,7 @@ async function markFullJobs(db: Kysely<unknown>): Promise<void> {
     .execute();
   await sql`update jobs set "isFull" = 1 where places <= (
     select count(*) from applications where "jobId" = jobs.id and status = 'accepted')`.execute(db);
-  for (const [name, leading] of [
-    ['jobsByPosition', ['band', 'lng', 'lat', 'publishedAt', 'id']],
-    ['jobsByDate', ['publishedAt', 'id']],
-  ] as const) {
-    await db.schema.dropIndex(name).execute();
-    await db.schema
-      .createIndex(name)
-      .on('jobs')
-      .columns([...leading, ...SEARCHED])
-      .where(sql<SqlBool>`status = 'published' and "isFull" = 0`)
-      .execute();
-  }
+  await rebuildJobSearchIndexes(db, sql`status = 'published' and "isFull" = 0`);
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -3,6 +3,7 @@ import type { mediaContract } from '@treejobs/domain/media/contract';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
 import { applyTo, postJob } from '../../jobs';
 import { openThread, say } from '../../messages';
+import { briefedJob } from '../../staffing';
 import { PDF, picture, upload } from '../../uploads';
 import type { AccessCases } from '../cases';
 import { EVERYONE, ON_A_PLAN, SIGNED_IN, TEAM, WITH_NO_PLAN, WORKER } from '../cast';
@@ -23,6 +24,12 @@ export const cases: AccessCases<typeof mediaContract> = {
       allowed: ON_A_PLAN,
       refused: { plan_required: WITH_NO_PLAN },
     },
+    {
+      about: 'a document',
+      request: uploading('document'),
+      allowed: ['owner', 'poster', 'manager', 'otherBusiness'],
+      refused: { plan_required: [...WITH_NO_PLAN, 'stranger', 'worker'] },
+    },
   ],
   'GET /photos/{id}': {
     async request({ worker }) {
@@ -36,6 +43,13 @@ export const cases: AccessCases<typeof mediaContract> = {
       const { url } = await upload(worker, 'attachment', await picture().png().toBuffer());
       await say(worker, await openThread(worker, { businessId: owner.businessId }), '', { photoUrls: [url] });
       return { params: { id: basename(url) } };
+    },
+    allowed: [...WORKER, ...TEAM],
+  },
+  'GET /documents/{id}': {
+    async request(cast) {
+      const { riskAssessment } = await briefedJob(cast);
+      return { params: { id: basename(riskAssessment?.url ?? '') } };
     },
     allowed: [...WORKER, ...TEAM],
   },

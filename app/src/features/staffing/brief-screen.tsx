@@ -1,0 +1,102 @@
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import type { SiteBrief } from '@treejobs/domain/staffing/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { OurJob, PostersOnly } from '@/features/jobs/our-job';
+import { Scan } from '@/features/media/scan';
+import { UploadControls } from '@/features/media/upload-controls';
+import { useUpload } from '@/features/media/use-upload';
+import { Field, FieldPair } from '@/ui/form/field';
+import { FreshRecord } from '@/ui/form/fresh-record';
+import { RestoredDraft, Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Card } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, goBack, Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+
+function BriefForm({ job: { id, postcode }, brief }: { job: FullJob; brief: SiteBrief | null }) {
+  const form = useApiForm({
+    schema: 'SiteBrief',
+    draft: `brief/${id}`,
+    defaults: {
+      address: brief?.address ?? '',
+      startTime: brief?.startTime ?? '',
+      phone: brief?.phone ?? '',
+      notes: brief?.notes ?? '',
+      file: brief?.riskAssessment ?? null,
+    },
+    async save(api, { address, startTime, phone, notes }) {
+      const body = { address, startTime, phone, notes, fileUrl: file?.url ?? null };
+      await api('PUT /jobs/{id}/brief', { params: { id }, body });
+      toast('Site brief saved');
+      goBack(`/jobs/${id}`);
+    },
+  });
+  const { control } = form;
+  const file: SiteBrief['riskAssessment'] = form.watch('file');
+  const upload = useUpload('document', (media) => form.setValue('file', media));
+
+  return (
+    <>
+      <Body>
+        <RestoredDraft form={form} />
+        <Notice
+          tone="info"
+          icon="lock"
+          message="Only your team and the people that you accept see this. Anyone booked is told when it changes."
+        />
+        <Card gap="lg">
+          <TextField
+            control={control}
+            name="address"
+            label="Site address"
+            hint={`Leave out the postcode: it is the job's, ${postcode}.`}
+            autoComplete="off"
+          />
+          <FieldPair>
+            <TextField
+              control={control}
+              name="startTime"
+              label="Start time"
+              placeholder="07:30"
+              keyboardType="numbers-and-punctuation"
+            />
+            <TextField control={control} name="phone" label="Phone on the day" inputMode="tel" />
+          </FieldPair>
+          <TextField
+            control={control}
+            name="notes"
+            label="Notes"
+            hint="Optional. Parking, gate codes, who to ask for, the nearest A&E."
+            multiline
+          />
+          <Field label="Risk assessment" hint="Optional. A PDF, or a photo of the sheet.">
+            {file && <Scan key={file.url} {...file} name="Risk assessment" label="Open it" hasPreview />}
+            <UploadControls upload={upload} hasFile={file !== null} />
+          </Field>
+        </Card>
+      </Body>
+      <Footer>
+        <Submit form={form} label="Save brief" waitingFor={upload.waitingFor} />
+      </Footer>
+    </>
+  );
+}
+
+export function BriefScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title="Site brief" parent={`/jobs/${id}`}>
+      <PostersOnly>
+        <OurJob id={id}>
+          {(job) => (
+            <FreshRecord route="GET /jobs/{id}/brief" id={id}>
+              {({ brief }) => <BriefForm job={job} brief={brief} />}
+            </FreshRecord>
+          )}
+        </OurJob>
+      </PostersOnly>
+    </Screen>
+  );
+}

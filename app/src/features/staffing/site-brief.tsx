@@ -1,0 +1,86 @@
+import { toDialled } from '@treejobs/domain/businesses/card';
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import type { SiteBrief } from '@treejobs/domain/staffing/contract';
+import { useMe } from '@/features/accounts/me';
+import { useGatedHref } from '@/features/entitlements/queries';
+import { Scan } from '@/features/media/scan';
+import { openDirections } from '@/platform/directions';
+import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { shownData } from '@/ui/loaded';
+import { ListRow, RowGroup, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { useBrief, useMyBriefs } from './queries';
+import { describeSite } from './wording';
+
+function BriefCard({ brief }: { brief: SiteBrief }) {
+  const { startTime, phone, notes, riskAssessment } = brief;
+  const site = describeSite(brief);
+  return (
+    <RowGroup>
+      <ListRow icon="clock" title={`On site at ${startTime}`} />
+      <ListRow
+        icon="directions"
+        title={site}
+        details={['Get directions']}
+        onPress={() => openDirections(site)}
+      />
+      <ListRow
+        icon="phone"
+        title={phone}
+        details={['Call the site contact']}
+        href={`tel:${toDialled(phone)}`}
+      />
+      {notes !== '' && (
+        <Text selectable style={{ paddingVertical: space.md }}>
+          {notes}
+        </Text>
+      )}
+      {riskAssessment && (
+        <Column style={{ paddingVertical: space.md }}>
+          <Scan {...riskAssessment} name="Risk assessment" label="Open the risk assessment" />
+        </Column>
+      )}
+    </RowGroup>
+  );
+}
+
+/** A booked worker's. It comes from the list that the device keeps, so it opens with no signal. */
+export function MyBrief({ jobId }: { jobId: string }) {
+  const brief = shownData(useMyBriefs())?.items.find((mine) => mine.jobId === jobId);
+  if (!brief) return null;
+  return (
+    <Section title="Site brief">
+      <BriefCard brief={brief} />
+    </Section>
+  );
+}
+
+export function OurBrief({ job }: { job: FullJob }) {
+  const brief = shownData(useBrief(job.id))?.brief;
+  const mayEdit = useMe().business?.permissions.postJobs && !hasEnded(job, today());
+  const href = useGatedHref('postJobs', `/my-jobs/${job.id}/brief`);
+  if (brief) {
+    return (
+      <Section title="Site brief">
+        <Text variant="detail">Seen only by your team and the people that you accept.</Text>
+        <BriefCard brief={brief} />
+        {mayEdit && <Button icon="edit" label="Edit the brief" href={href} />}
+      </Section>
+    );
+  }
+  if (brief === undefined || !mayEdit) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="site"
+        title="Add a site brief"
+        details={['The address, start time, a phone number and the risk assessment, for those you accept.']}
+        href={href}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,19 @@
+import { type ApplicationStatus, OPEN_STATUSES } from '../applications/transitions';
+import type { CalendarDay } from '../dates/calendar-day';
+import type { JobCard } from '../jobs/card';
+import { takesApplications } from '../jobs/rules';
+
+/** The best matches that a hirer is shown. Inviting some brings up the next. */
+export const MAX_MATCHES = 50;
+
+/** A day is the last 24 hours. */
+export const INVITATION_LIMITS = { atOnce: 20, perJob: 100, perDay: 200, perWorkerPerDay: 5 } as const;
+
+type Staffed = Pick<JobCard, 'status' | 'endDate' | 'isFull'>;
+
+export const needsPeople = (job: Staffed, today: CalendarDay) => takesApplications(job, today) && !job.isFull;
+
+/** Still in the running for a job whose places are all filled. */
+export function isReserve(status: ApplicationStatus, job: Staffed, today: CalendarDay): boolean {
+  return job.isFull && takesApplications(job, today) && OPEN_STATUSES.includes(status);
+}

@@ -1,0 +1,26 @@
+import type { Db } from '../../platform/database/database';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { isOwnMedia } from '../media/attach';
+
+/** The jobs that someone is accepted for and that have not ended. */
+export function currentBookings({ db, clock }: Pick<Services, 'db' | 'clock'>, workerId: string) {
+  return db
+    .selectFrom('applications')
+    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+    .where('applications.applicantId', '=', workerId)
+    .where('applications.status', '=', 'accepted')
+    .where((job) => job.or([job('jobs.endDate', 'is', null), job('jobs.endDate', '>=', clock.today())]));
+}
+
+/** Once it is on a brief, a document is that business's and no longer its uploader's. */
+export async function holdsDocument(db: Db, caller: Caller, id: string): Promise<boolean> {
+  const used = await db
+    .selectFrom('siteBriefs')
+    .innerJoin('jobs', 'jobs.id', 'siteBriefs.jobId')
+    .select('jobs.businessId')
+    .where('siteBriefs.documentId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  return used ? used.businessId === caller.business?.id : isOwnMedia(db, caller.id, id, 'document');
+}

@@ -1,0 +1,127 @@
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import type { BriefFields, SiteBrief } from '@treejobs/domain/staffing/contract';
+import { idsOf } from '@treejobs/domain/text/labels';
+import { toIso } from '../../platform/clock';
+import type { Db, Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { lockJob } from '../jobs/lock';
+import { mediaIdOf, notOwnMedia, urlOfMedia } from '../media/attach';
+import { type NotifyNeeds, notify } from '../notifications/notify';
+import { currentBookings, holdsDocument } from './brief-access';
+
+const PARTS = {
+  address: 'address',
+  startTime: 'start time',
+  phone: 'phone number',
+  notes: 'notes',
+  documentId: 'risk assessment',
+} as const;
+
+const inWords = new Intl.ListFormat('en-GB');
+
+function selectBriefs(db: Db) {
+  return db
+    .selectFrom('siteBriefs')
+    .innerJoin('jobs', 'jobs.id', 'siteBriefs.jobId')
+    .leftJoin('media', 'media.id', 'siteBriefs.documentId')
+    .selectAll('siteBriefs')
+    .select(['jobs.postcode', 'media.kind']);
+}
+type BriefRow = Awaited<ReturnType<ReturnType<typeof selectBriefs>['executeTakeFirstOrThrow']>>;
+
+function toBrief({ documentId, kind, updatedAt, ...brief }: BriefRow): SiteBrief {
+  const riskAssessment = documentId && kind ? { url: urlOfMedia('document', documentId), kind } : null;
+  return { ...brief, riskAssessment, updatedAt: toIso(updatedAt) };
+}
+
+const briefOf = (db: Db, jobId: string) => selectBriefs(db).where('siteBriefs.jobId', '=', jobId);
+
+export async function viewBrief(db: Db, jobId: string): Promise<SiteBrief | null> {
+  const row = await briefOf(db, jobId).executeTakeFirst();
+  return row ? toBrief(row) : null;
+}
+
+export async function listMyBriefs(services: Pick<Services, 'db' | 'clock'>, workerId: string) {
+  const rows = await selectBriefs(services.db)
+    .where('siteBriefs.jobId', 'in', currentBookings(services, workerId).select('applications.jobId'))
+    .orderBy('jobs.startDate')
+    .orderBy('jobs.id')
+    .execute();
+  return rows.map(toBrief);
+}
+
+async function documentIdOf(db: Db, caller: Caller, url: string): Promise<string> {
+  const id = mediaIdOf(url);
+  if (url === urlOfMedia('document', id) && (await holdsDocument(db, caller, id))) return id;
+  throw notOwnMedia('document', 'fileUrl');
+}
+
+/** A notice outlasts a booking and shows on a locked screen, so it names what changed and not what to. */
+async function tellBooked(services: NotifyNeeds, job: Row<'jobs'>, heading: string, body: string) {
+  const booked = await services.db
+    .selectFrom('applications')
+    .select('applicantId')
+    .where((application) => application.and({ jobId: job.id, status: 'accepted' }))
+    .execute();
+  await notify(
+    services,
+    booked.map(({ applicantId }) => applicantId),
+    { topic: 'applicationStatus', title: `${heading}: ${job.title}`, body, href: `/jobs/${job.id}` },
+  );
+}
+
+export function saveBrief(
+  services: NotifyNeeds,
+  caller: Caller,
+  jobId: string,
+  { fileUrl, notes = '', ...fields }: BriefFields,
+): Promise<SiteBrief> {
+  return inTransaction(services, async (inside) => {
+    const { db, clock } = inside;
+    const job = await lockJob(db, jobId);
+    if (hasEnded(job, clock.today())) {
+      throw new Refusal('conflict', "This job is over, so its site brief can't be changed.");
+    }
+    const parts = { ...fields, notes, documentId: fileUrl ? await documentIdOf(db, caller, fileUrl) : null };
+    const before = await briefOf(db, jobId).executeTakeFirst();
+    const changed = idsOf(PARTS).filter((part) => parts[part] !== before?.[part]);
+    if (before && changed.length === 0) return toBrief(before);
+
+    const columns = { ...parts, updatedAt: clock.now() };
+    await db
+      .insertInto('siteBriefs')
+      .values({ jobId, ...columns })
+      .onConflict((conflict) => conflict.column('jobId').doUpdateSet(columns))
+      .execute();
+    if (before) {
+      const named = inWords.format(changed.map((part) => PARTS[part]));
+      await tellBooked(inside, job, 'Site brief changed', `Open the job to check the ${named}.`);
+    } else {
+      await tellBooked(inside, job, 'Site brief added', 'Open the job to see where to be, and when.');
+    }
+    return toBrief(await briefOf(db, jobId).executeTakeFirstOrThrow());
+  });
+}
+
+/** Starts a new job with the brief of another of its business's. */
+export async function copyBrief(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  fromJobId: string,
+  to: Pick<Row<'jobs'>, 'id' | 'businessId' | 'postcode'>,
+): Promise<void> {
+  const original = await briefOf(db, fromJobId)
+    .where('jobs.businessId', '=', to.businessId)
+    .executeTakeFirst();
+  if (original?.postcode !== to.postcode) {
+    const message = 'A site brief can be copied only from a job of yours at the same postcode that has one.';
+    throw invalidInput({ field: 'copyBriefFrom', message });
+  }
+  const { postcode: _postcode, kind: _kind, ...brief } = original;
+  await db
+    .insertInto('siteBriefs')
+    .values({ ...brief, jobId: to.id, updatedAt: clock.now() })
+    .execute();
+}

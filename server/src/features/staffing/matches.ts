@@ -1,0 +1,164 @@
+import { PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
+import { distanceMiles, greatCircleMiles, type Point, TRAVEL_MILES } from '@treejobs/domain/geo/distance';
+import { parsePostcode } from '@treejobs/domain/postcodes/shape';
+import type { Match } from '@treejobs/domain/staffing/contract';
+import { INVITATION_LIMITS, MAX_MATCHES } from '@treejobs/domain/staffing/rules';
+import { type Expression, type SqlBool, sql } from 'kysely';
+import { DAY_MS } from '../../platform/clock';
+import type { Row } from '../../platform/database/database';
+import { notFound } from '../../platform/http/refusal';
+import { findNearby } from '../../platform/nearby/search';
+import type { Services } from '../../services';
+import { peopleById } from '../accounts/people';
+import { type Availability, availabilityOn } from '../calendar/availability';
+import { holds } from '../credentials/holds';
+import { canApply } from '../entitlements/can-apply';
+import { requirementsOf } from '../jobs/columns';
+import { isListed } from '../jobs/listing';
+import { isReachableBy } from '../moderation/blocks';
+import { ratingSummaries, UNRATED } from '../ratings/summaries';
+
+type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'postcodes'>;
+
+/** A job, and the member who is looking for people to do it. */
+interface Hiring {
+  job: Row<'jobs'>;
+  hirerId: string;
+}
+
+interface Candidate {
+  id: string;
+  /** Their outward code's. */
+  centre: Point;
+  isFree: boolean;
+  isRegular: boolean;
+}
+
+const ENTRY_ID = sql.ref<string>('directoryEntries.id');
+const USER_ID = sql.ref<string>('users.id');
+
+/** All that makes someone a match, but for where they are and their calendar. */
+function suits(services: Needs, { job, hirerId }: Hiring, userId: Expression<string>) {
+  const { id: jobId, businessId } = job;
+  const [today, dayAgo] = [services.clock.today(), services.clock.now() - DAY_MS];
+  // A post with no end needs its tickets on the first day, or today if that has passed.
+  const lastDay = job.endDate ?? (job.startDate < today ? today : job.startDate);
+  const leastSum = (id: string) => (id === PUBLIC_LIABILITY && job.minPublicLiabilityPence) || 0;
+  return [
+    sql<SqlBool>`${userId} not in (
+      select "userId" from "teamMembers" where "businessId" = ${businessId}
+      union all select "applicantId" from applications where "jobId" = ${jobId}
+      union all select "workerId" from "jobInvitations" where "jobId" = ${jobId}
+      union all select "workerId" from "jobInvitations" where "businessId" = ${businessId} and "createdAt" > ${dayAgo}
+        group by "workerId" having count(*) >= ${INVITATION_LIMITS.perWorkerPerDay})`,
+    ...requirementsOf(job).map((id) => holds(userId, id, lastDay, leastSum(id))),
+    canApply(services, userId),
+    isReachableBy({ userId: hirerId, businessId }, userId),
+  ];
+}
+
+const regularsOf = ({ businessId }: Row<'jobs'>) =>
+  sql<string>`(select "userId" from regulars where "businessId" = ${businessId})`;
+
+/** The matches among a few people. A regular need not be listed, so positions come from the postcode data. */
+async function matchesWhere(services: Needs, hiring: Hiring, who: Expression<SqlBool>, maxMiles: number) {
+  const { job } = hiring;
+  const rows = await services.db
+    .selectFrom('users')
+    .select(['users.id', 'users.postcode', availabilityOn(services, USER_ID, job).as('availability')])
+    .where(({ and }) => and([who, ...suits(services, hiring, USER_ID)]))
+    .execute();
+  const found: Omit<Candidate, 'isRegular'>[] = [];
+  for (const { id, postcode, availability } of rows) {
+    if (availability === 'busy' || availability === 'booked') continue;
+    const place = await services.postcodes.find(parsePostcode(postcode ?? '')?.outward ?? '');
+    if (!place.found) continue;
+    const centre = { lat: place.record.latitude, lng: place.record.longitude };
+    if (distanceMiles(job, centre) <= maxMiles) found.push({ id, centre, isFree: availability === 'free' });
+  }
+  return found;
+}
+
+async function findRegulars(services: Needs, hiring: Hiring, maxMiles: number): Promise<Candidate[]> {
+  const { job } = hiring;
+  const found = await matchesWhere(services, hiring, sql`${USER_ID} in ${regularsOf(job)}`, maxMiles);
+  const milesTo = ({ centre }: { centre: Point }) => greatCircleMiles(job, centre);
+  return found
+    .sort((a, b) => Number(b.isFree) - Number(a.isFree) || milesTo(a) - milesTo(b) || (a.id < b.id ? 1 : -1))
+    .map((regular) => ({ ...regular, isRegular: true }));
+}
+
+async function findListed(
+  services: Needs,
+  hiring: Hiring,
+  wanted: { availability: Availability; maxMiles: number; count: number },
+): Promise<Candidate[]> {
+  const { db } = services;
+  const { job } = hiring;
+  const { availability, maxMiles, count } = wanted;
+  const filters = [
+    sql<SqlBool>`${ENTRY_ID} not in ${regularsOf(job)}`,
+    ...suits(services, hiring, ENTRY_ID),
+    sql<SqlBool>`${availabilityOn(services, ENTRY_ID, job)} = ${availability}`,
+  ];
+  const nearest = await findNearby(
+    db,
+    {
+      table: 'directoryEntries',
+      dateColumn: 'listedAt',
+      isIndexed: sql`true`,
+      origin: job,
+      maxMiles,
+      filters,
+    },
+    'nearest',
+    { after: undefined, count },
+  );
+  const ids = nearest.map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const entries = await db
+    .selectFrom('directoryEntries')
+    .select(['id', 'lat', 'lng'])
+    .where('id', 'in', ids)
+    .execute();
+  return entries
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map(({ id, ...centre }) => ({ id, centre, isFree: availability === 'free', isRegular: false }));
+}
+
+/** Regulars who are marked free, other regulars, others marked free, and then the rest, each nearest first. */
+export async function findMatches(
+  services: Needs,
+  hirerId: string,
+  jobId: string,
+  maxMiles: number,
+): Promise<Match[]> {
+  const { db } = services;
+  const job = await db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', jobId)
+    .executeTakeFirstOrThrow(notFound);
+  if (!(await isListed(services, jobId))) return [];
+  const hiring = { job, hirerId };
+  const found = (await findRegulars(services, hiring, maxMiles)).slice(0, MAX_MATCHES);
+  for (const availability of ['free', 'unmarked'] as const) {
+    const count = MAX_MATCHES - found.length;
+    if (count > 0) found.push(...(await findListed(services, hiring, { availability, maxMiles, count })));
+  }
+
+  const ids = found.map(({ id }) => id);
+  const [people, ratings] = await Promise.all([peopleById(db, ids), ratingSummaries(db, ids)]);
+  return found.flatMap(({ id, centre, ...marks }) => {
+    const person = people.get(id);
+    const rating = ratings.get(id) ?? UNRATED;
+    return person ? { ...person, ...marks, distanceMiles: distanceMiles(job, centre), rating } : [];
+  });
+}
+
+/** Those of these people who are a match now, at the furthest that a hirer can look. */
+export async function matchesAmong(services: Needs, hiring: Hiring, ids: string[]): Promise<string[]> {
+  const isFindable = sql<SqlBool>`${USER_ID} in (${sql.join(ids)}) and (${USER_ID} in ${regularsOf(hiring.job)}
+    or exists (select 1 from "directoryEntries" where ${ENTRY_ID} = ${USER_ID}))`;
+  return (await matchesWhere(services, hiring, isFindable, TRAVEL_MILES.max)).map(({ id }) => id);
+}
