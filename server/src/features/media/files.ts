@@ -1,5 +1,6 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { writeDurably } from '../../platform/disk';
 import type { Services } from '../../services';
 
 const SIZES = ['full', 'thumb'] as const;
@@ -14,10 +15,9 @@ export function mediaPath(dataDir: string, id: string, size: MediaSize): string 
 }
 
 export async function writeMediaFiles(dataDir: string, id: string, files: MediaFiles): Promise<void> {
-  await mkdir(dirname(mediaPath(dataDir, id, 'full')), { recursive: true, mode: 0o700 });
   for (const size of SIZES) {
     const bytes = files[size];
-    if (bytes) await writeFile(mediaPath(dataDir, id, size), bytes, { mode: 0o600, flush: true });
+    if (bytes) await writeDurably(dataDir, mediaPath(dataDir, id, size), bytes);
   }
 }
 
