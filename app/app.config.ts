@@ -1,14 +1,23 @@
 import { existsSync } from 'node:fs';
+import linkPaths from '@treejobs/domain/site/link-paths.json';
 import type { ExpoConfig } from 'expo/config';
 
-if (
-  process.env.EAS_BUILD_PROFILE === 'production' &&
-  !existsSync(`${__dirname}/generated/postcodes/OFFICIAL`)
-) {
-  throw new Error('A store build needs official postcode data. See docs/postcodes.md.');
+const { env } = process;
+const appId = env.TREEJOBS_APP_ID ?? 'uk.treejobs.app';
+const serverUrl = env.EXPO_PUBLIC_SERVER_URL?.trim() ?? '';
+/** Phones verify links only over HTTPS. */
+const linkHost = serverUrl.startsWith('https://') ? new URL(serverUrl).hostname : undefined;
+
+if (env.EAS_BUILD_PROFILE === 'production') {
+  if (!existsSync(`${__dirname}/generated/postcodes/OFFICIAL`))
+    throw new Error('A store build needs official postcode data. See docs/postcodes.md.');
+  if (!linkHost) throw new Error("A store build needs EXPO_PUBLIC_SERVER_URL: the server's https address.");
 }
 
-const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GOOGLE_MAPS_ANDROID_KEY };
+const CANOPY = '#0F3B2A';
+const icon = (name: string) => `./generated/icons/${name}.png`;
+
+const mapsKeys = { ios: env.GOOGLE_MAPS_IOS_KEY, android: env.GOOGLE_MAPS_ANDROID_KEY };
 
 const CAMERA_USE = "Scan a contact's QR code, and photograph certificates, kit and work.";
 
@@ -18,11 +27,44 @@ const config: ExpoConfig = {
   scheme: 'treejobs',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'uk.treejobs.app', supportsTablet: true },
-  android: { package: 'uk.treejobs.app' },
+  icon: icon('icon'),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON,
+    // The cache holds other people's messages, which don't belong in a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: icon('adaptive'),
+      monochromeImage: icon('adaptive'),
+      backgroundColor: CANOPY,
+    },
+    // Libraries and Expo's template ask for these, for things that the app never does.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: linkPaths.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
+  },
   web: { output: 'single' },
   extra: {
-    eas: { projectId: process.env.EAS_PROJECT_ID },
+    eas: { projectId: env.EAS_PROJECT_ID },
     hasGoogleMapsKey: { ios: Boolean(mapsKeys.ios), android: Boolean(mapsKeys.android) },
   },
   plugins: [
@@ -39,14 +81,17 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Show the jobs nearest to where you are.',
+        locationWhenInUsePermission: 'Show the jobs, kit and tip sites nearest to where you are.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKeys.ios, androidGoogleMapsApiKey: mapsKeys.android }],
     ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false }],
-    'expo-notifications',
+    ['expo-notifications', { icon: icon('notification'), color: CANOPY }],
+    ['expo-splash-screen', { image: icon('splash'), imageWidth: 160, backgroundColor: CANOPY }],
+    'expo-iap',
     '@react-native-community/datetimepicker',
   ],
 };

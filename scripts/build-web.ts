@@ -29,7 +29,7 @@ export const webStep: BuildStep = {
   name: 'web',
   inputs: [
     'app',
-    '!app/generated/postcodes',
+    '!app/generated/{postcodes,icons}',
     'domain/src',
     'package-lock.json',
     'scripts/{build-web,expo-export,service-worker,web-icons}.ts',

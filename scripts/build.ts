@@ -5,6 +5,7 @@ import { runUnlessCurrent } from './build-step';
 import { webStep } from './build-web';
 import { expoExport } from './expo-export';
 import { ensureMapOutline } from './map-outline';
+import { phoneIconsStep } from './phone-icons';
 import { ensureStarterPostcodes } from './starter-postcodes';
 
 const TARGETS = {
@@ -13,7 +14,14 @@ const TARGETS = {
   /** Proves that both bundles compile. Hermes' compiler is left out, since it has no build for Linux on Arm. */
   phones() {
     console.error('Building the iOS and Android bundles.');
-    expoExport(packageFile('app/dist'), ['--platform', 'ios', '--platform', 'android', '--no-bytecode']);
+    expoExport(packageFile('app/dist'), [
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--no-bytecode',
+      '--no-minify',
+    ]);
   },
 };
 type Target = keyof typeof TARGETS;
@@ -24,6 +32,7 @@ await program
   .action(async (targets: Target[]) => {
     await ensureStarterPostcodes();
     ensureMapOutline();
+    await runUnlessCurrent(packageFile('.'), phoneIconsStep);
     for (const target of targets) await TARGETS[target]();
   })
   .parseAsync()
