@@ -12,7 +12,7 @@ interface Props<Key extends RouteKey> {
 }
 
 /** Fetches the record that a form starts from. Starting from a saved copy could undo a colleague's edit. */
-export function FreshRecord<Key extends RouteKey & `GET ${string}/{id}`>({
+export function FreshRecord<Key extends RouteKey & `GET ${string}/{id}${string}`>({
   route,
   id,
   children,

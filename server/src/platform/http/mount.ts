@@ -64,6 +64,7 @@ export function mountContract(app: FastifyInstance, { handlers, gate, isProducti
         // On first use, since compiling every route would hold up the start.
         codecs ??= compile(route, reply);
         const admission = await gate(route.access, request.headers.authorization, params.id, request.body);
+        if (admission.caller) app.chargeAccount(request, admission.caller.id);
         const upload = route.upload && (await readUpload(request));
         const query = codecs.readQuery(tidyQuery(request.query as object));
         const body = codecs.readBody(upload?.fields ?? request.body);
