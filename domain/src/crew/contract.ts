@@ -1,6 +1,102 @@
-// UNWRITTEN
+import { type } from 'arktype';
+import { Person } from '../accounts/contract';
+import { oneOf } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { CREDENTIAL_STATUSES } from '../credentials/kinds';
+import { SHARING_STATES } from './rules';
 
-export type CrewRelation = never;
+/** The caller is the regular whom this request to share was sent to. */
+export type CrewRelation = 'askedRegular';
 
-export const crewContract = {} as const satisfies Routes;
+const Sharing = oneOf(SHARING_STATES);
+
+export const Regular = Person.merge({ sharing: Sharing });
+export type Regular = typeof Regular.infer;
+
+/** `checkedBy` is null once that person has deleted their account. */
+const Check = type({ credentialId: 'string', checkedBy: 'string | null', checkedAt: 'string' });
+
+/** What my business has noted about one person. Nobody outside it sees this. */
+const CrewNotes = type({
+  isTeamMember: 'boolean',
+  isRegular: 'boolean',
+  checks: Check.array(),
+});
+
+export const CrewShare = type({
+  id: 'string',
+  businessId: 'string',
+  businessName: 'string',
+  sharing: Sharing,
+});
+export type CrewShare = typeof CrewShare.infer;
+
+export const MatrixCell = type({
+  /** The id of its column. */
+  ticket: 'string',
+  status: oneOf(CREDENTIAL_STATUSES),
+  expiresOn: 'string | null',
+  refresherDueOn: 'string | null',
+  isChecked: 'boolean',
+});
+export type MatrixCell = typeof MatrixCell.infer;
+
+export const CrewMatrix = type({
+  today: 'string',
+  /** `name` is the short form that heads a column. */
+  tickets: type({ id: 'string', name: 'string', label: 'string' }).array(),
+  /** Each has a cell for what they hold or held, and none for the rest. All three lists go soonest lapse first. */
+  people: type({
+    id: 'string',
+    displayName: 'string',
+    isTeamMember: 'boolean',
+    cells: MatrixCell.array(),
+  }).array(),
+  /** Regulars who are left out, because they have not agreed to share. */
+  notSharingCount: 'number.integer',
+});
+export type CrewMatrix = typeof CrewMatrix.infer;
+
+const onAnyPlan = [{ permission: 'manageApplicants' }] as const;
+const managing = [{ permission: 'manageApplicants', feature: 'manageApplicants' }] as const;
+
+export const crewContract = {
+  'GET /regulars': {
+    summary: "My business's regulars, newest first",
+    access: onAnyPlan,
+    query: PageQuery,
+    response: pageOf(Regular),
+  },
+  'PUT /regulars/{id}': { summary: 'Mark a person as a regular. They are not told', access: managing },
+  'DELETE /regulars/{id}': { summary: 'Unmark a regular, which ends any sharing', access: onAnyPlan },
+  'POST /regulars/{id}/ask': {
+    summary: 'Ask a regular to share their tickets on the crew matrix',
+    access: managing,
+  },
+  'GET /crew-shares': {
+    summary: 'The businesses that have asked me to share my tickets, and my answers',
+    access: 'signedIn',
+    query: PageQuery,
+    response: pageOf(CrewShare),
+  },
+  'PUT /crew-shares/{id}': { summary: 'Agree to share my tickets', access: [{ relation: 'askedRegular' }] },
+  'DELETE /crew-shares/{id}': { summary: 'Decline, or stop sharing', access: [{ relation: 'askedRegular' }] },
+  'GET /crew/matrix': {
+    summary: 'The team, and regulars who share, against their tickets',
+    access: managing,
+    response: CrewMatrix,
+  },
+  'GET /crew/matrix.csv': { summary: 'Download the crew matrix as CSV', access: managing, response: 'file' },
+  'GET /users/{id}/crew-notes': {
+    summary: 'Whether someone is one of our regulars, and which of their certificates we have seen',
+    access: onAnyPlan,
+    response: CrewNotes,
+  },
+  'PUT /credentials/{id}/check': {
+    summary: "Record that we saw someone's certificate. It is refused if `revision` is no longer the latest",
+    access: managing,
+    body: type({ revision: 'number.integer' }),
+  },
+  'DELETE /credentials/{id}/check': { summary: 'Undo our check of a certificate', access: onAnyPlan },
+} as const satisfies Routes;

@@ -8,3 +8,6 @@ export const SHARING_STATES = {
   declined: 'Not sharing',
 } as const;
 export type Sharing = keyof typeof SHARING_STATES;
+
+export const SHARING_EXPLAINED =
+  'They see your tickets, cards and insurance beside the rest of their crew, with the dates that they run out. They see no references, scans or kit this way.';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
 import type { CredentialFields } from '@treejobs/domain/credentials/contract';
 import { listedTypes } from '@treejobs/domain/credentials/names';
@@ -8,13 +9,14 @@ import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { withHirersInformed } from '../crew/credential-changes';
 import { mediaIdOf, notOwnMedia, requireOwnMedia, scanHolderId, scanUrl } from '../media/attach';
 import { removeMediaFiles } from '../media/files';
 import { deleteUnusedScans } from '../media/unused-scans';
 import { type Holder, lockHolder } from './holder';
 import { findOwnRow } from './queries';
 
-type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log'>;
+type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log' | 'live'>;
 type Stored = Row<'credentials'>;
 type Edit = Partial<CredentialFields>;
 
@@ -88,10 +90,8 @@ export function addCredential(services: Needs, holder: Holder, fields: Credentia
     // Never the same twice, since the order of adding settles which of two undated records is the renewal.
     const createdAt = Math.max(clock.now(), Number(held.latest) + 1);
     const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind, createdAt };
-    await db
-      .insertInto('credentials')
-      .values(await applyEdit(inside, holder, blank, fields))
-      .execute();
+    const added = await applyEdit(inside, holder, blank, fields);
+    await withHirersInformed(inside, added, () => db.insertInto('credentials').values(added).execute());
     return blank.id;
   });
 }
@@ -131,12 +131,19 @@ async function changeCredential(
 export function editCredential(services: Needs, holder: Holder, id: string, edit: Edit): Promise<void> {
   return changeCredential(services, holder, id, async (inside, before) => {
     const after = await applyEdit(inside, holder, before, edit);
-    await inside.db.updateTable('credentials').set(after).where('id', '=', id).execute();
+    // Spread, since a driver's row need not be a plain object.
+    if (isDeepStrictEqual(after, { ...before })) return;
+    const revised = { ...after, revision: before.revision + 1 };
+    await withHirersInformed(inside, before, () =>
+      inside.db.updateTable('credentials').set(revised).where('id', '=', id).execute(),
+    );
   });
 }
 
 export function deleteCredential(services: Needs, holder: Holder, id: string): Promise<void> {
-  return changeCredential(services, holder, id, ({ db }) =>
-    db.deleteFrom('credentials').where('id', '=', id).execute(),
+  return changeCredential(services, holder, id, (inside, before) =>
+    withHirersInformed(inside, before, () =>
+      inside.db.deleteFrom('credentials').where('id', '=', id).execute(),
+    ),
   );
 }

@@ -1,8 +1,11 @@
-// UNWRITTEN
 import type { CrewRelation } from '@treejobs/domain/crew/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { sharesOf } from './sharing';
 
-export function crewRelations(_services: Services): Relations<CrewRelation> {
-  return {};
+export function crewRelations({ db }: Services): Relations<CrewRelation> {
+  return {
+    askedRegular: async (caller, id) =>
+      (await sharesOf(db, caller.id).where('regulars.id', '=', id).executeTakeFirst()) !== undefined,
+  };
 }

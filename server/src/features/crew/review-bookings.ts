@@ -1,4 +1,35 @@
-// UNWRITTEN
-import type { Services } from '../../services';
+import { setImmediate } from 'node:timers/promises';
+import { addDays } from '@treejobs/domain/dates/calendar-day';
+import { inTransaction } from '../../platform/database/transaction';
+import { bookingsRunningOn } from '../audits/bookings';
+import { takeFirstDayRecords } from '../audits/first-day';
+import { credentialsOf } from '../credentials/queries';
+import type { NotifyNeeds } from '../notifications/notify';
+import { alertOfLapses } from './alerts';
 
-export async function reviewBookings(_services: Services): Promise<void> {}
+/** A lapse that fell while the server was down is still told this long after the job. */
+const LATEST_DAYS_AFTER_JOB = 7;
+
+/** Each alert commits with the row that records it, so a crash or a second server repeats none. */
+export async function reviewBookings(services: NotifyNeeds): Promise<void> {
+  const today = services.clock.today();
+  await takeFirstDayRecords(services);
+  const withSomethingExpired = await bookingsRunningOn(services.db, addDays(today, -LATEST_DAYS_AFTER_JOB))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('credentials')
+          .select('credentials.id')
+          .whereRef('credentials.ownerId', '=', 'entry.workerId')
+          .where('credentials.expiresOn', '<', today),
+      ),
+    )
+    .execute();
+  for (const booking of withSomethingExpired) {
+    await inTransaction(services, async (inside) => {
+      const held = await credentialsOf(inside.db, [booking.workerId], today);
+      await alertOfLapses(inside, booking, held.get(booking.workerId) ?? []);
+    });
+    // SQLite answers without yielding, so requests would otherwise wait for the whole run.
+    await setImmediate();
+  }
+}

@@ -1,0 +1,116 @@
+/** An audit's words, so that the page, the PDF and the CSV say the same. */
+import { formatCover } from '../credentials/cover';
+import { formatDay, londonDay } from '../dates/calendar-day';
+import { plural } from '../text/plural';
+import type { Audit, AuditedRequirement, AuditedWorker, AuditRecord } from './contract';
+
+export const DELETED_ACCOUNT = 'Deleted account';
+
+export const AUDIT_EXPLAINED =
+  'Credentials are self-declared by each worker. "Checked" means that the person named recorded seeing the certificate. Later changes to a credential do not alter this record.';
+
+export const MOMENTS = {
+  acceptance: 'At acceptance',
+  earlierFirstDay: 'First day, before the start moved',
+  firstDay: 'First day',
+} as const;
+
+export const GAPS = {
+  notYet: 'This record is taken on the day.',
+  notTaken: 'No record was taken. This booking was made before audit records were kept.',
+  cancelled: 'No record was taken. The booking was cancelled before this day.',
+  accountDeleted: 'No record was taken. The account had been deleted.',
+} as const;
+
+const londonTime = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/London',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+/** "7 Jan 2027 at 07:45", in Britain. */
+export function formatInstant(iso: string): string {
+  const instant = Date.parse(iso);
+  return `${formatDay(londonDay(instant))} at ${londonTime.format(instant)}`;
+}
+
+export function describeCheck(by: string | null, at: string): string {
+  return `Checked by ${by ?? 'someone who has deleted their account'} on ${formatInstant(at)}`;
+}
+
+export function describeAuditedCheck(
+  { check }: AuditedRequirement,
+  { moment, day }: AuditRecord,
+  worker: AuditedWorker,
+) {
+  if (!check) return 'Not checked';
+  const words = describeCheck(check.by, check.at);
+  if (check.undoneAt) return `${words}, then undone on ${formatInstant(check.undoneAt)}`;
+  if (moment === 'acceptance')
+    return check.at > (worker.acceptedAt ?? '') ? `${words}, after acceptance` : words;
+  return londonDay(Date.parse(check.at)) > (day ?? '') ? `${words}, after the first day` : words;
+}
+
+export function describeHolding(requirement: AuditedRequirement): string[] {
+  const { state, heldAs, reference, expiresOn, sumInsuredPence, minSumPence, updatedAt } = requirement;
+  const expiry = expiresOn
+    ? `${state === 'expired' ? 'Expired' : 'Expires'} ${formatDay(expiresOn)}`
+    : 'No expiry date';
+  return [
+    heldAs && `By ${heldAs}`,
+    reference && `Reference ${reference}`,
+    state !== 'missing' && expiry,
+    sumInsuredPence && `${formatCover(sumInsuredPence)} cover`,
+    minSumPence && `${formatCover(minSumPence)} required`,
+    updatedAt && `As of ${formatInstant(updatedAt)}`,
+  ].filter((line) => typeof line === 'string');
+}
+
+export function describeBooking({ acceptedAt, cancelledAt }: AuditedWorker): string {
+  const accepted = acceptedAt ? `Accepted ${formatInstant(acceptedAt)}.` : 'Accepted, date not recorded.';
+  return cancelledAt ? `${accepted} Cancelled ${formatInstant(cancelledAt)}.` : accepted;
+}
+
+export const headingOf = ({ moment, day }: AuditRecord) =>
+  day ? `${MOMENTS[moment]}, ${formatDay(day)}` : MOMENTS[moment];
+
+export const VERDICTS = {
+  held: 'All held on the first day',
+  short: 'Not all held on the first day',
+  nothingRequired: 'No tickets required',
+  notYet: 'First day to come',
+  noRecord: 'No first-day record',
+  cancelled: 'Cancelled before starting',
+} as const;
+export type Verdict = keyof typeof VERDICTS;
+
+export function verdictOn({ records }: AuditedWorker): Verdict {
+  const firstDays = records.filter(({ moment }) => moment !== 'acceptance');
+  const requirements = firstDays.flatMap((record) => record.requirements);
+  if (requirements.some(({ state }) => state !== 'held')) return 'short';
+  const gap = firstDays.at(-1)?.gap;
+  if (gap === 'notYet') return gap;
+  if (requirements.length > 0) return 'held';
+  if (gap === 'cancelled') return gap;
+  return gap ? 'noRecord' : 'nothingRequired';
+}
+
+/** The answer to an auditor's question, in one sentence. */
+export function summarise({ workers }: Audit): { verdict: Verdict; sentence: string } {
+  const booked = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');
+  const among = (verdict: Verdict) =>
+    `${booked.filter((one) => one === verdict).length} of ${plural(booked.length, 'worker')}`;
+  const worstFirst: [Verdict, string][] = [
+    ['short', `${among('short')} did not hold everything required on their first day.`],
+    ['noRecord', `There is no first-day record for ${among('noRecord')}.`],
+    ['notYet', `The first day is still to come for ${among('notYet')}.`],
+    ['held', `${among('held')} held everything required on their first day.`],
+    ['nothingRequired', 'This job required no tickets.'],
+  ];
+  const [verdict, sentence] = worstFirst.find(([one]) => booked.includes(one)) ?? [
+    'cancelled',
+    'Nobody is booked.',
+  ];
+  return { verdict, sentence };
+}

@@ -1,0 +1,117 @@
+/** Tells a hirer when a booked worker's required credential lapses or changes. */
+import type { Credential, Requirement } from '@treejobs/domain/credentials/contract';
+import { type CalendarDay, formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Db } from '../../platform/database/database';
+import type { Booking } from '../audits/bookings';
+import { jobCompliance } from '../jobs/compliance';
+import { membersWith } from '../notifications/members-with';
+import { type NotifyNeeds, notify } from '../notifications/notify';
+
+/** A record that was edited or deleted, with all that its owner held on either side of that. */
+export interface Change {
+  credential: Credential;
+  before: Credential[];
+  after: Credential[];
+  /** The checks that it had until then. */
+  checks: { businessId: string }[];
+}
+
+const lastsTheJob = ({ state, lapsesBeforeJobEnds }: Requirement) => state === 'held' && !lapsesBeforeJobEnds;
+
+/** What the job relied on that has run out since the acceptance, with nothing in its place on `day`. */
+function lapsesOf(booking: Booking, held: Credential[], day: CalendarDay) {
+  const unmet = jobCompliance(booking, held, day).requirements.filter(({ state }) => state !== 'held');
+  if (unmet.length === 0) return [];
+  const acceptedOn = londonDay(booking.acceptedAt);
+  return held.flatMap(({ id, label, expiresOn }) => {
+    if (expiresOn === null || expiresOn < acceptedOn || expiresOn >= day) return [];
+    const wasReliedOn = jobCompliance(booking, held, expiresOn).requirements.some(
+      ({ type, state, credentialId }) =>
+        credentialId === id && state === 'held' && unmet.some((requirement) => requirement.type === type),
+    );
+    return wasReliedOn ? { key: `lapsed ${id} ${expiresOn}`, label, expiresOn } : [];
+  });
+}
+
+/** True the first time only. */
+async function claim(db: Db, { id: entryId }: Booking, key: string): Promise<boolean> {
+  const claimed = await db
+    .insertInto('bookingAlerts')
+    .values({ entryId, key })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return claimed !== undefined;
+}
+
+async function tell(
+  services: NotifyNeeds,
+  booking: Booking,
+  heading: string,
+  body: (name: string) => string,
+) {
+  const { db } = services;
+  const { displayName } = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', booking.workerId)
+    .executeTakeFirstOrThrow();
+  await notify(services, await membersWith(db, booking.businessId, 'manageApplicants'), {
+    topic: 'crew',
+    title: `${heading}: ${booking.title}`,
+    body: body(displayName ?? ''),
+    href: `/my-jobs/applicant/${booking.applicationId}`,
+  });
+}
+
+export async function alertOfLapses(services: NotifyNeeds, booking: Booking, held: Credential[]) {
+  const today = services.clock.today();
+  const lastDay = booking.endDate !== null && booking.endDate < today ? booking.endDate : today;
+  for (const { key, label, expiresOn } of lapsesOf(booking, held, lastDay)) {
+    if (!(await claim(services.db, booking, key))) continue;
+    const ranOut = `ran out on ${formatDay(expiresOn)}. The job requires it, and no renewal is on file.`;
+    await tell(services, booking, 'Credential lapsed', (name) => `${name}'s ${label} ${ranOut}`);
+  }
+}
+
+const OUTCOMES = {
+  fine: 'It still meets what the job asks for.',
+  runsOut: 'What they hold runs out before the job ends.',
+  short: "They don't hold what the job asks for.",
+};
+
+export async function alertOfChange(services: NotifyNeeds, booking: Booking, change: Change) {
+  const { db, clock } = services;
+  const { credential, before, after, checks } = change;
+  const against = (held: Credential[]) => jobCompliance(booking, held, clock.today()).requirements;
+  const isDeleted = !after.some(({ id }) => id === credential.id);
+  const [was, now] = [against(before), against(after)];
+  const without = against(after.filter(({ id }) => id !== credential.id));
+  const isRenewed = (type: string) => without.some((other) => other.type === type && lastsTheJob(other));
+  const affected = now.filter(({ type }, index) => {
+    const wasReliedOn =
+      was[index]?.credentialId === credential.id && (!isDeleted || was[index].state === 'held');
+    return wasReliedOn && !isRenewed(type);
+  });
+  if (affected.length === 0) return;
+
+  const isHeld = affected.every(({ state }) => state === 'held');
+  const outcome = affected.every(lastsTheJob) ? 'fine' : isHeld ? 'runsOut' : 'short';
+  const done = isDeleted ? 'deleted' : 'edited';
+  const check = checks.find(({ businessId }) => businessId === booking.businessId);
+  // A run of edits is one piece of news, until one alters the outcome or clears a fresh check.
+  const isFirst = await claim(db, booking, `${done} ${credential.id} ${outcome}`);
+  if (!isFirst && !check) return;
+  // This notice covers whatever the change leaves expired, so the next daily review has nothing to add.
+  for (const { key } of lapsesOf(booking, after, clock.today())) {
+    if (!lapsesOf(booking, before, clock.today()).some((old) => old.key === key))
+      await claim(db, booking, key);
+  }
+  const cleared = check && !isDeleted ? ' Your check of it has been cleared.' : '';
+  await tell(
+    services,
+    booking,
+    `Credential ${done}`,
+    (name) => `${name} has ${done} their ${credential.label}. ${OUTCOMES[outcome]}${cleared}`,
+  );
+}

@@ -1,0 +1,86 @@
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { CrewShare } from '@treejobs/domain/crew/contract';
+import { SHARING_EXPLAINED } from '@treejobs/domain/crew/rules';
+import { type Db, lockRow } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { inTransaction } from '../../platform/database/transaction';
+import { toPage } from '../../platform/http/cursor';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import { membersWith } from '../notifications/members-with';
+import { type NotifyNeeds, notify } from '../notifications/notify';
+import type { Pair } from './regulars';
+
+const withBusiness = (db: Db) =>
+  db
+    .selectFrom('regulars')
+    .innerJoin('businesses', 'businesses.id', 'regulars.businessId')
+    .selectAll('regulars')
+    .select('businesses.name as businessName');
+
+/** Being a regular is the business's private note, so a person sees only those that have asked them. */
+export const sharesOf = (db: Db, userId: string) =>
+  withBusiness(db).where('regulars.userId', '=', userId).where('regulars.sharing', '!=', 'unasked');
+
+export async function listShares(db: Db, userId: string, paging: PageQuery): Promise<Page<CrewShare>> {
+  const rows = await sharesOf(db, userId)
+    .$call(pagedByCreation('regulars', 'desc', paging))
+    .execute();
+  return toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+}
+
+export function askToShare(services: NotifyNeeds, pair: Pair): Promise<void> {
+  return inTransaction(services, async (inside) => {
+    const { db, clock } = inside;
+    await lockRow(db, 'businesses', pair.businessId);
+    const { id, sharing, businessName } = await withBusiness(db)
+      .where((eb) => eb.and(pair))
+      .executeTakeFirstOrThrow(notFound);
+    if (sharing === 'declined') {
+      throw new Refusal('conflict', 'They chose not to share. Only they can change that.');
+    }
+    if (sharing !== 'unasked') return;
+
+    await db.updateTable('regulars').set({ sharing: 'asked' }).where('id', '=', id).execute();
+    await notify(inside, [pair.userId], {
+      topic: 'crew',
+      title: `${businessName} asks you to share your tickets`,
+      body: `${SHARING_EXPLAINED} You can stop at any time.`,
+      href: '/sharing',
+      // Removing a regular and adding them again is no way to pester them.
+      key: `share ${pair.businessId} ${clock.today().slice(0, 7)}`,
+    });
+  });
+}
+
+export function answerShare(
+  services: NotifyNeeds,
+  id: string,
+  sharing: 'sharing' | 'declined',
+): Promise<void> {
+  return inTransaction(services, async (inside) => {
+    const { db, clock, live } = inside;
+    const regular = await db
+      .updateTable('regulars')
+      .set({ sharing })
+      .where('id', '=', id)
+      .where('sharing', '!=', sharing)
+      .returningAll()
+      .executeTakeFirst();
+    if (!regular) return;
+    const hirers = await membersWith(db, regular.businessId, 'manageApplicants');
+    if (sharing === 'declined') return live.publish(db, hirers, { type: 'refresh' });
+
+    const { displayName } = await db
+      .selectFrom('users')
+      .select('displayName')
+      .where('id', '=', regular.userId)
+      .executeTakeFirstOrThrow();
+    await notify(inside, hirers, {
+      topic: 'crew',
+      title: `${displayName} now shares their tickets`,
+      body: 'They are on your crew matrix.',
+      href: '/crew',
+      key: `sharing ${id} ${clock.today()}`,
+    });
+  });
+}
