@@ -84,6 +84,14 @@ function Hub({ business }: { business: Membership }) {
               href="/business/credentials"
             />
             <ListRow icon="posts" title="Jobs and applicants" href="/my-jobs" />
+            {business.permissions.manageApplicants && (
+              <ListRow
+                icon="table"
+                title="Crew matrix"
+                details={['Your team and regulars, and what lapses when']}
+                href="/crew"
+              />
+            )}
           </RowGroup>
           <Loaded query={team}>{(loaded) => <TeamList team={loaded} itemProps={itemProps} />}</Loaded>
           <WaitingInvitations />

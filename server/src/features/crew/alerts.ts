@@ -58,6 +58,7 @@ async function tell(
     .executeTakeFirstOrThrow();
   await notify(services, await membersWith(db, booking.businessId, 'manageApplicants'), {
     topic: 'crew',
+    aboutId: booking.workerId,
     title: `${heading}: ${booking.title}`,
     body: body(displayName ?? ''),
     href: `/my-jobs/applicant/${booking.applicationId}`,

@@ -4,9 +4,11 @@ import type { Credential } from '@treejobs/domain/credentials/contract';
 import { keyOf } from '@treejobs/domain/credentials/name-index';
 import { byExpiry } from '@treejobs/domain/credentials/status';
 import type { CrewMatrix, MatrixCell } from '@treejobs/domain/crew/contract';
+import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { credentialsOf } from '../credentials/queries';
+import { isNotBlockedWithBusiness } from '../moderation/blocks';
 
 type Ticket = CrewMatrix['tickets'][number];
 
@@ -53,12 +55,13 @@ async function crewOf(db: Db, businessId: string) {
       .selectFrom('regulars')
       .innerJoin('users', 'users.id', 'regulars.userId')
       .select(['users.id', 'users.displayName', 'regulars.sharing'])
+      .select(isNotBlockedWithBusiness(businessId, sql.ref('users.id')).as('isUnblocked'))
       .where('businessId', '=', businessId)
       .execute(),
   ]);
   const teamIds = new Set(team.map(({ id }) => id));
   const outsiders = regulars.filter(({ id }) => !teamIds.has(id));
-  const sharing = outsiders.filter((regular) => regular.sharing === 'sharing');
+  const sharing = outsiders.filter((regular) => regular.sharing === 'sharing' && regular.isUnblocked);
   return {
     crew: [...team, ...sharing].map(({ id, displayName }) => ({
       id,

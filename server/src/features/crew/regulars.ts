@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Regular } from '@treejobs/domain/crew/contract';
 import { MAX_REGULARS } from '@treejobs/domain/crew/rules';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { type Db, lockRow } from '../../platform/database/database';
 import { pagedByCreation } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
@@ -47,7 +48,8 @@ export function markRegular(services: Pick<Services, 'db' | 'clock'>, pair: Pair
   return inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'businesses', pair.businessId);
     if (await findPair(db, 'regulars', pair)) return;
-    if (!(await peopleById(db, [pair.userId])).get(pair.userId)?.displayName) throw notFound();
+    const person = (await peopleById(db, [pair.userId])).get(pair.userId);
+    if (!person?.displayName || isStandIn(person.id)) throw notFound();
     if (await findPair(db, 'teamMembers', pair)) {
       throw new Refusal('conflict', 'They are in your team, so they are on your crew matrix already.');
     }

@@ -18,7 +18,8 @@ export function crewHandlers(services: Services): Handlers<typeof crewContract> 
     'GET /regulars': ({ caller, query }) => listRegulars(db, businessOf(caller), query),
     'PUT /regulars/{id}': ({ caller, params }) => markRegular(services, pairOf(caller, params.id)),
     'DELETE /regulars/{id}': ({ caller, params }) => unmarkRegular(db, pairOf(caller, params.id)),
-    'POST /regulars/{id}/ask': ({ caller, params }) => askToShare(services, pairOf(caller, params.id)),
+    'POST /regulars/{id}/ask': ({ caller, params }) =>
+      askToShare(services, pairOf(caller, params.id), caller.id),
 
     'GET /crew-shares': ({ caller, query }) => listShares(db, caller.id, query),
     'PUT /crew-shares/{id}': ({ params }) => answerShare(services, params.id, 'sharing'),

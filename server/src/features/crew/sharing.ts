@@ -6,6 +6,7 @@ import { pagedByCreation } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
 import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
+import { canReach } from '../moderation/blocks';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 import type { Pair } from './regulars';
@@ -28,7 +29,7 @@ export async function listShares(db: Db, userId: string, paging: PageQuery): Pro
   return toPage(rows, paging.limit, ({ createdAt }) => createdAt);
 }
 
-export function askToShare(services: NotifyNeeds, pair: Pair): Promise<void> {
+export function askToShare(services: NotifyNeeds, pair: Pair, askerId: string): Promise<void> {
   return inTransaction(services, async (inside) => {
     const { db, clock } = inside;
     await lockRow(db, 'businesses', pair.businessId);
@@ -41,11 +42,14 @@ export function askToShare(services: NotifyNeeds, pair: Pair): Promise<void> {
     if (sharing !== 'unasked') return;
 
     await db.updateTable('regulars').set({ sharing: 'asked' }).where('id', '=', id).execute();
+    // To someone who is blocked, it looks like a request that has had no answer.
+    if (!(await canReach(db, { ...pair, userId: askerId }, pair.userId))) return;
     await notify(inside, [pair.userId], {
       topic: 'crew',
       title: `${businessName} asks you to share your tickets`,
       body: `${SHARING_EXPLAINED} You can stop at any time.`,
       href: '/sharing',
+      aboutId: pair.businessId,
       // Removing a regular and adding them again is no way to pester them.
       key: `share ${pair.businessId} ${clock.today().slice(0, 7)}`,
     });
@@ -80,6 +84,7 @@ export function answerShare(
       title: `${displayName} now shares their tickets`,
       body: 'They are on your crew matrix.',
       href: '/crew',
+      aboutId: regular.userId,
       key: `sharing ${id} ${clock.today()}`,
     });
   });

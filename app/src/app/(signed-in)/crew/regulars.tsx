@@ -1,0 +1,1 @@
+export { RegularsScreen as default } from '@/features/crew/regulars-screen';

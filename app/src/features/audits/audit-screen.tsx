@@ -1,0 +1,78 @@
+import type { Audit } from '@treejobs/domain/audits/contract';
+import { AUDIT_EXPLAINED, summarise } from '@treejobs/domain/audits/wording';
+import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
+import { useLocalSearchParams } from 'expo-router';
+import { useApiQuery } from '@/platform/api';
+import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
+import { DownloadButton } from '@/ui/download-button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { VERDICT_TONES, WorkerCard } from './worker-card';
+
+function Record({ audit }: { audit: Audit }) {
+  const { jobId, title, businessName, postcode, startDate, endDate, workers } = audit;
+  const { verdict, sentence } = summarise(audit);
+  return (
+    <>
+      <Column>
+        <Text variant="title" level={2}>
+          {title}
+        </Text>
+        <Text variant="detail">
+          {[businessName, postcode, formatDayRange(startDate, endDate, today())].join(' · ')}
+        </Text>
+      </Column>
+      {workers.length > 0 ? (
+        <Notice tone={VERDICT_TONES[verdict]} title={sentence} message={AUDIT_EXPLAINED} />
+      ) : (
+        <EmptyState
+          icon="survey"
+          title="Nobody is booked"
+          message="When you accept someone, the tickets that this job requires are recorded here, and again on their first day."
+        >
+          <Button kind="primary" label="See applicants" href={`/my-jobs/${jobId}/applicants`} />
+        </EmptyState>
+      )}
+      {workers.map((worker) => (
+        <WorkerCard key={worker.id} worker={worker} />
+      ))}
+    </>
+  );
+}
+
+export function AuditScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /jobs/{id}/audit', { params: { id } });
+  const audit = shownData(query);
+  const name = `job-audit-${audit?.startDate}`;
+  return (
+    <Screen title="Audit" parent={`/jobs/${id}`}>
+      <Body onRefresh={query.refetch}>{audit ? <Record audit={audit} /> : <Awaiting query={query} />}</Body>
+      {!!audit?.workers.length && (
+        <Footer>
+          <Row wrap style={{ alignItems: 'flex-start' }}>
+            <DownloadButton
+              grow
+              label="CSV"
+              aria-label="Export as CSV"
+              path={`/jobs/${id}/audit.csv`}
+              file={{ name: `${name}.csv`, mimeType: 'text/csv' }}
+            />
+            <DownloadButton
+              grow
+              kind="primary"
+              label="Export as PDF"
+              path={`/jobs/${id}/audit.pdf`}
+              file={{ name: `${name}.pdf`, mimeType: 'application/pdf' }}
+            />
+          </Row>
+        </Footer>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
+import {
+  DELETED_ACCOUNT,
+  describeAuditedCheck,
+  describeBooking,
+  describeHolding,
+  GAPS,
+  headingOf,
+  VERDICTS,
+  type Verdict,
+  verdictOn,
+} from '@treejobs/domain/audits/wording';
+import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
+import { Card, Column, Divider, Row } from '@/ui/layout';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/tone';
+
+export const VERDICT_TONES: Record<Verdict, Tone> = {
+  held: 'good',
+  short: 'bad',
+  nothingRequired: 'neutral',
+  notYet: 'info',
+  noRecord: 'warn',
+  cancelled: 'neutral',
+};
+
+function Moment({ record, worker }: { record: AuditRecord; worker: AuditedWorker }) {
+  const { gap, requirements } = record;
+  return (
+    <Column
+      role="group"
+      aria-label={headingOf(record)}
+      gap="sm"
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
+    >
+      <Divider />
+      <Text variant="strong" colour="brand">
+        {headingOf(record)}
+      </Text>
+      {requirements.length === 0 && (
+        <Text variant="detail">{gap ? GAPS[gap] : VERDICTS.nothingRequired}</Text>
+      )}
+      {requirements.map((requirement) => {
+        const { type, label, state, check } = requirement;
+        const holding = describeHolding(requirement).join(' · ');
+        return (
+          <Column key={type}>
+            <Row style={{ alignItems: 'flex-start' }}>
+              <Column grow>
+                <Text variant="label">{label}</Text>
+              </Column>
+              <Tag tone={state === 'held' ? 'good' : 'bad'} label={REQUIREMENT_STATES[state]} />
+            </Row>
+            {!!holding && <Text variant="detail">{holding}</Text>}
+            {state !== 'missing' && (
+              <Text variant="detail" colour={check && !check.undoneAt ? 'info' : undefined}>
+                {describeAuditedCheck(requirement, record, worker)}
+              </Text>
+            )}
+          </Column>
+        );
+      })}
+    </Column>
+  );
+}
+
+/** The moments sit side by side where there is room. */
+export function WorkerCard({ worker }: { worker: AuditedWorker }) {
+  const name = worker.name ?? DELETED_ACCOUNT;
+  const verdict = verdictOn(worker);
+  return (
+    <Card role="group" aria-label={name}>
+      <Column gap="xs">
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Text variant="heading" level={3}>
+            {name}
+          </Text>
+          <Tag tone={VERDICT_TONES[verdict]} label={VERDICTS[verdict]} />
+        </Row>
+        <Text variant="detail">{describeBooking(worker)}</Text>
+      </Column>
+      <Row wrap gap="xl" style={{ alignItems: 'flex-start' }}>
+        {worker.records.map((record) => (
+          <Moment key={`${record.moment} ${record.day}`} record={record} worker={worker} />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { CrewMatrix } from '@treejobs/domain/crew/contract';
+import { plural } from '@treejobs/domain/text/plural';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Tag } from '@/ui/tag';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { type CrewMember, describeCell, standingOf } from './matrix-view';
+
+const MOST_SPELLED_OUT = 5;
+
+/** A row of the matrix for a small screen: what needs seeing to, or else the next to lapse, and then the rest. */
+export function CrewCard({ person, matrix: { tickets, today } }: { person: CrewMember; matrix: CrewMatrix }) {
+  const held = person.cells.map((cell) => ({
+    ...cell,
+    ...describeCell(cell, today),
+    name: tickets.find(({ id }) => id === cell.ticket)?.name,
+  }));
+  const valid = held.filter(({ state }) => state === 'valid');
+  const pressing = held.filter(({ state }) => state !== 'valid');
+  const shown = pressing.length > 0 ? pressing.slice(0, MOST_SPELLED_OUT) : valid.slice(0, 1);
+  const rest = valid.filter((cell) => !shown.includes(cell));
+  const unshownCount = pressing.length - MOST_SPELLED_OUT;
+  return (
+    <Tappable href={`/people/${person.id}`} style={[useCardStyle(), { gap: space.sm }]}>
+      <Row style={{ justifyContent: 'space-between' }}>
+        <Text variant="heading">{person.displayName}</Text>
+        <Text variant="detail" style={{ flexShrink: 0 }}>
+          {standingOf(person)}
+        </Text>
+      </Row>
+      {held.length === 0 && <Text variant="detail">No tickets added yet</Text>}
+      {shown.map(({ ticket, name, date, isChecked, tone, status }) => (
+        <Row key={ticket}>
+          <Column grow>
+            <Text variant="strong">{name}</Text>
+            <Text variant="detail">{isChecked ? `${date} · Checked by us` : date}</Text>
+          </Column>
+          <Tag tone={tone} label={status} />
+        </Row>
+      ))}
+      {unshownCount > 0 && <Text variant="label">And {plural(unshownCount, 'other')} to see to</Text>}
+      {rest.length > 0 && (
+        <Text variant="detail" numberOfLines={2}>
+          {rest.length} more in date: {rest.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
