@@ -98,7 +98,7 @@ export function verdictOn({ records }: AuditedWorker): Verdict {
 
 /** The answer to an auditor's question, in one sentence. */
 export function summarise({ workers }: Audit): { verdict: Verdict; sentence: string } {
-  const booked = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');
+  const booked: Verdict[] = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');
   const among = (verdict: Verdict) =>
     `${booked.filter((one) => one === verdict).length} of ${plural(booked.length, 'worker')}`;
   const worstFirst: [Verdict, string][] = [

@@ -1,8 +1,8 @@
 import type { CpdSummary } from '@treejobs/domain/cpd/contract';
 import { formatHours } from '@treejobs/domain/cpd/hours';
+import { DownloadButton } from '@/ui/download-button';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { ExportButton } from './export-button';
 import { MonthChart } from './month-chart';
 
 function Total({ label, hours }: { label: string; hours: number }) {
@@ -25,7 +25,11 @@ export function Summary({ summary }: { summary: CpdSummary }) {
       </Card>
       <MonthChart months={summary.months} />
       <Text variant="detail">Your two totals show on your public profile. The entries are private.</Text>
-      <ExportButton />
+      <DownloadButton
+        label="Export as CSV"
+        path="/cpd/export"
+        file={{ name: 'cpd-log.csv', mimeType: 'text/csv' }}
+      />
     </Column>
   );
 }
