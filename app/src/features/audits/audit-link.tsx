@@ -1,0 +1,18 @@
+import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { useMe } from '@/features/accounts/me';
+import { ListRow, RowGroup } from '@/ui/section';
+
+/** On a job of ours. It stays when nobody is booked now, since cancelled bookings are on the audit too. */
+export function AuditLink({ job: { id, status } }: { job: FullJob }) {
+  if (!useMe().business?.permissions.manageApplicants || status === 'draft') return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="survey"
+        title="Audit"
+        details={['Who worked, what they held and who checked it']}
+        href={`/my-jobs/${id}/audit`}
+      />
+    </RowGroup>
+  );
+}
