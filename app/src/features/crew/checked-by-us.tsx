@@ -57,10 +57,9 @@ function CheckButton({
   );
 }
 
-/** Under one of a person's credentials, for someone who hires. */
-export function CheckedByUs({ credential }: { credential: Credential }) {
-  const { id, label, ownerId, ownerKind } = credential;
-  const notes = useCrewNotes(ownerKind === 'user' ? ownerId : undefined);
+function OurCheck({ credential }: { credential: Credential }) {
+  const { id, label, ownerId } = credential;
+  const notes = useCrewNotes(ownerId);
   if (!notes) return null;
   const check = notes.checks.find(({ credentialId }) => credentialId === id);
   if (!check) return <CheckButton credential={credential} />;
@@ -79,4 +78,9 @@ export function CheckedByUs({ credential }: { credential: Credential }) {
       />
     </Row>
   );
+}
+
+/** Under a person's credential, for someone who hires. A business's own are also read without signing in. */
+export function CheckedByUs({ credential }: { credential: Credential }) {
+  return credential.ownerKind === 'user' && <OurCheck credential={credential} />;
 }
