@@ -1,5 +1,14 @@
 import Sqlite from 'better-sqlite3';
-import { type Dialect, SqliteAdapter, type SqliteDatabase, SqliteDialect } from 'kysely';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+  type TransactionSettings,
+} from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 500;
 
@@ -10,9 +19,23 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** A transaction that reads first can't wait for another process's write, so each takes the lock at once. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
 class TransactionalDialect extends SqliteDialect {
+  constructor(private readonly database: SqliteDatabase) {
+    super({ database });
+  }
   override createAdapter() {
     return new TransactionalAdapter();
+  }
+  override createDriver() {
+    return new LockingDriver({ database: this.database });
   }
 }
 
@@ -38,5 +61,5 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('foreign_keys = ON');
   // Otherwise a deleted row stays readable in the file until its space is next used.
   sqlite.pragma('secure_delete = ON');
-  return new TransactionalDialect({ database: withStatementCache(sqlite) });
+  return new TransactionalDialect(withStatementCache(sqlite));
 }
