@@ -1,6 +1,110 @@
-// UNWRITTEN
+import { type } from 'arktype';
+import { existingPassword, Verification } from '../accounts/contract';
+import { email } from '../accounts/email';
+import { oneOf } from '../api/fields';
 import type { Routes } from '../api/route';
+import { STORES } from '../payments/subscriptions';
 
-export type PrivacyRelation = never;
+export type PrivacyRelation = 'sessionOwner';
 
-export const privacyContract = {} as const satisfies Routes;
+export const EmailChange = type({ email, password: existingPassword });
+
+export const BusinessClosure = type({ password: existingPassword });
+
+export const AccountDeletion = type({
+  password: existingPassword,
+  /** An owner must say what becomes of their business. */
+  'business?': type('string <= 64').describe('"close", or the id of the member who is to own it'),
+});
+
+const DeviceSession = type({
+  id: 'string',
+  /** Such as "Chrome on Windows". */
+  device: 'string',
+  isCurrent: 'boolean',
+  createdAt: 'string',
+  /** To within an hour. */
+  lastSeenAt: 'string',
+});
+export type DeviceSession = typeof DeviceSession.infer;
+
+/** The stores that would go on charging, where only the buyer can cancel. */
+const stores = oneOf(STORES).array();
+
+const ClosurePreview = type({
+  name: 'string',
+  /** The rest of the team, any of whom could own it instead. */
+  colleagues: type({ id: 'string', displayName: 'string' }).array(),
+  stores,
+  liveJobs: 'number',
+  waitingApplicants: 'number',
+  bookedWorkers: 'number',
+});
+export type ClosurePreview = typeof ClosurePreview.infer;
+
+const DeletionPreview = type({
+  email: 'string',
+  ownedBusiness: ClosurePreview.or('null'),
+  stores,
+  /** Accepted jobs that have not ended. */
+  bookings: 'number',
+  threads: 'number',
+  ratingsGiven: 'number',
+  tipSites: 'number',
+});
+export type DeletionPreview = typeof DeletionPreview.infer;
+
+const OWNER = [{ relation: 'businessOwner' }] as const;
+
+export const privacyContract = {
+  'POST /me/email': {
+    summary: 'Start changing my address. The answer is the same whether or not the new one has an account',
+    access: 'signedIn',
+    body: EmailChange,
+    response: type({ challengeId: 'string' }),
+  },
+  'POST /me/email/verify': {
+    summary: 'Finish changing my address with the code that was sent to the new one',
+    access: 'signedIn',
+    body: Verification,
+  },
+  'GET /me/sessions': {
+    summary: 'Where I am signed in: this device, then the most recently used',
+    access: 'signedIn',
+    response: type({ items: DeviceSession.array() }),
+  },
+  'DELETE /me/sessions': { summary: 'End every session but this one', access: 'signedIn' },
+  'DELETE /me/sessions/{id}': { summary: 'End one of my sessions', access: [{ relation: 'sessionOwner' }] },
+  'POST /me/export': {
+    summary:
+      'Get an address for downloading all my data. It works for five minutes, while this session lasts',
+    access: 'signedIn',
+    response: type({ url: 'string', fileName: 'string' }),
+  },
+  'GET /export': {
+    summary: "All of one person's data and files, as a zip",
+    access: 'public',
+    query: type({ ticket: 'string <= 200' }),
+    response: 'file',
+  },
+  'GET /me/deletion': {
+    summary: 'What deleting my account would affect',
+    access: 'signedIn',
+    response: DeletionPreview,
+  },
+  'POST /me/deletion': {
+    summary: 'Delete my account, at once and for good',
+    access: 'signedIn',
+    body: AccountDeletion,
+  },
+  'GET /businesses/{id}/closure': {
+    summary: 'What closing my business would affect',
+    access: OWNER,
+    response: ClosurePreview,
+  },
+  'POST /businesses/{id}/closure': {
+    summary: 'Close my business, at once and for good. My own account stays',
+    access: OWNER,
+    body: BusinessClosure,
+  },
+} as const satisfies Routes;

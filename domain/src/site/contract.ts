@@ -11,10 +11,21 @@ export const Site = type({
 });
 export type Site = typeof Site.infer;
 
+const SitePage = type({
+  blocks: type({ kind: "'heading' | 'paragraph' | 'item'", text: 'string' }).array(),
+  operator: { name: 'string | null', email: 'string | null', address: 'string | null' },
+});
+export type SitePage = typeof SitePage.infer;
+
 const Options = type({ id: 'string', label: 'string' }).array();
 
 export const siteContract = {
   'GET /site': { summary: 'What the app needs to know about this server', access: 'public', response: Site },
+  'GET /pages/{name}': {
+    summary: 'The terms, privacy or contact page',
+    access: 'public',
+    response: SitePage,
+  },
   'GET /catalogue': {
     summary: 'The pick lists',
     access: 'public',

@@ -11,7 +11,7 @@ import { codeSentToAtom } from './sign-in';
 
 type Props<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'label'>;
 
-export function EmailField<Values extends FieldValues>(props: Props<Values>) {
+export function EmailField<Values extends FieldValues>(props: Props<Values> & { label?: string }) {
   return (
     <TextField
       label="Email"
@@ -27,6 +27,11 @@ export function EmailField<Values extends FieldValues>(props: Props<Values>) {
 export function NewPasswordField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   const hint = `At least ${PASSWORD_LENGTH.min} characters. Three random words work well.`;
   return <PasswordField autoComplete="new-password" hint={hint} {...props} />;
+}
+
+/** Asked for before a change that a borrowed phone must not be able to make. */
+export function OwnPasswordField<Values extends FieldValues>(props: Props<Values>) {
+  return <PasswordField label="Your password" autoComplete="current-password" {...props} />;
 }
 
 export function CodeField<Values extends FieldValues>(props: Props<Values>) {

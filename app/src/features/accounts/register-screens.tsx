@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSetAtom } from 'jotai';
+import { PageLinks } from '@/features/site/page-links';
 import { setToken } from '@/platform/session';
 import { Submit } from '@/ui/form/submit';
 import { TickField } from '@/ui/form/tick-field';
@@ -36,6 +37,7 @@ export function RegisterScreen() {
           hint="I'll give true details of my tickets, insurance and jobs, and post nothing abusive or unlawful."
         />
         <Submit form={form} label="Email me a code" />
+        <PageLinks />
       </Body>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { InvitationCard } from '@/features/teams/invitation-card';
 import { useMyInvitations } from '@/features/teams/queries';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { Awaiting } from '@/ui/loaded';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup } from '@/ui/section';
@@ -11,9 +12,17 @@ import { useMe } from './me';
 import { ProfileForm } from './profile-form';
 import { useSignOut } from './sign-in';
 
+function WaysOut() {
+  return (
+    <Row wrap>
+      <Button grow kind="quiet" label="Sign out" onPress={useSignOut()} />
+      <Button grow kind="quiet" label="Delete my account" href="/delete-account" />
+    </Row>
+  );
+}
+
 function RoleChoice() {
   const [accountType, setAccountType] = useState<AccountType>();
-  const signOut = useSignOut();
 
   if (accountType) {
     return (
@@ -48,7 +57,7 @@ function RoleChoice() {
         <Text variant="detail">
           Do both? Either will do: a worker can start a business later, and an owner can apply for jobs.
         </Text>
-        <Button kind="quiet" label="Sign out" onPress={signOut} />
+        <WaysOut />
       </Body>
     </Screen>
   );
@@ -58,7 +67,6 @@ function RoleChoice() {
 export default function SetupScreen() {
   const me = useMe();
   const query = useMyInvitations();
-  const signOut = useSignOut();
 
   if (me.business && me.business.ownerId !== me.id) {
     return (
@@ -75,7 +83,7 @@ export default function SetupScreen() {
         {invitations?.map((invitation) => <InvitationCard key={invitation.id} invitation={invitation} />) ?? (
           <Awaiting query={query} />
         )}
-        <Button kind="quiet" label="Sign out" onPress={signOut} />
+        <WaysOut />
       </Body>
     </Screen>
   );

@@ -25,17 +25,25 @@ function endSession(api: ApiClient): void {
   });
 }
 
-export function useSignOut() {
+/** Leaves nothing of the account on this device. */
+export function useForgetAccount() {
   const store = useSession()?.store;
+  return () => {
+    // The server can't be told with no signal, so the device stops listening as well.
+    void push.unsubscribe().catch(() => undefined);
+    setToken(null);
+    store?.wipe();
+  };
+}
+
+export function useSignOut() {
+  const forgetAccount = useForgetAccount();
   const api = useApi();
   return async () => {
     const message =
       'Drafts, unsent messages and everything kept for offline use will be removed from this device.';
     if (!(await confirm({ title: 'Sign out?', message, yes: 'Sign out', no: 'Stay signed in' }))) return;
     endSession(api);
-    // The server can't be told with no signal, so the device stops listening as well.
-    void push.unsubscribe().catch(() => undefined);
-    setToken(null);
-    store?.wipe();
+    forgetAccount();
   };
 }

@@ -1,2 +1,3 @@
-// UNWRITTEN
-export const formSchemas = {};
+import { AccountDeletion, BusinessClosure, EmailChange } from '@treejobs/domain/privacy/contract';
+
+export const formSchemas = { AccountDeletion, BusinessClosure, EmailChange };

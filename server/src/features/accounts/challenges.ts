@@ -9,7 +9,15 @@ import { Refusal } from '../../platform/http/refusal';
 import { enqueueSealedMail } from '../../platform/mail/tasks';
 import type { Services } from '../../services';
 import { digest } from './digest';
-import { ALREADY_REGISTERED, CODE_LIFE_MINUTES, NOT_REGISTERED, registrationCode, resetCode } from './emails';
+import {
+  ADDRESS_TAKEN,
+  ALREADY_REGISTERED,
+  CODE_LIFE_MINUTES,
+  emailChangeCode,
+  NOT_REGISTERED,
+  registrationCode,
+  resetCode,
+} from './emails';
 import { hashPassword } from './passwords';
 import { countAttempt, uncountAttempt } from './throttle';
 
@@ -25,11 +33,12 @@ type Challenge = Row<'challenges'>;
 const PURPOSES = {
   register: { needsAccount: false, withCode: registrationCode, otherwise: ALREADY_REGISTERED },
   reset: { needsAccount: true, withCode: resetCode, otherwise: NOT_REGISTERED },
+  changeEmail: { needsAccount: false, withCode: emailChangeCode, otherwise: ADDRESS_TAKEN },
 };
 
 const wrongCode = (message: string) =>
   new Refusal('wrong_code', message, { errors: [{ field: 'code', message }] });
-const spent = () => wrongCode('That code has been used or has run out. Go back and start again.');
+export const spent = () => wrongCode('That code has been used or has run out. Go back and start again.');
 
 /** Queues the email and returns the columns that describe its code. */
 async function sendCode(services: Needs, trx: Db, about: Pick<Challenge, 'id' | 'purpose' | 'email'>) {
@@ -47,12 +56,12 @@ async function sendCode(services: Needs, trx: Db, about: Pick<Challenge, 'id' | 
 export async function startChallenge(
   services: Needs,
   purpose: Challenge['purpose'],
-  { email, password }: { email: string; password?: string },
+  { email, password, userId }: { email: string; password?: string; userId?: string },
   ip: string,
 ): Promise<{ challengeId: string }> {
   await countAttempt(services, { action: 'codeEmail', email, ip });
   const passwordHash = password === undefined ? null : await hashPassword(password);
-  const challenge = { id: randomUUID(), purpose, email, passwordHash, sends: 1 };
+  const challenge = { id: randomUUID(), purpose, email, passwordHash, userId, sends: 1 };
   await services.db.transaction().execute(async (trx) => {
     const code = await sendCode(services, trx, challenge);
     await trx

@@ -1,6 +1,10 @@
+import { DAY_MS } from '../../platform/clock';
+import { type Config, siteUrl } from '../../platform/config';
 import type { Mail } from '../../platform/mail/mail';
 
 export const CODE_LIFE_MINUTES = 10;
+/** A notice to an address that we no longer hold waits encrypted, for as long as mail is retried. */
+export const NOTICE_LIFE_MS = 2 * DAY_MS;
 
 type Words = Omit<Mail, 'to'>;
 
@@ -41,4 +45,32 @@ export const PASSWORD_CHANGED = words(
   'Your Tree Jobs password was changed',
   'The password for your account has just been changed.',
   "If this wasn't you, set a new one from the sign-in screen now. That signs out every other device.",
+);
+
+export const emailChangeCode = (code: string) =>
+  words(
+    'Confirm your new Tree Jobs address',
+    `Your code to move your account to this address is ${code}`,
+    CODE_TERMS,
+    IF_NOT_YOU,
+  );
+
+export const ADDRESS_TAKEN = words(
+  'This address already has a Tree Jobs account',
+  'Someone asked to move their account to this address, which has an account of its own. Nothing has changed.',
+  'To use it for another account, first delete this one or give it a different address.',
+  IF_NOT_YOU,
+);
+
+export const emailChanged = (config: Config, newAddress: string) =>
+  words(
+    'Your Tree Jobs address was changed',
+    `Your account now signs in with ${newAddress}, and this address gets no more of its email.`,
+    `If this wasn't you, someone knows your password. Tell us at once:\n${siteUrl(config, '/contact')}`,
+  );
+
+export const ACCOUNT_DELETED = words(
+  'Your Tree Jobs account has been deleted',
+  'Your account, your records and your files have been deleted, and any card billing has been stopped.',
+  'A plan bought through the App Store or Google Play carries on until you cancel it there.',
 );

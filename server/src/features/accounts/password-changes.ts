@@ -5,6 +5,7 @@ import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { checkCode, spendChallenge } from './challenges';
+import { endOtherSessions } from './devices';
 import { PASSWORD_CHANGED } from './emails';
 import { hashPassword, requireUncommon } from './passwords';
 import { withPassword } from './sign-in';
@@ -21,7 +22,9 @@ function storeHash(trx: Db, email: string, passwordHash: string) {
     .executeTakeFirstOrThrow(notFound);
 }
 
-async function voidCodesAndTell({ clock }: Needs, trx: Db, email: string): Promise<void> {
+async function voidCodesAndTell({ clock }: Needs, trx: Db, userId: string, email: string): Promise<void> {
+  // Whoever knew the old password may have begun to move the account to their own address.
+  await trx.deleteFrom('challenges').where('userId', '=', userId).execute();
   // The rows stay: a stranger whose challenge vanished would learn that the account exists.
   await trx.updateTable('challenges').set({ codeHash: '' }).where('email', '=', email).execute();
   await enqueue(trx, clock.now(), 'mail', { to: email, ...PASSWORD_CHANGED });
@@ -37,7 +40,7 @@ export async function resetPassword(services: Needs, given: typeof PasswordReset
     // The user's row is locked first, as it is when a password is changed.
     const user = await storeHash(trx, email, passwordHash);
     await spendChallenge(trx, challenge);
-    await voidCodesAndTell(services, trx, email);
+    await voidCodesAndTell(services, trx, user.id, email);
     await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
     return services.sessions.start(trx, user.id);
   });
@@ -48,7 +51,7 @@ export async function resetPassword(services: Needs, given: typeof PasswordReset
 export async function changePassword(
   services: Needs,
   caller: Caller,
-  { currentPassword, password, endOtherSessions }: typeof PasswordChange.infer,
+  { currentPassword, password, endOtherSessions: isEndingOthers }: typeof PasswordChange.infer,
   ip: string,
 ): Promise<void> {
   requireUncommon(password);
@@ -62,12 +65,7 @@ export async function changePassword(
   const ifWrong = invalidInput({ field: 'currentPassword', message: "That isn't your current password." });
   await withPassword(services, { email, password: currentPassword, ip }, ifWrong, async (trx) => {
     await storeHash(trx, email, passwordHash);
-    await voidCodesAndTell(services, trx, email);
-    if (!endOtherSessions) return;
-    await trx
-      .deleteFrom('sessions')
-      .where('userId', '=', caller.id)
-      .where('id', '!=', caller.sessionId)
-      .execute();
+    await voidCodesAndTell(services, trx, caller.id, email);
+    if (isEndingOthers) await endOtherSessions(trx, caller);
   });
 }

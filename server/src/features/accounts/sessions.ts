@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import { type Clock, DAY_MS } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { requireNotSuspended } from '../moderation/standing';
 
 export const SESSION_LIFE_MS = 180 * DAY_MS;
 export const SESSION_IDLE_MS = 30 * DAY_MS;
@@ -23,6 +24,7 @@ export async function createSessions(secret: Uint8Array<ArrayBuffer>, clock: Clo
   ]);
   return {
     async start(trx, userId) {
+      await requireNotSuspended(trx, userId);
       const id = randomUUID();
       const now = clock.now();
       await trx.insertInto('sessions').values({ id, userId, createdAt: now, lastSeenAt: now }).execute();

@@ -1,8 +1,29 @@
-// UNWRITTEN
 import type { privacyContract } from '@treejobs/domain/privacy/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { endOtherSessions, endSession, listSessions } from '../accounts/devices';
+import { finishEmailChange, startEmailChange } from '../accounts/email-change';
+import { closeBusiness } from './close-business';
+import { deleteAccount } from './delete-account';
+import { downloadExport } from './export';
+import { issueExportLink, redeemTicket } from './export-link';
+import { previewClosure, previewDeletion } from './previews';
 
-export function privacyHandlers(_services: Services): Handlers<typeof privacyContract> {
-  return {};
+export function privacyHandlers(services: Services): Handlers<typeof privacyContract> {
+  return {
+    'POST /me/email': ({ caller, body: { email, password }, ip }) =>
+      startEmailChange(services, { userId: caller.id, password, ip }, email),
+    'POST /me/email/verify': ({ caller, body, ip }) => finishEmailChange(services, caller.id, body, ip),
+    'GET /me/sessions': async ({ caller }) => ({ items: await listSessions(services, caller) }),
+    'DELETE /me/sessions': ({ caller }) => endOtherSessions(services.db, caller),
+    'DELETE /me/sessions/{id}': ({ params }) => endSession(services.db, params.id),
+    'POST /me/export': ({ caller }) => issueExportLink(services, caller),
+    'GET /export': async ({ query }) => downloadExport(services, await redeemTicket(services, query.ticket)),
+    'GET /me/deletion': ({ caller }) => previewDeletion(services, caller),
+    'POST /me/deletion': ({ caller, body: { password, business }, ip }) =>
+      deleteAccount(services, { userId: caller.id, password, ip }, business),
+    'GET /businesses/{id}/closure': ({ params }) => previewClosure(services, params.id),
+    'POST /businesses/{id}/closure': ({ caller, params, body: { password }, ip }) =>
+      closeBusiness(services, { userId: caller.id, password, ip }, params.id),
+  };
 }

@@ -1,8 +1,16 @@
-// UNWRITTEN
+import type { TaskHandlers } from '../../platform/tasks/runner';
 import type { Services } from '../../services';
+import { removeMediaFiles } from '../media/files';
+import { rewriteSqlite } from './scrub';
 
-export type PrivacyTasks = Record<never, never>;
+export interface PrivacyTasks {
+  removeFiles: { mediaIds: string[] };
+  rewriteSqlite: Record<string, never>;
+}
 
-export function privacyTasks(_services: Services) {
-  return {};
+export function privacyTasks(services: Services): TaskHandlers<keyof PrivacyTasks> {
+  return {
+    removeFiles: ({ mediaIds }) => removeMediaFiles(services, mediaIds),
+    rewriteSqlite: () => rewriteSqlite(services),
+  };
 }

@@ -1,6 +1,15 @@
-// UNWRITTEN
-import type { ReadSetting } from '../../platform/setting-formats';
+import { anyText, type Format, type ReadSetting } from '../../platform/setting-formats';
 
-export function readOperator(_setting: ReadSetting) {
-  return {};
+const emailAddress: Format<string> = {
+  expected: 'an email address, like help@example.com',
+  read: (text) => (/^[^\s<>@]+@[^\s<>@]+$/.test(text) ? text : undefined),
+};
+
+/** Who runs this server, for its terms, privacy and contact pages. */
+export function readOperator(setting: ReadSetting) {
+  return {
+    name: setting('TREEJOBS_OPERATOR_NAME', anyText),
+    email: setting('TREEJOBS_OPERATOR_EMAIL', emailAddress),
+    address: setting('TREEJOBS_OPERATOR_ADDRESS', anyText),
+  };
 }

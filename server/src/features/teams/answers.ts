@@ -26,6 +26,7 @@ export function accept(services: NotifyNeeds, userId: string, id: string): Promi
     await tell(
       inside,
       business.ownerId,
+      userId,
       'Someone has joined your team',
       `${invitation.email} accepted your invitation.`,
     );

@@ -53,6 +53,7 @@ export function setPermissions(
     await tell(
       inside,
       seat.userId,
+      seat.businessId,
       `Your permissions at ${name} have changed`,
       `Now: ${describePermissions(permissions)}.`,
     );
@@ -66,6 +67,7 @@ export function removeMember(services: NotifyNeeds, ownerId: string, seat: Seat)
     await tell(
       inside,
       seat.userId,
+      seat.businessId,
       `You're no longer in the team at ${name}`,
       'Your own profile, tickets and applications are as they were.',
       '/me',
@@ -76,10 +78,16 @@ export function removeMember(services: NotifyNeeds, ownerId: string, seat: Seat)
 export function leave(services: NotifyNeeds, seat: Seat) {
   return inTransaction(services, async (inside) => {
     const { db, live } = inside;
-    const { name, ownerId } = await lockTeam(db, seat.businessId);
+    const { ownerId } = await lockTeam(db, seat.businessId);
     await vacate(db, ownerId, seat);
     const who = (await peopleById(db, [seat.userId])).get(seat.userId)?.displayName || 'A member';
-    await tell(inside, ownerId, `${who} has left your team`, `They no longer have access to ${name}.`);
+    await tell(
+      inside,
+      ownerId,
+      seat.userId,
+      `${who} has left your team`,
+      'They no longer have access to the business.',
+    );
     live.publish(db, [seat.userId], { type: 'refresh' });
   });
 }
@@ -100,7 +108,13 @@ export function handOver(services: NotifyNeeds, ownerId: string, heir: Seat) {
       .where('userId', 'in', [ownerId, userId])
       .execute();
     await attachWaitingPlan(db, userId, businessId);
-    await tell(inside, userId, `You're now the owner of ${name}`, 'You run its team, its card and its plan.');
+    await tell(
+      inside,
+      userId,
+      businessId,
+      `You're now the owner of ${name}`,
+      'You run its team, its card and its plan.',
+    );
     live.publish(db, [ownerId], { type: 'refresh' });
   });
 }

@@ -10,8 +10,15 @@ import { toPermissions } from './seats';
 export type TeamNeeds = NotifyNeeds & Pick<Services, 'config'>;
 
 /** A notice also makes the person's open apps fetch everything afresh, which is how a screen loses access. */
-export function tell(services: NotifyNeeds, userId: string, title: string, body: string, href = '/business') {
-  return notify(services, [userId], { topic: 'team', title, body, href });
+export function tell(
+  services: NotifyNeeds,
+  userId: string,
+  aboutId: string,
+  title: string,
+  body: string,
+  href = '/business',
+) {
+  return notify(services, [userId], { topic: 'team', title, body, href, aboutId });
 }
 
 /** Someone with an account hears in the ways that they have chosen. Anyone else gets an email. */
@@ -26,7 +33,7 @@ export async function sendInvitation(
   const terms = `Joining is free, and the invitation lasts ${INVITATION_LIFE_DAYS} days.`;
 
   const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  if (user) return tell(services, user.id, title, terms, invitationPath(id));
+  if (user) return tell(services, user.id, invitation.businessId, title, terms, invitationPath(id));
 
   const text = [
     `${title} on Tree Jobs, where UK tree work gets staffed. ${terms}`,

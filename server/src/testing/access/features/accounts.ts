@@ -1,23 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { accountContract } from '@treejobs/domain/accounts/contract';
-import { hashPassword } from '../../../features/accounts/passwords';
+import { givePasswords } from '../../passwords';
+import { PASSWORD as password } from '../../registration';
 import type { TestServer } from '../../test-server';
 import type { AccessCases } from '../cases';
-import { type Cast, EVERYONE, SIGNED_IN } from '../cast';
-
-const password = 'three unrelated words';
-const hashed = hashPassword(password);
+import { EVERYONE, SIGNED_IN } from '../cast';
 
 const registration = () => ({ email: `${randomUUID()}@example.com`, password, acceptTerms: true });
-
-async function givePasswords(cast: Cast, { services }: TestServer) {
-  const ids = Object.values(cast).map(({ id }) => id);
-  await services.db
-    .updateTable('users')
-    .set({ passwordHash: await hashed })
-    .where('id', 'in', ids)
-    .execute();
-}
 
 async function codeSentTo(email: string, server: TestServer) {
   const [mail] = await server.mailTo(email);
@@ -42,7 +31,7 @@ export const cases: AccessCases<typeof accountContract> = {
   },
   'POST /auth/sign-in': {
     async request(cast, server) {
-      await givePasswords(cast, server);
+      await givePasswords(server, ...Object.values(cast));
       return { body: { email: cast.free.email, password } };
     },
     allowed: EVERYONE,
@@ -61,7 +50,7 @@ export const cases: AccessCases<typeof accountContract> = {
   },
   'POST /auth/change-password': {
     async request(cast, server) {
-      await givePasswords(cast, server);
+      await givePasswords(server, ...Object.values(cast));
       return { body: { currentPassword: password, password: 'four other unrelated words' } };
     },
     allowed: SIGNED_IN,

@@ -4,5 +4,6 @@ import { EVERYONE } from '../cast';
 
 export const cases: AccessCases<typeof siteContract> = {
   'GET /site': { allowed: EVERYONE },
+  'GET /pages/{name}': { request: () => ({ params: { name: 'terms' } }), allowed: EVERYONE },
   'GET /catalogue': { allowed: EVERYONE },
 };

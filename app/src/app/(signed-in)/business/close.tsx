@@ -1,0 +1,1 @@
+export { CloseBusinessScreen as default } from '@/features/privacy/close-business-screen';

@@ -1,0 +1,1 @@
+export { PublicDeletionScreen as default } from '@/features/privacy/delete-screens';

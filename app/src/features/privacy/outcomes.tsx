@@ -1,0 +1,115 @@
+import { STORES, type Store } from '@treejobs/domain/payments/subscriptions';
+import type { ClosurePreview, DeletionPreview } from '@treejobs/domain/privacy/contract';
+import { plural } from '@treejobs/domain/text/plural';
+import { Notice } from '@/ui/notice';
+import { ListRow, RowGroup } from '@/ui/section';
+
+const counted = (count: number, noun: string, fate: string) =>
+  count > 0 && `${plural(count, noun)}: ${fate}.`;
+
+export function StoreWarning({ stores }: { stores: Store[] }) {
+  if (stores.length === 0) return null;
+  const where = stores.map((store) => STORES[store]).join(' and ');
+  return (
+    <Notice
+      tone="warn"
+      title="You will still be charged"
+      message={`We can't cancel a plan that was bought through ${where}. Cancel it there first, under Subscriptions.`}
+    />
+  );
+}
+
+export function ClosureOutcome({ preview }: { preview: ClosurePreview }) {
+  const { liveJobs, waitingApplicants, bookedWorkers, colleagues } = preview;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="posts"
+        title="Its jobs end"
+        details={[
+          counted(liveJobs, 'live job', 'closed'),
+          counted(waitingApplicants, 'applicant', 'told that the job has closed'),
+          counted(bookedWorkers, 'booked worker', 'told that the booking is cancelled'),
+          'Workers keep their past bookings and ratings, under "Closed business".',
+        ]}
+      />
+      <ListRow
+        icon="trash"
+        title="Its records are deleted"
+        details={['The card, credentials, scans, job audits, regulars and the ratings that it earned.']}
+      />
+      <ListRow
+        icon="people"
+        title="Its team and threads close"
+        details={[
+          counted(colleagues.length, 'colleague', 'told, with their own account untouched'),
+          'People who wrote to it can still read their threads.',
+        ]}
+      />
+      <ListRow icon="card" title="Its plan ends" details={['Card billing stops at once, with no refund.']} />
+    </RowGroup>
+  );
+}
+
+/** Without a preview, it describes any account. */
+export function DeletionOutcome({ preview }: { preview?: DeletionPreview }) {
+  const applies = (count: 'bookings' | 'threads' | 'ratingsGiven' | 'tipSites') => preview?.[count] !== 0;
+  const yours = (count: 'bookings' | 'threads' | 'ratingsGiven' | 'tipSites', noun: string) =>
+    preview ? `Your ${plural(preview[count], noun)}` : `Your ${noun}s`;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="trash"
+        title="Your records and files"
+        details={[
+          'Deleted: your profile, credentials, scans, CPD log, applications, posts, listings, connections and the ratings that you earned.',
+          "Past bookings stay in the hirer's records, without your name or references.",
+        ]}
+      />
+      {applies('bookings') && (
+        <ListRow
+          icon="calendar"
+          title={yours('bookings', 'current booking')}
+          details={['Cancelled, and the hirer is told.']}
+        />
+      )}
+      {applies('threads') && (
+        <ListRow
+          icon="messages"
+          title={yours('threads', 'thread')}
+          details={[
+            'Your messages and photos go. The other side keeps what they wrote, under "Deleted account".',
+          ]}
+        />
+      )}
+      {applies('ratingsGiven') && (
+        <ListRow
+          icon="star"
+          title={`${yours('ratingsGiven', 'rating')} of others`}
+          details={['The stars stay. Your words go.']}
+        />
+      )}
+      {applies('tipSites') && (
+        <ListRow
+          icon="tip"
+          title={yours('tipSites', 'tip site')}
+          details={['Kept for everyone, without your name.']}
+        />
+      )}
+      {!preview && (
+        <ListRow
+          icon="business"
+          title="A business that you own"
+          details={['You choose: hand it to a colleague, or close it.']}
+        />
+      )}
+      <ListRow
+        icon="card"
+        title="Your plan"
+        details={[
+          'Card billing stops at once, with no refund. A plan from the App Store or Google Play carries on until you cancel it there.',
+        ]}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,39 @@
+import { PAGES, type PageName } from '@treejobs/domain/site/pages';
+import { idsOf } from '@treejobs/domain/text/labels';
+import { lazy, Suspense, useState } from 'react';
+import { Row } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+
+const PageText = lazy(() => import('./page-text'));
+
+/** Each page opens over the screen, so that a half-filled form is still there afterwards. */
+export function PageLinks() {
+  const [open, setOpen] = useState<PageName>();
+  return (
+    <>
+      <Row wrap gap="lg" style={{ justifyContent: 'center', rowGap: 0 }}>
+        {idsOf(PAGES).map((name) => (
+          <Tappable
+            key={name}
+            href={`/${name}`}
+            onPress={() => setOpen(name)}
+            style={{ justifyContent: 'center' }}
+          >
+            <Text variant="label" colour="brand">
+              {PAGES[name]}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+      {open && (
+        <Sheet title={PAGES[open]} onClose={() => setOpen(undefined)}>
+          <Suspense>
+            <PageText name={open} />
+          </Suspense>
+        </Sheet>
+      )}
+    </>
+  );
+}

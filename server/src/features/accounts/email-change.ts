@@ -1,0 +1,67 @@
+import type { Verification } from '@treejobs/domain/accounts/contract';
+import { inTransaction } from '../../platform/database/transaction';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { enqueueSealedMail } from '../../platform/mail/tasks';
+import type { Services } from '../../services';
+import { checkCode, spendChallenge, spent, startChallenge } from './challenges';
+import { emailChanged, NOTICE_LIFE_MS } from './emails';
+import { type Confirmation, withOwnPassword } from './own-password';
+
+export async function startEmailChange(services: Services, confirmation: Confirmation, email: string) {
+  const current = await withOwnPassword(services, confirmation, async (_inside, address) => address);
+  if (email === current) throw invalidInput({ field: 'email', message: 'That is your address already.' });
+  return startChallenge(services, 'changeEmail', { email, userId: confirmation.userId }, confirmation.ip);
+}
+
+/** SQLite's code for it, then PostgreSQL's. */
+const isDuplicate = ({ code }: { code?: string }) => code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
+
+export async function finishEmailChange(
+  services: Services,
+  userId: string,
+  given: typeof Verification.infer,
+  ip: string,
+): Promise<void> {
+  // Before the code is looked at, so that nobody else can use up its tries.
+  await services.db
+    .selectFrom('challenges')
+    .select('id')
+    .where((row) => row.and({ id: given.challengeId, userId }))
+    .executeTakeFirstOrThrow(spent);
+  const challenge = await checkCode(services, 'changeEmail', given, ip);
+
+  await inTransaction(services, async (inside) => {
+    const { db, config, live } = inside;
+    // A write, so that it holds the row and two changes take turns.
+    const { email: old } = await db
+      .updateTable('users')
+      .set((user) => ({ createdAt: user.ref('createdAt') }))
+      .where('id', '=', userId)
+      .returning('email')
+      .executeTakeFirstOrThrow(spent);
+    await spendChallenge(db, challenge);
+    await db
+      .updateTable('users')
+      .set({ email: challenge.email })
+      .where('id', '=', userId)
+      .execute()
+      .catch((error) => {
+        // Safe to say: the code shows that the address is theirs.
+        throw isDuplicate(error) ? new Refusal('conflict', 'That address now has another account.') : error;
+      });
+
+    // Nothing that was sent to the old address leads to this account any more.
+    await db
+      .deleteFrom('challenges')
+      .where((row) => row('email', '=', old).or('userId', '=', userId))
+      .execute();
+    await db.deleteFrom('teamInvitations').where('email', '=', old).execute();
+    await enqueueSealedMail(
+      inside,
+      db,
+      { to: old, ...emailChanged(config, challenge.email) },
+      NOTICE_LIFE_MS,
+    );
+    live.publish(db, [userId], { type: 'refresh' });
+  });
+}

@@ -1,0 +1,44 @@
+/** A browser can't send the session token with a download, and half a gigabyte won't fit in a page's memory. */
+import { API_PREFIX } from '@treejobs/domain/api/route';
+import { type Clock, DAY_MS, MINUTE_MS } from '../../platform/clock';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { digest } from '../accounts/digest';
+import { countUse } from '../accounts/throttle';
+
+const LINK_LIFE_MS = 5 * MINUTE_MS;
+export const EXPORTS_A_DAY = 10;
+/** A download manager may ask more than once, and so may a phone whose signal drops. */
+const DOWNLOADS_A_DAY = 30;
+
+type Needs = Pick<Services, 'db' | 'clock' | 'keys'>;
+
+export const exportName = (clock: Clock) => `tree-jobs-${clock.today()}.zip`;
+
+const ticketFor = ({ keys }: Needs, sessionId: string, endsAt: string) =>
+  [sessionId, endsAt, digest(keys, 'export', sessionId, endsAt)].join('.');
+
+export async function issueExportLink(services: Needs, caller: Caller) {
+  await countUse(services, `exports/${caller.id}`, EXPORTS_A_DAY, DAY_MS);
+  const ticket = ticketFor(services, caller.sessionId, String(services.clock.now() + LINK_LIFE_MS));
+  return { url: `${API_PREFIX}/export?ticket=${ticket}`, fileName: exportName(services.clock) };
+}
+
+/** Gives the id of the person whose ticket it is. */
+export async function redeemTicket(services: Needs, ticket: string): Promise<string> {
+  const { db, clock, keys } = services;
+  const runOut = () => new Refusal('not_found', 'This link has run out. Ask for your data again.');
+  const [sessionId = '', endsAt = ''] = ticket.split('.');
+  // Digests are compared, so the time that it takes says nothing of the right ticket.
+  const isOurs = digest(keys, ticket) === digest(keys, ticketFor(services, sessionId, endsAt));
+  if (!isOurs || Number(endsAt) <= clock.now()) throw runOut();
+
+  const { userId } = await db
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(runOut);
+  await countUse(services, `downloads/${userId}`, DOWNLOADS_A_DAY, DAY_MS);
+  return userId;
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import type { Download } from './holding';
+import { HOLDINGS } from './holdings';
+
+export interface Part {
+  path: string;
+  json(): AsyncIterable<string>;
+}
+
+/** Hashes, and what is kept only to make searching fast. */
+const INTERNAL = /Hash$|^((sig|needs)\d|[xyz]|band|roleBits|identity)$|[wW]ords$|^comparable/;
+
+function present(row: object, { withheld = [], json = [] }: Download) {
+  const shown = Object.entries(row).filter(([name]) => !INTERNAL.test(name) && !withheld.includes(name));
+  return Object.fromEntries(
+    shown.map(([name, value]) => {
+      if (value !== null && json.includes(name)) return [name, JSON.parse(value)];
+      return [name, name.endsWith('At') && typeof value === 'number' ? toIso(value) : value];
+    }),
+  );
+}
+
+function partOf(db: Db, table: string, download: Download, folder: string, id: string): Part {
+  const { by, through } = download;
+  const condition = through
+    ? sql`${sql.ref(by)} in (select id from ${sql.table(through[0])} where ${sql.ref(through[1])} = ${id})`
+    : sql`${sql.ref(by)} = ${id}`;
+  return {
+    path: `${folder}/${download.as}.json`,
+    async *json() {
+      const { rows } = await sql<object>`select * from ${sql.table(table)} where ${condition}`.execute(db);
+      yield '[';
+      for (const [index, row] of rows.entries()) {
+        yield `${index === 0 ? '' : ','}\n${JSON.stringify(present(row, download), null, 2)}`;
+      }
+      yield '\n]\n';
+    },
+  };
+}
+
+/** A file for each kind of record that is this person's, or their own business's. None is read until it is wanted. */
+export function partsFor(db: Db, userId: string, businessId: string | undefined): Part[] {
+  return Object.entries(HOLDINGS).flatMap(([table, { person = [], business = [] }]) => [
+    ...person.map((download) => partOf(db, table, download, 'me', userId)),
+    ...(businessId ? business.map((download) => partOf(db, table, download, 'business', businessId)) : []),
+  ]);
+}

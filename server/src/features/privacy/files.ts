@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { enqueue } from '../../platform/tasks/queue';
+import type { Services } from '../../services';
+import { IS_UNUSED } from '../media/uses';
+
+/** The uploads that belong to a business, whoever sent them, as `id` and `businessId`. */
+const BUSINESS_FILES = sql<{ id: string; businessId: string }>`(
+  select "logoId" as id, id as "businessId" from businesses where "logoId" is not null
+  union all select "scanId", "ownerId" from credentials where "ownerKind" = 'business' and "scanId" is not null
+  union all select "documentId", "businessId" from "siteBriefs" join jobs on jobs.id = "jobId"
+    where "documentId" is not null
+)`.as('held');
+
+export async function filesOfBusiness(db: Db, businessId: string): Promise<string[]> {
+  const held = await db
+    .selectFrom(BUSINESS_FILES)
+    .select('id')
+    .where('businessId', '=', businessId)
+    .execute();
+  return held.map(({ id }) => id);
+}
+
+/** Someone's uploads, less the papers that they gave to another person's business, and with their own business's. */
+export async function exportedFiles(db: Db, userId: string, businessId: string | undefined) {
+  const media = db.selectFrom('media').select(['id', 'kind', 'purpose']);
+  const held = db.selectFrom(BUSINESS_FILES).select('held.id');
+  const own = media
+    .where('uploaderId', '=', userId)
+    .where(({ eb, not, exists }) =>
+      eb('purpose', '=', 'photo').or(not(exists(held.where('held.id', '=', sql.ref<string>('media.id'))))),
+    );
+  if (!businessId) return own.execute();
+  return own.union(media.where('id', 'in', held.where('businessId', '=', businessId))).execute();
+}
+
+/** Deletes those of these uploads that nothing uses now. A task removes their files, should the caller never get to. */
+export async function deleteFiles(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  ids: string[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const deleted = await db
+    .deleteFrom('media')
+    .where('id', 'in', ids)
+    .where(IS_UNUSED)
+    .returning('id')
+    .execute();
+  const mediaIds = deleted.map(({ id }) => id);
+  await enqueue(db, clock.now(), 'removeFiles', { mediaIds });
+  return mediaIds;
+}

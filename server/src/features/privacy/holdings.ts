@@ -1,0 +1,195 @@
+import type { Holding, Holdings } from './holding';
+
+const DELETED_MESSAGE = 'This message was deleted.';
+
+/** Names nobody, or goes with a parent row that does. */
+const NOTHING_OF_ITS_OWN = {};
+
+/**
+ * What the export takes from each table, and what deleting an account or closing a business does to it.
+ * A test fails for a table, or a reference to a person or a business, that is missing here. Rows are deleted
+ * in this order, so `businesses` and `users` come last.
+ */
+export const HOLDINGS = {
+  sessions: { person: [{ as: 'sessions', by: 'userId', withheld: ['id'] }], erased: { userId: 'deleted' } },
+  pushDevices: NOTHING_OF_ITS_OWN,
+  notifications: {
+    person: [{ as: 'notifications', by: 'userId' }],
+    erased: { userId: 'deleted', aboutId: 'deleted' },
+  },
+  notificationChoices: {
+    person: [{ as: 'notification-settings', by: 'userId' }],
+    erased: { userId: 'deleted' },
+  },
+  // These two also hold addresses, which `deleteAccount` looks for.
+  challenges: { erased: { userId: 'deleted' } },
+  teamInvitations: { erased: { businessId: 'deleted' } },
+  // `erase` searches these two for ids.
+  tasks: NOTHING_OF_ITS_OWN,
+  throttles: NOTHING_OF_ITS_OWN,
+  dailyRuns: NOTHING_OF_ITS_OWN,
+
+  teamMembers: {
+    person: [{ as: 'team-seat', by: 'userId' }],
+    erased: { userId: 'deleted', businessId: 'deleted' },
+  },
+
+  // `endBilling` has dealt with these by then, leaving a business the plan that its last owner bought.
+  entitlements: { person: [{ as: 'plans', by: 'userId' }], erased: { userId: {}, businessId: 'deleted' } },
+  subscriptions: {
+    person: [{ as: 'subscriptions', by: 'buyerId', withheld: ['reference', 'replaces'] }],
+    erased: { buyerId: { buyerId: null } },
+  },
+  stripeCustomers: { erased: { userId: { userId: null } } },
+  subscriptionLeases: NOTHING_OF_ITS_OWN,
+  paymentNotifications: NOTHING_OF_ITS_OWN,
+  voidedOrders: NOTHING_OF_ITS_OWN,
+
+  // `deleteFiles` then removes all but those that a business still uses.
+  media: { person: [{ as: 'uploads', by: 'uploaderId' }], erased: { uploaderId: {} } },
+  unusedUploads: NOTHING_OF_ITS_OWN,
+  credentials: {
+    person: [{ as: 'credentials', by: 'ownerId' }],
+    business: [{ as: 'credentials', by: 'ownerId' }],
+    erased: { ownerId: 'deleted' },
+  },
+  reminders: NOTHING_OF_ITS_OWN,
+  cpdEntries: { person: [{ as: 'cpd', by: 'userId' }], erased: { userId: 'deleted' } },
+  directoryEntries: { person: [{ as: 'directory-entry', by: 'id' }], erased: { id: 'deleted' } },
+  packs: {
+    person: [{ as: 'packs', by: 'userId' }],
+    business: [{ as: 'packs', by: 'businessId' }],
+    erased: { userId: 'deleted', businessId: 'deleted' },
+  },
+  packItems: {
+    person: [{ as: 'pack-items', by: 'packId', through: ['packs', 'userId'] }],
+    business: [{ as: 'pack-items', by: 'packId', through: ['packs', 'businessId'] }],
+  },
+  markedDays: { person: [{ as: 'availability', by: 'userId' }], erased: { userId: 'deleted' } },
+  calendarFeeds: { erased: { userId: 'deleted' } },
+  savedSearches: {
+    person: [{ as: 'saved-searches', by: 'userId', withheld: ['edge'], json: ['filters'] }],
+    erased: { userId: 'deleted' },
+  },
+  jobAlerts: { person: [{ as: 'job-alerts', by: 'userId' }], erased: { userId: 'deleted' } },
+
+  jobs: {
+    business: [{ as: 'jobs', by: 'businessId', json: ['requiredCertTypes'] }],
+    erased: { postedBy: {}, businessId: 'deleted' },
+  },
+  siteBriefs: { business: [{ as: 'site-briefs', by: 'jobId', through: ['jobs', 'businessId'] }] },
+  jobInvitations: {
+    person: [{ as: 'job-invitations', by: 'workerId' }],
+    erased: { workerId: 'deleted', businessId: 'deleted' },
+  },
+  // Only bookings are left by then.
+  applications: {
+    person: [{ as: 'applications', by: 'applicantId' }],
+    erased: { applicantId: { message: '', cancelReason: null } },
+  },
+  ratings: {
+    person: [
+      { as: 'ratings-given', by: 'raterId' },
+      { as: 'ratings-received', by: 'rateeId', withheld: ['raterId'] },
+    ],
+    business: [{ as: 'ratings-received', by: 'rateeId', withheld: ['raterId'] }],
+    erased: { raterId: { comment: null }, rateeId: 'deleted' },
+  },
+
+  regulars: {
+    person: [{ as: 'regular-of', by: 'userId' }],
+    business: [{ as: 'regulars', by: 'businessId' }],
+    erased: { userId: 'deleted', businessId: 'deleted' },
+  },
+  credentialChecks: {
+    person: [
+      {
+        as: 'credential-checks',
+        by: 'credentialId',
+        through: ['credentials', 'ownerId'],
+        withheld: ['checkedBy'],
+      },
+    ],
+    erased: { checkedBy: { checkedBy: null }, businessId: 'deleted' },
+  },
+  audits: NOTHING_OF_ITS_OWN,
+  auditEntries: {
+    person: [{ as: 'audit-entries', by: 'workerId' }],
+    erased: { workerId: { workerId: null } },
+  },
+  auditRecords: {
+    person: [
+      { as: 'audit-records', by: 'entryId', through: ['auditEntries', 'workerId'], withheld: ['checkedBy'] },
+    ],
+    erased: { checkedBy: { checkedBy: null } },
+  },
+  auditNames: { person: [{ as: 'audit-names', by: 'userId' }], erased: { userId: 'deleted' } },
+  auditReferences: { person: [{ as: 'audit-references', by: 'userId' }], erased: { userId: 'deleted' } },
+  bookingAlerts: NOTHING_OF_ITS_OWN,
+
+  connections: {
+    person: [{ as: 'connections', by: 'ownerId' }],
+    erased: { ownerId: 'deleted', contactId: 'deleted' },
+  },
+  connectionRequests: {
+    person: [{ as: 'connection-requests', by: 'fromId', withheld: ['isDeclined'] }],
+    erased: { fromId: 'deleted', toId: 'deleted' },
+  },
+  connectionInvites: { erased: { inviterId: 'deleted', usedById: 'deleted' } },
+
+  // `settleThreads` finishes these.
+  threads: { erased: { personId: {}, otherPersonId: {}, businessId: {} } },
+  messages: {
+    person: [{ as: 'messages', by: 'senderId', json: ['topic'] }],
+    erased: { senderId: { text: DELETED_MESSAGE, replyToId: null } },
+  },
+  messagePhotos: { person: [{ as: 'message-photos', by: 'messageId', through: ['messages', 'senderId'] }] },
+  threadMarks: { erased: { userId: 'deleted' } },
+
+  posts: { person: [{ as: 'posts', by: 'authorId' }], erased: { authorId: 'deleted' } },
+  postPhotos: { person: [{ as: 'post-photos', by: 'postId', through: ['posts', 'authorId'] }] },
+  likes: { person: [{ as: 'likes', by: 'userId' }], erased: { userId: 'deleted' } },
+  listings: { person: [{ as: 'listings', by: 'ownerId' }], erased: { ownerId: 'deleted' } },
+  listingPhotos: { person: [{ as: 'listing-photos', by: 'listingId', through: ['listings', 'ownerId'] }] },
+  tipSites: {
+    person: [{ as: 'tip-sites', by: 'addedBy', json: ['accepts'] }],
+    erased: { addedBy: { addedBy: null } },
+  },
+  tipSiteEdits: {
+    person: [{ as: 'tip-site-edits', by: 'editorId', json: ['changes'] }],
+    erased: { editorId: { editorId: null } },
+  },
+  tipSiteConfirmations: {
+    person: [{ as: 'tip-site-confirmations', by: 'userId' }],
+    erased: { userId: 'deleted' },
+  },
+
+  blocks: {
+    person: [{ as: 'blocks', by: 'blockerId' }],
+    erased: { blockerId: 'deleted', blockedId: 'deleted', businessId: 'deleted' },
+  },
+  reports: {
+    person: [{ as: 'reports-made', by: 'reporterId', withheld: ['snapshot', 'authorId', 'businessId'] }],
+    erased: { reporterId: 'deleted', authorId: 'deleted', businessId: 'deleted' },
+  },
+  reportPhotos: NOTHING_OF_ITS_OWN,
+  takeDowns: {
+    person: [{ as: 'taken-down', by: 'authorId' }],
+    erased: { authorId: 'deleted', businessId: 'deleted' },
+  },
+  administrators: { erased: { userId: 'deleted' } },
+  adminActions: {
+    erased: {
+      adminId: { adminId: null },
+      userId: { userId: null, note: '' },
+      businessId: { businessId: null, note: '' },
+    },
+  },
+
+  // An owner hands over or closes first, so `ownerId` never matches.
+  businesses: {
+    business: [{ as: 'card', by: 'id', json: ['services'] }],
+    erased: { id: 'deleted', ownerId: {} },
+  },
+  users: { person: [{ as: 'profile', by: 'id', json: ['tradeRoles'] }], erased: { id: 'deleted' } },
+} satisfies Holdings as Record<string, Holding>;
