@@ -6,6 +6,8 @@ import { apply, owner, PASSWORD, postJob, subscriber } from './support/people';
 import { button, DESK, expect, link, shown, signIn, signOut, test } from './support/test';
 
 const [expo, webPush] = [await startExpoMock(), await startWebPushMock()];
+// The headless shell shows no notifications.
+test.use({ launchOptions: { executablePath: process.env.CHROMIUM_PATH } });
 test.use({ settings: { EXPO_BASE_URL: expo.url, TREEJOBS_WEB_PUSH_HOSTS: webPush.host } });
 
 const faultsOn = async (page: Page) =>

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { packageFile } from '../server/src/platform/package-files';
 import { findPostgres } from '../server/src/testing/postgres-cluster';
 
 /** A program that some tests need and npm can't install. */
@@ -30,6 +31,14 @@ export const CHROMIUM: Tool = {
   installElsewhere: 'npx playwright install chromium',
 };
 
+/** It opens a page for half the CPU that the whole browser does. Without it the tests use that. */
+export const HEADLESS_SHELL: Tool = {
+  name: "Chromium's headless shell",
+  find: () => ['/usr/bin/chromium-headless-shell'].find(existsSync),
+  debianPackage: 'chromium-headless-shell',
+  installElsewhere: CHROMIUM.installElsewhere,
+};
+
 export const POSTGRES: Tool = {
   name: 'PostgreSQL',
   find: findPostgres,
@@ -51,3 +60,8 @@ export function obtain(tool: Tool): string | undefined {
   }
   return tool.find();
 }
+
+export const obtainAll = () =>
+  new Map([POSTGRES, HEADLESS_SHELL, CHROMIUM].map((tool) => [tool, obtain(tool)]));
+
+if (process.argv[1] === packageFile('scripts/test-tools.ts')) obtainAll();

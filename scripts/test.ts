@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { CHROMIUM, installHint, obtain, POSTGRES, type Tool } from './test-tools';
+import { CHROMIUM, HEADLESS_SHELL, installHint, obtainAll, POSTGRES, type Tool } from './test-tools';
 
 const SUITES: { name: string; command: string; needs?: Tool }[] = [
   { name: 'Rules, scripts and the API on SQLite', command: 'npx vitest run --project=!postgres' },
@@ -9,8 +9,12 @@ const SUITES: { name: string; command: string; needs?: Tool }[] = [
 ];
 
 const isCi = !/^(|0|false)$/.test(process.env.CI ?? '');
-const found = new Map([POSTGRES, CHROMIUM].map((tool) => [tool, obtain(tool)]));
-const env = { ...process.env, CHROMIUM_PATH: found.get(CHROMIUM) };
+const found = obtainAll();
+const env = {
+  ...process.env,
+  CHROMIUM_PATH: found.get(CHROMIUM),
+  HEADLESS_SHELL_PATH: found.get(HEADLESS_SHELL),
+};
 
 const outcomes = SUITES.map(({ name, command, needs }) => {
   if (needs && !found.get(needs)) {
