@@ -1,8 +1,6 @@
 import type { BodyOf } from '@treejobs/domain/api/client';
-import { API_PREFIX } from '@treejobs/domain/api/route';
 import { applyTo, move } from './jobs';
 import type { Member, Owner } from './members';
-import type { TestServer } from './test-server';
 
 type CredentialBody = BodyOf<'POST /credentials'>;
 
@@ -34,6 +32,3 @@ export async function askToShare(owner: Owner, worker: Member) {
 
 export const book = async (owner: Member, job: { id: string }, worker: Member) =>
   move(owner, await applyTo(worker, job), 'accepted');
-
-export const download = (server: TestServer, { token }: Member, path: string) =>
-  fetch(`${server.url}${API_PREFIX}${path}`, { headers: { authorization: `Bearer ${token}` } });

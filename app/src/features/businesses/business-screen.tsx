@@ -99,6 +99,7 @@ function Hub({ business }: { business: Membership }) {
           {isOwner && members.length > 1 && (
             <Text variant="detail">To leave, open a member and make them the owner first.</Text>
           )}
+          {isOwner && <Button kind="quiet" label="Close the business" href="/business/close" />}
         </Body>
         {isOwner && (
           <Footer>
