@@ -7,6 +7,7 @@ import { PersonHeading } from '@/features/accounts/person-heading';
 import { ApplicantClashWarning } from '@/features/calendar/double-booking';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { ComplianceBadge, RequirementList } from '@/features/credentials/requirements';
+import { RegularButton } from '@/features/crew/regular-button';
 import { describeDates } from '@/features/jobs/wording';
 import { MessageButton } from '@/features/messages/message-button';
 import { RatePrompt } from '@/features/ratings/rate-prompt';
@@ -38,6 +39,7 @@ function File({ file }: { file: ApplicantFile }) {
       <Row wrap>
         <Button grow icon="me" label="Profile" href={`/people/${applicant.id}`} />
         {mayMessage && <MessageButton grow to={{ applicationId: file.id }} />}
+        <RegularButton grow userId={applicant.id} />
       </Row>
       <ApplicantClashWarning applicationId={file.id} />
       {isRatable(file.status, job, today()) && <RatePrompt applicationId={file.id} />}

@@ -8,6 +8,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { ApplyFooter } from '@/features/applications/apply-footer';
 import { MyApplicationCard } from '@/features/applications/my-application-card';
+import { AuditLink } from '@/features/audits/audit-link';
 import { Hirer } from '@/features/businesses/hirer';
 import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { RatingsDue } from '@/features/ratings/ratings-due';
@@ -144,6 +145,7 @@ export function JobDetail({ id }: { id: string }) {
         {ours && <HirerActions job={ours} />}
         {ours && <FillPlaces job={ours} />}
         {ours && <OurBrief job={ours} />}
+        {ours && <AuditLink job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
         <TipSitesLink job={job} />
       </Body>

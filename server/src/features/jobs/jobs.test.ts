@@ -193,7 +193,7 @@ describe('who sees the details', () => {
     const free = await addMember(server);
     const [card] = (await free.api('GET /jobs', { query: { q: 'medlar' } })).items;
     expect(Object.keys(card).sort().join(' ')).toBe(
-      'budgetPence budgetUnit distanceMiles district employmentType endDate id lat lng publishedAt sector startDate status title',
+      'budgetPence budgetUnit distanceMiles district employmentType endDate id isFull lat lng publishedAt sector startDate status title unmet',
     );
     expect(await openJob(free, job)).toEqual({ ...card, locked: true, myApplication: null });
   });

@@ -1,7 +1,11 @@
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
-import type { Caller } from '../access/caller';
 import { isOwnMedia } from '../media/attach';
+
+export interface Member {
+  id: string;
+  business: { id: string } | null;
+}
 
 /** The jobs that someone is accepted for and that have not ended. */
 export function currentBookings({ db, clock }: Pick<Services, 'db' | 'clock'>, workerId: string) {
@@ -14,7 +18,7 @@ export function currentBookings({ db, clock }: Pick<Services, 'db' | 'clock'>, w
 }
 
 /** Once it is on a brief, a document is that business's and no longer its uploader's. */
-export async function holdsDocument(db: Db, caller: Caller, id: string): Promise<boolean> {
+export async function holdsDocument(db: Db, caller: Member, id: string): Promise<boolean> {
   const used = await db
     .selectFrom('siteBriefs')
     .innerJoin('jobs', 'jobs.id', 'siteBriefs.jobId')

@@ -6,11 +6,10 @@ import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import type { Caller } from '../access/caller';
 import { lockJob } from '../jobs/lock';
 import { mediaIdOf, notOwnMedia, urlOfMedia } from '../media/attach';
 import { type NotifyNeeds, notify } from '../notifications/notify';
-import { currentBookings, holdsDocument } from './brief-access';
+import { currentBookings, holdsDocument, type Member } from './brief-access';
 
 const PARTS = {
   address: 'address',
@@ -53,7 +52,7 @@ export async function listMyBriefs(services: Pick<Services, 'db' | 'clock'>, wor
   return rows.map(toBrief);
 }
 
-async function documentIdOf(db: Db, caller: Caller, url: string): Promise<string> {
+async function documentIdOf(db: Db, caller: Member, url: string): Promise<string> {
   const id = mediaIdOf(url);
   if (url === urlOfMedia('document', id) && (await holdsDocument(db, caller, id))) return id;
   throw notOwnMedia('document', 'fileUrl');
@@ -75,7 +74,7 @@ async function tellBooked(services: NotifyNeeds, job: Row<'jobs'>, heading: stri
 
 export function saveBrief(
   services: NotifyNeeds,
-  caller: Caller,
+  caller: Member,
   jobId: string,
   { fileUrl, notes = '', ...fields }: BriefFields,
 ): Promise<SiteBrief> {

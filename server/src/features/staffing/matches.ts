@@ -1,4 +1,5 @@
 import { PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
+import { daysBetween } from '@treejobs/domain/dates/calendar-day';
 import { distanceMiles, greatCircleMiles, type Point, TRAVEL_MILES } from '@treejobs/domain/geo/distance';
 import { parsePostcode } from '@treejobs/domain/postcodes/shape';
 import type { Match } from '@treejobs/domain/staffing/contract';
@@ -42,7 +43,7 @@ function suits(services: Needs, { job, hirerId }: Hiring, userId: Expression<str
   const { id: jobId, businessId } = job;
   const [today, dayAgo] = [services.clock.today(), services.clock.now() - DAY_MS];
   // A post with no end needs its tickets on the first day, or today if that has passed.
-  const lastDay = job.endDate ?? (job.startDate < today ? today : job.startDate);
+  const lastDay = job.endDate ?? (daysBetween(today, job.startDate) < 0 ? today : job.startDate);
   const leastSum = (id: string) => (id === PUBLIC_LIABILITY && job.minPublicLiabilityPence) || 0;
   return [
     sql<SqlBool>`${userId} not in (
