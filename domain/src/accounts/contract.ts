@@ -83,6 +83,7 @@ export const Me = type({
   tierExpiresAt: 'string | null',
   businessId: 'string | null',
   business: Membership.or('null'),
+  isAdministrator: 'boolean',
   createdAt: 'string',
 });
 export type Me = typeof Me.infer;

@@ -1,6 +1,7 @@
 /** Everything that goes on the audit trail. */
 export const ADMIN_ACTIONS = {
   dismiss: 'Dismissed a report',
+  uphold: 'Upheld a report',
   takeDown: 'Took down',
   putBack: 'Put back',
   suspend: 'Suspended',

@@ -1,4 +1,177 @@
-// UNWRITTEN
+import { type } from 'arktype';
+import { choice, oneOf, text } from '../api/fields';
+import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
+import { TIERS } from '../entitlements/tiers';
+import { Party, TargetFields } from '../moderation/contract';
+import { MODERATION_LIMITS, REPORT_REASONS, REPORT_STATUSES, TARGET_KINDS } from '../moderation/kinds';
+import { TipSite } from '../tip-sites/contract';
+import { ADMIN_ACTIONS } from './actions';
 
-export const adminContract = {} as const satisfies Routes;
+const access = [{ administrator: true }] as const;
+const kind = oneOf(TARGET_KINDS);
+const Search = PageQuery.merge({ q: text({ max: 254 }).default('') });
+
+export const TakeDownReason = type({
+  reason: text({
+    max: MODERATION_LIMITS.noteLength,
+    multiline: true,
+    required: 'Say why. They will be told.',
+  }),
+});
+
+/** The words of something that was reported. */
+const Snapshot = type({
+  title: 'string',
+  /** One line of facts, such as a price or a place. */
+  detail: 'string',
+  text: 'string',
+  /** For a message, what its sender wrote just before it, oldest first. */
+  earlier: 'string[]',
+});
+export type Snapshot = typeof Snapshot.infer;
+
+const ReportSummary = type({
+  id: 'string',
+  kind,
+  targetId: 'string',
+  reason: oneOf(REPORT_REASONS),
+  status: oneOf(REPORT_STATUSES),
+  snapshot: Snapshot,
+  /** Who wrote it, and the business that it belongs to. */
+  authors: Party.array(),
+  createdAt: 'string',
+});
+export type ReportSummary = typeof ReportSummary.infer;
+
+const TakeDown = type({
+  id: 'string',
+  kind,
+  targetId: 'string',
+  reason: 'string',
+  /** It went down with a suspension, and comes back when that is lifted. */
+  isBySuspension: 'boolean',
+  createdAt: 'string',
+});
+export type TakeDown = typeof TakeDown.infer;
+
+const Report = ReportSummary.merge({
+  note: 'string',
+  reporter: Party,
+  photoUrls: 'string[]',
+  /** What has become of it since it was reported. */
+  since: "'unchanged' | 'edited' | 'deleted'",
+  takeDown: TakeDown.or('null'),
+  /** Open reports of the same thing by other people. */
+  otherOpenCount: 'number',
+});
+export type Report = typeof Report.infer;
+
+const ListedTakeDown = TakeDown.merge({ excerpt: 'string', authors: Party.array() });
+export type ListedTakeDown = typeof ListedTakeDown.infer;
+
+const AccountSummary = Party.merge({
+  /** A business's is its owner's. */
+  email: 'string',
+  district: 'string | null',
+  isSuspended: 'boolean',
+  createdAt: 'string',
+});
+export type AccountSummary = typeof AccountSummary.infer;
+
+const Account = AccountSummary.merge({
+  tier: oneOf(TIERS),
+  tierExpiresAt: 'string | null',
+  /** A person's business, or a business's owner. */
+  linked: Party.or('null'),
+  isOwner: 'boolean',
+  isAdministrator: 'boolean',
+  suspension: TakeDown.or('null'),
+  reportCounts: { open: 'number', upheld: 'number', dismissed: 'number' },
+});
+export type Account = typeof Account.infer;
+
+/** `version` counts the site's edits. */
+const CheckedSite = TipSite.merge({ version: 'number' });
+export type CheckedSite = typeof CheckedSite.infer;
+
+const AuditEntry = type({
+  id: 'string',
+  action: oneOf(ADMIN_ACTIONS),
+  kind,
+  targetId: 'string | null',
+  /** Null for the command line, and for an account that has been deleted. */
+  administrator: Party.or('null'),
+  about: Party.array(),
+  note: 'string',
+  createdAt: 'string',
+});
+export type AuditEntry = typeof AuditEntry.infer;
+
+const Numbers = type({
+  openReports: 'number',
+  oldestOpenReportAt: 'string | null',
+  unverifiedTipSites: 'number',
+  people: 'number',
+  businesses: 'number',
+  onSubscriberPlan: 'number',
+  onBusinessPlan: 'number',
+  liveJobs: 'number',
+  suspended: 'number',
+  lastWeek: { joined: 'number', jobs: 'number', applications: 'number', reports: 'number' },
+});
+export type Numbers = typeof Numbers.infer;
+
+export const adminContract = {
+  'GET /admin/numbers': { summary: 'The headline numbers', access, response: Numbers },
+  'GET /admin/reports': {
+    summary: 'Reports. Open ones come oldest first, and the rest newest first',
+    access,
+    query: PageQuery.merge({ status: choice('a status', REPORT_STATUSES).default('open') }),
+    response: pageOf(ReportSummary),
+  },
+  'GET /admin/reports/{id}': { summary: 'A report, with its evidence', access, response: Report },
+  'PATCH /admin/reports/{id}': {
+    summary: 'Close a report without taking anything down',
+    access,
+    body: type({ status: "'upheld' | 'dismissed'" }),
+  },
+  'GET /admin/take-downs': {
+    summary: 'What is down now, suspensions included',
+    access,
+    query: PageQuery,
+    response: pageOf(ListedTakeDown),
+  },
+  'POST /admin/take-downs': {
+    summary: 'Take something down, or suspend a person or a business. This upholds its open reports',
+    access,
+    body: TargetFields.merge(TakeDownReason),
+    response: TakeDown,
+    status: 201,
+  },
+  'DELETE /admin/take-downs/{id}': { summary: 'Put it back, or lift the suspension', access },
+  'GET /admin/accounts': {
+    summary: 'Find people or businesses by name, email address or id',
+    access,
+    query: Search.merge({ kind: "'person' | 'business' = 'person'" }),
+    response: pageOf(AccountSummary),
+  },
+  'GET /admin/accounts/{id}': { summary: 'A person or a business', access, response: Account },
+  'GET /admin/tip-sites': {
+    summary: 'Tip sites, newest first',
+    access,
+    query: Search.merge({ status: "'unverified' | 'verified' = 'unverified'" }),
+    response: pageOf(CheckedSite),
+  },
+  'PUT /admin/tip-sites/{id}/verification': {
+    summary: 'Mark a tip site as verified, as it stood at this version, or remove the mark',
+    access,
+    body: type({ verified: 'boolean', version: 'number.integer' }),
+  },
+  'GET /admin/actions': {
+    summary: 'The audit trail, newest first',
+    access,
+    query: PageQuery,
+    response: pageOf(AuditEntry),
+  },
+} as const satisfies Routes;

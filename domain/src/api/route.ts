@@ -46,6 +46,8 @@ export interface AccessRule {
   relation?: Relation;
   permission?: Permission;
   feature?: Feature;
+  /** Anyone else is answered as if the route did not exist. */
+  administrator?: true;
   /** Limits the rule to some requests, by their body as it was sent. */
   when?: (body: Readonly<Record<string, unknown>>) => boolean;
 }

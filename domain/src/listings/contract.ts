@@ -68,6 +68,7 @@ export const Listing = ListingCard.merge({
   description: 'string',
   /** Null for everyone but its owner. */
   postcode: 'string | null',
+  takenDownBecause: 'string | null',
   seller: Person.merge({ rating: RatingSummary }),
 });
 export type Listing = typeof Listing.infer;

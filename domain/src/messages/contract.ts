@@ -64,6 +64,8 @@ const Thread = ThreadSummary.merge({
   topic: Topic.or('null'),
   /** Why the caller's plan stops them from writing here. */
   lockedBecause: 'string | null',
+  /** Why no plan would let them: a block, a suspension or a deleted account. */
+  closedBecause: 'string | null',
 });
 export type Thread = typeof Thread.infer;
 

@@ -16,6 +16,8 @@ export interface Target {
   targetId: string;
 }
 
+export const isAccount = (kind: TargetKind) => kind === 'person' || kind === 'business';
+
 /** For the middle of a sentence. */
 export const nounOf = (kind: TargetKind) => TARGET_KINDS[kind].toLowerCase();
 

@@ -1,4 +1,46 @@
-// UNWRITTEN
-import { Command } from 'commander';
+import { email as emailField } from '@treejobs/domain/accounts/email';
+import { Command, Option } from 'commander';
+import { listAdministrators, setAdministrator } from '../features/admin/administrators';
+import { createClock } from '../platform/clock';
+import { readConfig } from '../platform/config';
+import { createLog } from '../platform/log';
+import { openServices, type Services } from '../services';
 
-export const adminCommand = () => new Command('admin');
+const HELP = `
+The person must have registered. It takes effect at once, and is safe while the server runs.
+Administrators find Admin on their Me tab. docs/moderation.md has the rest.`;
+
+async function describeAdministrators({ db }: Services): Promise<string> {
+  const lines = (await listAdministrators(db)).map(
+    ({ email, displayName }) => `${email}\t${displayName ?? ''}`,
+  );
+  return lines.join('\n') || 'There are no administrators. Name one with: treejobs admin <email>';
+}
+
+async function change(services: Services, typed: string, isWanted: boolean): Promise<string> {
+  const email = emailField(typed);
+  if (typeof email !== 'string') throw new Error(email.summary);
+  const isChanged = await setAdministrator(services, email, isWanted);
+  if (isWanted) return `${email} is ${isChanged ? 'now' : 'already'} an administrator.`;
+  return `${email} ${isChanged ? 'is no longer' : 'was not'} an administrator.`;
+}
+
+async function runAdmin(typed: string | undefined, { list, remove }: { list?: true; remove?: true }) {
+  if (list && typed) throw new Error('Give an email address or --list, but not both.');
+  if (remove && !typed) throw new Error('Give the email address of the administrator to remove.');
+  const services = await openServices(readConfig(process.env), createClock(), createLog(process.stderr));
+  const work = typed ? change(services, typed, !remove) : describeAdministrators(services);
+  console.log(await work.finally(() => services.db.destroy()));
+}
+
+export function adminCommand(): Command {
+  return new Command('admin')
+    .description('name, list or remove administrators')
+    .argument('[email]', 'the address that they sign in with')
+    .addOption(
+      new Option('--list', 'list the administrators, as it does with no address').conflicts('remove'),
+    )
+    .option('--remove', 'stop this person being an administrator')
+    .addHelpText('after', HELP)
+    .action(runAdmin);
+}

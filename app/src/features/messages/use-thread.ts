@@ -16,7 +16,7 @@ export function useThread(id: string) {
   function fromList(): Thread | undefined {
     const list = queries.getQueryData<InfiniteData<Page<ThreadSummary>>>(['GET /threads', {}]);
     const row = list?.pages.flatMap(({ items }) => items).find((thread) => thread.id === id);
-    return row && { ...row, topic: null, lockedBecause: null };
+    return row && { ...row, topic: null, lockedBecause: null, closedBecause: null };
   }
   const query = useApiQuery('GET /threads/{id}', { params: { id } }, { isSaved: true, meanwhile: fromList });
 

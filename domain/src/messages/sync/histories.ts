@@ -40,6 +40,7 @@ interface Options {
 export function createHistories({ api, cache, onArrived, onChange }: Options) {
   const histories = new Map<string, History>();
   const watchers: string[] = [];
+  const justOpened = new Set<string>();
   const fetching = new Map<string, { isWantedAgain: boolean; done: Promise<void> }>();
 
   function of(threadId: string): History {
@@ -70,13 +71,22 @@ export function createHistories({ api, cache, onArrived, onChange }: Options) {
 
   const fetchOlder = (id: string) => fetchPage(id, { limit: PAGE, before: of(id).messages?.[0]?.seq });
 
+  /** A thread that has just been opened rereads its last page, since a message may have been taken down. */
+  function startOf(id: string): number | undefined {
+    const held = of(id).messages ?? [];
+    const end = endOfRun(held)?.seq;
+    if (end === undefined || !justOpened.has(id)) return end;
+    return Math.max(end - PAGE, (held[0]?.seq ?? 1) - 1);
+  }
+
   async function fetchNewer(id: string): Promise<void> {
-    const after = endOfRun(of(id).messages ?? [])?.seq;
+    const after = startOf(id);
     const { messages, hasMore } = await fetchPage(
       id,
-      after ? { limit: CATCH_UP_PAGE, after } : { limit: PAGE },
+      after === undefined ? { limit: PAGE } : { limit: CATCH_UP_PAGE, after },
     );
-    if (after && hasMore) return fetchNewer(id);
+    justOpened.delete(id);
+    if (after !== undefined && hasMore) return fetchNewer(id);
     if (messages.length < PAGE && hasOlder(messages)) await fetchOlder(id);
   }
 
@@ -117,6 +127,7 @@ export function createHistories({ api, cache, onArrived, onChange }: Options) {
     /** Only threads that are on screen are kept up to date. The rest catch up when they are opened. */
     watch(threadId: string): () => void {
       watchers.push(threadId);
+      justOpened.add(threadId);
       void catchUp(threadId);
       return () => void watchers.splice(watchers.indexOf(threadId), 1);
     },

@@ -1,8 +1,11 @@
 import type { Access, AccessRule, Relation } from '@treejobs/domain/api/route';
 import { PERMISSIONS } from '@treejobs/domain/businesses/permissions';
 import { explainGate } from '@treejobs/domain/entitlements/tiers';
+import type { Db } from '../../platform/database/database';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { isAdministrator } from '../admin/administrators';
+import { findTakeDown } from '../moderation/standing';
 import { type Caller, identifyCaller } from './caller';
 
 /** Whether the caller stands in a relation to the record with this id. False when there is no such record. */
@@ -30,7 +33,16 @@ function unmet({ permission, feature }: AccessRule, caller: Caller): Refusal | u
   return undefined;
 }
 
-/** The one check of session, ownership, team permission and tier. Whatever no rule allows is refused. */
+/** A rule that names a permission is for acting as a business, which a suspended one may not. */
+async function suspensionOf(db: Db, { permission }: AccessRule, { business }: Caller) {
+  if (!permission || !business) return undefined;
+  const suspension = await findTakeDown(db, { kind: 'business', targetId: business.id });
+  return (
+    suspension && new Refusal('suspended', `Your business is suspended.\n\nReason: ${suspension.reason}`)
+  );
+}
+
+/** The one check of session, ownership, role, permission and tier. Whatever no rule allows is refused. */
 export function createGate(services: Services, relations: Relations): Gate {
   return async (access, authorization, recordId, body) => {
     if (access === 'public') return {};
@@ -45,7 +57,8 @@ export function createGate(services: Services, relations: Relations): Gate {
       const { relation, when } = rule;
       if (when && !when(Object(body))) continue;
       if (relation && !(recordId && (await relations[relation](caller, recordId)))) continue;
-      refusal = unmet(rule, caller);
+      if (rule.administrator && !(await isAdministrator(services.db, caller.id))) continue;
+      refusal = unmet(rule, caller) ?? (await suspensionOf(services.db, rule, caller));
       if (!refusal) return { caller, relation };
     }
     throw refusal ?? notFound();

@@ -4,11 +4,13 @@ import { lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
+import { isAdministrator } from '../admin/administrators';
 import { adoptOwnersBase } from '../businesses/base';
 import { hasEntry, syncEntry } from '../directory/entries';
 import { readEntitlement } from '../entitlements/entitlement';
 import { photoUrl, requireOwnMedia } from '../media/attach';
 import { deletePhotos } from '../media/photos';
+import { requireDecent } from '../moderation/wording';
 import { locate } from '../postcodes/locate';
 
 export async function readMe(
@@ -17,10 +19,11 @@ export async function readMe(
 ): Promise<Me> {
   const { db } = services;
   const seat = caller.business;
-  const [user, { tier, tierExpiresAt }, isListed, business] = await Promise.all([
+  const [user, { tier, tierExpiresAt }, isListed, isAdmin, business] = await Promise.all([
     db.selectFrom('users').selectAll().where('id', '=', caller.id).executeTakeFirstOrThrow(),
     readEntitlement(services, caller),
     hasEntry(db, caller.id),
+    isAdministrator(db, caller.id),
     seat && db.selectFrom('businesses').selectAll().where('id', '=', seat.id).executeTakeFirstOrThrow(),
   ]);
   return {
@@ -28,6 +31,7 @@ export async function readMe(
     tradeRoles: JSON.parse(user.tradeRoles),
     photoUrl: photoUrl(user.photoId),
     isListed,
+    isAdministrator: isAdmin,
     tier,
     tierExpiresAt,
     businessId: seat?.id ?? null,
@@ -41,6 +45,7 @@ export async function updateProfile(
   userId: string,
   { tradeRoles, postcode, photoUrl: url, isListed, ...plain }: Partial<typeof Profile.infer>,
 ): Promise<void> {
+  await requireDecent(plain, 'displayName');
   const changes = {
     ...plain,
     ...(tradeRoles && { tradeRoles: JSON.stringify(tradeRoles) }),

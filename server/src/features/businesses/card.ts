@@ -1,11 +1,13 @@
 import type { Business, CardFields } from '@treejobs/domain/businesses/contract';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
+import { sql } from 'kysely';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { isStanding } from '../moderation/standing';
 import { ratingSummaries, UNRATED } from '../ratings/summaries';
 import { baseColumns } from './base';
 import { searchColumns } from './columns';
@@ -13,11 +15,13 @@ import { toSummary } from './summaries';
 
 type Which = { id: string } | { cardSlug: string };
 
+/** A suspended business has no public card, so its address finds nothing. */
 export function findBusiness(db: Db, which: Which) {
   return db
     .selectFrom('businesses')
     .selectAll()
     .where((eb) => eb.and(which))
+    .$if('cardSlug' in which, (found) => found.where(isStanding('business', sql.ref('businesses.id'))))
     .executeTakeFirst();
 }
 

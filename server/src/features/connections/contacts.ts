@@ -60,3 +60,15 @@ export async function connectPair(
     .where('toId', 'in', [one, other])
     .execute();
 }
+
+/** Leaves the other person's own list as it was, and their request looking unanswered. Hold the pair's locks. */
+export async function partFrom(trx: Db, myId: string, theirId: string): Promise<void> {
+  await trx
+    .deleteFrom('connections')
+    .where((row) => row.and({ ownerId: myId, contactId: theirId }))
+    .execute();
+  const requests = (fromId: string, toId: string) =>
+    trx.updateTable('connectionRequests').where((row) => row.and({ fromId, toId }));
+  await requests(theirId, myId).set({ isDeclined: 1 }).execute();
+  await requests(myId, theirId).set({ isWithdrawn: 1 }).execute();
+}

@@ -7,6 +7,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from '../accounts/digest';
+import { canReach } from '../moderation/blocks';
 import { areContacts, connectPair, findConnection, lockPair } from './contacts';
 import { refusePastDailyLimit, requireName } from './guards';
 import { announce } from './notices';
@@ -100,6 +101,7 @@ export async function acceptInvite(services: Services, userId: string, code: str
     const { db } = inside;
     await lockPair(db, inviterId, userId);
     await requireName(db, userId);
+    if (!(await canReach(db, { userId }, inviterId))) throw new Refusal('not_found', INVITE_PROBLEMS.unknown);
     // Read again under the inviter's lock, in case someone else got there first.
     const invite = await findInvite(inside, code);
     const status = statusOf(inside, invite);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { ConnectionRequest, Standing } from '@treejobs/domain/connections/contract';
+import { sql } from 'kysely';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { toFlag } from '../../platform/database/columns';
 import { pagedByCreation } from '../../platform/database/keyset';
@@ -9,6 +10,9 @@ import { toPage } from '../../platform/http/cursor';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
+import { hasBlocked } from '../moderation/block-list';
+import { canReach } from '../moderation/blocks';
+import { isStanding } from '../moderation/standing';
 import { areContacts, connectPair, lockPair } from './contacts';
 import { refusePastDailyLimit, requireName } from './guards';
 import { announce } from './notices';
@@ -64,19 +68,25 @@ export function withdrawRequest(services: Services, fromId: string, toId: string
   });
 }
 
-async function sendRequest(services: Services, fromId: string, toId: string): Promise<void> {
+/** One that is unwelcome is saved as declined, so its sender sees what anyone would and nobody is told. */
+async function sendRequest(
+  services: Services,
+  fromId: string,
+  toId: string,
+  isWelcome: boolean,
+): Promise<void> {
   const { db, clock } = services;
   const recent = await requestsWithin(services, DAY_MS).where('fromId', '=', fromId).execute();
   const madeAt = recent.map((row) => row.createdAt);
   refusePastDailyLimit(madeAt, MAX_REQUESTS_A_DAY, 'requests to connect', clock.now());
 
-  const fresh = { isDeclined: 0, isWithdrawn: 0, createdAt: clock.now() } as const;
+  const fresh = { isDeclined: toFlag(!isWelcome), isWithdrawn: 0, createdAt: clock.now() } as const;
   await db
     .insertInto('connectionRequests')
     .values({ id: randomUUID(), fromId, toId, ...fresh })
     .onConflict((conflict) => conflict.columns(['fromId', 'toId']).doUpdateSet(fresh))
     .execute();
-  await announce(services, 'asked', fromId, toId);
+  if (isWelcome) await announce(services, 'asked', fromId, toId);
 }
 
 /** Connects the two if the other has already agreed, and otherwise asks them, once. */
@@ -87,18 +97,23 @@ export async function askOrAccept(services: Services, myId: string, theirId: str
     await lockPair(db, myId, theirId);
     await requireName(db, myId);
     await requirePerson(db, theirId);
+    if (await hasBlocked(db, myId, theirId)) {
+      throw new Refusal('conflict', 'You have blocked this person. Unblock them first.');
+    }
     if (await areContacts(db, myId, theirId)) return { status: 'connected' };
+    const isWelcome = await canReach(db, { userId: myId }, theirId);
 
     const hasAsked = (await findRequest(inside, theirId, myId)) !== undefined;
     // Someone whom I removed still has me on their list, so there is nothing to ask them.
-    if (hasAsked || (await areContacts(db, theirId, myId))) {
+    if (isWelcome && (hasAsked || (await areContacts(db, theirId, myId)))) {
       await connectPair(inside, myId, theirId);
       if (hasAsked) await announce(inside, 'accepted', myId, theirId);
       return { status: 'connected' };
     }
     if (await findRequest(inside, myId, theirId)) return { status: 'requested' };
     // One that was withdrawn comes back as it was, so withdrawing and asking again notifies nobody twice.
-    if (!(await setWithdrawn(inside, myId, theirId, false))) await sendRequest(inside, myId, theirId);
+    if (!(await setWithdrawn(inside, myId, theirId, false)))
+      await sendRequest(inside, myId, theirId, isWelcome);
     return { status: 'requested' };
   });
 }
@@ -111,6 +126,7 @@ export async function listRequests(
   const rows = await openRequests(services)
     .where('toId', '=', toId)
     .where('isDeclined', '=', 0)
+    .where(isStanding('person', sql.ref('connectionRequests.fromId')))
     .$call(pagedByCreation('connectionRequests', 'desc', query))
     .execute();
   const { items, nextCursor } = toPage(rows, query.limit, (row) => row.createdAt);

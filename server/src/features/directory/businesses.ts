@@ -11,6 +11,8 @@ import type { Caller } from '../access/caller';
 import { HAS_POSITION } from '../businesses/columns';
 import { toSummary } from '../businesses/summaries';
 import { businessHasPlan } from '../entitlements/live-plans';
+import { businessesBlockedWith } from '../moderation/blocks';
+import { isStanding } from '../moderation/standing';
 import { isRatedAtLeast, ratingSummaries, UNRATED } from '../ratings/summaries';
 
 /** Services are a JSON list of the owner's own words, so this looks for the text inside any of them. */
@@ -56,6 +58,8 @@ export function searchBusinesses(
       ...hasEveryWord('businesses', 'words', q),
       ...(service ? [offers(service)] : []),
       ...(minRating ? [isRatedAtLeast(id, minRating)] : []),
+      sql<SqlBool>`${id} not in ${businessesBlockedWith(caller.id)}`,
+      isStanding('business', id),
       sql<SqlBool>`(${businessHasPlan(services, id)}) is true`,
     ],
   };

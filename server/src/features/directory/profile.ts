@@ -5,6 +5,7 @@ import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
 import { cpdTotals } from '../cpd/totals';
 import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
+import { isTakenDown } from '../moderation/standing';
 import { ratingSummaries, UNRATED } from '../ratings/summaries';
 import { isListedWorker } from './listing';
 
@@ -15,7 +16,7 @@ export async function readProfile(
 ): Promise<PublicProfile> {
   const { db } = services;
   const person = (await peopleById(db, [id])).get(id);
-  if (!person?.displayName || isStandIn(id)) throw notFound();
+  if (!person?.displayName || isStandIn(id) || (await isTakenDown(db, 'person', id))) throw notFound();
   const today = services.clock.today();
   const [held, cpd, ratings, isListed] = await Promise.all([
     credentialsOf(db, [id], today),

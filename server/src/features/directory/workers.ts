@@ -11,6 +11,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { credentialsOf } from '../credentials/queries';
+import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 import { isRatedAtLeast, ratingSummaries, UNRATED } from '../ratings/summaries';
 import { toRoleBits } from './entries';
 import { isShown } from './listing';
@@ -52,6 +53,7 @@ export function searchWorkers(
   query: WorkerSearch,
 ): Promise<Page<ListedWorker>> {
   const { tradeRoles = [], tickets = '', q = '', minRating, maxMiles } = query;
+  const id = sql.ref<string>('directoryEntries.id');
   const search: Search = {
     table: 'directoryEntries',
     dateColumn: 'listedAt',
@@ -62,7 +64,9 @@ export function searchWorkers(
       ...(tradeRoles.length > 0 ? [sql<SqlBool>`("roleBits" & ${toRoleBits(tradeRoles)}) > 0`] : []),
       ...hasEveryWord('directoryEntries', 'words', q),
       ...holdsEveryTicket(tickets, services.clock.today()),
-      ...(minRating ? [isRatedAtLeast(sql.ref('directoryEntries.id'), minRating)] : []),
+      ...(minRating ? [isRatedAtLeast(id, minRating)] : []),
+      isNotBlockedWith(caller.id, id),
+      ...(caller.business ? [isNotBlockedWithBusiness(caller.business.id, id)] : []),
       isShown(services),
     ],
   };

@@ -8,6 +8,9 @@ import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { refuseRepost } from '../moderation/reposts';
+import { isTakenDown, requireNotSuspended } from '../moderation/standing';
+import { requireDecent } from '../moderation/wording';
 import { placeColumns, wordColumns } from './columns';
 import { photosByListing, replacePhotos } from './photos';
 
@@ -47,10 +50,13 @@ async function attachPhotos(trx: Db, ownerId: string, listingId: string, urls: s
 export async function postListing(services: Needs, ownerId: string, fields: ListingFields): Promise<string> {
   const { photoUrls = [], description = '', ...plain } = fields;
   checkPrice(fields);
+  await requireDecent(fields, 'title', 'description');
   const listing = { ...plain, description, ...(await placeColumns(services.postcodes, fields.postcode)) };
   const id = randomUUID();
   await inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'users', ownerId);
+    await requireNotSuspended(db, ownerId);
+    await refuseRepost(db, 'listing', ownerId, { title: fields.title, text: description });
     await requireRoom(db, ownerId);
     const dates = { listedAt: clock.now(), createdAt: clock.now() };
     await db
@@ -64,10 +70,16 @@ export async function postListing(services: Needs, ownerId: string, fields: List
 
 export async function editListing(services: Needs, ownerId: string, id: string, fields: ListingChanges) {
   const { photoUrls, ...plain } = fields;
+  await requireDecent(fields, 'title', 'description');
   const place = fields.postcode === undefined ? {} : await placeColumns(services.postcodes, fields.postcode);
 
   const dropped = await inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'users', ownerId);
+    // A take-down writes to this row, so one of the two waits for the other.
+    await lockRow(db, 'listings', id);
+    if (await isTakenDown(db, 'listing', id)) {
+      throw new Refusal('conflict', "This listing was taken down, so it can't be changed or relisted.");
+    }
     const before = await db
       .selectFrom('listings')
       .selectAll()
@@ -75,6 +87,9 @@ export async function editListing(services: Needs, ownerId: string, id: string, 
       .executeTakeFirstOrThrow(notFound);
     const listing = { ...before, ...plain, ...place };
     checkPrice(listing);
+    if (listing.status === 'active') {
+      await refuseRepost(db, 'listing', ownerId, { title: listing.title, text: listing.description });
+    }
 
     const isRelisted = before.status === 'withdrawn' && listing.status === 'active';
     if (isRelisted) await requireRoom(db, ownerId);

@@ -12,11 +12,13 @@ export function listingHandlers(services: Services): Handlers<typeof listingCont
   return {
     'GET /listings'({ caller, query }) {
       const origin = requireOrigin(query, caller);
-      return nearbyPage(db, listingSearch(origin, query), query, (ids) => cardsById(db, ids, origin));
+      return nearbyPage(db, listingSearch(caller.id, origin, query), query, (ids) =>
+        cardsById(db, ids, origin),
+      );
     },
 
     'GET /listings/pins': async ({ caller, query }) => ({
-      items: await countByPin(db, listingSearch(requireOrigin(query, caller), query)),
+      items: await countByPin(db, listingSearch(caller.id, requireOrigin(query, caller), query)),
     }),
 
     'GET /listings/mine': ({ caller, query }) => listOwnListings(db, caller, query),

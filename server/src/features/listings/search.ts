@@ -1,10 +1,11 @@
 import type { Point } from '@treejobs/domain/geo/distance';
 import type { ListingFilters } from '@treejobs/domain/listings/contract';
-import { expressionBuilder, sql } from 'kysely';
+import { expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { Tables } from '../../platform/database/database';
 import { invalidInput } from '../../platform/http/refusal';
 import type { Search } from '../../platform/nearby/search';
 import { hasEveryWord } from '../../platform/nearby/words';
+import { blockedWith } from '../moderation/blocks';
 
 const listing = expressionBuilder<Tables, 'listings'>();
 
@@ -20,7 +21,7 @@ function priceFilters({ minPricePence: min, maxPricePence: max, priceUnit }: Lis
   ];
 }
 
-export function listingSearch(origin: Point, filters: ListingFilters): Search {
+export function listingSearch(readerId: string, origin: Point, filters: ListingFilters): Search {
   const { category, mode, maxMiles, q = '' } = filters;
   return {
     table: 'listings',
@@ -33,6 +34,8 @@ export function listingSearch(origin: Point, filters: ListingFilters): Search {
       ...(mode?.length ? [listing('mode', 'in', mode)] : []),
       ...priceFilters(filters),
       ...hasEveryWord('listings', 'words', q),
+      // By id, since the indexes hold that and not the owner.
+      sql<SqlBool>`listings.id not in (select hidden.id from listings as hidden where hidden."ownerId" in ${blockedWith(readerId)})`,
     ],
   };
 }

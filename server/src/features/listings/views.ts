@@ -10,6 +10,7 @@ import { notFound } from '../../platform/http/refusal';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { urlOfMedia } from '../media/attach';
+import { findTakeDown } from '../moderation/standing';
 import { ratingSummaries, UNRATED } from '../ratings/summaries';
 import { photosByListing } from './photos';
 
@@ -50,8 +51,10 @@ export async function viewListing(
   const seller = (await peopleById(db, [ownerId])).get(ownerId);
   if (!card || !seller) throw notFound();
   const rating = (await ratingSummaries(db, [ownerId])).get(ownerId) ?? UNRATED;
+  const takeDown = card.status === 'withdrawn' && (await findTakeDown(db, { kind: 'listing', targetId: id }));
   return {
     ...card,
+    takenDownBecause: takeDown ? takeDown.reason : null,
     description,
     postcode: ownerId === caller.id ? postcode : null,
     seller: { ...seller, rating },

@@ -11,6 +11,7 @@ import { urlOfMedia } from '../media/attach';
 type MessageRow = Row<'messages'>;
 
 export const NAMELESS = 'A member';
+const TAKEN_DOWN = 'This message was taken down.';
 
 async function photosOf(db: Db, messageIds: string[]) {
   if (messageIds.length === 0) return [];
@@ -39,12 +40,12 @@ export async function messageViews(db: Db, rows: MessageRow[]): Promise<(row: Me
     all.map(({ id }) => id),
   );
 
-  const contentOf = ({ id, senderId, text }: MessageRow) => ({
+  const contentOf = ({ id, senderId, text, isTakenDown }: MessageRow) => ({
     senderId,
     senderName: people.get(senderId)?.displayName || NAMELESS,
-    text,
+    text: isTakenDown ? TAKEN_DOWN : text,
     photoUrls: photos
-      .filter(({ messageId }) => messageId === id)
+      .filter(({ messageId }) => messageId === id && !isTakenDown)
       .map(({ photoId }) => urlOfMedia('attachment', photoId)),
   });
   return (row) => {

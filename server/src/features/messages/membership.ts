@@ -1,6 +1,7 @@
 import { type Expression, expressionBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/database/database';
 import type { Caller } from '../access/caller';
+import { blocksAround } from '../moderation/blocks';
 
 export type ThreadRow = Row<'threads'>;
 export type Sides = Pick<ThreadRow, 'personId' | 'otherPersonId' | 'businessId'>;
@@ -33,25 +34,30 @@ export function findReadableThread(db: Db, caller: Caller, id: string): Promise<
     .executeTakeFirst();
 }
 
+async function seatsAt(db: Db, businessIds: string[]) {
+  if (businessIds.length === 0) return [];
+  return db
+    .selectFrom('teamMembers as seat')
+    .innerJoin('businesses', 'businesses.id', 'seat.businessId')
+    .select(['seat.businessId', 'seat.userId', 'businesses.ownerId'])
+    .where('seat.businessId', 'in', businessIds)
+    .where((row) => row('seat.message', '=', 1).or('seat.userId', '=', row.ref('businesses.ownerId')))
+    .execute();
+}
+
 /**
- * Gives a lookup of who can read each of these threads. Seats are read afresh every time, so a removed
- * member hears nothing more, even on a socket that is still open.
+ * Gives a lookup of who hears each of these threads. Seats and blocks are read afresh every time, so a removed
+ * member hears nothing more, even on a socket that is still open. A block between the two sides leaves nobody.
  */
 export async function membersOf(db: Db, threads: Sides[]): Promise<(thread: Sides) => string[]> {
-  const businessIds = [...new Set(threads.flatMap(({ businessId }) => businessId ?? []))];
-  const seats =
-    businessIds.length === 0
-      ? []
-      : await db
-          .selectFrom('teamMembers as seat')
-          .innerJoin('businesses', 'businesses.id', 'seat.businessId')
-          .select(['seat.businessId', 'seat.userId'])
-          .where('seat.businessId', 'in', businessIds)
-          .where((row) => row('seat.message', '=', 1).or('seat.userId', '=', row.ref('businesses.ownerId')))
-          .execute();
+  const seats = await seatsAt(db, [...new Set(threads.flatMap(({ businessId }) => businessId ?? []))]);
+  const areApart = await blocksAround(db, [...new Set(threads.map(({ personId }) => personId))]);
   return ({ personId, otherPersonId, businessId }) => {
-    const team = seats.filter((seat) => seat.businessId === businessId).map(({ userId }) => userId);
-    return [...new Set([personId, ...(otherPersonId ? [otherPersonId] : team)])];
+    if (otherPersonId) return areApart(personId, otherPersonId) ? [] : [personId, otherPersonId];
+    const team = seats.filter((seat) => seat.businessId === businessId);
+    if (areApart(personId, businessId) || areApart(personId, team[0]?.ownerId)) return [];
+    const hearing = team.map(({ userId }) => userId).filter((userId) => !areApart(personId, userId));
+    return [...new Set([personId, ...hearing])];
   };
 }
 
@@ -59,5 +65,6 @@ export const membersOfThread = async (db: Db, thread: Sides) => (await membersOf
 
 /** The members who are not on this person's own side. */
 export function oppositeMembers(thread: Sides, memberIds: string[], userId: string): string[] {
+  if (!memberIds.includes(userId)) return [];
   return isOnBusinessSide(thread, userId) ? [thread.personId] : memberIds.filter((id) => id !== userId);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Recipient, Thread } from '@treejobs/domain/messages/contract';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
+import { requireOpen } from './closure';
 import { setNextTopic } from './marks';
 import { requirePlanToWrite } from './plans';
 import { findThreadBetween, resolveRecipient } from './recipient';
@@ -12,7 +13,10 @@ export async function openThread(services: Services, caller: Caller, to: Recipie
   const { db, clock } = services;
   const { sides, topic } = await resolveRecipient(services, caller, to);
   let thread = await findThreadBetween(db, sides);
-  if (!thread?.lastSeq) await requirePlanToWrite(services, caller, sides);
+  if (!thread?.lastSeq) {
+    await requireOpen(db, caller.id, sides);
+    await requirePlanToWrite(services, caller, sides);
+  }
 
   // When both sides open it at once, the loser of the race is given the winner's row.
   thread ??= await db

@@ -15,6 +15,7 @@ export function messageRelations({ db }: Services): Relations<MessageRelation> {
         .innerJoin('messages', 'messages.id', 'messageId')
         .innerJoin('threads', 'threads.id', 'messages.threadId')
         .where(isReadableBy(caller))
+        .where('messages.isTakenDown', '=', 0)
         .executeTakeFirst();
       if (readable) return true;
       return !(await sent.executeTakeFirst()) && isOwnMedia(db, caller.id, id, 'attachment');

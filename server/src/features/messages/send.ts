@@ -7,6 +7,7 @@ import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { ownPhotoIds } from '../media/photos';
+import { requireOpen } from './closure';
 import { messageViews } from './history';
 import { setNextTopic } from './marks';
 import { membersOfThread, oppositeMembers } from './membership';
@@ -75,6 +76,7 @@ export function sendMessage(
     const saved = await db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
     if (saved?.threadId === threadId && saved.senderId === senderId) return toMessage(db, saved);
 
+    await requireOpen(db, senderId, thread);
     await requirePlanToWrite(inside, caller, thread);
     if ((recentCount ?? 0) >= MAX_MESSAGES_A_MINUTE) {
       throw new Refusal('too_many_attempts', 'You are sending too quickly. Wait a minute.', {

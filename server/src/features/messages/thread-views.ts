@@ -10,6 +10,7 @@ import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { businessSummaries } from '../businesses/summaries';
 import { nicknamesOf } from '../connections/contacts';
+import { closedBecause } from './closure';
 import { messageViews, NAMELESS } from './history';
 import { isOnBusinessSide, membersOf, oppositeMembers, type ThreadRow } from './membership';
 import { lockedBecause } from './plans';
@@ -90,6 +91,7 @@ export async function viewThread(services: Needs, caller: Caller, id: string): P
   return {
     ...(await summaries(services, caller, [row]))(row),
     topic: row.nextTopic && JSON.parse(row.nextTopic),
+    closedBecause: await closedBecause(services.db, caller.id, row),
     lockedBecause: await lockedBecause(services, caller, row),
   };
 }

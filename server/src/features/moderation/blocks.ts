@@ -12,6 +12,14 @@ export function blockedWith(userId: Id) {
     union all select "blockerId" from blocks where "blockedId" = ${userId})`;
 }
 
+/** A subquery for the businesses that this person has blocked, or whose owner is blocked with them. */
+export function businessesBlockedWith(userId: string) {
+  return sql<string>`(
+    select "businessId" from blocks where "blockerId" = ${userId} and "businessId" is not null
+    union all select firm.id from "teamMembers" as seat join businesses as firm on firm.id = seat."businessId"
+      where seat."userId" in ${blockedWith(userId)} and firm."ownerId" = seat."userId")`;
+}
+
 /** A condition on a column of people's ids. The subquery runs once, however many rows are tested. */
 export const isNotBlockedWith = (userId: Id, otherId: Id) =>
   sql<SqlBool>`${otherId} not in ${blockedWith(userId)}`;
@@ -47,7 +55,17 @@ export async function holds(db: Db, condition: Expression<SqlBool>): Promise<boo
 export const canReach = (db: Db, from: Approach, personId: string) =>
   holds(db, isReachableBy(from, personId));
 
-export async function peopleBlockedWith(db: Db, userId: string): Promise<Set<string>> {
-  const { rows } = await sql<{ blockedId: string }>`select * from ${blockedWith(userId)} as kept`.execute(db);
-  return new Set(rows.map(({ blockedId }) => blockedId));
+/** Gives a test, in one query, of whether one of these people is blocked with some person or business. */
+export async function blocksAround(db: Db, userIds: string[]) {
+  const rows =
+    userIds.length === 0
+      ? []
+      : await db
+          .selectFrom('blocks')
+          .select(['blockerId', 'blockedId', 'businessId'])
+          .where((row) => row('blockerId', 'in', userIds).or('blockedId', 'in', userIds))
+          .execute();
+  const pairs = new Set(rows.map((row) => `${row.blockerId} ${row.blockedId ?? row.businessId}`));
+  return (userId: string, otherId: string | null | undefined) =>
+    pairs.has(`${userId} ${otherId}`) || pairs.has(`${otherId} ${userId}`);
 }

@@ -6,6 +6,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { countUse } from '../accounts/throttle';
+import { isShownTo } from './shown';
 
 export const NO_LIKES: Likes = { likeCount: 0, isLiked: false };
 
@@ -36,7 +37,12 @@ export function setLike(
     const { db, clock } = inside;
     // Held so that the post can't be deleted under the new like.
     await lockRow(db, 'posts', postId);
-    await db.selectFrom('posts').select('id').where('id', '=', postId).executeTakeFirstOrThrow(notFound);
+    await db
+      .selectFrom('posts')
+      .select('id')
+      .where('id', '=', postId)
+      .where(isShownTo(userId))
+      .executeTakeFirstOrThrow(notFound);
 
     if (isLiked) {
       await countUse(inside, `likes/${userId}`, LIKES_PER_HOUR, HOUR_MS);

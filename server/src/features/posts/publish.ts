@@ -8,6 +8,8 @@ import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { countUse } from '../accounts/throttle';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
+import { refuseRepost } from '../moderation/reposts';
+import { requireDecent } from '../moderation/wording';
 import { toPosts } from './views';
 
 async function requireName(db: Db, id: string): Promise<void> {
@@ -20,13 +22,14 @@ async function requireName(db: Db, id: string): Promise<void> {
     throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you post.' });
 }
 
-export function publishPost(
+export async function publishPost(
   services: Pick<Services, 'db' | 'clock' | 'keys'>,
   authorId: string,
   sent: NewPost,
 ): Promise<Post> {
   const problems = checkPost(sent);
   if (problems.length > 0) throw invalidInput(...problems);
+  await requireDecent(sent, 'text');
   const { text, photoUrls } = sent;
   const id = sent.id?.toLowerCase() ?? randomUUID();
 
@@ -34,6 +37,7 @@ export function publishPost(
     const { db, clock } = inside;
     await lockRow(db, 'users', authorId);
     await requireName(db, authorId);
+    await refuseRepost(db, 'post', authorId, { text });
     const photoIds = await ownPhotoIds(db, authorId, photoUrls, [], 'photoUrls');
 
     const isNew = await db

@@ -6,6 +6,7 @@ import { toPage } from '../../platform/http/cursor';
 import { peopleById } from '../accounts/people';
 import { urlOfMedia } from '../media/attach';
 import { likesOf, NO_LIKES } from './likes';
+import { isShownTo } from './shown';
 
 /** Three queries, however many the posts. */
 export async function toPosts(db: Db, readerId: string, rows: Row<'posts'>[]): Promise<Post[]> {
@@ -42,6 +43,7 @@ export async function listPosts(db: Db, readerId: string, paging: PageQuery): Pr
   const rows = await db
     .selectFrom('posts')
     .selectAll()
+    .where(isShownTo(readerId))
     .$call(pagedByCreation('posts', 'desc', paging))
     .execute();
   const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);

@@ -8,6 +8,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { lockJob } from '../jobs/lock';
+import { requireDecent } from '../moderation/wording';
 import { readBooking } from './bookings';
 
 interface Rater {
@@ -15,12 +16,13 @@ interface Rater {
   side: Side;
 }
 
-export function rate(
+export async function rate(
   services: Pick<Services, 'db' | 'clock'>,
   { raterId, side }: Rater,
   applicationId: string,
   { stars, comment = null }: RatingFields,
 ): Promise<Rating> {
+  await requireDecent({ comment }, 'comment');
   return inTransaction(services, async ({ db, clock }) => {
     // A cancellation or a change of dates takes the same lock.
     await lockJob(db, (await readBooking(db, side, applicationId)).job.id);

@@ -31,6 +31,7 @@ export async function listReviews(db: Db, by: Side, rateeId: string, paging: Pag
     .select(['ratings.id', 'ratings.stars', 'ratings.comment', 'ratings.createdAt'])
     .select(['jobs.jobType', 'businesses.name', 'users.tradeRoles'])
     .where('ratings.rateeId', '=', rateeId)
+    .where('ratings.isTakenDown', '=', 0)
     .$call(pagedByCreation('ratings', 'desc', paging))
     .execute();
   const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);

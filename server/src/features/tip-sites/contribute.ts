@@ -5,13 +5,16 @@ import { DAY_MS } from '../../platform/clock';
 import { lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
-import { changedFacts, toFacts } from './facts';
-import { alreadyListed, insertSite, lockSite, type Needs, reviseSite } from './records';
+import { requireDecent } from '../moderation/wording';
+import { changedFacts, identityOf, NO_FACTS, toFacts } from './facts';
+import { alreadyListed, insertSite, lockShownSite, type Needs, reviseSite } from './records';
 
 const ALLOWANCES = {
   changes: { table: 'tipSiteEdits', member: 'editorId', what: 'add or correct tip sites' },
   confirmations: { table: 'tipSiteConfirmations', member: 'userId', what: 'confirm tip sites' },
 } as const;
+
+const WORDED = ['name', 'address', 'notes', 'fee'] as const;
 
 /** Holds the member's row, so that requests sent together can't all slip under a limit. */
 function withinAllowance<Result>(
@@ -43,12 +46,20 @@ function withinAllowance<Result>(
 
 /** Returns the new site's id. */
 export async function addSite(services: Needs, userId: string, fields: TipSiteFields): Promise<string> {
+  await requireDecent(fields, ...WORDED);
   const facts = await toFacts(services.postcodes, fields);
   const id = await withinAllowance(services, userId, 'changes', (inside) =>
     insertSite(inside, { source: 'member', editorId: userId }, facts),
   );
-  if (!id) throw alreadyListed();
-  return id;
+  if (id) return id;
+  const twin = await services.db
+    .selectFrom('tipSites')
+    .select('isTakenDown')
+    .where('identity', '=', identityOf({ ...NO_FACTS, ...facts }))
+    .executeTakeFirst();
+  if (!twin?.isTakenDown) throw alreadyListed();
+  const message = "This site was taken down, so it can't be added again. Contact us if it has reopened.";
+  throw new Refusal('conflict', message, { errors: [{ field: 'name', message }] });
 }
 
 export async function correctSite(
@@ -57,9 +68,10 @@ export async function correctSite(
   id: string,
   fields: Partial<TipSiteFields>,
 ) {
+  await requireDecent(fields, ...WORDED);
   const facts = await toFacts(services.postcodes, fields);
   await withinAllowance(services, userId, 'changes', async (inside) => {
-    const site = await lockSite(inside.db, id);
+    const site = await lockShownSite(inside.db, id);
     const changes = changedFacts(site, facts);
     if (Object.keys(changes).length === 0) return;
     await reviseSite(inside, { source: 'member', editorId: userId }, site, changes);
@@ -74,7 +86,7 @@ export function confirmSite(
   state: SiteState,
 ): Promise<void> {
   return withinAllowance(services, userId, 'confirmations', async ({ db, clock }) => {
-    await lockSite(db, siteId);
+    await lockShownSite(db, siteId);
     const word = { state, createdAt: clock.now() };
     await db
       .insertInto('tipSiteConfirmations')

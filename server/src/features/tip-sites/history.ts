@@ -55,6 +55,7 @@ export async function listEdits(
   const after = readCursor(cursor);
   const rows = await db
     .selectFrom('tipSiteEdits as edit')
+    .innerJoin('tipSites', (join) => join.onRef('tipSites.id', '=', 'edit.siteId').on('isTakenDown', '=', 0))
     .leftJoin('users', 'users.id', 'edit.editorId')
     .select(['edit.id', 'version', 'source', 'changes', 'edit.createdAt', 'displayName as editorName'])
     .where('siteId', '=', siteId)

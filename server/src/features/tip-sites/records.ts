@@ -24,6 +24,12 @@ export async function lockSite(trx: Db, id: string): Promise<Row<'tipSites'>> {
   return trx.selectFrom('tipSites').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
+export async function lockShownSite(trx: Db, id: string): Promise<Row<'tipSites'>> {
+  const site = await lockSite(trx, id);
+  if (site.isTakenDown) throw notFound();
+  return site;
+}
+
 /** Gives the new site's id, or nothing if it is already listed. */
 export async function insertSite(
   inside: Needs,

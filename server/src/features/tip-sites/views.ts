@@ -12,6 +12,7 @@ export async function sitesById(db: Db, ids: string[], origin: Point | null): Pr
     .select(['id', 'name', 'address', 'postcode', 'district', 'lat', 'lng'])
     .select(['accepts', 'notes', 'fee', 'addedBy', 'verified'])
     .where('id', 'in', ids)
+    .where('isTakenDown', '=', 0)
     .execute();
   const latest = await db
     .selectFrom('tipSiteConfirmations')

@@ -73,10 +73,10 @@ function success({ response, status }: Route) {
   return { [status ?? 200]: { description: status ? 'Created' : 'OK', content } };
 }
 
-function describeRule({ relation, permission, feature, when }: AccessRule, config: Config) {
+function describeRule({ relation, permission, feature, administrator, when }: AccessRule, config: Config) {
   const isPaid = feature && !featuresOf('free', config.isWorkSeekingFree).includes(feature);
   const plan = isPaid ? FEATURES[feature].tier : undefined;
-  return { relation, permission, plan, dependsOnBody: when && true };
+  return { relation, permission, plan, administrator, dependsOnBody: when && true };
 }
 
 function operation(key: string, route: Route, config: Config) {
@@ -118,7 +118,7 @@ export function openApiDocument(config: Config) {
       version: '1',
       description:
         '`x-access` is `public`, `signedIn` or a list of rules, any one of which lets a signed-in caller through. ' +
-        'A rule may name a relation to the record, a team permission and the lowest plan.',
+        'A rule may name a relation to the record, a team permission, the lowest plan and whether it is for administrators.',
     },
     servers: [{ url: API_PREFIX }],
     paths,

@@ -87,6 +87,7 @@ async function createAdministration(db: Kysely<unknown>): Promise<void> {
     .addColumn('causeId', 'text', outlasts('takeDowns'))
     .addColumn('wasListed', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
+    .addColumn('excerpt', 'text', required)
     .addColumn('reason', 'text', required)
     .addUniqueConstraint('oneTakeDownEach', ['kind', 'targetId'])
     .execute();

@@ -39,6 +39,8 @@ export interface ModerationTables {
       causeId: string | null;
       /** Whether putting it back returns it to a list: the jobs, the market or the directory. */
       wasListed: Flag;
+      /** Enough of its words to know it by. */
+      excerpt: string;
       reason: string;
       createdAt: Instant;
     };

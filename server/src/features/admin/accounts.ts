@@ -1,0 +1,121 @@
+import type { Account, AccountSummary } from '@treejobs/domain/admin/contract';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { Party } from '@treejobs/domain/moderation/contract';
+import { STAND_IN_PREFIX } from '@treejobs/domain/privacy/stand-in';
+import { type InferResult, type SqlBool, sql } from 'kysely';
+import { toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { bestPlan } from '../entitlements/live-plans';
+import { photoUrl } from '../media/attach';
+import { findParty, UNNAMED } from '../moderation/parties';
+import { findTakeDown, isStanding } from '../moderation/standing';
+import { isAdministrator } from './administrators';
+import { toTakeDown } from './take-downs';
+
+type Kind = Party['kind'];
+
+/** People or businesses in one shape, without the stand-ins for those that have left. */
+function accounts(db: Db, kind: Kind) {
+  const people = db
+    .selectFrom('users')
+    .select(['id', 'displayName as name', 'email', 'district', 'photoId', 'createdAt']);
+  const businesses = db
+    .selectFrom('businesses as firm')
+    .innerJoin('users', 'users.id', 'firm.ownerId')
+    .select([
+      'firm.id',
+      'firm.name',
+      'users.email',
+      'firm.district',
+      'firm.logoId as photoId',
+      'firm.createdAt',
+    ]);
+  return db
+    .selectFrom((kind === 'person' ? people : (businesses as unknown as typeof people)).as('account'))
+    .selectAll('account')
+    .select(isStanding(kind, sql.ref('account.id')).as('isStanding'))
+    .where('account.id', 'not like', `${STAND_IN_PREFIX}%`);
+}
+
+function toSummary(kind: Kind, row: InferResult<ReturnType<typeof accounts>>[number]): AccountSummary {
+  return {
+    ...row,
+    kind,
+    name: row.name || UNNAMED,
+    photoUrl: photoUrl(row.photoId),
+    isSuspended: !row.isStanding,
+    createdAt: toIso(row.createdAt),
+  };
+}
+
+function mentions(word: string) {
+  const pattern = `%${word.replace(/[%_\\]/g, '\\$&')}%`;
+  return sql<SqlBool>`(lower(coalesce(account.name, '') || ' ' || account.email) like lower(${pattern}) escape '\\'
+    or account.id = ${word})`;
+}
+
+export async function findAccounts(
+  db: Db,
+  { kind, q, ...paging }: PageQuery & { kind: Kind; q: string },
+): Promise<Page<AccountSummary>> {
+  const rows = await accounts(db, kind)
+    .where((row) => row.and(q.split(' ').filter(Boolean).map(mentions)))
+    .$call(pagedByCreation('account', 'desc', paging))
+    .execute();
+  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  return { items: items.map((row) => toSummary(kind, row)), nextCursor };
+}
+
+async function countReports(db: Db, { kind, id }: Party) {
+  const rows = await db
+    .selectFrom('reports')
+    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
+    .where(kind === 'person' ? 'authorId' : 'businessId', '=', id)
+    .groupBy('status')
+    .execute();
+  return {
+    open: 0,
+    upheld: 0,
+    dismissed: 0,
+    ...Object.fromEntries(rows.map((row) => [row.status, row.count])),
+  };
+}
+
+export async function viewAccount(
+  services: Pick<Services, 'db' | 'clock' | 'config'>,
+  id: string,
+): Promise<Account> {
+  const { db } = services;
+  const party = await findParty(db, id);
+  if (!party) throw notFound();
+  const { kind } = party;
+  const row = await accounts(db, kind).where('account.id', '=', id).executeTakeFirstOrThrow(notFound);
+  const firm = await db
+    .selectFrom('businesses')
+    .innerJoin('teamMembers', 'teamMembers.businessId', 'businesses.id')
+    .select(['businesses.id', 'businesses.ownerId'])
+    .where(kind === 'person' ? 'teamMembers.userId' : 'businesses.id', '=', id)
+    .executeTakeFirst();
+
+  const best = bestPlan(services, sql.val(id), sql.val(firm?.id ?? null)).select(['tier', 'expiresAt']);
+  const [plan, linked, suspension, reportCounts] = await Promise.all([
+    db.selectFrom(best.as('plan')).selectAll().executeTakeFirst(),
+    findParty(db, (kind === 'person' ? firm?.id : firm?.ownerId) ?? null),
+    findTakeDown(db, { kind, targetId: id }),
+    countReports(db, party),
+  ]);
+  return {
+    ...toSummary(kind, row),
+    tier: plan?.tier ?? 'free',
+    tierExpiresAt: toIso(plan?.expiresAt ?? null),
+    linked: linked ?? null,
+    isOwner: firm?.ownerId === id,
+    isAdministrator: await isAdministrator(db, id),
+    suspension: suspension ? toTakeDown(suspension) : null,
+    reportCounts,
+  };
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { AdminAction } from '@treejobs/domain/admin/actions';
+import type { AuditEntry } from '@treejobs/domain/admin/contract';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import { isAccount, type Target } from '@treejobs/domain/moderation/kinds';
+import { toIso } from '../../platform/clock';
+import type { Db } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import type { Authorship } from '../../platform/database/tables/moderation';
+import { toPage } from '../../platform/http/cursor';
+import type { Services } from '../../services';
+import { partiesOf } from '../moderation/parties';
+
+/** Call it in the action's own transaction. People and businesses are held only by keys that their deletion clears. */
+export async function record(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  adminId: string | null,
+  action: AdminAction,
+  { kind, targetId, authorId, businessId }: Target & Partial<Authorship>,
+  note = '',
+): Promise<void> {
+  const subject = {
+    targetId: isAccount(kind) ? null : targetId,
+    userId: kind === 'person' ? targetId : authorId,
+    businessId: kind === 'business' ? targetId : businessId,
+  };
+  await db
+    .insertInto('adminActions')
+    .values({ id: randomUUID(), adminId, action, kind, ...subject, note, createdAt: clock.now() })
+    .execute();
+}
+
+export async function listActions(db: Db, paging: PageQuery): Promise<Page<AuditEntry>> {
+  const rows = await db
+    .selectFrom('adminActions')
+    .selectAll()
+    .$call(pagedByCreation('adminActions', 'desc', paging))
+    .execute();
+  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  const named = await partiesOf(
+    db,
+    items.flatMap(({ adminId, userId, businessId }) => [adminId, userId, businessId]),
+  );
+  return {
+    items: items.map((row) => ({
+      ...row,
+      administrator: named(row.adminId)[0] ?? null,
+      about: named(row.businessId, row.userId),
+      createdAt: toIso(row.createdAt),
+    })),
+    nextCursor,
+  };
+}

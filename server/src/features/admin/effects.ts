@@ -1,0 +1,159 @@
+/** What taking each kind of thing down does, and how that is undone. Each runs in the take-down's transaction. */
+import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import type { Target, TargetKind } from '@treejobs/domain/moderation/kinds';
+import { toFlag } from '../../platform/database/columns';
+import { lockRow } from '../../platform/database/database';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { hasEntry, syncEntry } from '../directory/entries';
+import { lockJob } from '../jobs/lock';
+import { notify } from '../notifications/notify';
+import { isAdministrator } from './administrators';
+
+interface Effect {
+  /** `dependants` go down with it, and come back with it. */
+  hide(services: Services, id: string): Promise<{ wasListed: boolean; dependants?: Target[] }>;
+  show(services: Services, id: string, wasListed: boolean): Promise<void>;
+}
+
+const asTargets = (kind: TargetKind, rows: { id: string }[]) =>
+  rows.map(({ id }) => ({ kind, targetId: id }));
+
+function flagged(table: 'messages' | 'posts' | 'ratings' | 'tipSites'): Effect {
+  async function set({ db }: Services, id: string, isDown: boolean) {
+    await db
+      .updateTable(table)
+      .set({ isTakenDown: toFlag(isDown) })
+      .where('id', '=', id)
+      .execute();
+  }
+  return {
+    hide: (services, id) => set(services, id, true).then(() => ({ wasListed: true })),
+    show: (services, id) => set(services, id, false),
+  };
+}
+
+const person: Effect = {
+  async hide(services, id) {
+    const { db } = services;
+    // Signing in takes the same lock, so no session can start behind this.
+    await lockRow(db, 'users', id);
+    if (await isAdministrator(db, id)) {
+      throw new Refusal('conflict', "An administrator can't be suspended. Remove them on the server first.");
+    }
+    await db.deleteFrom('sessions').where('userId', '=', id).execute();
+    const wasListed = await hasEntry(db, id);
+    await syncEntry(services, id, false);
+    const listings = await db
+      .selectFrom('listings')
+      .select('id')
+      .where((row) => row.and({ ownerId: id, status: 'active' }))
+      .execute();
+    const owned = await db.selectFrom('businesses').select('id').where('ownerId', '=', id).execute();
+    return { wasListed, dependants: [...asTargets('listing', listings), ...asTargets('business', owned)] };
+  },
+  show: syncEntry,
+};
+
+/** The gate and the directory read the take-down itself, so only the jobs have to be moved. */
+const business: Effect = {
+  async hide({ db, clock }, id) {
+    const jobs = await db
+      .selectFrom('jobs')
+      .select('id')
+      .where((row) => row.and({ businessId: id, status: 'published' }))
+      .where((row) => row('endDate', 'is', null).or('endDate', '>=', clock.today()))
+      .orderBy('id')
+      .execute();
+    return { wasListed: true, dependants: asTargets('job', jobs) };
+  },
+  async show() {},
+};
+
+const listing: Effect = {
+  async hide({ db }, id) {
+    const withdrawn = await db
+      .updateTable('listings')
+      .set({ status: 'withdrawn' })
+      .where((row) => row.and({ id, status: 'active' }))
+      .returning('id')
+      .executeTakeFirst();
+    return { wasListed: withdrawn !== undefined };
+  },
+  async show({ db }, id, wasListed) {
+    if (wasListed) await db.updateTable('listings').set({ status: 'active' }).where('id', '=', id).execute();
+  },
+};
+
+const JOB_NOTICES = {
+  ended: ['Job taken down', 'We have taken this job down, which ends your application.'],
+  booked: [
+    'Job taken down',
+    'We have taken this job down. Your booking is not cancelled, so check with the hirer before you travel, or cancel it.',
+  ],
+  restored: ['Job back up', 'We have put this job back, and your application stands again.'],
+} as const;
+
+function tellApplicants(
+  services: Services,
+  { id, title }: { id: string; title: string },
+  notice: keyof typeof JOB_NOTICES,
+  applications: { applicantId: string }[],
+) {
+  const [heading, body] = JOB_NOTICES[notice];
+  return notify(
+    services,
+    applications.map(({ applicantId }) => applicantId),
+    { topic: 'applicationStatus', title: `${heading}: ${title}`, body, href: `/jobs/${id}` },
+  );
+}
+
+/** A job that is down is a closed one, which no search lists and no edit can reopen. */
+const job: Effect = {
+  async hide(services, id) {
+    const { db, clock } = services;
+    const row = await lockJob(db, id);
+    if (row.status === 'draft') throw new Refusal('conflict', 'Only its own business can see a draft.');
+    await db.updateTable('jobs').set({ status: 'closed' }).where('id', '=', id).execute();
+    const ended = await db
+      .updateTable('applications')
+      .set({ status: 'rejected', endedByClosure: 1, updatedAt: clock.now() })
+      .where('jobId', '=', id)
+      .where('status', 'in', OPEN_STATUSES)
+      .returning('applicantId')
+      .execute();
+    await tellApplicants(services, row, 'ended', ended);
+    if (!hasEnded(row, clock.today())) {
+      const booked = db.selectFrom('applications').select('applicantId').where('jobId', '=', id);
+      await tellApplicants(services, row, 'booked', await booked.where('status', '=', 'accepted').execute());
+    }
+    return { wasListed: row.status === 'published' };
+  },
+  async show(services, id, wasListed) {
+    const { db, clock } = services;
+    const found = await db.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();
+    if (!found || !wasListed) return;
+    const row = await lockJob(db, id);
+    if (hasEnded(row, clock.today())) return;
+    await db.updateTable('jobs').set({ status: 'published' }).where('id', '=', id).execute();
+    const restored = await db
+      .updateTable('applications')
+      .set({ status: 'submitted', endedByClosure: 0, updatedAt: clock.now() })
+      .where((application) => application.and({ jobId: id, endedByClosure: 1 }))
+      .returning('applicantId')
+      .execute();
+    await tellApplicants(services, row, 'restored', restored);
+  },
+};
+
+export const EFFECTS: Record<TargetKind, Effect> = {
+  person,
+  business,
+  job,
+  listing,
+  message: flagged('messages'),
+  post: flagged('posts'),
+  rating: flagged('ratings'),
+  tipSite: flagged('tipSites'),
+};

@@ -1,0 +1,60 @@
+/** What an author is told about an administrator's decision. */
+import { excerptOf } from '@treejobs/domain/moderation/excerpt';
+import { nounOf, type Target, type TargetKind } from '@treejobs/domain/moderation/kinds';
+import { enqueue } from '../../platform/tasks/queue';
+import type { Services } from '../../services';
+import type { Content } from '../moderation/content';
+import { membersWith } from '../notifications/members-with';
+import { notify } from '../notifications/notify';
+
+const APPEAL = 'Contact us if you think that is wrong.';
+
+const PAGES: Partial<Record<TargetKind, string>> = {
+  job: '/jobs',
+  listing: '/listings',
+  business: '/businesses',
+};
+
+function wordingOf(
+  kind: TargetKind,
+  excerpt: string,
+  reason: string | undefined,
+): [title: string, body: string] {
+  const why = `\n\nReason: ${reason}\n\n${APPEAL}`;
+  if (kind === 'person') {
+    return reason
+      ? ['Your Tree Jobs account is suspended', `You can't sign in, and what you posted is hidden.${why}`]
+      : ['Your Tree Jobs account is back', 'The suspension has been lifted, and you can sign in again.'];
+  }
+  if (kind === 'business') {
+    return reason
+      ? ['Your business is suspended', `${excerpt} can't hire or send messages, and its jobs are down.${why}`]
+      : ['Your business is back', `The suspension of ${excerpt} has been lifted.`];
+  }
+  return reason
+    ? [`Your ${nounOf(kind)} was taken down`, `We have taken down "${excerpt}".${why}`]
+    : [`Your ${nounOf(kind)} is back`, `We have put back "${excerpt}".`];
+}
+
+/** With a reason it has gone down, and without one it is back. */
+export async function tellAuthor(
+  services: Services,
+  { kind, targetId }: Target,
+  { authorId, businessId, snapshot }: Content,
+  reason?: string,
+): Promise<void> {
+  const { db, clock } = services;
+  const [title, body] = wordingOf(kind, excerptOf(snapshot), reason);
+  if (kind === 'person') {
+    // They can't open their inbox, so this goes by email whatever they have chosen.
+    const { email } = await db
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', targetId)
+      .executeTakeFirstOrThrow();
+    return enqueue(db, clock.now(), 'mail', { to: email, subject: title, text: body });
+  }
+  const readers = businessId ? await membersWith(db, businessId, 'postJobs') : authorId ? [authorId] : [];
+  const href = PAGES[kind] ? `${PAGES[kind]}/${targetId}` : '/notifications';
+  await notify(services, readers, { topic: 'account', title, body, href, aboutId: businessId ?? undefined });
+}

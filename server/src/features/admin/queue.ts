@@ -1,0 +1,77 @@
+import type { Report, ReportSummary } from '@treejobs/domain/admin/contract';
+import type { Page, PageQuery } from '@treejobs/domain/api/paging';
+import type { ReportStatus } from '@treejobs/domain/moderation/kinds';
+import { toIso } from '../../platform/clock';
+import type { Db, Row } from '../../platform/database/database';
+import { pagedByCreation } from '../../platform/database/keyset';
+import { toPage } from '../../platform/http/cursor';
+import { notFound } from '../../platform/http/refusal';
+import { urlOfMedia } from '../media/attach';
+import { readContent } from '../moderation/content';
+import { findParty, partiesOf } from '../moderation/parties';
+import { findTakeDown } from '../moderation/standing';
+import { toTakeDown } from './take-downs';
+
+async function toSummaries(db: Db, rows: Row<'reports'>[]): Promise<ReportSummary[]> {
+  const named = await partiesOf(
+    db,
+    rows.flatMap(({ authorId, businessId }) => [authorId, businessId]),
+  );
+  return rows.map((row) => ({
+    ...row,
+    snapshot: JSON.parse(row.snapshot),
+    authors: named(row.businessId, row.authorId),
+    createdAt: toIso(row.createdAt),
+  }));
+}
+
+export async function listReports(
+  db: Db,
+  { status, ...paging }: PageQuery & { status: ReportStatus },
+): Promise<Page<ReportSummary>> {
+  const rows = await db
+    .selectFrom('reports')
+    .selectAll()
+    .where('status', '=', status)
+    .$call(pagedByCreation('reports', status === 'open' ? 'asc' : 'desc', paging))
+    .execute();
+  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  return { items: await toSummaries(db, items), nextCursor };
+}
+
+export async function viewReport(db: Db, id: string): Promise<Report> {
+  const row = await db
+    .selectFrom('reports')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const { kind, targetId, note } = row;
+  const [[summary], reporter, now, takeDown, photos, others] = await Promise.all([
+    toSummaries(db, [row]),
+    findParty(db, row.reporterId),
+    readContent(db, row),
+    findTakeDown(db, row),
+    db.selectFrom('reportPhotos').select('photoId').where('reportId', '=', id).orderBy('position').execute(),
+    db
+      .selectFrom('reports')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where((other) => other.and({ kind, targetId, status: 'open' }))
+      .where('id', '!=', id)
+      .executeTakeFirstOrThrow(),
+  ]);
+  if (!summary || !reporter) throw notFound();
+
+  const photoIds = photos.map(({ photoId }) => photoId);
+  const isAsReported =
+    JSON.stringify(now?.snapshot) === row.snapshot && now?.photoIds.join() === photoIds.join();
+  const ifStillThere = isAsReported ? 'unchanged' : 'edited';
+  return {
+    ...summary,
+    note,
+    reporter,
+    photoUrls: photoIds.map((photoId) => urlOfMedia(kind === 'message' ? 'attachment' : 'photo', photoId)),
+    since: now ? ifStillThere : 'deleted',
+    takeDown: takeDown ? toTakeDown(takeDown) : null,
+    otherOpenCount: others.count,
+  };
+}
