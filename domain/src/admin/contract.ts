@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import { choice, oneOf, text } from '../api/fields';
+import { choice, day, oneOf, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
-import { TIERS } from '../entitlements/tiers';
+import { PAID_TIERS, TIERS } from '../entitlements/tiers';
 import { Party, TargetFields } from '../moderation/contract';
 import { MODERATION_LIMITS, REPORT_REASONS, REPORT_STATUSES, TARGET_KINDS } from '../moderation/kinds';
 import { TipSite } from '../tip-sites/contract';
@@ -48,6 +48,7 @@ const TakeDown = type({
   id: 'string',
   kind,
   targetId: 'string',
+  excerpt: 'string',
   reason: 'string',
   /** It went down with a suspension, and comes back when that is lifted. */
   isBySuspension: 'boolean',
@@ -67,7 +68,7 @@ const Report = ReportSummary.merge({
 });
 export type Report = typeof Report.infer;
 
-const ListedTakeDown = TakeDown.merge({ excerpt: 'string', authors: Party.array() });
+const ListedTakeDown = TakeDown.merge({ authors: Party.array() });
 export type ListedTakeDown = typeof ListedTakeDown.infer;
 
 const AccountSummary = Party.merge({
@@ -79,12 +80,24 @@ const AccountSummary = Party.merge({
 });
 export type AccountSummary = typeof AccountSummary.infer;
 
+export const GrantFields = type({
+  tier: choice('a plan', PAID_TIERS),
+  /** The last day that it covers. */
+  until: day,
+  /** For the audit trail, such as an invoice number. */
+  note: text({ max: 200 }).default(''),
+});
+export type GrantFields = typeof GrantFields.infer;
+
+const Grant = type({ id: 'string', tier: oneOf(PAID_TIERS), until: 'string' });
+
 const Account = AccountSummary.merge({
   tier: oneOf(TIERS),
   tierExpiresAt: 'string | null',
   /** A person's business, or a business's owner. */
   linked: Party.or('null'),
   isOwner: 'boolean',
+  grants: Grant.array(),
   isAdministrator: 'boolean',
   suspension: TakeDown.or('null'),
   reportCounts: { open: 'number', upheld: 'number', dismissed: 'number' },
@@ -157,6 +170,14 @@ export const adminContract = {
     response: pageOf(AccountSummary),
   },
   'GET /admin/accounts/{id}': { summary: 'A person or a business', access, response: Account },
+  'POST /admin/accounts/{id}/grants': {
+    summary: "Grant a person a plan, without payment. A business's is granted to its owner",
+    access,
+    body: GrantFields,
+    response: Grant,
+    status: 201,
+  },
+  'DELETE /admin/grants/{id}': { summary: 'Revoke a plan that was granted', access },
   'GET /admin/tip-sites': {
     summary: 'Tip sites, newest first',
     access,

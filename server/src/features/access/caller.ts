@@ -2,6 +2,7 @@ import { byPermission, type Permissions } from '@treejobs/domain/businesses/perm
 import { type Feature, featuresOf, type Tier } from '@treejobs/domain/entitlements/tiers';
 import type { Point } from '@treejobs/domain/geo/distance';
 import { HOUR_MS } from '../../platform/clock';
+import { isDiskFull } from '../../platform/disk';
 import type { Services } from '../../services';
 import { SESSION_IDLE_MS } from '../accounts/sessions';
 import { bestPlan } from '../entitlements/live-plans';
@@ -20,10 +21,12 @@ type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'sessions'>;
 
 /** Reads the session, seat and plan on every request, so that losing any of them takes effect at once. */
 export async function identifyCaller(services: Needs, token: string): Promise<Caller | undefined> {
-  const { db, clock, config, sessions } = services;
-  const sessionId = await sessions.verify(token);
-  if (!sessionId) return undefined;
+  const sessionId = await services.sessions.verify(token);
+  return sessionId ? callerOfSession(services, sessionId) : undefined;
+}
 
+export async function callerOfSession(services: Needs, sessionId: string): Promise<Caller | undefined> {
+  const { db, clock, config } = services;
   const now = clock.now();
   const row = await db
     .selectFrom('sessions')
@@ -49,7 +52,9 @@ export async function identifyCaller(services: Needs, token: string): Promise<Ca
 
   // Hourly is close enough for an idle limit counted in days, and spares most reads a write.
   if (now - row.lastSeenAt > HOUR_MS) {
-    await db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', sessionId).execute();
+    const seen = db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', sessionId);
+    // People can still read while the disk is full.
+    await seen.execute().catch((error) => isDiskFull(error) || Promise.reject(error));
   }
 
   const tier = row.tier ?? 'free';

@@ -9,6 +9,7 @@ import { pagedByCreation } from '../../platform/database/keyset';
 import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { grantsOf } from '../entitlements/grants';
 import { bestPlan } from '../entitlements/live-plans';
 import { photoUrl } from '../media/attach';
 import { findParty, UNNAMED } from '../moderation/parties';
@@ -102,11 +103,12 @@ export async function viewAccount(
     .executeTakeFirst();
 
   const best = bestPlan(services, sql.val(id), sql.val(firm?.id ?? null)).select(['tier', 'expiresAt']);
-  const [plan, linked, suspension, reportCounts] = await Promise.all([
+  const [plan, linked, suspension, reportCounts, grants] = await Promise.all([
     db.selectFrom(best.as('plan')).selectAll().executeTakeFirst(),
     findParty(db, (kind === 'person' ? firm?.id : firm?.ownerId) ?? null),
     findTakeDown(db, { kind, targetId: id }),
     countReports(db, party),
+    grantsOf(services, kind === 'business' && firm ? firm.ownerId : id),
   ]);
   return {
     ...toSummary(kind, row),
@@ -117,5 +119,6 @@ export async function viewAccount(
     isAdministrator: await isAdministrator(db, id),
     suspension: suspension ? toTakeDown(suspension) : null,
     reportCounts,
+    grants: grants.filter(({ tier }) => kind === 'person' || tier === 'business'),
   };
 }

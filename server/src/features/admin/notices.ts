@@ -1,6 +1,8 @@
 /** What an author is told about an administrator's decision. */
+
 import { excerptOf } from '@treejobs/domain/moderation/excerpt';
 import { nounOf, type Target, type TargetKind } from '@treejobs/domain/moderation/kinds';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import type { Content } from '../moderation/content';
@@ -54,7 +56,11 @@ export async function tellAuthor(
       .executeTakeFirstOrThrow();
     return enqueue(db, clock.now(), 'mail', { to: email, subject: title, text: body });
   }
-  const readers = businessId ? await membersWith(db, businessId, 'postJobs') : authorId ? [authorId] : [];
+  const readers = businessId
+    ? await membersWith(db, businessId, 'postJobs')
+    : authorId && !isStandIn(authorId)
+      ? [authorId]
+      : [];
   const href = PAGES[kind] ? `${PAGES[kind]}/${targetId}` : '/notifications';
   await notify(services, readers, { topic: 'account', title, body, href, aboutId: businessId ?? undefined });
 }

@@ -5,6 +5,7 @@ import { findAccounts, viewAccount } from './accounts';
 import { listActions } from './audit';
 import { decideReport } from './decisions';
 import { readNumbers } from './numbers';
+import { grant, revoke } from './plans';
 import { listReports, viewReport } from './queue';
 import { listTakeDowns, putBack, takeDown } from './take-downs';
 import { listSites, setVerified } from './tip-sites';
@@ -23,6 +24,9 @@ export function adminHandlers(services: Services): Handlers<typeof adminContract
     'DELETE /admin/take-downs/{id}': ({ caller, params }) => putBack(services, caller.id, params.id),
     'GET /admin/accounts': ({ query }) => findAccounts(db, query),
     'GET /admin/accounts/{id}': ({ params }) => viewAccount(services, params.id),
+    'POST /admin/accounts/{id}/grants': ({ caller, params, body }) =>
+      grant(services, caller.id, params.id, body),
+    'DELETE /admin/grants/{id}': ({ caller, params }) => revoke(services, caller.id, params.id),
     'GET /admin/tip-sites': ({ query }) => listSites(db, query),
     'PUT /admin/tip-sites/{id}/verification': ({ caller, params, body }) =>
       setVerified(services, caller.id, params.id, body),

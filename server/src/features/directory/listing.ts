@@ -1,22 +1,11 @@
-import { expressionBuilder, type SqlBool, sql } from 'kysely';
-import type { Tables } from '../../platform/database/database';
+import { sql } from 'kysely';
 import type { Services } from '../../services';
-import { bestPlan } from '../entitlements/live-plans';
+import { canApply } from '../entitlements/can-apply';
 
 type Needs = Pick<Services, 'clock' | 'config'>;
 
-const entry = expressionBuilder<Tables, 'directoryEntries'>();
-
 /** What an entry needs to be shown. It is read afresh, so that a lapse takes effect at once. */
-export function isShown(services: Needs) {
-  if (services.config.isWorkSeekingFree) return sql<SqlBool>`true`;
-  const businessId = entry
-    .selectFrom('teamMembers')
-    .select('teamMembers.businessId')
-    .whereRef('teamMembers.userId', '=', 'directoryEntries.id');
-  const plan = bestPlan(services, entry.ref('directoryEntries.id'), businessId.$asScalar());
-  return sql<SqlBool>`(${entry.exists(plan.clearOrderBy().select('entitlements.id'))}) is true`;
-}
+export const isShown = (services: Needs) => canApply(services, sql.ref('directoryEntries.id'));
 
 export async function isListedWorker(
   services: Needs & Pick<Services, 'db'>,
