@@ -5,6 +5,7 @@ import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { ConnectButton } from '@/features/connections/connect-button';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
+import { RegularButton } from '@/features/crew/regular-button';
 import { MessageButton } from '@/features/messages/message-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { RatingsList } from '@/features/ratings/ratings-list';
@@ -57,6 +58,7 @@ function Profile({ profile }: { profile: PublicProfile }) {
           <Row wrap style={{ alignItems: 'flex-start' }}>
             <ConnectButton grow userId={id} />
             <MessageButton grow to={{ userId: id }} />
+            <RegularButton grow userId={id} />
           </Row>
         )}
       </Card>
