@@ -7,10 +7,12 @@ import {
 } from '@treejobs/domain/jobs/kinds';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { useState } from 'react';
+import { useIsLocked } from '@/features/entitlements/queries';
 import { AnyOf, FilterSheet, usePoundsRange } from '@/features/nearby/filter-parts';
 import { Chips } from '@/ui/chips';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { TickRow } from '@/ui/tick-row';
 import { type Filters, NO_FILTERS } from './filters';
 
 interface Props {
@@ -21,6 +23,7 @@ interface Props {
 
 export function JobFilterSheet({ filters: applied, onApply, onClose }: Props) {
   const [filters, setFilters] = useState(applied);
+  const isLocked = useIsLocked('jobDetails');
   const { range, boxes } = usePoundsRange('Budget', applied.minBudgetPence, applied.maxBudgetPence);
   const change = (changes: Partial<Filters>) => setFilters({ ...filters, ...changes });
   return (
@@ -32,6 +35,14 @@ export function JobFilterSheet({ filters: applied, onApply, onClose }: Props) {
       onClear={() => onApply(NO_FILTERS)}
       onClose={onClose}
     >
+      {!isLocked && (
+        <TickRow
+          label="Jobs I qualify for"
+          detail="Your tickets and insurance meet everything that the job asks for."
+          isTicked={!!filters.qualified}
+          onPress={() => change({ qualified: !filters.qualified })}
+        />
+      )}
       <Section title="Budget">
         {boxes}
         <Chips

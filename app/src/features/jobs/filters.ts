@@ -10,6 +10,7 @@ export interface Filters {
   minBudgetPence?: number;
   maxBudgetPence?: number;
   budgetUnit: BudgetUnit;
+  qualified?: boolean;
 }
 
 export const NO_FILTERS: Filters = {
@@ -29,17 +30,20 @@ export function countFilters({
   experience,
   minBudgetPence,
   maxBudgetPence,
+  qualified = false,
 }: Filters): number {
   const hasBudget = (minBudgetPence ?? maxBudgetPence) !== undefined;
   return (
     [sector, jobType, employmentType, experience].filter((chosen) => chosen.length > 0).length +
-    Number(hasBudget)
+    Number(hasBudget) +
+    Number(qualified)
   );
 }
 
-export function toQuery({ sector, jobType, employmentType, experience, ...rest }: Filters) {
+export function toQuery({ sector, jobType, employmentType, experience, qualified, ...rest }: Filters) {
   return {
     ...rest,
+    qualified: qualified || undefined,
     sector: sector.join(),
     jobType: jobType.join(),
     employmentType: employmentType.join(),

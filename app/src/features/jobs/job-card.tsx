@@ -1,4 +1,5 @@
 import type { JobCard as Job } from '@treejobs/domain/jobs/card';
+import type { FoundJob } from '@treejobs/domain/jobs/contract';
 import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { IconTile } from '@/ui/icon-tile';
 import { Column, Row, useCardStyle } from '@/ui/layout';
 import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -49,5 +51,25 @@ export function JobCard({ job, href = `/jobs/${job.id}`, isSelected, onPress, ch
       </Row>
       {children && <Row wrap>{children}</Row>}
     </Tappable>
+  );
+}
+
+const UNMET_NAMED = 2;
+
+function QualifyMark({ unmet }: { unmet: string[] }) {
+  if (unmet.length === 0) return <Tag tone="good" icon="shield" label="You qualify" />;
+  const named = unmet.slice(0, UNMET_NAMED).join(', ');
+  const more = unmet.length > UNMET_NAMED ? ` and ${unmet.length - UNMET_NAMED} more` : '';
+  return (
+    <Tag tone={unmet.length === 1 ? 'warn' : 'neutral'} icon="ticket" label={`You need ${named}${more}`} />
+  );
+}
+
+/** A search result, which says whether its reader qualifies if they may see that. */
+export function FoundJobCard({ job, ...selection }: SelectableProps & { job: FoundJob }) {
+  return (
+    <JobCard job={job} {...selection}>
+      {job.unmet && <QualifyMark unmet={job.unmet} />}
+    </JobCard>
   );
 }

@@ -2,11 +2,13 @@ import { useMe } from '@/features/accounts/me';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
 import type { Subject } from '@/features/nearby/subject';
-import { usePreference } from '@/platform/use-preference';
+import { SearchTools } from '@/features/saved-searches/search-tools';
+import { MyInvitations } from '@/features/staffing/my-invitations';
 import { JobFilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, toQuery } from './filters';
-import { JobCard } from './job-card';
+import { FoundJobCard } from './job-card';
 import { JobDetail } from './job-detail';
+import { useJobFilters } from './use-job-filters';
 
 const JOBS: Subject<'GET /jobs'> = {
   noun: 'job',
@@ -14,19 +16,21 @@ const JOBS: Subject<'GET /jobs'> = {
   listRoute: 'GET /jobs',
   pinsRoute: 'GET /jobs/pins',
   hasNewest: true,
-  renderCard: (job, selection) => <JobCard job={job} {...selection} />,
+  renderCard: (job, selection) => <FoundJobCard job={job} {...selection} />,
   renderDetail: (id) => <JobDetail key={id} id={id} />,
 };
 
 export function JobsScreen() {
   const mayPost = useMe().business?.permissions.postJobs;
   const href = useGatedHref('postJobs', '/my-jobs/new');
-  const [filters, setFilters] = usePreference('job-filters', NO_FILTERS);
+  const [filters, setFilters] = useJobFilters();
   return (
     <NearbyScreen
       title="Jobs"
       subject={JOBS}
       create={mayPost ? { short: 'Post', label: 'Post a job', href } : undefined}
+      top={<MyInvitations />}
+      renderTools={({ q }) => <SearchTools q={q} />}
       filtering={{
         filters,
         none: NO_FILTERS,

@@ -1,3 +1,4 @@
+import type { Point } from '@treejobs/domain/geo/distance';
 import { router, useLocalSearchParams } from 'expo-router';
 
 const MAX_NAME_LENGTH = 60;
@@ -6,6 +7,9 @@ function degrees(text: string | undefined, most: number): number | undefined {
   const value = text ? Number(text) : Number.NaN;
   return Math.abs(value) <= most ? value : undefined;
 }
+
+export const placeQueryString = ({ lat, lng }: Point, near: string) =>
+  `?${new URLSearchParams({ lat: String(lat), lng: String(lng), near })}`;
 
 /** The place that a link asks to measure from, as `?lat=&lng=&near=<name>`. */
 export function useLinkedPlace() {
@@ -17,7 +21,7 @@ export function useLinkedPlace() {
     point: { lat, lng },
     name,
     /** Passes the place on to the next screen. */
-    queryString: `?${new URLSearchParams({ lat: String(lat), lng: String(lng), near: name })}`,
+    queryString: placeQueryString({ lat, lng }, name),
     forget: () => router.setParams({ lat: undefined, lng: undefined, near: undefined }),
   };
 }

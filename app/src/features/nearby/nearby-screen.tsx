@@ -20,6 +20,7 @@ import { OriginControl } from './origin-control';
 import { ResultsMap } from './results-map';
 import type { Search, Subject } from './subject';
 import { useOrigin } from './use-origin';
+import { useSearchWords } from './use-search-words';
 
 interface Filtering<Filters> {
   filters: Filters;
@@ -69,6 +70,8 @@ interface Props<Key extends ListKey, Filters> {
   switcher?: ReactNode;
   /** Above the results. */
   top?: ReactNode;
+  /** Just above the results, for whatever acts on the search as it stands. */
+  renderTools?(search: Search): ReactNode;
 }
 
 /** The one search by distance: text, filters, order, an endless list and a map. */
@@ -81,6 +84,7 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
   action,
   switcher,
   top,
+  renderTools,
 }: Props<Key, Filters>) {
   const origin = useOrigin();
   const isWide = useIsWide();
@@ -88,7 +92,7 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
   const [sort, setSort] = usePreference<NearbySort>(`sort/${subject.noun}`, 'nearest');
   const [view, setView] = useState<'list' | 'map' | 'mapFailed'>('list');
   const [isFiltering, setFiltering] = useState(false);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchWords(subject.noun);
 
   const { filters, count, onChange } = filtering;
   const { maxMiles } = filters;
@@ -148,6 +152,7 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
           <Segmented label="Order" options={optionsOf(NEARBY_SORTS)} value={sort} onChange={setSort} />
         )}
       </OriginControl>
+      {renderTools?.(search)}
     </Column>
   );
 

@@ -14,7 +14,7 @@ export function OriginControl({
 }: {
   origin: Origin;
   maxMiles: number;
-  children: ReactNode;
+  children?: ReactNode;
 }) {
   const { isAwayFromHome } = origin;
   return (

@@ -1,2 +1,3 @@
-// UNWRITTEN
-export const formSchemas = {};
+import { SearchSettings } from '@treejobs/domain/saved-searches/contract';
+
+export const formSchemas = { SearchSettings };

@@ -1,0 +1,122 @@
+import type { Booking } from '@treejobs/domain/calendar/contract';
+import { HORIZON_DAYS, MARKS, type Mark } from '@treejobs/domain/calendar/days';
+import { addDays, type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { addMonths } from '@treejobs/domain/dates/months';
+import { optionsOf } from '@treejobs/domain/text/labels';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useIsOffline } from '@/platform/online';
+import { today } from '@/platform/today';
+import { Button, IconButton } from '@/ui/button';
+import { Card, Column, Row } from '@/ui/layout';
+import { Loaded } from '@/ui/loaded';
+import { Notice } from '@/ui/notice';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
+import { SplitView } from '@/ui/split-view';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { FeedSheet } from './feed-sheet';
+import { monthOf, nameMonth } from './month';
+import { MonthBookings } from './month-bookings';
+import { type DayState, MonthGrid } from './month-grid';
+import { useMarks } from './use-marks';
+
+const PENS = optionsOf({ ...MARKS, clear: 'Clear' });
+
+/** Seven thumb-sized days need nearly all of a small phone's width. */
+const MONTH_CARD = { padding: space.xs, marginHorizontal: -space.sm };
+
+function hintFor(range: { first?: CalendarDay } | undefined): string {
+  if (!range) return "Tap days to mark them. Hirers see free workers first, and don't see busy ones.";
+  return range.first
+    ? `From ${formatDay(range.first, today())}. Now tap the last day.`
+    : 'Tap the first day.';
+}
+
+export function CalendarScreen() {
+  const [month, setMonth] = useState(() => monthOf(today()));
+  const [pen, setPen] = useState<Mark | 'clear'>('free');
+  const [range, setRange] = useState<{ first?: CalendarDay }>();
+  const [isSharing, setSharing] = useState(false);
+  const { query, mark, markOn, failure, isSaving } = useMarks(month);
+  const isOffline = useIsOffline();
+  const isWide = useIsWide();
+  const [now, horizon] = [today(), addDays(today(), HORIZON_DAYS)];
+
+  function tap(day: CalendarDay) {
+    const ink = pen === 'clear' ? null : pen;
+    if (!range) return mark({ from: day, to: day, mark: markOn(day) === ink ? null : ink });
+    const { first } = range;
+    if (!first) return setRange({ first: day });
+    mark(first < day ? { from: first, to: day, mark: ink } : { from: day, to: first, mark: ink });
+    setRange(undefined);
+  }
+
+  function stateOf(day: CalendarDay, bookings: Booking[]): DayState {
+    const job = bookings.find(({ days }) => days.includes(day))?.job;
+    const marking = !isOffline && day >= now && day <= horizon ? () => tap(day) : undefined;
+    return {
+      state: job ? 'booked' : markOn(day),
+      isAnchor: day === range?.first,
+      onPress: job && !range ? () => router.push(`/jobs/${job.id}`) : marking,
+    };
+  }
+
+  const aside = (
+    <>
+      {query.data && <MonthBookings bookings={query.data.bookings} />}
+      <RowGroup>
+        <ListRow icon="calendar" title="Add to your phone's calendar" onPress={() => setSharing(true)} />
+      </RowGroup>
+    </>
+  );
+  return (
+    <Screen title="Calendar" parent="/me">
+      <SplitView detail={isWide && <Body>{aside}</Body>}>
+        <Body onRefresh={query.refetch}>
+          <Card gap="xs" aria-busy={isSaving} style={MONTH_CARD}>
+            <Row>
+              <IconButton
+                label="Previous month"
+                icon="previous"
+                onPress={() => setMonth(addMonths(month, -1))}
+              />
+              <Text variant="heading" level={2} aria-live="polite" style={{ flex: 1, textAlign: 'center' }}>
+                {nameMonth(month)}
+              </Text>
+              <IconButton
+                label="Next month"
+                icon="forward"
+                disabled={month >= monthOf(horizon)}
+                onPress={() => setMonth(addMonths(month, 1))}
+              />
+            </Row>
+            <Loaded query={query}>
+              {({ bookings }) => <MonthGrid month={month} stateOf={(day) => stateOf(day, bookings)} />}
+            </Loaded>
+          </Card>
+          {!isWide && aside}
+        </Body>
+        <Footer>
+          {failure && <Notice tone="bad" title="That wasn't saved" message={failure.message} />}
+          <Text variant="detail" aria-live="polite">
+            {isOffline ? 'You can mark days when you have a signal again.' : hintFor(range)}
+          </Text>
+          <Row>
+            <Column grow>
+              <Segmented label="Mark days as" options={PENS} value={pen} onChange={setPen} />
+            </Column>
+            <Button
+              label={range ? 'Cancel' : 'Range'}
+              disabled={isOffline}
+              onPress={() => setRange(range ? undefined : {})}
+            />
+          </Row>
+        </Footer>
+      </SplitView>
+      {isSharing && <FeedSheet onClose={() => setSharing(false)} />}
+    </Screen>
+  );
+}

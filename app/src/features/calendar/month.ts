@@ -1,0 +1,23 @@
+import { daysFrom, weekdayOf } from '@treejobs/domain/calendar/days';
+import { addDays, type CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import { addMonths } from '@treejobs/domain/dates/months';
+
+/** A month goes by its first day. */
+export const monthOf = (day: CalendarDay): CalendarDay => `${day.slice(0, 8)}01`;
+
+export const lastDayOf = (month: CalendarDay) => addDays(addMonths(month, 1), -1);
+
+/** Whole weeks from Monday, so the first and last may hold days of other months. */
+export function weeksOf(month: CalendarDay): CalendarDay[][] {
+  const last = lastDayOf(month);
+  const days = daysFrom(addDays(month, -weekdayOf(month)), addDays(last, 6 - weekdayOf(last)));
+  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+}
+
+function namer(parts: Intl.DateTimeFormatOptions) {
+  const format = new Intl.DateTimeFormat('en-GB', { ...parts, timeZone: 'UTC' });
+  return (day: CalendarDay) => format.format(new Date(day));
+}
+
+export const nameMonth = namer({ month: 'long', year: 'numeric' });
+export const nameWeekday = namer({ weekday: 'short' });

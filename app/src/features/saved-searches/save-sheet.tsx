@@ -1,0 +1,66 @@
+import {
+  FREQUENCIES,
+  MAX_SAVED_SEARCHES,
+  MAX_SEARCH_NAME_CHARACTERS,
+} from '@treejobs/domain/saved-searches/rules';
+import { optionsOf } from '@treejobs/domain/text/labels';
+import { router } from 'expo-router';
+import { toQuery } from '@/features/jobs/filters';
+import { useJobFilters } from '@/features/jobs/use-job-filters';
+import { useOrigin } from '@/features/nearby/use-origin';
+import { Button } from '@/ui/button';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Sheet } from '@/ui/sheet';
+import { toast } from '@/ui/toast';
+import { SearchFacts } from './search-facts';
+import { describeFilters } from './wording';
+
+export interface SaveSheetProps {
+  q: string;
+  onClose: () => void;
+}
+
+export function SaveSheet({ q, onClose }: SaveSheetProps) {
+  const [filters] = useJobFilters();
+  const origin = useOrigin();
+  // "Here" won't be where they are when they next read it.
+  const placeName = origin.name === 'here' ? 'the saved place' : origin.name;
+  const suggested = `${describeFilters(filters, q)[0] ?? 'Jobs'} within ${filters.maxMiles} miles`;
+  const form = useApiForm({
+    schema: 'SearchSettings',
+    defaults: { name: [...suggested].slice(0, MAX_SEARCH_NAME_CHARACTERS).join(''), frequency: 'instant' },
+    async save(api, settings) {
+      await api('POST /saved-searches', {
+        body: { ...toQuery(filters), ...origin.point, q, placeName, ...settings },
+      });
+      toast('Search saved');
+      onClose();
+    },
+  });
+
+  function showSaved() {
+    onClose();
+    router.push('/saved-searches');
+  }
+  const footer = (
+    <Submit form={form} label="Save">
+      <Button label="Saved searches" onPress={showSaved} />
+    </Submit>
+  );
+  return (
+    <Sheet title="Save this search" onClose={onClose} footer={footer}>
+      <SearchFacts filters={filters} q={q} placeName={placeName} />
+      <TextField control={form.control} name="name" label="Name" onSubmitEditing={form.submit} />
+      <ChoiceField
+        control={form.control}
+        name="frequency"
+        label="Alerts for new jobs"
+        hint={`Daily alerts come as one message each morning. You can keep ${MAX_SAVED_SEARCHES} searches.`}
+        options={optionsOf(FREQUENCIES)}
+      />
+    </Sheet>
+  );
+}
