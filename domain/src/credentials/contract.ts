@@ -3,8 +3,9 @@ import { choice, day, oneOf, orBlank, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { MediaKind, mediaUrl } from '../media/contract';
-import { formatCover, MAX_COVER_PENCE, MIN_COVER_PENCE, parseCover } from './cover';
+import { readCover } from './cover';
 import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, CREDENTIAL_STATUSES, REQUIREMENT_STATES } from './kinds';
+import { LONGEST_DETAIL, LONGEST_NAME } from './rules';
 
 /** The caller works for the business that holds this credential, or the credential with this scan. */
 export type TeamCredentialRelation = 'credentialTeam' | 'scanTeam';
@@ -14,35 +15,30 @@ export const cover = type('number | string | null')
   .describe('a whole number of pence, or pounds as text such as "5m"')
   .pipe((typed, ctx) => {
     if (typed === null || String(typed).trim() === '') return null;
-    const pence = typeof typed === 'number' ? typed : parseCover(typed);
-    if (pence === undefined || !Number.isInteger(pence) || pence < MIN_COVER_PENCE) {
-      return ctx.error({ message: 'Enter the whole sum, like 5m or £5,000,000.' });
-    }
-    return pence > MAX_COVER_PENCE
-      ? ctx.error({ message: `Enter ${formatCover(MAX_COVER_PENCE)} or less.` })
-      : pence;
+    const read = readCover(typed);
+    return 'pence' in read ? read.pence : ctx.error(read);
   });
 
-const OwnerKind = type("'user' | 'business'");
+export const OwnerKind = type("'user' | 'business'");
 
 export const CredentialFields = type({
   /** A catalogue id or any known name. */
-  type: text({ max: 120, required: 'Choose what this is.' }),
+  type: text({ max: LONGEST_NAME, required: 'Choose what this is.' }),
   /** Follows from a catalogue type. Given with a name that the catalogue lacks, it keeps that name as written. */
   'category?': choice('a category', CREDENTIAL_CATEGORIES),
   /** The holder's own wording, where it differs from `type`. */
-  'writtenAs?': orBlank(text({ max: 120 })),
-  'reference?': text({ max: 80 }),
-  'issuer?': orBlank(text({ max: 80 })),
+  'writtenAs?': orBlank(text({ max: LONGEST_NAME })),
+  'reference?': text({ max: LONGEST_DETAIL }),
+  'issuer?': orBlank(text({ max: LONGEST_DETAIL })),
   'route?': choice('how it was assessed', ASSESSMENT_ROUTES),
   'issuedOn?': orBlank(day),
   'expiresOn?': orBlank(day),
   /** The last refresher course, for a ticket that never expires. */
   'refreshedOn?': orBlank(day),
   'sumInsuredPence?': cover,
-  'serialNumber?': orBlank(text({ max: 80 })),
+  'serialNumber?': orBlank(text({ max: LONGEST_DETAIL })),
   /** Who made the last thorough examination, and when. */
-  'examiner?': orBlank(text({ max: 80 })),
+  'examiner?': orBlank(text({ max: LONGEST_DETAIL })),
   'examinedOn?': orBlank(day),
   'lolerDueOn?': orBlank(day),
   'fileUrl?': mediaUrl.or('null'),
@@ -105,9 +101,9 @@ export type Compliance = typeof Compliance.infer;
 
 const NewCredential = CredentialFields.merge({ 'ownerKind?': OwnerKind });
 
-const forBusiness = { permission: 'editCredentials', feature: 'businessCredentials' } as const;
+export const forBusiness = { permission: 'editCredentials', feature: 'businessCredentials' } as const;
 const isForBusiness = (body: Readonly<Record<string, unknown>>) => body.ownerKind === 'business';
-const adding = [
+export const addingForHolder = [
   { feature: 'trackCredentials', when: (body: Readonly<Record<string, unknown>>) => !isForBusiness(body) },
   { ...forBusiness, when: isForBusiness },
 ] as const;
@@ -121,14 +117,14 @@ export const credentialContract = {
   },
   'POST /credentials': {
     summary: 'Add a credential. To renew one, add its replacement',
-    access: adding,
+    access: addingForHolder,
     body: NewCredential,
     response: Credential,
     status: 201,
   },
   'POST /credentials/batch': {
     summary: 'Add each ticket that `type` lists, such as CS30/31/38/39, or none. They share the other fields',
-    access: adding,
+    access: addingForHolder,
     body: NewCredential,
     response: type({ items: Credential.array() }),
     status: 201,

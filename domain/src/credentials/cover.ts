@@ -19,3 +19,12 @@ export function parseCover(typed: string): number | undefined {
 export function formatCover(pence: number): string {
   return pence >= MILLION && pence % (MILLION / 100) === 0 ? `£${pence / MILLION}m` : formatPence(pence);
 }
+
+/** A number is pence, and text is pounds. */
+export function readCover(typed: number | string): { pence: number } | { message: string } {
+  const pence = typeof typed === 'number' ? typed : parseCover(typed);
+  if (pence === undefined || !Number.isInteger(pence) || pence < MIN_COVER_PENCE) {
+    return { message: 'Enter the whole sum, like 5m or £5,000,000.' };
+  }
+  return pence > MAX_COVER_PENCE ? { message: `Enter ${formatCover(MAX_COVER_PENCE)} or less.` } : { pence };
+}

@@ -5,6 +5,8 @@ import { credentialType, shortName } from './catalogue';
 import type { CredentialFields } from './contract';
 
 export const MAX_CREDENTIALS = 500;
+export const LONGEST_NAME = 120;
+export const LONGEST_DETAIL = 80;
 
 type Checked = Partial<CredentialFields> & {
   /** A catalogue id, or `other`. Only `other` needs a category, since a catalogue type has its own. */

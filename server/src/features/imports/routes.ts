@@ -1,8 +1,28 @@
-// UNWRITTEN
 import type { importContract } from '@treejobs/domain/imports/contract';
+import { HOUR_MS } from '../../platform/clock';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { digest } from '../accounts/digest';
+import { countUse } from '../accounts/throttle';
+import { holderFor } from '../credentials/holder';
+import { createTurns } from '../media/turns';
+import { addAll } from './add-all';
 
-export function importHandlers(_services: Services): Handlers<typeof importContract> {
-  return {};
+const AN_HOUR = { sheets: 200, credentials: 60 };
+
+export function importHandlers(services: Services): Handlers<typeof importContract> {
+  const takeTurn = createTurns();
+  const count = (step: keyof typeof AN_HOUR, userId: string) =>
+    countUse(services, digest(services.keys, 'import', step, userId), AN_HOUR[step], HOUR_MS);
+  return {
+    async 'POST /imports/sheets'({ caller, file }) {
+      await count('sheets', caller.id);
+      const { readUploadedSheets } = await import('./sheets');
+      return { sheets: await takeTurn(caller.id, () => readUploadedSheets(file)) };
+    },
+    async 'POST /imports/credentials'({ caller, body }) {
+      await count('credentials', caller.id);
+      return addAll(services, holderFor(caller, body.ownerKind), body.items);
+    },
+  };
 }

@@ -71,9 +71,9 @@ async function checkRows({ postcodes }: Needs, rows: SheetRow[]) {
   return { sites: [...sites.values()], problems };
 }
 
-/** Imports every good row of a CSV file, and says what is wrong with each of the rest. */
-export async function importSites(services: Needs, csv: string): Promise<ImportReport> {
-  const { rows, ignored } = readSheet(csv);
+/** Imports every good row of a CSV file or workbook, and says what is wrong with each of the rest. */
+export async function importSites(services: Needs, file: Buffer | string): Promise<ImportReport> {
+  const { rows, ignored } = await readSheet(Buffer.from(file));
   const { sites, problems } = await checkRows(services, rows);
   const report = { added: 0, updated: 0, unchanged: 0, problems, ignored };
   for (let start = 0; start < sites.length; start += BATCH.rows) {

@@ -1,5 +1,6 @@
 import { formatPence, parsePounds } from '@treejobs/domain/money/pence';
 import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
+import { orNothing } from '@treejobs/domain/text/nothing';
 import { TipSiteFields } from '@treejobs/domain/tip-sites/contract';
 import { SITE_FACTS, type SiteFact } from '@treejobs/domain/tip-sites/kinds';
 import { type } from 'arktype';
@@ -14,10 +15,6 @@ export interface ListedSite {
   /** Left out where the file doesn't say. */
   isVerified: boolean | undefined;
 }
-
-/** What people put in a cell that they have nothing for. */
-const NOTHING = /^(-+|–|—|\?|#?n\/?a|null|unknown|tbc)$/i;
-const orNothing = (cell: string) => (NOTHING.test(cell) ? '' : cell);
 
 /** A spreadsheet saves a currency cell as a bare number. */
 function readFee(cell: string): string {

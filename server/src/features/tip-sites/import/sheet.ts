@@ -1,6 +1,5 @@
-/** Finds the table in a CSV file as a spreadsheet saved it. */
-import { CsvError, type Info, parse } from 'csv-parse/sync';
-import { isBlankRow } from '../../postcodes/columns';
+/** Finds the table of tip sites in a spreadsheet. */
+import { readSheets } from '../../../platform/sheet/read';
 
 /** Matched without case, spaces, signs or a remark in brackets. */
 const HEADINGS = {
@@ -17,7 +16,7 @@ export type Column = keyof typeof HEADINGS;
 const REQUIRED: Column[] = ['name', 'postcode', 'accepts'];
 /** Several columns of these are joined, as "Address 1" and "Town" are. */
 const JOINED_WITH: Partial<Record<Column, string>> = { address: ', ', notes: '\n', accepts: ',' };
-const DELIMITERS = [',', ';', '\t', '|'];
+const LIMITS = { maxRows: 500_000, maxColumns: 200, maxMegabytes: { csv: 20, workbook: 50 } };
 const MOST_TITLE_LINES = 50;
 
 export interface SheetRow {
@@ -32,46 +31,19 @@ function columnOf(heading: string): Column | undefined {
   return (Object.keys(HEADINGS) as Column[]).find((column) => HEADINGS[column].test(bare));
 }
 
-function records(text: string, delimiter: string, to = -1) {
-  const lenient = { relax_column_count: true, relax_quotes: true, ltrim: true };
-  const parsed = parse(text, { delimiter, to, info: true, ...lenient });
-  return parsed as unknown as { record: string[]; info: Info }[];
+function isHeader(cells: string[]): boolean {
+  const columns = cells.map(columnOf);
+  return REQUIRED.every((column) => columns.includes(column));
 }
 
-/** The header may lie below a title, and shows which separator the spreadsheet used. */
-function findHeader(lines: string[]) {
-  for (const index of lines.slice(0, MOST_TITLE_LINES).keys()) {
-    const start = lines.slice(index, index + MOST_TITLE_LINES).join('\n');
-    for (const delimiter of DELIMITERS) {
-      const headings = firstRecord(start, delimiter);
-      const columns = headings.map(columnOf);
-      if (REQUIRED.every((column) => columns.includes(column)))
-        return { index, delimiter, headings, columns };
-    }
+/** The first worksheet that has the headings, from those down. */
+async function findTable(file: Buffer) {
+  const sheets = await readSheets(file, { ...LIMITS, rateHeader: (cells) => Number(isHeader(cells)) });
+  for (const { rows } of sheets) {
+    const header = rows.slice(0, MOST_TITLE_LINES).find(({ cells }) => isHeader(cells));
+    if (header) return { headings: header.cells, table: rows.filter(({ line }) => line > header.line) };
   }
   throw new Error('No header was found. The file needs a row with the headings Name, Postcode and Accepts.');
-}
-
-/** With the wrong separator, a line may not parse at all. */
-function firstRecord(text: string, delimiter: string): string[] {
-  try {
-    return records(text, delimiter, 1)[0]?.record ?? [];
-  } catch (error) {
-    if (error instanceof CsvError) return [];
-    throw error;
-  }
-}
-
-/** Title lines are blanked and not dropped, so that line numbers stay those of the file. */
-function allRecords(lines: string[], headerIndex: number, delimiter: string) {
-  try {
-    return records(lines.map((line, index) => (index < headerIndex ? '' : line)).join('\n'), delimiter);
-  } catch (cause) {
-    if (!(cause instanceof CsvError && cause.code === 'CSV_QUOTE_NOT_CLOSED')) throw cause;
-    throw new Error(`Row ${Number(cause.records) + 1} opens a quotation mark that is never closed.`, {
-      cause,
-    });
-  }
 }
 
 function cellsOf(record: string[], columns: (Column | undefined)[]): SheetRow['cells'] {
@@ -82,9 +54,9 @@ function cellsOf(record: string[], columns: (Column | undefined)[]): SheetRow['c
   return Object.fromEntries(columns.flatMap((column) => (column ? [[column, cellsIn(column)]] : [])));
 }
 
-export function readSheet(text: string): { rows: SheetRow[]; ignored: string[] } {
-  const lines = text.split(/\r\n?|\n/);
-  const { index, delimiter, headings, columns } = findHeader(lines);
+export async function readSheet(file: Buffer): Promise<{ rows: SheetRow[]; ignored: string[] }> {
+  const { headings, table } = await findTable(file);
+  const columns = headings.map(columnOf);
   const doubled = columns.find(
     (column, at) => column && !JOINED_WITH[column] && columns.indexOf(column) < at,
   );
@@ -93,13 +65,9 @@ export function readSheet(text: string): { rows: SheetRow[]; ignored: string[] }
     throw new Error(`The columns ${both.join(' and ')} could each be the ${doubled}. Rename or remove one.`);
   }
 
-  const table = allRecords(lines, index, delimiter);
-  const rows = table.flatMap(({ record }, at) => {
-    const isHeader = headings.every((heading, column) => heading === record[column]);
-    if (isHeader || isBlankRow(record)) return [];
-    // A cell can hold line breaks, so a row starts on the line after the last one ends.
-    const line = (table[at - 1]?.info.lines ?? 0) + 1;
-    return { line, cells: cellsOf(record, columns), overflows: !isBlankRow(record.slice(headings.length)) };
+  const rows = table.flatMap(({ line, cells }) => {
+    if (cells.length === 0 || headings.every((heading, column) => heading === cells[column])) return [];
+    return { line, cells: cellsOf(cells, columns), overflows: cells.length > headings.length };
   });
   return { rows, ignored: headings.flatMap((heading, at) => (!columns[at] && heading.trim()) || []) };
 }

@@ -1,0 +1,135 @@
+/** Turns a table into entries: one thing that somebody holds, still in the sheet's own words. */
+import { matchName } from '../credentials/names';
+import { isDay, isNo, isYes, looksLikePerson } from './cells';
+import { JOINED, type Role } from './columns';
+import { FIELDS, type Field, KIT_FIELDS, splitHeading } from './headings';
+import type { Table, TableRow } from './tables';
+
+export type Values = Partial<Record<Field, string>>;
+
+export interface Entry {
+  key: string;
+  row: number;
+  /** Set wherever the sheet is about more than its reader. */
+  person?: string;
+  values: Values;
+  /** It has cells beyond the last heading, so an unquoted comma may have shifted them. */
+  overflows?: boolean;
+}
+
+export const NO_NAME = 'No name';
+const IN_MILLIONS = /£ ?m\b|\(m\)|million/i;
+
+export const isKitTable = (roles: Role[]) => KIT_FIELDS.some((field) => roles.includes(field));
+
+function cellFor(field: string, heading: string, cell: string): string {
+  return field === 'sumInsuredPence' && IN_MILLIONS.test(heading) && /^£?\d{1,3}(\.\d+)?$/.test(cell)
+    ? `${cell}m`
+    : cell;
+}
+
+function valuesOf({ headings }: Table, roles: Role[], { cells }: TableRow): Values {
+  const values: Values = {};
+  for (const [index, role] of roles.entries()) {
+    const cell = cells[index];
+    if (!cell || !(role in FIELDS)) continue;
+    const before = values[role as Field];
+    values[role as Field] =
+      before && JOINED.includes(role)
+        ? `${before} ${cell}`
+        : (before ?? cellFor(role, headings[index] ?? '', cell));
+  }
+  return values;
+}
+
+/** A row's cells under ticket or person headings, gathered by heading. A bare "Expiry" belongs to the ticket before it. */
+function crossings({ headings }: Table, roles: Role[], { cells }: TableRow, across: 'ticket' | 'person') {
+  const found = new Map<string, Values | 'notHeld'>();
+  let name = '';
+  for (const [index, role] of roles.entries()) {
+    const [kind, field = ''] = role.split('.');
+    if (kind !== across || !field) continue;
+    const [heading = '', cell = ''] = [headings[index], cells[index]];
+    name = (across === 'ticket' ? splitHeading(heading).ticket : heading) || name || `Column ${index + 1}`;
+    const before = found.get(name);
+    if (!cell || before === 'notHeld') continue;
+    if (isNo(cell)) found.set(name, before ?? 'notHeld');
+    else found.set(name, { ...before, ...(!isYes(cell) && { [field]: cellFor(field, heading, cell) }) });
+  }
+  return [...found].flatMap(([heading, values]) => (values === 'notHeld' ? [] : { heading, values }));
+}
+
+function readMatrix(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
+  const names = table.rows.map((row) => valuesOf(table, roles, row).person ?? NO_NAME);
+  return table.rows.flatMap((row, index) => {
+    const name = names[index] ?? '';
+    // Two people can share a name, and each has a row.
+    const person = names.indexOf(name) === names.lastIndexOf(name) ? name : `${name} (row ${row.number})`;
+    return crossings(table, roles, row, 'ticket').map(({ heading, values }) => ({
+      row: row.number,
+      person,
+      values: { ...values, name: heading },
+    }));
+  });
+}
+
+function readPeopleAcross(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
+  return table.rows.flatMap((row) =>
+    crossings(table, roles, row, 'person').map(({ heading, values }) => ({
+      row: row.number,
+      person: heading,
+      values: { name: valuesOf(table, roles, row).name, ...values },
+    })),
+  );
+}
+
+function readList(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
+  const isKit = isKitTable(roles);
+  const loneCell = ({ cells }: TableRow) => (cells.filter(Boolean).length === 1 && cells.find(Boolean)) || '';
+  // A name on a line of its own heads that person's tickets.
+  const heads = table.rows.filter(
+    (row, index, rows) => looksLikePerson(loneCell(row)) && rows[index + 1]?.cells.some(isDay),
+  );
+  const isGrouped = !isKit && !roles.includes('person') && heads.length > 0;
+  const lastHeading = table.headings.findLastIndex(Boolean);
+
+  let person = isGrouped || roles.includes('person') ? NO_NAME : undefined;
+  return table.rows.flatMap((row) => {
+    const { person: named, ...values } = valuesOf(table, roles, row);
+    if (isGrouped && heads.includes(row)) {
+      person = loneCell(row);
+      return [];
+    }
+    // A person's name is often written once, or merged down their rows. Kit with no name is nobody's.
+    if (person) person = named ?? (isKit ? NO_NAME : person);
+    const overflows =
+      lastHeading >= 0 &&
+      row.cells.some((cell, index) => cell && index > lastHeading && roles[index] === 'ignored');
+    return Object.keys(values).length > 0 ? { row: row.number, person, values, overflows } : [];
+  });
+}
+
+/** "CS30/31, first aid" is split, so that the doubtful name can be asked about on its own. */
+function namesIn(cell = ''): string[] {
+  const parts = cell
+    .split(/[,;\n]/)
+    .map((part) => part.trim())
+    .filter(Boolean);
+  const isExact = (name: string) => matchName(name).kind === 'exact';
+  const isList =
+    parts.length > 1 &&
+    !isExact(cell) &&
+    parts.some(isExact) &&
+    parts.every((part) => matchName(part).kind !== 'unknown');
+  return isList ? parts : [cell];
+}
+
+export function entriesOf(table: Table, roles: Role[]): Entry[] {
+  const has = (kind: string) => roles.some((role) => role.startsWith(`${kind}.`));
+  const read = has('ticket') ? readMatrix : has('person') ? readPeopleAcross : readList;
+  return read(table, roles)
+    .flatMap((entry) =>
+      namesIn(entry.values.name).map((name) => ({ ...entry, values: { ...entry.values, name } })),
+    )
+    .map((entry, index) => ({ ...entry, key: `${entry.row}.${index}` }));
+}

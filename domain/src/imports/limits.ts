@@ -1,0 +1,7 @@
+/** A firm's training matrix of some hundreds of people fits many times over. */
+export const SHEET_LIMITS = { maxRows: 5000, maxColumns: 200, maxMegabytes: { csv: 2, workbook: 20 } };
+
+/** Longer than any field, so that a cell which was cut short is still reported as too long. */
+export const LONGEST_CELL = 300;
+/** A workbook stores a repeated text once, so its cells can hold far more than its size suggests. */
+export const MOST_CHARACTERS = 2_000_000;

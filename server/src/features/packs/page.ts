@@ -1,0 +1,57 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { CREDENTIAL_STATUSES } from '@treejobs/domain/credentials/kinds';
+import { ownWording } from '@treejobs/domain/credentials/own-wording';
+import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
+import safe from 'escape-html';
+import { byCategory, type Contents, datesOf, detailsOf, selfDeclared, summarise, TONES } from './contents';
+import { STYLE } from './page-style';
+
+const MARKS = { good: '✓', warn: '!', bad: '✕' };
+const mark = (tone: keyof typeof MARKS) => `<span aria-hidden="true">${MARKS[tone]} </span>`;
+
+/** The title names nobody, since chat apps keep it as the link's preview. */
+function page(heading: string, main: string): string {
+  return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1"><meta name="robots" content="noindex,nofollow">
+<title>Compliance pack · Tree Jobs</title><link rel="icon" href="/favicon.svg"><style>${STYLE}</style></head><body>
+<header><div><p class="brand">Tree Jobs compliance pack</p><h1>${safe(heading)}</h1></div></header>
+<main>${main}</main></body></html>`;
+}
+
+function scanLink(path: string, { id, label, fileKind }: Credential): string {
+  if (!fileKind) return '<p class="soft">No scan attached</p>';
+  const href = `${path}/scans/${id}`;
+  const words = fileKind === 'pdf' ? 'Download scan (PDF)' : 'View scan';
+  const thumb =
+    fileKind === 'pdf' ? '' : `<img src="${href}?size=thumb" alt="" width="72" height="52" loading="lazy">`;
+  return `<a href="${href}" aria-label="${words}: ${safe(label)}">${thumb}${words}</a>`;
+}
+
+function card(path: string, credential: Credential): string {
+  const { label, status } = credential;
+  const facts = [...detailsOf(credential), ...datesOf(credential)];
+  return `<article><div class="top"><div><h3>${safe(label)}</h3><p class="soft">${safe(ownWording(credential) ?? '')}</p></div>
+<p class="tag ${TONES[status]}">${mark(TONES[status])}${CREDENTIAL_STATUSES[status]}</p></div>
+<dl>${facts.map(([name, value]) => `<div><dt>${name}</dt><dd>${safe(value)}</dd></div>`).join('')}</dl>
+${scanLink(path, credential)}</article>`;
+}
+
+export function packPage(
+  { holderName, credentials }: Contents,
+  { path, expiresOn, today }: { path: string; expiresOn: CalendarDay; today: CalendarDay },
+): string {
+  const { tone, text } = summarise(credentials);
+  const groups = byCategory(credentials).map(
+    (group) => `<h2>${group.title}</h2>${group.credentials.map((one) => card(path, one)).join('')}`,
+  );
+  return page(
+    holderName,
+    `<p class="summary ${tone}">${mark(tone)}${text}</p>
+<p class="soft">${safe(selfDeclared(holderName))} Each status is for today, ${formatDay(today)}.</p>
+<a class="main" href="${path}/pdf">Download PDF with scans</a>${groups.join('')}
+<p class="soft">This link works until the end of ${formatDay(expiresOn)}, unless it is withdrawn sooner.</p>`,
+  );
+}
+
+export const noticePage = (heading: string, message: string) =>
+  page(heading, `<article><p>${safe(message)}</p></article>`);

@@ -1,0 +1,92 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import { CREDENTIAL_STATUSES } from '@treejobs/domain/credentials/kinds';
+import { ownWording } from '@treejobs/domain/credentials/own-wording';
+import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { HOUR_MS } from '../../platform/clock';
+import type { Row } from '../../platform/database/database';
+import type { Download } from '../../platform/http/handlers';
+import type { Block, Cell, PdfDocument } from '../../platform/pdf/document';
+import { pdfDownload } from '../../platform/pdf/download';
+import type { Services } from '../../services';
+import { digest } from '../accounts/digest';
+import { countUse } from '../accounts/throttle';
+import { createTurns } from '../media/turns';
+import {
+  byCategory,
+  type Contents,
+  contentsOf,
+  datesOf,
+  detailsOf,
+  type Facts,
+  selfDeclared,
+  summarise,
+  TONES,
+} from './contents';
+import { ownerIdOf } from './records';
+import type { Scan } from './scans';
+
+/** Over all of one holder's packs. Visitors are counted apart, so that they can't use up the holder's own. */
+export const PDFS_AN_HOUR = 30;
+
+const COLUMNS = [
+  { heading: 'Credential', share: 31 },
+  { heading: 'Details', share: 29 },
+  { heading: 'Dates', share: 25 },
+  { heading: 'Status', share: 15 },
+];
+
+const takeTurn = createTurns();
+
+const lines = (facts: Facts) => facts.map(([name, value]) => `${name}: ${value}`).join('\n');
+const namesOn = ({ credentials }: Scan) => credentials.map(({ label }) => label).join('; ');
+
+function toDocument({ holderName, credentials }: Contents, scans: Scan[], today: CalendarDay): PdfDocument {
+  const placed = scans.filter((scan) => 'content' in scan);
+  const leftOut = scans.filter((scan) => 'leftOutBecause' in scan);
+
+  function toRow(credential: Credential): Cell[] {
+    const { label, status, hasScan } = credential;
+    const number = placed.findIndex((scan) => scan.credentials.includes(credential)) + 1;
+    const scan = number > 0 ? `See scan ${number}` : hasScan ? 'Scan left out' : 'No scan';
+    return [
+      { text: label, note: ownWording(credential) ?? undefined },
+      lines(detailsOf(credential)),
+      lines(datesOf(credential)),
+      { text: CREDENTIAL_STATUSES[status], tone: TONES[status], note: scan },
+    ];
+  }
+
+  return {
+    title: holderName,
+    subtitle: `Compliance pack, as at ${formatDay(today)}. ${summarise(credentials).text}.`,
+    footer: `${holderName}. Self-declared, as at ${formatDay(today)}.`,
+    blocks: [
+      { paragraph: selfDeclared(holderName) },
+      ...byCategory(credentials).flatMap((group): Block[] => [
+        { heading: group.title },
+        { table: { columns: COLUMNS, rows: group.credentials.map(toRow) } },
+      ]),
+      ...(leftOut.length > 0 ? [{ heading: 'Scans left out' }] : []),
+      ...leftOut.map((scan) => ({
+        paragraph: `${namesOn(scan)}: ${scan.leftOutBecause}. Open it from the pack's link, or ask for a copy.`,
+      })),
+      ...placed.map((scan, index) => ({ caption: `Scan ${index + 1}: ${namesOn(scan)}`, ...scan.content })),
+    ],
+  };
+}
+
+export async function downloadPack(
+  services: Services,
+  pack: Row<'packs'>,
+  asker: 'owner' | 'visitor',
+): Promise<Download> {
+  const counter = digest(services.keys, 'packPdf', ownerIdOf(pack), asker);
+  await countUse(services, counter, PDFS_AN_HOUR, HOUR_MS);
+  return takeTurn(counter, async () => {
+    const today = services.clock.today();
+    const contents = await contentsOf(services, pack);
+    const { prepareScans } = await import('./scans');
+    const scans = await prepareScans(services.config.dataDir, contents.credentials);
+    return pdfDownload(`compliance-pack-${today}.pdf`, toDocument(contents, scans, today));
+  });
+}

@@ -1,0 +1,29 @@
+export interface SheetRow {
+  /** Where the row starts in its file. A CSV row with a line break in a cell takes more than one. */
+  line: number;
+  cells: string[];
+}
+
+export interface Sheet {
+  /** Empty for a CSV file. */
+  name: string;
+  /** Empty rows are kept, so that the first is row 1 in a spreadsheet. */
+  rows: SheetRow[];
+}
+
+export interface SheetRules {
+  maxRows: number;
+  maxColumns: number;
+  /** Of CSV, or of a workbook's cells once unpacked. */
+  maxMegabytes: { csv: number; workbook: number };
+  /** How much a row looks like the header: 0 for not at all. It shows which separator a CSV file uses. */
+  rateHeader(cells: string[]): number;
+}
+
+/** Its message tells a person what is wrong with their file, and what to do. */
+export class UnreadableSheet extends Error {}
+
+export const MEGABYTE = 1024 * 1024;
+
+export const tooManyRows = ({ maxRows }: SheetRules) =>
+  new UnreadableSheet(`That file has more than ${maxRows.toLocaleString('en-GB')} rows. Split it up.`);
