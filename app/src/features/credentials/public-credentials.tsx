@@ -1,6 +1,7 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import { ASSESSMENT_ROUTES } from '@treejobs/domain/credentials/kinds';
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
+import { CheckedByUs } from '@/features/crew/checked-by-us';
 import { Scan } from '@/features/media/scan';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -34,6 +35,7 @@ function PublicRow({ credential }: { credential: Credential }) {
           <Scan url={fileUrl} kind={fileKind} name={label} />
         </Row>
       )}
+      <CheckedByUs credential={credential} />
     </Column>
   );
 }

@@ -25,7 +25,11 @@ function problemWith(requirement: Requirement): string | undefined {
 
 const capitalised = (words?: string) => words && words.charAt(0).toUpperCase() + words.slice(1);
 
-function formThatFixes({ type, state, credentialId }: Requirement): string {
+export function formThatFixes({
+  type,
+  state,
+  credentialId,
+}: Pick<Requirement, 'type' | 'state' | 'credentialId'>): string {
   if (state === 'tooLow') return `/credentials/${credentialId}/edit`;
   return `/credentials/new?${credentialId ? `renews=${credentialId}` : `type=${type}`}`;
 }
