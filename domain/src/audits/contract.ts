@@ -11,6 +11,8 @@ export const AuditedRequirement = type({
   heldAs: 'string | null',
   reference: 'string | null',
   expiresOn: 'string | null',
+  /** Held at that moment, but not through the job's last day. */
+  lapsesBeforeJobEnds: 'boolean',
   minSumPence: 'number.integer | null',
   sumInsuredPence: 'number.integer | null',
   /** When it was made good, if that was in the course of the first day. */

@@ -60,7 +60,7 @@ export function describeHolding(requirement: AuditedRequirement): string[] {
   return [
     heldAs && `By ${heldAs}`,
     reference && `Reference ${reference}`,
-    state !== 'missing' && expiry,
+    state !== 'missing' && (requirement.lapsesBeforeJobEnds ? `${expiry}, before the job ends` : expiry),
     sumInsuredPence && `${formatCover(sumInsuredPence)} cover`,
     minSumPence && `${formatCover(minSumPence)} required`,
     updatedAt && `As of ${formatInstant(updatedAt)}`,

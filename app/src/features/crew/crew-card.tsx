@@ -17,7 +17,8 @@ export function CrewCard({ person, matrix: { tickets, today } }: { person: CrewM
     name: tickets.find(({ id }) => id === cell.ticket)?.name,
   }));
   const valid = held.filter(({ state }) => state === 'valid');
-  const pressing = held.filter(({ state }) => state !== 'valid');
+  const pressing = held.filter(({ state }) => state === 'expired' || state === 'expiring');
+  const refreshers = held.filter(({ state }) => state === 'refresher');
   const shown = pressing.length > 0 ? pressing.slice(0, MOST_SPELLED_OUT) : valid.slice(0, 1);
   const rest = valid.filter((cell) => !shown.includes(cell));
   const unshownCount = pressing.length - MOST_SPELLED_OUT;
@@ -40,9 +41,14 @@ export function CrewCard({ person, matrix: { tickets, today } }: { person: CrewM
         </Row>
       ))}
       {unshownCount > 0 && <Text variant="label">And {plural(unshownCount, 'other')} to see to</Text>}
+      {refreshers.length > 0 && (
+        <Text variant="label" colour="info" numberOfLines={2}>
+          Refresher due: {refreshers.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
       {rest.length > 0 && (
         <Text variant="detail" numberOfLines={2}>
-          {rest.length} more in date: {rest.map(({ name }) => name).join(', ')}
+          Also in date: {rest.map(({ name }) => name).join(', ')}
         </Text>
       )}
     </Tappable>

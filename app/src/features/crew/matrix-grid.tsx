@@ -25,7 +25,7 @@ function Cell({ person, ticket, today }: CellProps) {
     <View
       accessible
       aria-label={`${person.displayName}, ${ticket.label}: ${status}, ${lines}`}
-      style={[box, { backgroundColor: colours[tint] }]}
+      style={[box, tone !== 'good' && { backgroundColor: colours[tint] }]}
     >
       <Text variant="label" colour={ink}>
         {status}

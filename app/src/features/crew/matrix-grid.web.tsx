@@ -5,6 +5,9 @@ import { type Colours, radius, space, TARGET, useColours, useIsWide } from '@/ui
 import { TONES } from '@/ui/tone';
 import { type CrewMember, cellOf, describeCell, GRID, type GridProps, standingOf } from './matrix-view';
 
+/** What React Native for Web sets the rest of the app in. */
+const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 /** One sheet for thousands of cells, which would be slow to style one by one. */
 function styleSheet(colours: Colours, nameWidth: number, columns: number): string {
   const tones = Object.entries(TONES).map(
@@ -12,10 +15,11 @@ function styleSheet(colours: Colours, nameWidth: number, columns: number): strin
   );
   return `
     .matrix { flex: 1; min-height: 0; overflow: auto; outline-offset: -3px; background: ${colours.surface};
-      color: ${colours.ink}; font: 14px/20px system-ui, sans-serif; border-top: 1px solid ${colours.line};
+      color: ${colours.ink}; font: 14px/20px ${SYSTEM_FONT};
+      border-top: 1px solid ${colours.line};
       scroll-padding: ${GRID.rowHeight * 2}px 0 0 ${nameWidth}px }
     .matrix table { table-layout: fixed; border-spacing: 0; width: ${nameWidth + columns * GRID.cellWidth}px }
-    .matrix :is(th, td) { box-sizing: border-box; height: ${GRID.rowHeight}px; padding: 0 ${space.sm}px;
+    .matrix :is(th, td) { box-sizing: border-box; height: ${GRID.rowHeight}px; padding: ${space.xs}px ${space.sm}px;
       text-align: left; border: solid ${colours.line}; border-width: 0 1px 1px 0; color: ${colours.inkSoft} }
     .matrix th { position: sticky; background: ${colours.surface}; overflow-wrap: anywhere }
     .matrix thead th { top: 0; z-index: 2; background: ${colours.sunken}; color: ${colours.ink} }
@@ -30,7 +34,8 @@ function styleSheet(colours: Colours, nameWidth: number, columns: number): strin
     .matrix a b { color: ${colours.brand} }
     .matrix b { display: block; font-weight: 600 }
     .matrix tbody tr:is(:hover, :focus-within) th { background: ${colours.brandTint} }
-    ${tones.join('\n')}`;
+    ${tones.join('\n')}
+    .matrix .good { background: none }`;
 }
 
 function openProfile(event: MouseEvent<HTMLAnchorElement>) {

@@ -7,7 +7,7 @@ import type { Tone } from '@/ui/tone';
 
 export type CrewMember = CrewMatrix['people'][number];
 
-export const GRID = { nameWidth: 200, narrowNameWidth: 116, cellWidth: 116, rowHeight: 56 };
+export const GRID = { nameWidth: 200, narrowNameWidth: 124, cellWidth: 116, rowHeight: 56 };
 
 export interface GridProps {
   matrix: CrewMatrix;

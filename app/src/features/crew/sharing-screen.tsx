@@ -52,7 +52,7 @@ function ShareCard({ share: { id, businessId, businessName, sharing } }: { share
 export function SharingScreen() {
   const query = usePagedQuery('GET /crew-shares', {}, { isSaved: true });
   const header = (
-    <Notice tone="info" icon="show" title="Businesses that you share with" message={SHARING_EXPLAINED} />
+    <Notice tone="info" icon="show" title="If you share with a business" message={SHARING_EXPLAINED} />
   );
   return (
     <Screen title="Ticket sharing" parent="/me">

@@ -2,6 +2,7 @@
  * A first day's record doesn't depend on anything running that day. Whatever could alter it takes it first,
  * so until it is taken the credentials on file are still the ones that the day began with.
  */
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
@@ -39,7 +40,10 @@ export async function takeFirstDayRecords(services: Needs, only?: { workerId: st
     .where((eb) => eb.and(only ?? {}))
     .orderBy('entry.id')
     .execute();
-  for (const booking of due) await inTransaction(services, ({ db }) => take(db, booking));
+  for (const booking of due) {
+    await inTransaction(services, ({ db }) => take(db, booking));
+    await letOthersRun();
+  }
 }
 
 function strengthOf({ state, checkedAt, checkUndoneAt }: Row<'auditRecords'>): number {

@@ -1,4 +1,5 @@
 import type { Audit, AuditedRequirement, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
+import { dayStatus } from '@treejobs/domain/credentials/status';
 import { londonDay } from '@treejobs/domain/dates/calendar-day';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
@@ -13,12 +14,13 @@ function recordsOf(db: Db, jobId: string) {
   return db
     .selectFrom('auditRecords as record')
     .innerJoin('auditEntries as entry', 'entry.id', 'record.entryId')
+    .innerJoin('audits', 'audits.jobId', 'entry.jobId')
     .leftJoin('auditReferences', 'auditReferences.recordId', 'record.id')
     .leftJoin('auditNames as checker', (join) =>
       join.onRef('checker.entryId', '=', 'entry.id').onRef('checker.userId', '=', 'record.checkedBy'),
     )
     .selectAll('record')
-    .select(['auditReferences.reference', 'checker.name as checkerName'])
+    .select(['auditReferences.reference', 'checker.name as checkerName', 'audits.endDate'])
     .where('entry.jobId', '=', jobId)
     .orderBy('record.day')
     .orderBy('record.position')
@@ -57,9 +59,17 @@ async function unrecordedWorkers(db: Db, jobId: string): Promise<AuditedWorker[]
   return accepted.map((worker) => ({ ...worker, acceptedAt: null, cancelledAt: null, records }));
 }
 
-function toRequirement({ checkerName, checkedAt, checkUndoneAt, ...stored }: Stored): AuditedRequirement {
+function toRequirement({
+  checkerName,
+  checkedAt,
+  checkUndoneAt,
+  endDate,
+  ...stored
+}: Stored): AuditedRequirement {
   return {
     ...stored,
+    lapsesBeforeJobEnds:
+      stored.state === 'held' && endDate !== null && dayStatus(stored.expiresOn, endDate) === 'expired',
     updatedAt: toIso(stored.updatedAt),
     check:
       checkedAt === null ? null : { by: checkerName, at: toIso(checkedAt), undoneAt: toIso(checkUndoneAt) },
