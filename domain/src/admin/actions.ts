@@ -1,15 +1,15 @@
-/** Everything that goes on the audit trail. */
+/** Everything that goes on the audit trail. `{kind}` stands for what it was done to. */
 export const ADMIN_ACTIONS = {
-  dismiss: 'Dismissed a report',
-  uphold: 'Upheld a report',
-  takeDown: 'Took down',
-  putBack: 'Put back',
-  suspend: 'Suspended',
-  lift: 'Lifted a suspension',
+  dismiss: 'Dismissed a report of a {kind}',
+  uphold: 'Upheld a report of a {kind}',
+  takeDown: 'Took down a {kind}',
+  putBack: 'Put back a {kind}',
+  suspend: 'Suspended a {kind}',
+  lift: "Lifted a {kind}'s suspension",
   grantPlan: 'Granted a plan',
   revokePlan: 'Revoked a plan',
-  verify: 'Verified',
-  unverify: 'Removed the verified mark',
+  verify: 'Verified a tip site',
+  unverify: "Removed a tip site's verified mark",
   appoint: 'Named an administrator',
   standDown: 'Removed an administrator',
 } as const;

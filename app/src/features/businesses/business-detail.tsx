@@ -2,6 +2,7 @@ import type { Business } from '@treejobs/domain/businesses/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { MessageButton } from '@/features/messages/message-button';
+import { ReportOrBlock } from '@/features/moderation/report-button';
 import { Button } from '@/ui/button';
 import { Loaded } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
@@ -29,13 +30,17 @@ function NextStep({ business }: { business: Business }) {
 
 export function BusinessDetail({ id }: { id: string }) {
   const query = useBusiness(id);
+  const isOurs = useMe().businessId === id;
   return (
     <Body onRefresh={query.refetch}>
       <Loaded query={query}>
         {(business) => (
-          <CardView card={business}>
-            <NextStep business={business} />
-          </CardView>
+          <>
+            <CardView card={business}>
+              <NextStep business={business} />
+            </CardView>
+            {!isOurs && <ReportOrBlock party={{ kind: 'business', id, name: business.name }} />}
+          </>
         )}
       </Loaded>
     </Body>

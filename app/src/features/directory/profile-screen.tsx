@@ -7,6 +7,7 @@ import { ConnectButton } from '@/features/connections/connect-button';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { RegularButton } from '@/features/crew/regular-button';
 import { MessageButton } from '@/features/messages/message-button';
+import { ReportOrBlock } from '@/features/moderation/report-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import { RatingsList } from '@/features/ratings/ratings-list';
 import { useApiQuery } from '@/platform/api';
@@ -74,6 +75,7 @@ function Profile({ profile }: { profile: PublicProfile }) {
         </Section>
       )}
       <RatingsList rateeId={id} kind="user" />
+      {!isMe && <ReportOrBlock party={{ kind: 'person', id, name: profile.displayName }} />}
     </>
   );
 }

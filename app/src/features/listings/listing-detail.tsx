@@ -6,6 +6,7 @@ import { PersonHeading } from '@/features/accounts/person-heading';
 import { describePlace } from '@/features/jobs/wording';
 import { PhotoGallery } from '@/features/media/photo-gallery';
 import { MessageButton } from '@/features/messages/message-button';
+import { ReportButton } from '@/features/moderation/report-button';
 import { useListed } from '@/features/nearby/use-listed';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
@@ -94,7 +95,10 @@ export function ListingDetail({ id }: { id: string }) {
   return (
     <>
       <Body onRefresh={query.refetch}>
-        {listing.status === 'withdrawn' && (
+        {listing.takenDownBecause && (
+          <Notice tone="bad" icon="hide" title="Taken down" message={listing.takenDownBecause} />
+        )}
+        {listing.status === 'withdrawn' && !listing.takenDownBecause && (
           <Notice
             tone="warn"
             title="Withdrawn"
@@ -109,9 +113,16 @@ export function ListingDetail({ id }: { id: string }) {
         )}
         {!isMine && <Seller seller={listing.seller} />}
         <Notice tone="neutral" icon="shield" message={privacy} />
+        {!isMine && (
+          <ReportButton
+            kind="listing"
+            targetId={id}
+            author={{ kind: 'person', id: listing.ownerId, name: listing.seller.displayName }}
+          />
+        )}
       </Body>
       {isMine ? (
-        <OwnerFooter listing={listing} />
+        !listing.takenDownBecause && <OwnerFooter listing={listing} />
       ) : (
         <Footer>
           <MessageButton kind="primary" label="Message the seller" to={{ listingId: id }} />

@@ -1,4 +1,5 @@
 import type { Thread } from '@treejobs/domain/messages/contract';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { useCallback, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '@/ui/button';
@@ -8,8 +9,9 @@ import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { space, useColours } from '@/ui/theme';
+import { space, useColours, useIsWide } from '@/ui/theme';
 import { Composer } from './composer';
+import { SafetyButton } from './safety-button';
 import { ThreadAvatar, useIsOnline } from './thread-avatar';
 import { Timeline } from './timeline';
 import { type Draft, useDraft } from './use-draft';
@@ -28,9 +30,11 @@ function Conversation({ thread }: { thread: Thread }) {
   );
   return (
     <>
-      <Timeline thread={thread} onReply={thread.lockedBecause ? undefined : reply} />
+      <Timeline thread={thread} onReply={thread.closedBecause || thread.lockedBecause ? undefined : reply} />
       <Footer>
-        {thread.lockedBecause ? (
+        {thread.closedBecause ? (
+          <Notice tone="neutral" icon="block" message={thread.closedBecause} />
+        ) : thread.lockedBecause ? (
           <Notice tone="info" icon="lock" message={thread.lockedBecause}>
             <Button kind="primary" label="See plans" href="/plans" />
           </Notice>
@@ -48,6 +52,7 @@ function useStanding(thread: Thread | undefined): string {
 }
 
 function ProfileLink({ other }: Pick<Thread, 'other'>) {
+  if (isStandIn(other.id)) return <ThreadAvatar other={other} size={40} />;
   return (
     <Tappable
       href={other.kind === 'business' ? `/businesses/${other.id}` : `/people/${other.id}`}
@@ -63,11 +68,19 @@ function ProfileLink({ other }: Pick<Thread, 'other'>) {
 export function ThreadPage({ id }: { id: string }) {
   const query = useThread(id);
   const thread = shownData(query);
+  const isWide = useIsWide();
   return (
     <Screen
       title={thread?.other.name ?? 'Messages'}
       parent="/messages"
-      action={thread && <ProfileLink other={thread.other} />}
+      action={
+        thread && (
+          <>
+            <SafetyButton thread={thread} colour={isWide ? 'inkSoft' : 'onCanopySoft'} />
+            <ProfileLink other={thread.other} />
+          </>
+        )
+      }
       subtitle={useStanding(thread)}
     >
       {thread ? (
@@ -104,6 +117,7 @@ export function ThreadPane({ id }: { id: string }) {
           </Text>
           {standing !== '' && <Text variant="detail">{standing}</Text>}
         </Column>
+        <SafetyButton thread={thread} colour="inkSoft" />
       </Row>
       <Divider />
       <Conversation thread={thread} />

@@ -1,2 +1,4 @@
-// UNWRITTEN
-export const formSchemas = {};
+import { GrantFields, TakeDownReason } from '@treejobs/domain/admin/contract';
+import { ReportFields } from '@treejobs/domain/moderation/contract';
+
+export const formSchemas = { ReportFields, TakeDownReason, GrantFields };

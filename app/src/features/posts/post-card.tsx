@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/features/accounts/me';
 import { PhotoGrid } from '@/features/media/photo-grid';
+import { ReportButton } from '@/features/moderation/report-button';
 import { isRefusal, useWrite } from '@/platform/api';
 import { useIsOffline } from '@/platform/online';
 import { Avatar } from '@/ui/avatar';
@@ -88,7 +89,7 @@ function Actions({ post }: { post: Post }) {
         <Text variant="detail" style={styles.count}>
           {likeCount > 0 && plural(likeCount, 'like')}
         </Text>
-        {isMine && (
+        {isMine ? (
           <IconButton
             label="Delete post"
             icon="trash"
@@ -96,6 +97,14 @@ function Actions({ post }: { post: Post }) {
             disabled={isOffline || deletion.isBusy}
             onPress={deletion.ask}
             style={styles.delete}
+          />
+        ) : (
+          <ReportButton
+            key={post.id}
+            iconOnly
+            kind="post"
+            targetId={post.id}
+            author={{ kind: 'person', id: post.authorId, name: post.author.displayName }}
           />
         )}
       </Row>

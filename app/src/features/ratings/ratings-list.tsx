@@ -3,6 +3,7 @@ import { JOB_TYPES } from '@treejobs/domain/jobs/kinds';
 import type { RatingSummary, Review } from '@treejobs/domain/ratings/contract';
 import { plural } from '@treejobs/domain/text/plural';
 import { useState } from 'react';
+import { ReportButton } from '@/features/moderation/report-button';
 import { useApiQuery, usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -25,7 +26,7 @@ interface Props {
   kind?: keyof typeof RATEES;
 }
 
-function ReviewRow({ review: { stars, comment, from, jobType, createdAt } }: { review: Review }) {
+function ReviewRow({ review: { id, stars, comment, from, jobType, createdAt } }: { review: Review }) {
   return (
     <Column gap="xs" style={{ paddingVertical: space.md }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
@@ -33,9 +34,14 @@ function ReviewRow({ review: { stars, comment, from, jobType, createdAt } }: { r
         <Text variant="detail">{formatDay(londonDay(Date.parse(createdAt)))}</Text>
       </Row>
       {comment && <Text selectable>{comment}</Text>}
-      <Text variant="detail">
-        {from} · {JOB_TYPES[jobType]}
-      </Text>
+      <Row>
+        <Text variant="detail" style={{ flex: 1 }}>
+          {from} · {JOB_TYPES[jobType]}
+        </Text>
+        <Row style={{ marginVertical: -space.md }}>
+          <ReportButton iconOnly kind="rating" targetId={id} />
+        </Row>
+      </Row>
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { useLocalSearchParams } from 'expo-router';
 import { describePlace } from '@/features/jobs/wording';
+import { ReportButton } from '@/features/moderation/report-button';
 import { useListed } from '@/features/nearby/use-listed';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery } from '@/platform/api';
@@ -64,6 +65,7 @@ export function SiteDetail({ id }: { id: string }) {
           <ListRow icon="edit" title="Correct this site" href={`/tip-sites/${id}/edit`} />
           <ListRow icon="clock" title="History of changes" href={`/tip-sites/${id}/history`} />
         </RowGroup>
+        <ReportButton kind="tipSite" targetId={id} />
       </Body>
       <Footer>
         <Button

@@ -23,7 +23,7 @@ export async function closedBecause(db: Db, userId: string, thread: Sides): Prom
   if (isStandIn(otherId)) return 'This account has been deleted, so you can no longer write here.';
   if (await holds(db, isOpenTo(userId, thread, otherId))) return null;
   return (await hasBlocked(db, userId, otherId))
-    ? 'You have blocked them. Unblock them on their profile to write again.'
+    ? 'You have blocked them. Unblock them to write again.'
     : "You can't write in this conversation at the moment.";
 }
 

@@ -1,0 +1,1 @@
+export { TakenDownScreen as default } from '@/features/admin/taken-down-screen';

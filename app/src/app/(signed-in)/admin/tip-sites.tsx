@@ -1,0 +1,1 @@
+export { AdminTipSitesScreen as default } from '@/features/admin/tip-sites-screen';

@@ -1,0 +1,61 @@
+import type { AccountSummary } from '@treejobs/domain/admin/contract';
+import { usePagedQuery } from '@/platform/api';
+import { Avatar } from '@/ui/avatar';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row, useCardStyle } from '@/ui/layout';
+import { PagedList } from '@/ui/paged-list';
+import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { AccountDetail } from './account-detail';
+import { AdminScreen } from './admin-screen';
+import { useSearchHeader } from './search-header';
+
+const KINDS = [
+  { id: 'person', label: 'People' },
+  { id: 'business', label: 'Businesses' },
+] as const;
+
+function AccountCard({ account, isSelected, onPress }: SelectableProps & { account: AccountSummary }) {
+  const { id, name, photoUrl, email, isSuspended } = account;
+  return (
+    <Tappable
+      href={`/admin/accounts/${id}`}
+      onPress={onPress}
+      aria-current={isSelected}
+      style={useCardStyle(isSelected)}
+    >
+      <Row gap="md">
+        <Avatar name={name} photoUrl={photoUrl} />
+        <Column grow style={{ alignItems: 'flex-start' }}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="detail" numberOfLines={1} style={{ maxWidth: '100%' }}>
+            {email}
+          </Text>
+          {isSuspended && <Tag tone="bad" icon="block" label="Suspended" />}
+        </Column>
+      </Row>
+    </Tappable>
+  );
+}
+
+export function AccountsScreen() {
+  const { header, view: kind, q } = useSearchHeader('Name or email', KINDS);
+  const query = usePagedQuery('GET /admin/accounts', { query: { kind, q } }, { meanwhile: 'previous' });
+  const { selectedId, itemProps } = useSelection(query.data);
+  return (
+    <AdminScreen section="accounts">
+      <SplitView detail={selectedId && <AccountDetail key={selectedId} id={selectedId} />}>
+        <PagedList
+          query={query}
+          header={header}
+          empty={
+            <EmptyState icon="search" title="No match" message="Try part of a name or an email address." />
+          }
+          renderItem={(account) => <AccountCard account={account} {...itemProps(account.id)} />}
+        />
+      </SplitView>
+    </AdminScreen>
+  );
+}
