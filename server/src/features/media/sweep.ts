@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { removeMediaFiles } from './files';
 import { IS_UNUSED } from './uses';
 
-export const UNUSED_LIFE_MS = 30 * DAY_MS;
+const UNUSED_LIFE_MS = 30 * DAY_MS;
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log'>;
 

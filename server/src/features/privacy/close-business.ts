@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { JOB_TYPES } from '@treejobs/domain/jobs/kinds';
+import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { type Confirmation, withOwnPassword } from '../accounts/own-password';
@@ -100,6 +101,11 @@ export async function windUp(inside: Services, ownerId: string, businessId: stri
     .execute();
   await endApplications(inside, businessId);
   await keepBookings(db, businessId, standIn);
+  const jobLinks = db
+    .selectFrom('jobs')
+    .select(sql<string>`'/jobs/' || id`.as('href'))
+    .where('businessId', '=', businessId);
+  await db.deleteFrom('notifications').where('href', 'in', jobLinks).execute();
   await endBilling(inside, { businessId });
   await erase(db, businessId, standIn.id);
   await settleThreads(inside, standIn.id);

@@ -81,6 +81,7 @@ async function forgetAddress(inside: Services, email: string, ip: string): Promi
   const { db } = inside;
   await db.deleteFrom('challenges').where('email', '=', email).execute();
   await db.deleteFrom('teamInvitations').where('email', '=', email).execute();
+  await db.updateTable('businesses').set({ email: null }).where('email', '=', email).execute();
   await dropTasksAbout(db, new Set([email]));
   for (const action of Object.keys(LIMITS) as Attempt['action'][])
     await forgiveAddress(inside, { action, email, ip });
