@@ -24,11 +24,6 @@ import { PDF, picture, upload } from './uploads';
 export const deleteAccount = ({ api }: Member, business?: string) =>
   api('POST /me/deletion', { body: { password: PASSWORD, ...(business && { business }) } });
 
-export const mediaFiles = async ({ services }: TestServer) =>
-  (await readdir(join(services.config.dataDir, 'media'), { recursive: true })).filter((path) =>
-    path.includes('.'),
-  );
-
 /** Every table and foreign key that the migrations make. They are the same on both databases. */
 export async function readSchema() {
   const db = await openDatabase({ dataDir: await scratchFolder() }, createLog({ write() {} }));
@@ -40,10 +35,10 @@ export async function readSchema() {
   return { tables, references };
 }
 
-/** Where any of these words is found: in any column of any table, a file's name, or the bytes of SQLite's own files. */
+/** Where any of these words is found: in any column of any table, or the bytes of SQLite's own files. */
 export async function tracesOf(server: TestServer, words: string[]): Promise<string[]> {
   const { db, config } = server.services;
-  const places = (await mediaFiles(server)).map((path) => ['the media folder', path]);
+  const places: string[][] = [];
   for (const { name } of await db.introspection.getTables()) {
     const { rows } = await sql<object>`select * from ${sql.table(name)}`.execute(db);
     places.push(
@@ -91,7 +86,7 @@ export async function addBusyPerson(server: TestServer) {
     body: { displayName: `Mo ${mark}`, isListed: true, photoUrl: await file('photo') },
   });
   await file('photo');
-  const ticket = await hold(me, 'cs38', { reference: `${mark}/1`, scanUrl: await file('scan') });
+  const ticket = await hold(me, 'cs38', { reference: `${mark}/1`, fileUrl: await file('scan') });
   await me.api('POST /cpd', { body: { date: '2027-01-07', hours: 1, topic: mark } });
   await me.api('PUT /calendar/days', { body: { from: '2027-12-01', to: '2027-12-02', mark: 'busy' } });
   await me.api('PUT /calendar/feed');
@@ -131,13 +126,13 @@ export async function addBusyPerson(server: TestServer) {
   await hold(colleague, 'publicLiability', {
     ownerKind: 'business',
     expiresOn: '2028-01-01',
-    scanUrl: await file('scan', businessFiles, colleague),
+    fileUrl: await file('scan', businessFiles, colleague),
   });
   await invite(me, freshEmail());
   const pastHire = await finishedJob(server, me, worker);
   await rate(me, pastHire, { stars: 5, comment: `Well done from ${mark}` });
   const ownJob = await postJob(me, { title: `Climber for ${mark}`, description: mark, places: 2 });
-  await check(me, await hold(worker, 'cs38', { reference: secret, scanUrl: await file('scan', [], worker) }));
+  await check(me, await hold(worker, 'cs38', { reference: secret, fileUrl: await file('scan', [], worker) }));
   const booking = await book(me, ownJob, worker);
   await applyTo(friend, ownJob, secret);
   await editJob(me, ownJob, { budgetPence: 30_000 });

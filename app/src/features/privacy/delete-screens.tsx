@@ -51,7 +51,10 @@ function DeletionForm({ preview }: { preview: DeletionPreview }) {
   const choice = form.watch('business');
   return (
     <>
-      <Text>This deletes {preview.email}, and can't be undone. You may want a copy of your data first.</Text>
+      <Text>
+        This deletes the account for {preview.email}, and can't be undone. You may want a copy of your data
+        first.
+      </Text>
       <ExportButton />
       <StoreWarning stores={preview.stores} />
       <Section title="What happens">

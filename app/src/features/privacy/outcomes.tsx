@@ -1,11 +1,16 @@
 import { STORES, type Store } from '@treejobs/domain/payments/subscriptions';
 import type { ClosurePreview, DeletionPreview } from '@treejobs/domain/privacy/contract';
-import { plural } from '@treejobs/domain/text/plural';
+import { plural, pluralOf } from '@treejobs/domain/text/plural';
 import { Notice } from '@/ui/notice';
 import { ListRow, RowGroup } from '@/ui/section';
 
 const counted = (count: number, noun: string, fate: string) =>
   count > 0 && `${plural(count, noun)}: ${fate}.`;
+
+function yours(count: number | undefined, noun: string): string {
+  if (count === undefined) return `Your ${pluralOf(noun)}`;
+  return `Your ${count === 1 ? noun : plural(count, noun)}`;
+}
 
 export function StoreWarning({ stores }: { stores: Store[] }) {
   if (stores.length === 0) return null;
@@ -46,16 +51,14 @@ export function ClosureOutcome({ preview }: { preview: ClosurePreview }) {
           'People who wrote to it can still read their threads.',
         ]}
       />
-      <ListRow icon="card" title="Its plan ends" details={['Card billing stops at once, with no refund.']} />
+      <ListRow icon="card" title="Its plan ends" details={['Card billing stops at once.']} />
     </RowGroup>
   );
 }
 
 /** Without a preview, it describes any account. */
 export function DeletionOutcome({ preview }: { preview?: DeletionPreview }) {
-  const applies = (count: 'bookings' | 'threads' | 'ratingsGiven' | 'tipSites') => preview?.[count] !== 0;
-  const yours = (count: 'bookings' | 'threads' | 'ratingsGiven' | 'tipSites', noun: string) =>
-    preview ? `Your ${plural(preview[count], noun)}` : `Your ${noun}s`;
+  const { bookings, threads, ratingsGiven, tipSites } = preview ?? {};
   return (
     <RowGroup>
       <ListRow
@@ -66,33 +69,33 @@ export function DeletionOutcome({ preview }: { preview?: DeletionPreview }) {
           "Past bookings stay in the hirer's records, without your name or references.",
         ]}
       />
-      {applies('bookings') && (
+      {bookings !== 0 && (
         <ListRow
           icon="calendar"
-          title={yours('bookings', 'current booking')}
+          title={yours(bookings, 'current booking')}
           details={['Cancelled, and the hirer is told.']}
         />
       )}
-      {applies('threads') && (
+      {threads !== 0 && (
         <ListRow
           icon="messages"
-          title={yours('threads', 'thread')}
+          title={yours(threads, 'thread')}
           details={[
             'Your messages and photos go. The other side keeps what they wrote, under "Deleted account".',
           ]}
         />
       )}
-      {applies('ratingsGiven') && (
+      {ratingsGiven !== 0 && (
         <ListRow
           icon="star"
-          title={`${yours('ratingsGiven', 'rating')} of others`}
+          title={`${yours(ratingsGiven, 'rating')} of others`}
           details={['The stars stay. Your words go.']}
         />
       )}
-      {applies('tipSites') && (
+      {tipSites !== 0 && (
         <ListRow
           icon="tip"
-          title={yours('tipSites', 'tip site')}
+          title={yours(tipSites, 'tip site')}
           details={['Kept for everyone, without your name.']}
         />
       )}
@@ -107,7 +110,7 @@ export function DeletionOutcome({ preview }: { preview?: DeletionPreview }) {
         icon="card"
         title="Your plan"
         details={[
-          'Card billing stops at once, with no refund. A plan from the App Store or Google Play carries on until you cancel it there.',
+          'Card billing stops at once. A plan from the App Store or Google Play carries on until you cancel it there.',
         ]}
       />
     </RowGroup>

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { applyTo, openJob, postJob } from '../../testing/jobs';
 import { addMember, addOwner, addSubscriber, addTeamMember } from '../../testing/members';
 import { addPair, say, viewThread } from '../../testing/messages';
 import { givePasswords } from '../../testing/passwords';
-import { addBusyPerson, deleteAccount, mediaFiles, tracesOf } from '../../testing/privacy';
+import { addBusyPerson, deleteAccount, tracesOf } from '../../testing/privacy';
 import { PASSWORD, register, startRegistering } from '../../testing/registration';
 import { accept, invite, outcomesOf } from '../../testing/teams';
 import { refusalOf, serverForFile } from '../../testing/test-server';
@@ -15,13 +17,29 @@ const inboxOf = async ({ api }) => (await api('GET /notifications', {})).items.m
 const messagesOf = async ({ api }, { id }, query = {}) =>
   (await api('GET /threads/{id}/messages', { params: { id }, query })).items;
 
-describe('an owner who has used everything deletes their account and closes their business', () => {
-  let scene;
+async function uploadsLeft(ids: string[]) {
+  const rows = await server.services.db.selectFrom('media').select('id').execute();
+  const held = JSON.stringify([
+    rows,
+    await readdir(join(server.services.config.dataDir, 'media'), { recursive: true }),
+  ]);
+  return ids.filter((id) => held.includes(id));
+}
 
-  test('the preview counts what it will touch', async () => {
-    scene = await addBusyPerson(server);
+describe('an owner who has used everything deletes their account and closes their business', () => {
+  const scene = {};
+  const traces = ({ me, mark }) => tracesOf(server, [mark, me.id, me.businessId]);
+
+  beforeAll(async () => {
+    Object.assign(scene, await addBusyPerson(server));
+    scene.preview = await scene.me.api('GET /me/deletion');
+    scene.tracesBefore = await traces(scene);
+    await deleteAccount(scene.me, 'close');
+  });
+
+  test('the preview counts what it will touch', () => {
     const { me, colleague, mark } = scene;
-    expect(await me.api('GET /me/deletion')).toEqual({
+    expect(scene.preview).toEqual({
       email: me.email,
       ownedBusiness: {
         name: `${mark} Trees`,
@@ -41,23 +59,20 @@ describe('an owner who has used everything deletes their account and closes thei
 
   test('nothing of theirs is left in any table, the database file or the media folder', async () => {
     const { me, mark, ownFiles, businessFiles } = scene;
-    const words = [mark, me.id, me.businessId, ...ownFiles, ...businessFiles];
-    expect(await tracesOf(server, words)).toEqual(
+    expect(scene.tracesBefore).toEqual(
       expect.arrayContaining([
         ...['notifications.title', 'tasks.payload', 'messages.topic', 'auditReferences.reference'].map(
           (place) => `${place}: ${mark}`,
         ),
         `throttles.id: ${me.id}`,
         `teamInvitations.email: ${me.id}`,
-        `the media folder: ${ownFiles[0]}`,
       ]),
     );
 
-    await deleteAccount(me, 'close');
-    expect(await tracesOf(server, words)).toEqual([]);
+    expect(await traces(scene)).toEqual([]);
+    expect(await uploadsLeft([...ownFiles, ...businessFiles])).toEqual([]);
     expect((await refusalOf(me.api('GET /me'))).code).toBe('signed_out');
     expect((await server.mailTo(me.email)).at(-1).subject).toBe('Your Tree Jobs account has been deleted');
-    expect(await mediaFiles(server)).toHaveLength(1);
   });
 
   test('the other side of a thread keeps their own messages, in order, and can catch up', async () => {
@@ -93,7 +108,7 @@ describe('an owner who has used everything deletes their account and closes thei
     expect(ratings.items).toMatchObject([{ stars: 4, comment: null }]);
     expect((await hirer.api('GET /ratings/due', {})).items).toEqual([]);
     const audit = await hirer.api('GET /jobs/{id}/audit', { params: bookedJob });
-    expect(audit.entries).toHaveLength(1);
+    expect(audit.workers).toHaveLength(1);
   });
 
   test('their workers, applicants and team are told, and workers keep their history', async () => {
@@ -116,13 +131,13 @@ test('a business that is handed over keeps its jobs, files, threads and plan', a
     await addBusyPerson(server);
   await deleteAccount(me, colleague.id);
 
-  expect(await tracesOf(server, [me.id, `Mo ${mark}`, `Old ${mark}`, `8, ${mark}`, ...ownFiles])).toEqual([]);
+  expect(await tracesOf(server, [me.id, `Mo ${mark}`, `Old ${mark}`, `8, ${mark}`])).toEqual([]);
   expect(await colleague.api('GET /me')).toMatchObject({
     tier: 'business',
     business: { ownerId: colleague.id },
   });
   expect((await openJob(colleague, ownJob)).status).toBe('published');
-  for (const id of businessFiles) expect((await mediaFiles(server)).join()).toContain(id);
+  expect(await uploadsLeft([...ownFiles, ...businessFiles])).toEqual(businessFiles);
   expect((await say(worker, workThread, 'Still on?')).seq).toBe(3);
 });
 

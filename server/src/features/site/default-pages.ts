@@ -1,8 +1,6 @@
 import type { PageName } from '@treejobs/domain/site/pages';
 
-const terms = (
-  operator: string,
-) => `Tree Jobs is run by ${operator} ("we"). By using it you accept these terms.
+const terms = (operator: string) => `"We" means ${operator}. By using Tree Jobs you accept these terms.
 You must be 16 or over, and keep your password to yourself.
 
 # What Tree Jobs is
@@ -37,9 +35,7 @@ You can download your data or delete your account at any time, free of charge, f
 We take reasonable care to keep the service running, but can't promise that it always will, or that a reminder
 will reach you. Nothing here limits your legal rights, or any liability that the law does not let us limit.`;
 
-const privacy = (
-  operator: string,
-) => `Tree Jobs is run by ${operator} ("we"), who is responsible for the personal
+const privacy = (operator: string) => `"We" means ${operator}, who is responsible for the personal
 data described here. We use it to provide the service that you signed up for, and to keep that service safe.
 We don't sell it, and there is no advertising or tracking.
 
@@ -51,17 +47,18 @@ We don't sell it, and there is no advertising or tracking.
 - Your plan, and its reference with Stripe, Apple or Google. We never see your card
 - Your notifications, and an address for pushing them to each device that you allow
 - Reports that you make or that are made about you, and the members you block
-- What a business that hires you records: its notes, its checks, and the credentials that you held for the job
+- What a business that hires you records: that you are a regular, its checks, and the credentials that you held for the job
 
-Location data is removed from photos. If you search from where you are, your position is used for that search and
-not kept. Your device keeps your sign-in, your drafts and a copy of your records for use offline.
+Location data is removed from photos. If you search from where you are, your position is used for that search, and
+kept only if you save it. Your device keeps your sign-in, your drafts and a copy of your records for use offline.
 
 # Who sees what
 - Members see your name, photo, district, ratings, CPD hours, and each credential's type and expiry. You are in the
 directory only if you choose to be.
 - Other members never see your email address or home postcode, though an owner knows the address that they invited.
 - References and scans are seen by a business that you apply to, for a limited time, and by anyone you give a share
-link to. A business that books you keeps a record of the references.
+link to. A business that books you keeps a record of the references, and one that you agree to share your
+tickets with sees them until you stop.
 - A thread with a business can be read by its team. An administrator sees a message if it is reported.
 - A business's card is public.
 
