@@ -195,7 +195,14 @@ describe('who sees the details', () => {
     expect(Object.keys(card).sort().join(' ')).toBe(
       'budgetPence budgetUnit distanceMiles district employmentType endDate id isFull lat lng publishedAt sector startDate status title unmet',
     );
-    expect(await openJob(free, job)).toEqual({ ...card, locked: true, myApplication: null });
+    const { unmet, ...summary } = card;
+    expect(unmet).toBeNull();
+    expect(await openJob(free, job)).toEqual({
+      ...summary,
+      locked: true,
+      myApplication: null,
+      myInvitation: null,
+    });
   });
 
   test('an accepted worker keeps the details until the job ends, whoever lapses', async () => {

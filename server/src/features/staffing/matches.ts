@@ -1,3 +1,4 @@
+import { daysLeft } from '@treejobs/domain/calendar/days';
 import { PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
 import { daysBetween } from '@treejobs/domain/dates/calendar-day';
 import { distanceMiles, greatCircleMiles, type Point, TRAVEL_MILES } from '@treejobs/domain/geo/distance';
@@ -97,7 +98,12 @@ async function findListed(
   const { db } = services;
   const { job } = hiring;
   const { availability, maxMiles, count } = wanted;
+  const [firstDay = ''] = daysLeft(job, services.clock.today());
+  // Few people mark any one day, so this spares the rest of the area every other test.
+  const markedFirstDay = sql<SqlBool>`(${ENTRY_ID} in (
+    select "userId" from "markedDays" where day = ${firstDay} and mark = 'free')) is true`;
   const filters = [
+    ...(availability === 'free' ? [markedFirstDay] : []),
     sql<SqlBool>`${ENTRY_ID} not in ${regularsOf(job)}`,
     ...suits(services, hiring, ENTRY_ID),
     sql<SqlBool>`${availabilityOn(services, ENTRY_ID, job)} = ${availability}`,

@@ -15,6 +15,11 @@ async function markFullJobs(db: Kysely<unknown>): Promise<void> {
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await markFullJobs(db);
+  await db.schema
+    .createIndex('markedDaysByDay')
+    .on('markedDays')
+    .columns(['day', 'mark', 'userId'])
+    .execute();
 
   await db.schema
     .createTable('jobInvitations')
