@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { mountApi } from './api';
 import { startBackground } from './background';
@@ -25,7 +24,7 @@ export interface Surroundings {
 export async function startServer(config: Config, { clock, log, print, beforeListening }: Surroundings) {
   const services = await openServices(config, clock, log);
   const app = await createApp(services);
-  const health = mountHealth(app, services);
+  const { markStopping } = mountHealth(app, services);
   // Before any task is claimed, or the others would take this server for dead.
   if (config.databaseUrl) await services.peers.join(config.databaseUrl);
   const tasks = await startBackground(services, print);
@@ -35,7 +34,7 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
     done();
   });
 
-  async function close() {
+  async function stop() {
     const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     // Node would keep a connection open after answering its last request.
     const hangUps = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -47,26 +46,17 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
     await services.db.destroy();
   }
 
-  /** Serves on for a while as not ready, so that the proxy stops sending before anything is refused. */
-  async function stop() {
-    log.info('Stopping');
-    health.markStopping();
-    if (config.running.drainSeconds > 0) await sleep(config.running.drainSeconds * 1000);
-    await close();
-    log.info('Stopped');
-  }
-
   try {
     mountSockets(app, services);
     await mountApi(app, services);
     await beforeListening?.(services);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
-    await close();
+    await stop();
     throw error;
   }
   const { port } = app.server.address() as AddressInfo;
   // Port 0 has only now become a number that a link can use.
   config.port = port;
-  return { url: urlOf(config.host, port), port, services, drainTasks: tasks.drain, stop };
+  return { url: urlOf(config.host, port), port, services, drainTasks: tasks.drain, markStopping, stop };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Command } from 'commander';
 import { createClock } from '../platform/clock';
 import { type Config, readConfig } from '../platform/config';
@@ -38,9 +39,19 @@ function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Conf
 export async function runServer(config: Config, beforeListening?: Surroundings['beforeListening']) {
   const log = createLog(batched(process.stderr), config.running.logLevel);
   const surroundings = { clock: createClock(), log, print: console.log };
-  const { url, port, stop } = await startServer(config, { ...surroundings, beforeListening }).catch((error) =>
-    Promise.reject(explainListenFailure(error, config)),
-  );
+  const { url, port, markStopping, stop } = await startServer(config, {
+    ...surroundings,
+    beforeListening,
+  }).catch((error) => Promise.reject(explainListenFailure(error, config)));
+
+  /** Serves on for a while as not ready, so that the proxy stops sending before anything is refused. */
+  async function drainAndStop() {
+    log.info('Stopping');
+    markStopping();
+    await sleep(config.running.drainSeconds * 1000);
+    await stop();
+    log.info('Stopped');
+  }
 
   // Node's own report would print whatever a driver had hung on the error.
   process.on('uncaughtException', (err) => {
@@ -48,7 +59,7 @@ export async function runServer(config: Config, beforeListening?: Surroundings['
     process.exit(1);
   });
   // npm passes Ctrl-C on, so one key press can arrive as several signals.
-  new Promise((signalled) => process.on('SIGINT', signalled).on('SIGTERM', signalled)).then(stop);
+  new Promise((signalled) => process.on('SIGINT', signalled).on('SIGTERM', signalled)).then(drainAndStop);
 
   const isOnLan = !config.publicUrl && isEveryAddress(config.host);
   const facts = [

@@ -44,12 +44,15 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
     ...overrides,
   };
   const logged: string[] = [];
-  const log = createLog({
-    write(line) {
-      logged.push(line);
-      if (line.includes('Request failed')) console.error(line);
+  const log = createLog(
+    {
+      write(line) {
+        logged.push(line);
+        if (line.includes('Request failed')) console.error(line);
+      },
     },
-  });
+    config.running.logLevel,
+  );
   const removeFolder = () => rm(dataDir, { recursive: true, force: true });
   const running = await startServer(config, { clock: createClock(() => now), log, print() {} }).catch(
     (error: unknown) => removeFolder().then(() => Promise.reject(error)),

@@ -6,6 +6,7 @@ import { openLine } from '../../platform/live/line';
 import { acceptSockets } from '../../platform/live/upgrade';
 import type { Services } from '../../services';
 import { type Caller, identifyCaller } from '../access/caller';
+import { seeOffStranded } from '../instances/stranded';
 import { pushMissed } from './push';
 import { watchSessions } from './session-watch';
 import { announcePresence, announceTyping } from './signals';
@@ -19,6 +20,7 @@ const ACCOUNT_ROUTES = new RegExp(`^${API_PREFIX}/(auth|me|admin)\\b`);
 export function mountSockets(app: FastifyInstance, services: Services): void {
   const { live, log, clock } = services;
   const sessions = watchSessions(services);
+  const reportLeaving = (err: unknown) => log.error({ err }, 'Leaving failed');
   let isStopping = false;
 
   function serve(socket: WebSocket): void {
@@ -47,9 +49,7 @@ export function mountSockets(app: FastifyInstance, services: Services): void {
         if (isStopping) return;
         stopListening();
         if (live.isOnline(caller.id)) return;
-        leave(caller, code === CLOSED_WITHOUT_GOODBYE).catch((err: unknown) =>
-          log.error({ err }, 'Leaving failed'),
-        );
+        leave(caller, code === CLOSED_WITHOUT_GOODBYE).catch(reportLeaving);
       });
       line.send({ type: 'ready' });
       if (others === 0) await announcePresence(services, caller);
@@ -67,6 +67,7 @@ export function mountSockets(app: FastifyInstance, services: Services): void {
     });
   }
 
+  services.peers.on('stranded', (userIds) => seeOffStranded(services, userIds).catch(reportLeaving));
   acceptSockets(app, LIVE_PATH, serve);
   app.addHook('onResponse', ({ method, url }, { statusCode }, done) => {
     if (method !== 'GET' && statusCode < 300 && ACCOUNT_ROUTES.test(url)) sessions.checkEverywhere();

@@ -104,3 +104,25 @@ test('a stuck task holds up no other, and another runner takes it over when its 
   expect(done).toEqual(['next', 'stuck']);
   release();
 });
+
+test('stalled mail, however much, holds up no push', async () => {
+  const releases = [];
+  const pushed = [];
+  const runner = startTaskRunner(
+    { ...server.services, clock: createClock(() => LATER) },
+    {
+      mail: () => new Promise((resolve) => releases.push(resolve)),
+      push: async ({ deviceId }) => void pushed.push(deviceId),
+    },
+  );
+  for (let index = 0; index < 12; index++) await add('stalled');
+  await enqueue(server.services.db, LATER, 'push', { deviceId: 'phone' });
+  runner.wake();
+  await expect.poll(() => pushed, { timeout: 30_000 }).toEqual(['phone']);
+  expect(releases).toHaveLength(8);
+
+  const stopped = runner.stop();
+  for (const release of releases) release();
+  await stopped;
+  expect(await server.services.db.deleteFrom('tasks').returning('id').execute()).toHaveLength(4);
+});
