@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
@@ -30,28 +31,33 @@ function unprivileged() {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** A throwaway cluster on a loopback port. */
-export async function startPostgresCluster() {
+/** A throwaway cluster on a loopback port. It syncs to disk only when it has to be durable. */
+export async function startPostgresCluster({ isDurable = false } = {}) {
   const bin = findPostgres();
   if (!bin) throw new Error('PostgreSQL is not installed.');
   const folder = mkdtempSync(join(tmpdir(), 'treejobs-pg-'));
   const user = unprivileged();
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = (program: string, ...args: string[]) =>
-    execFileSync(join(bin, program), ['-D', join(folder, 'data'), ...args], {
-      ...user,
-      cwd: folder,
-      stdio: 'pipe',
-    });
+  const command = (program: string, ...args: string[]) =>
+    [
+      join(bin, program),
+      ['-D', join(folder, 'data'), ...args] as string[],
+      { ...user, cwd: folder },
+    ] as const;
+  const run = (program: string, ...args: string[]) => promisify(execFile)(...command(program, ...args));
 
   const port = await freePort();
-  run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
-  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=off`;
-  run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', settings, 'start');
+  await run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
+  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=${isDurable}`;
+  const start = () => run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', settings, 'start');
+  await start();
   return {
     url: `postgres://treejobs@127.0.0.1:${port}/postgres`,
+    /** Stops with no checkpoint, so that the next start has to recover. */
+    crash: () => run('pg_ctl', '--mode=immediate', 'stop'),
+    start,
     stop() {
-      run('pg_ctl', '--mode=immediate', 'stop');
+      execFileSync(...command('pg_ctl', '--mode=immediate', 'stop'));
       rmSync(folder, { recursive: true, force: true });
     },
   };

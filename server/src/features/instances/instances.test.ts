@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSE_CODES } from '@treejobs/domain/messages/frames';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, inject, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { MINUTE_MS } from '../../platform/clock';
 import { DatabaseUnavailable } from '../../platform/database/failures';
 import { inTransaction } from '../../platform/database/transaction';
@@ -9,20 +9,31 @@ import { createPeers } from '../../platform/instances/peers';
 import { claim, releaseAbandoned } from '../../platform/tasks/claims';
 import { enqueue } from '../../platform/tasks/queue';
 import { serverForTest } from '../../testing/fixtures';
-import { at, cutLine, eventually, startSibling } from '../../testing/instances';
+import { eventually } from '../../testing/instances';
 import { addMember } from '../../testing/members';
 import { addPair, goOnline, say, viewThread } from '../../testing/messages';
 import { addPhone } from '../../testing/push';
 import { rawHttp } from '../../testing/raw-http';
 import { freshEmail } from '../../testing/registration';
-import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
+import {
+  refusalOf,
+  serverForFile,
+  startTestServer,
+  TEST_START,
+  type TestServer,
+} from '../../testing/test-server';
 import { countAttempt, LIMITS } from '../accounts/throttle';
 
 describe.runIf(inject('postgresUrl'))('two servers on one PostgreSQL', () => {
   const one = serverForFile();
-  let two;
+  let two: TestServer;
   beforeAll(async () => {
-    two = await startSibling(one);
+    const { databaseUrl, dataDir } = one.services.config;
+    two = await startTestServer({ databaseUrl, dataDir });
+    await vi.waitUntil(
+      () => [one, two].every(({ services }) => services.peers.census().servers === 2),
+      20_000,
+    );
   });
   afterAll(() => two.stop());
 
@@ -58,7 +69,7 @@ describe.runIf(inject('postgresUrl'))('two servers on one PostgreSQL', () => {
     const device = await goOnline(two, ann);
     await ann.api('POST /auth/sign-out');
     expect(await device.closed).toBe(CLOSE_CODES.signedOut);
-    expect((await refusalOf(at(two, ann).api('GET /me'))).code).toBe('signed_out');
+    expect((await refusalOf(two.client(ann.token)('GET /me'))).code).toBe('signed_out');
   });
 
   test('guesses at one count at the other', async () => {
@@ -72,7 +83,10 @@ describe.runIf(inject('postgresUrl'))('two servers on one PostgreSQL', () => {
   test('after a cut line, devices on both sides are told to catch up, and events cross again', async () => {
     const { ann, bob, thread } = await addPair(one);
     const [hers, his] = [await goOnline(one, ann), await goOnline(two, bob)];
-    await cutLine(one.services.db, two.services.peers.ownName);
+    const { db, peers } = two.services;
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity where application_name = ${peers.ownName}`.execute(
+      db,
+    );
     for (const device of [hers, his]) await eventually(() => device.heard('ready').length).toBeGreaterThan(1);
 
     await eventually(() => one.services.live.isOnline(bob.id)).toBe(true);
