@@ -13,7 +13,9 @@ export async function announceTyping(services: Needs, caller: Caller, threadId: 
   const thread = await findReadableThread(db, caller, threadId);
   if (!thread || (await lockedBecause(services, caller, thread))) return;
   const name = (await peopleById(db, [caller.id])).get(caller.id)?.displayName || NAMELESS;
-  const others = (await membersOfThread(db, thread)).filter((id) => id !== caller.id);
+  const memberIds = await membersOfThread(db, thread);
+  if (!memberIds.includes(caller.id)) return;
+  const others = memberIds.filter((id) => id !== caller.id);
   live.publish(db, others, { type: 'typing', threadId, userId: caller.id, name, idleMs });
 }
 
