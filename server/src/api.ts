@@ -32,6 +32,7 @@ import { messageHandlers } from './features/messages/routes';
 import { moderationRelations } from './features/moderation/relations';
 import { moderationHandlers } from './features/moderation/routes';
 import { notificationHandlers } from './features/notifications/routes';
+import { mountPackPages } from './features/packs/public-routes';
 import { packRelations } from './features/packs/relations';
 import { packHandlers } from './features/packs/routes';
 import { paymentHandlers } from './features/payments/routes';
@@ -59,6 +60,7 @@ import type { Services } from './services';
 export async function mountApi(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(multipart);
   mountCardPage(app, services);
+  mountPackPages(app, services);
   mountAppLinks(app, services);
   await mountWebhooks(app, services);
   mountContract(app, {

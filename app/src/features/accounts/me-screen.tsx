@@ -63,6 +63,11 @@ export function MeScreen() {
             href="/notifications"
           />
         </RowGroup>
+        {me.isAdministrator && (
+          <RowGroup>
+            <ListRow icon="admin" title="Admin" details={['Reports, accounts and tip sites']} href="/admin" />
+          </RowGroup>
+        )}
         <WaitingInvitations />
         <RatingsDue />
         <PlanPanel />
@@ -104,6 +109,7 @@ export function MeScreen() {
           <RowGroup>
             <ListRow icon="bell" title="Notification settings" href="/notifications/settings" />
             <ListRow icon="key" title="Change password" href="/password" />
+            <ListRow icon="block" title="Blocked" href="/blocked" />
             <ListRow icon="signOut" title="Sign out" details={[me.email]} onPress={signOut} />
           </RowGroup>
         </Section>
