@@ -9,6 +9,7 @@ import { countFilters, NO_FILTERS, toQuery } from './filters';
 import { FoundJobCard } from './job-card';
 import { JobDetail } from './job-detail';
 import { useJobFilters } from './use-job-filters';
+import { useJobWords } from './use-job-words';
 
 const JOBS: Subject<'GET /jobs'> = {
   noun: 'job',
@@ -24,13 +25,15 @@ export function JobsScreen() {
   const mayPost = useMe().business?.permissions.postJobs;
   const href = useGatedHref('postJobs', '/my-jobs/new');
   const [filters, setFilters] = useJobFilters();
+  const words = useJobWords();
   return (
     <NearbyScreen
       title="Jobs"
       subject={JOBS}
       create={mayPost ? { short: 'Post', label: 'Post a job', href } : undefined}
       top={<MyInvitations />}
-      renderTools={({ q }) => <SearchTools q={q} />}
+      tools={<SearchTools />}
+      words={words}
       filtering={{
         filters,
         none: NO_FILTERS,

@@ -20,7 +20,6 @@ import { OriginControl } from './origin-control';
 import { ResultsMap } from './results-map';
 import type { Search, Subject } from './subject';
 import { useOrigin } from './use-origin';
-import { useSearchWords } from './use-search-words';
 
 interface Filtering<Filters> {
   filters: Filters;
@@ -70,8 +69,10 @@ interface Props<Key extends ListKey, Filters> {
   switcher?: ReactNode;
   /** Above the results. */
   top?: ReactNode;
-  /** Just above the results, for whatever acts on the search as it stands. */
-  renderTools?(search: Search): ReactNode;
+  /** Under the place and the order. */
+  tools?: ReactNode;
+  /** The search box's text, where something else needs it too. */
+  words?: [typed: string, setTyped: (typed: string) => void];
 }
 
 /** The one search by distance: text, filters, order, an endless list and a map. */
@@ -84,7 +85,8 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
   action,
   switcher,
   top,
-  renderTools,
+  tools,
+  words,
 }: Props<Key, Filters>) {
   const origin = useOrigin();
   const isWide = useIsWide();
@@ -92,7 +94,8 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
   const [sort, setSort] = usePreference<NearbySort>(`sort/${subject.noun}`, 'nearest');
   const [view, setView] = useState<'list' | 'map' | 'mapFailed'>('list');
   const [isFiltering, setFiltering] = useState(false);
-  const [typed, setTyped] = useSearchWords(subject.noun);
+  const ownWords = useState('');
+  const [typed, setTyped] = words ?? ownWords;
 
   const { filters, count, onChange } = filtering;
   const { maxMiles } = filters;
@@ -152,7 +155,7 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
           <Segmented label="Order" options={optionsOf(NEARBY_SORTS)} value={sort} onChange={setSort} />
         )}
       </OriginControl>
-      {renderTools?.(search)}
+      {tools}
     </Column>
   );
 

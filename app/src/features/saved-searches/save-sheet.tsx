@@ -7,6 +7,7 @@ import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
 import { toQuery } from '@/features/jobs/filters';
 import { useJobFilters } from '@/features/jobs/use-job-filters';
+import { useJobWords } from '@/features/jobs/use-job-words';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/form/choice-field';
@@ -19,12 +20,12 @@ import { SearchFacts } from './search-facts';
 import { describeFilters } from './wording';
 
 export interface SaveSheetProps {
-  q: string;
   onClose: () => void;
 }
 
-export function SaveSheet({ q, onClose }: SaveSheetProps) {
+export function SaveSheet({ onClose }: SaveSheetProps) {
   const [filters] = useJobFilters();
+  const q = useJobWords()[0].trim();
   const origin = useOrigin();
   // "Here" won't be where they are when they next read it.
   const placeName = origin.name === 'here' ? 'the saved place' : origin.name;

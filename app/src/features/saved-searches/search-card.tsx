@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useIsLocked } from '@/features/entitlements/queries';
 import { useJobFilters } from '@/features/jobs/use-job-filters';
+import { useJobWords } from '@/features/jobs/use-job-words';
 import { placeQueryString } from '@/features/nearby/linked-place';
-import { useSearchWords } from '@/features/nearby/use-search-words';
 import { useWrite } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -47,7 +47,7 @@ export function SearchCard({ search }: { search: SavedSearch }) {
   const { id, name, placeName } = search;
   const { lat, lng, q, ...filters } = search.filters;
   const [, setFilters] = useJobFilters();
-  const [, setWords] = useSearchWords('job');
+  const [, setWords] = useJobWords();
   const [isRenaming, setRenaming] = useState(false);
   const isPaused = useIsLocked('jobDetails') && filters.qualified;
   const change = useWrite((api, frequency: Frequency) =>

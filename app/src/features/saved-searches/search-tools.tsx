@@ -12,7 +12,7 @@ import type { SaveSheetProps } from './save-sheet';
 const QUALIFIED = [{ id: 'qualified', label: 'Jobs I qualify for' }];
 
 /** Above the job list. The sheet brings the form code with it, so it is fetched only when asked for. */
-export function SearchTools({ q }: { q: string }) {
+export function SearchTools() {
   const [filters, setFilters] = useJobFilters();
   const isLocked = useIsLocked('jobDetails');
   const ticketsHref = useGatedHref('jobDetails', `/one-ticket-away${useLinkedPlace()?.queryString ?? ''}`);
@@ -34,13 +34,13 @@ export function SearchTools({ q }: { q: string }) {
             isLocked ? router.push('/plans') : setFilters({ ...filters, qualified: !filters.qualified })
           }
         />
-        <Button grow icon="bookmark" label="Save search" onPress={openSheet} />
+        <Button grow label="Save search" onPress={openSheet} />
       </Row>
       {filters.qualified && (
         <Button kind="quiet" icon="ticket" label="See jobs that are one ticket away" href={ticketsHref} />
       )}
       {saving.hasFailed && <Notice tone="bad" message="That didn't open. Check your signal and try again." />}
-      {saving.Sheet && <saving.Sheet q={q} onClose={() => setSaving({})} />}
+      {saving.Sheet && <saving.Sheet onClose={() => setSaving({})} />}
     </>
   );
 }

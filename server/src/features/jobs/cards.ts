@@ -59,10 +59,8 @@ export async function markedCardsById(db: Db, ids: string[], origin: Point | nul
   const { rows } = await sql<
     Row<'jobs'>
   >`select ${FOUND_COLUMNS} from jobs where id in (${sql.join(ids)})`.execute(db);
+  const unmetIn = wallet && unmetBy(wallet);
   return new Map(
-    rows.map((job) => [
-      job.id,
-      Object.assign(toCard(job, origin), { unmet: wallet && unmetBy(wallet, job) }),
-    ]),
+    rows.map((job) => [job.id, Object.assign(toCard(job, origin), { unmet: unmetIn?.(job) ?? null })]),
   );
 }

@@ -36,7 +36,7 @@ const mentions = (column: 'cardWords' | 'allWords', typed: string): Rule => ({
 
 const isMetBy = (wallet: Wallet): Rule => ({
   conditions: () => [qualifiesWith(standingOf(wallet))],
-  holdsFor: (job) => unmetBy(wallet, job).length === 0,
+  holdsFor: (job) => unmetBy(wallet)(job).length === 0,
 });
 
 const NOTHING: Rule = { conditions: () => [sql`1 = 0`], holdsFor: () => false };

@@ -39,15 +39,30 @@ export async function readWallets(db: Db, userIds: string[], today: CalendarDay)
 const check = (ids: string[], { held, today }: Wallet, minPublicLiabilityPence: number | null) =>
   checkCompliance(ids, held, { today, jobEndDate: null, minPublicLiabilityPence }).requirements;
 
-/** "CS39", "£5m public liability". Empty for someone who qualifies. */
-export function unmetBy(wallet: Wallet, job: Requirements): string[] {
-  return check(requirementsOf(job), wallet, job.minPublicLiabilityPence)
-    .filter(({ state }) => state !== 'held')
-    .map(({ type, label, minSumPence }) => {
-      const known = credentialType(type);
-      if (minSumPence) return `${formatCover(minSumPence)} public liability`;
-      return known ? shortName(known) : label;
-    });
+function nameIfUnmet(id: string, wallet: Wallet, minSumPence: number | null): string | null {
+  if (check([id], wallet, minSumPence)[0]?.state === 'held') return null;
+  if (minSumPence) return `${formatCover(minSumPence)} public liability`;
+  const known = credentialType(id);
+  return known ? shortName(known) : id;
+}
+
+/**
+ * Names what a job asks for that the wallet lacks, as "CS39" or "£5m public liability". A page of jobs
+ * asks for the same few things, so each is checked once.
+ */
+export function unmetBy(wallet: Wallet): (job: Requirements) => string[] {
+  const verdicts = new Map<string | number, string | null>();
+  return (job) => {
+    const unmet: string[] = [];
+    for (const id of requirementsOf(job)) {
+      const minSumPence = id === PUBLIC_LIABILITY ? job.minPublicLiabilityPence : null;
+      const key = minSumPence ?? id;
+      if (!verdicts.has(key)) verdicts.set(key, nameIfUnmet(id, wallet, minSumPence));
+      const name = verdicts.get(key);
+      if (name) unmet.push(name);
+    }
+    return unmet;
+  };
 }
 
 /** The wallet as it would be with one more ticket: in date, fully assessed, and for any sum. */

@@ -55,7 +55,21 @@ async function digestSome(services: Services, userIds: string[]): Promise<void> 
   });
 }
 
-export function sendDigests(services: Services): Promise<void> {
+/** A job is alerted only when it is first published, so once it is over its alerts guard nothing. */
+async function forgetFinishedJobs({ db, clock }: Services): Promise<void> {
+  const finished = await db
+    .selectFrom('jobs')
+    .select('id')
+    .where('id', 'in', db.selectFrom('jobAlerts').select('jobId'))
+    .where((job) => job.or([job('status', '=', 'closed'), job('endDate', '<', clock.today())]))
+    .execute();
+  for (const { id } of finished) {
+    await setImmediate();
+    await db.deleteFrom('jobAlerts').where('jobId', '=', id).execute();
+  }
+}
+
+export async function sendDigests(services: Services): Promise<void> {
   const people = services.db
     .selectFrom('jobAlerts')
     .select('userId')
@@ -63,7 +77,8 @@ export function sendDigests(services: Services): Promise<void> {
     .where(AWAITS_DIGEST)
     .orderBy('userId')
     .limit(PEOPLE_A_BATCH);
-  return inBatches(
+  await forgetFinishedJobs(services);
+  await inBatches(
     (after) => people.where('userId', '>', after).execute(),
     (userIds) => digestSome(services, userIds),
   );

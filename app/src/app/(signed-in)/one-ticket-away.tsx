@@ -1,0 +1,1 @@
+export { OneTicketAwayScreen as default } from '@/features/saved-searches/one-ticket-away-screen';

@@ -1,0 +1,114 @@
+import { formatCover } from '@treejobs/domain/credentials/cover';
+import type { Point } from '@treejobs/domain/geo/distance';
+import type { Opening } from '@treejobs/domain/saved-searches/contract';
+import { plural } from '@treejobs/domain/text/plural';
+import { useState } from 'react';
+import { formThatFixes } from '@/features/credentials/requirements';
+import { FoundJobCard } from '@/features/jobs/job-card';
+import { useJobFilters } from '@/features/jobs/use-job-filters';
+import { OriginControl } from '@/features/nearby/origin-control';
+import { useOrigin } from '@/features/nearby/use-origin';
+import { useApiQuery, usePagedQuery } from '@/platform/api';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Loaded } from '@/ui/loaded';
+import { PagedList } from '@/ui/paged-list';
+import { Body, Footer, Screen } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
+import { SplitView } from '@/ui/split-view';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+
+const STATES = {
+  missing: { note: undefined, action: 'Have it? Add it now' },
+  expired: { note: 'Yours has expired', action: 'Add your renewal' },
+  tooLow: { note: 'Yours covers too little', action: 'Update your cover' },
+};
+
+const titleOf = ({ label, sumPence }: Opening) => (sumPence ? `${label} of ${formatCover(sumPence)}` : label);
+
+function OpenedJobs({ opening, area }: { opening: Opening; area: Point & { maxMiles: number } }) {
+  const jobs = usePagedQuery('GET /jobs', { query: { ...area, openedBy: opening.type } });
+  const header = (
+    <Column gap="xs">
+      <Text variant="heading" level={2}>
+        {titleOf(opening)}
+      </Text>
+      <Text variant="detail">It is all that you lack for {plural(opening.jobCount, 'job')}.</Text>
+    </Column>
+  );
+  return (
+    <>
+      <PagedList
+        isReadingWidth
+        query={jobs}
+        header={header}
+        empty={<Text>These jobs have gone since you opened the list.</Text>}
+        renderItem={(job) => <FoundJobCard job={job} />}
+      />
+      <Footer>
+        <Button
+          kind="primary"
+          icon="plus"
+          label={STATES[opening.state].action}
+          href={formThatFixes(opening)}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function OneTicketAwayScreen() {
+  const origin = useOrigin();
+  const [{ maxMiles }] = useJobFilters();
+  const area = { ...origin.point, maxMiles };
+  const openings = useApiQuery('GET /jobs/openings', { query: area });
+  const [chosen, setChosen] = useState<string>();
+  const isWide = useIsWide();
+
+  const tickets = openings.data?.items ?? [];
+  const open = tickets.find(({ type }) => type === chosen) ?? (isWide ? tickets[0] : undefined);
+  const jobs = open && <OpenedJobs key={open.type} opening={open} area={area} />;
+  if (jobs && !isWide) {
+    return (
+      <Screen title="One ticket away" onBack={() => setChosen(undefined)}>
+        {jobs}
+      </Screen>
+    );
+  }
+
+  const rows = tickets.map((opening, index) => (
+    <ListRow
+      key={opening.type}
+      title={titleOf(opening)}
+      details={[STATES[opening.state].note]}
+      status={
+        <Tag tone={index === 0 ? 'good' : 'neutral'} icon="plus" label={plural(opening.jobCount, 'job')} />
+      }
+      isSelected={opening === open}
+      onPress={() => setChosen(opening.type)}
+    />
+  ));
+  const empty = (
+    <EmptyState
+      icon="ticket"
+      title="No single ticket opens more"
+      message={`Within ${maxMiles} miles, each job is either open to you already or needs more than one new ticket.`}
+    >
+      <Button label="Check my credentials" href="/credentials" />
+    </EmptyState>
+  );
+  return (
+    <Screen title="One ticket away" parent="/jobs">
+      <SplitView detail={jobs}>
+        <Body onRefresh={openings.refetch}>
+          <Text>How many more jobs you would qualify for with each of these, and nothing else new.</Text>
+          <OriginControl origin={origin} maxMiles={maxMiles} />
+          <Loaded query={openings}>{() => (rows.length > 0 ? <RowGroup>{rows}</RowGroup> : empty)}</Loaded>
+        </Body>
+      </SplitView>
+    </Screen>
+  );
+}
