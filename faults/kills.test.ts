@@ -31,7 +31,9 @@ async function openForBusiness(serverCount: number, databaseUrl?: string) {
 
   async function kill(times: number) {
     for (let time = 0; time < times; time++) {
-      await sleep(random.between(500, 1500));
+      // By requests and not by time, so that a slow machine is killed just as busy.
+      const target = (load.outcomes.ok ?? 0) + random.between(50, 200);
+      await expect.poll(() => load.outcomes.ok, { interval: 10 }).toBeGreaterThan(target);
       const victim = random.pick(servers);
       await victim.signal('SIGKILL');
       await victim.start();

@@ -34,11 +34,15 @@ export async function startSmtpSink() {
       password === 'p@ss/word' ? done(null, { user: 'treejobs' }) : done(reply(535, 'Bad login')),
     async onData(stream: Readable, { envelope }: Session, done: Done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      received.push({ ...(await simpleParser(stream)), recipients });
+      const mail = await simpleParser(stream).catch(() => undefined);
+      // Its sender was killed part of the way through.
+      if (!mail) return;
+      received.push({ ...mail, recipients });
       const answer = answers.shift();
       if (answer !== 'stall') done(answer ? reply(answer, `Not for <${recipients}>`) : null);
     },
   });
+  server.on('error', () => undefined);
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   return {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
