@@ -1,0 +1,80 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { freeMember, PASSWORD, subscriber } from './support/people';
+import type { Site } from './support/site';
+import { button, DESK, expect, field, link, shown, signIn, test } from './support/test';
+
+const CLI = join(import.meta.dirname, '../dist/cli.js');
+
+async function treejobsAdmin({ dataDir }: Site, ...args: string[]): Promise<string> {
+  const env = { TREEJOBS_DATA: dataDir };
+  return (await promisify(execFile)(process.execPath, [CLI, 'admin', ...args], { env })).stdout;
+}
+
+test('a member reports a message and blocks its sender, then thinks again', async ({ site, open }) => {
+  const [seller, buyer] = await Promise.all([
+    subscriber(site, { displayName: 'Dodgy Dave' }),
+    subscriber(site),
+  ]);
+  const { code } = await seller.api('POST /invites');
+  await buyer.api('POST /invites/{code}/accept', { params: { code } });
+  const params = await seller.api('POST /threads', { body: { userId: buyer.id } });
+  const send = (text: string) =>
+    seller.api('POST /threads/{id}/messages', { params, body: { id: randomUUID(), text } });
+  await send('Deposit first');
+
+  const page = await open(buyer, `/messages/${params.id}`);
+  const sheet = page.getByRole('dialog');
+  await button(page, 'Report or block').click();
+  await button(sheet, /^Deposit first/).click();
+  await sheet.getByRole('radio', { name: 'Scam or spam' }).click();
+  await button(sheet, 'Send report').click();
+  await button(sheet, 'Block Dodgy Dave').click();
+  await button(sheet, 'Block').click();
+  await expect(shown(page, /^You have blocked them/)).toBeVisible();
+  await expect(send('Hello?')).rejects.toThrow("You can't write in this conversation");
+
+  await page.goto('/blocked');
+  await button(page, 'Unblock Dodgy Dave').click();
+  await expect(shown(page, "You haven't blocked anyone")).toBeVisible();
+  await send('Sorry');
+});
+
+test('the first administrator takes a reported post down and suspends its author', async ({ site, open }) => {
+  const [author, admin] = await Promise.all([
+    freeMember(site, { displayName: 'Dodgy Dave' }),
+    freeMember(site),
+  ]);
+  await author.api('POST /posts', { body: { text: 'Tickets for sale, no assessment' } });
+  expect(await treejobsAdmin(site, admin.email.toUpperCase())).toBe(
+    `${admin.email} is now an administrator.\n`,
+  );
+
+  const desk = await open(admin, '/feed', DESK);
+  const sheet = desk.getByRole('dialog');
+  await button(desk, 'Report this post').click();
+  await sheet.getByRole('radio', { name: 'Unsafe or illegal work' }).click();
+  await button(sheet, 'Send report').click();
+  await expect(button(sheet, 'Done')).toBeVisible();
+
+  await desk.goto('/admin');
+  await link(desk, 'Work through them').click();
+  await button(desk, 'Take down').click();
+  await field(sheet, 'Reason').fill('Selling tickets is fraud.');
+  await button(sheet, 'Take down').click();
+  await expect(shown(desk, 'All clear')).toBeVisible();
+  expect((await admin.api('GET /posts')).items).toEqual([]);
+
+  await link(desk, 'Audit trail').click();
+  await link(desk, /^Took down a post/).click();
+  await button(desk, 'Suspend').click();
+  await field(sheet, 'Reason').fill('Repeated fraud.');
+  await button(sheet, 'Suspend').click();
+  await expect(button(desk, 'Lift suspension')).toBeVisible();
+
+  const phone = await open(null, '/sign-in');
+  await signIn(phone, author.email, PASSWORD);
+  await expect(shown(phone, /Your account is suspended.*Repeated fraud/s)).toBeVisible();
+});
