@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { HOUR_MS } from '../../platform/clock';
 import { allPages, applyTo, postJob } from '../../testing/jobs';
-import { addMember, addOwner, addSubscriber, lapse } from '../../testing/members';
+import { addMember, addOwner, addSubscriber, lapse, type Member } from '../../testing/members';
 import { addAdministrator, putBack, report, reportsOf, takeDown } from '../../testing/moderation';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { addTipSite } from '../../testing/tip-sites';
@@ -9,7 +9,7 @@ import { setAdministrator } from './administrators';
 import { CLOSED_REPORTS_KEPT_MS } from './decisions';
 
 const server = serverForFile();
-let admin;
+let admin: Member;
 beforeAll(async () => {
   admin = await addAdministrator(server);
 });

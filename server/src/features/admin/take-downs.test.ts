@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { applyTo, editJob, move, openJob, postJob } from '../../testing/jobs';
 import { postListing } from '../../testing/listings';
-import { addMember, addOwner, addSubscriber, addTeamMember } from '../../testing/members';
+import { addMember, addOwner, addSubscriber, addTeamMember, type Member } from '../../testing/members';
 import { addPair, goOnline, openThread, say } from '../../testing/messages';
 import { addAdministrator, putBack, report, reportsOf, takeDown } from '../../testing/moderation';
 import { finishedJob, rate } from '../../testing/ratings';
@@ -11,7 +11,7 @@ import { download, picture, upload } from '../../testing/uploads';
 import { hashPassword } from '../accounts/passwords';
 
 const server = serverForFile();
-let admin;
+let admin: Member;
 beforeAll(async () => {
   admin = await addAdministrator(server);
 });

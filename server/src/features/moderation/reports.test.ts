@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { DAY_MS } from '../../platform/clock';
 import { postJob } from '../../testing/jobs';
 import { postListing } from '../../testing/listings';
-import { addMember, addOwner, addSubscriber } from '../../testing/members';
+import { addMember, addOwner, addSubscriber, type Member } from '../../testing/members';
 import { addPair, say } from '../../testing/messages';
 import { addAdministrator, block, report, reportsOf } from '../../testing/moderation';
 import { finishedJob, rate } from '../../testing/ratings';
@@ -12,7 +12,7 @@ import { addTipSite } from '../../testing/tip-sites';
 import { download, picture, upload } from '../../testing/uploads';
 
 const server = serverForFile();
-let admin;
+let admin: Member;
 beforeAll(async () => {
   admin = await addAdministrator(server);
 });
