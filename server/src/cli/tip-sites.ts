@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { plural } from '@treejobs/domain/text/plural';
 import { Command } from 'commander';
-import { type ImportReport, importSites } from '../features/tip-sites/import/import-sites';
+import type { ImportReport } from '../features/tip-sites/import/import-sites';
 import { createClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
 import { createLog } from '../platform/log';
@@ -14,14 +14,12 @@ Columns, in any order: Name, Postcode and Accepts, and if you have them Address,
 Good rows are imported even if others are refused; the exit status is then 1.
 It is safe to run again, and while the server runs. docs/tip-sites.md has the rules.`;
 
-async function readCsv(file: string): Promise<string> {
+async function readSpreadsheet(file: string): Promise<Buffer> {
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw new Error(`There is no file at ${file}.`);
   if (found.size > MAX_MEGABYTES * 1024 * 1024)
     throw new Error(`${file} is over ${MAX_MEGABYTES} MB. Split it up.`);
-  const csv = new TextDecoder().decode(await readFile(file));
-  if (/[\ufffd\0]/.test(csv)) throw new Error(`${file} is not UTF-8 text. Save it as "CSV UTF-8".`);
-  return csv;
+  return readFile(file);
 }
 
 function summarise({ added, updated, unchanged, problems, ignored }: ImportReport): string {
@@ -34,9 +32,10 @@ function summarise({ added, updated, unchanged, problems, ignored }: ImportRepor
 }
 
 async function runImport(file: string): Promise<void> {
-  const csv = await readCsv(file);
+  const sheet = await readSpreadsheet(file);
+  const { importSites } = await import('../features/tip-sites/import/import-sites');
   const services = await openServices(readConfig(process.env), createClock(), createLog(process.stderr));
-  const report = await importSites(services, csv).finally(() => services.db.destroy());
+  const report = await importSites(services, sheet).finally(() => services.db.destroy());
   for (const { line, message } of report.problems) console.error(`Line ${line}: ${message}`);
   console.log(summarise(report));
   if (report.problems.length > 0) process.exitCode = 1;
@@ -47,7 +46,7 @@ export function tipSitesCommand(): Command {
   tipSites
     .command('import')
     .description('Add and update tip sites from a spreadsheet')
-    .argument('<file>', 'a CSV file, separated by commas, semicolons or tabs')
+    .argument('<file>', 'a CSV file or an Excel workbook (.xlsx)')
     .addHelpText('after', COLUMNS_HELP)
     .action(runImport);
   return tipSites;
