@@ -8,9 +8,9 @@ import { expect } from '@playwright/test';
 const CLI = join(import.meta.dirname, '../../dist/cli.js');
 
 /** The built product, started as an operator would start it, on a data folder and port of its own. */
-export async function startSite(command: 'serve' | 'demo', settings: Record<string, string>) {
+export async function startSite(command: 'serve' | 'demo', settings: Record<string, string>, cli = CLI) {
   const dataDir = await mkdtemp(join(tmpdir(), 'treejobs-e2e-'));
-  const server = spawn(process.execPath, [CLI, command, '--port', '0'], {
+  const server = spawn(process.execPath, [cli, command, '--port', '0'], {
     cwd: dataDir,
     env: {
       PATH: process.env.PATH,

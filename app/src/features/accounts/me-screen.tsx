@@ -82,6 +82,8 @@ export function MeScreen() {
               href="/credentials"
             />
             <ListRow icon="applications" title="My applications" href="/applications" />
+            <ListRow icon="calendar" title="Calendar" details={['Free days and bookings']} href="/calendar" />
+            <ListRow icon="bookmark" title="Saved searches" href="/saved-searches" />
             <ListRow icon="learn" title="CPD log" href="/cpd" />
             <ListRow icon="chipper" title="My listings" href="/listings/mine" />
             {!me.business && (
@@ -98,6 +100,12 @@ export function MeScreen() {
           <RowGroup>
             <ListRow icon="contact" title="Connections" href="/connections" />
             <ListRow
+              icon="table"
+              title="Ticket sharing"
+              details={['Firms that have you as a regular']}
+              href="/sharing"
+            />
+            <ListRow
               icon="search"
               title="Directory"
               details={['Find workers and businesses']}
@@ -108,6 +116,12 @@ export function MeScreen() {
         <Section title="Account">
           <RowGroup>
             <ListRow icon="bell" title="Notification settings" href="/notifications/settings" />
+            <ListRow
+              icon="shield"
+              title="Account and privacy"
+              details={['Email, devices, your data and deletion']}
+              href="/account"
+            />
             <ListRow icon="key" title="Change password" href="/password" />
             <ListRow icon="block" title="Blocked" href="/blocked" />
             <ListRow icon="signOut" title="Sign out" details={[me.email]} onPress={signOut} />

@@ -17,10 +17,12 @@ const PERSONAL: Destination[] = [
   { href: '/notifications', label: 'Notifications', icon: 'bell' },
   { href: '/directory', label: 'Directory', icon: 'search' },
   { href: '/applications', label: 'My applications', icon: 'applications' },
+  { href: '/calendar', label: 'Calendar', icon: 'calendar' },
   { href: '/credentials', label: 'Credentials', icon: 'ticket' },
 ];
 const BUSINESS: Destination[] = [
   { href: '/my-jobs', label: 'My jobs', icon: 'posts' },
+  { href: '/crew', label: 'Crew', icon: 'table' },
   { href: '/business', label: 'Business hub', icon: 'business' },
 ];
 
