@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { choice, oneOf } from '../api/fields';
 import type { Routes } from '../api/route';
+import { PROVIDERS } from '../payments/subscriptions';
 import { FEATURE_IDS, PAID_TIERS, PERIODS, TIERS } from './tiers';
 
 const Features = type.enumerated(...FEATURE_IDS).array();
@@ -18,10 +19,17 @@ export type Entitlement = typeof Entitlement.infer;
 const Plan = type({ tier: oneOf(PAID_TIERS), period: oneOf(PERIODS), pricePence: 'number.integer' });
 export type Plan = typeof Plan.infer;
 
+export const WantedPlan = type({
+  tier: choice('a plan', PAID_TIERS),
+  period: choice('a billing period', PERIODS),
+});
+
 export const Paywall = type({
   plans: Plan.array(),
   /** `test` takes no money and exists only in local mode. */
-  checkout: "'test' | 'unavailable'",
+  checkout: "'test' | 'live' | 'unavailable'",
+  /** Who takes the money, when it is live. */
+  'providers?': oneOf(PROVIDERS).array(),
 });
 export type Paywall = typeof Paywall.infer;
 
@@ -32,7 +40,7 @@ export const entitlementContract = {
     summary: 'Take a plan without paying. Local mode only',
     access: 'signedIn',
     localOnly: true,
-    body: type({ tier: choice('a plan', PAID_TIERS), period: choice('a billing period', PERIODS) }),
+    body: WantedPlan,
     response: Entitlement,
   },
 } as const satisfies Routes;

@@ -2,6 +2,7 @@ import type { entitlementContract } from '@treejobs/domain/entitlements/contract
 import { isProduction } from '../../platform/config';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import { providersOf } from '../payments/adapters';
 import { readEntitlement } from './entitlement';
 import { makeTestPurchase } from './test-purchase';
 
@@ -9,10 +10,12 @@ export function entitlementHandlers(services: Services): Handlers<typeof entitle
   const { config } = services;
   return {
     'GET /entitlements': ({ caller }) => readEntitlement(services, caller),
-    'GET /entitlements/plans': () => ({
-      plans: config.plans,
-      checkout: isProduction(config) ? 'unavailable' : 'test',
-    }),
+    'GET /entitlements/plans'() {
+      const { plans } = config;
+      const providers = providersOf(config);
+      if (providers.length > 0) return { plans, checkout: 'live', providers };
+      return { plans, checkout: isProduction(config) ? 'unavailable' : 'test' };
+    },
     async 'POST /entitlements/test-purchase'({ caller, body }) {
       await makeTestPurchase(services, caller.id, body);
       return readEntitlement(services, caller);

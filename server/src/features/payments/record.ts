@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type PaidTier, TIER_RANK } from '@treejobs/domain/entitlements/tiers';
 import { unlocksPlan, willChargeAgain } from '@treejobs/domain/payments/subscriptions';
 import { DAY_MS } from '../../platform/clock';
 import { isProduction } from '../../platform/config';
@@ -67,12 +68,17 @@ async function holderOf(db: Db, { tier }: Standing, buyerId?: string, earlier?: 
 }
 
 /** Nobody pays twice for one plan: the older subscription is stopped, or its buyer told where we can't. */
-async function retireOthers(services: Needs, subscriptionId: string, holder: Holder): Promise<void> {
+async function retireOthers(
+  services: Needs,
+  subscriptionId: string,
+  plan: Holder & { tier: PaidTier },
+): Promise<void> {
   const others = await subscriptionsWithPlans(services.db)
-    .where(heldBy(holder))
+    .where(heldBy(plan))
     .where('subscriptions.id', '!=', subscriptionId)
     .execute();
-  for (const other of others.filter(({ state }) => willChargeAgain(state))) {
+  for (const other of others) {
+    if (!willChargeAgain(other.state) || TIER_RANK[other.tier] > TIER_RANK[plan.tier]) continue;
     if (other.provider === 'stripe')
       await orderStop(services, other, other.state === 'renewing' ? 'atPeriodEnd' : 'now');
     await tellOfDouble(services, other);
@@ -136,7 +142,7 @@ export async function recordStanding(
 
   if (predecessor && facts.replaces) await end(services, predecessor);
   const isNewToHolder = !before || before.state === 'ended' || before.businessId !== holder.businessId;
-  if (state === 'renewing' && isNewToHolder) await retireOthers(services, id, holder);
+  if (state === 'renewing' && isNewToHolder) await retireOthers(services, id, plan);
   await tellOfChange(services, before, { id, ...key, ...facts, ...plan });
   return { kind: 'recorded', buyerId: facts.buyerId };
 }
