@@ -1,106 +1,174 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Paywall, Plan } from '@treejobs/domain/entitlements/contract';
-import { PERIODS, type Period, TIER_RANK, TIERS } from '@treejobs/domain/entitlements/tiers';
-import { optionsOf } from '@treejobs/domain/text/labels';
+import { PAID_TIERS, PERIODS, type Period, TIERS } from '@treejobs/domain/entitlements/tiers';
+import type { Subscription } from '@treejobs/domain/payments/contract';
+import { idsOf, optionsOf } from '@treejobs/domain/text/labels';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useMe } from '@/features/accounts/me';
 import { pathAfterPlans } from '@/features/shell/return-path';
 import { useWrite } from '@/platform/api';
-import { Row } from '@/ui/layout';
+import { billing } from '@/platform/billing';
+import type { Offer } from '@/platform/billing-types';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { Column, Row } from '@/ui/layout';
 import { Loaded } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, goBack, Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
+import type { Offers } from './entitlements';
+import { PaymentReturn } from './payment-return';
+import { actionFor } from './plan-action';
 import { PlanCard } from './plan-card';
-import { ENTITLEMENT_KEY, useEntitlement, useEntitlements } from './queries';
+import { ENTITLEMENT_KEY, useEntitlement, useEntitlements, useSubscriptions } from './queries';
+import { SubscriptionCard } from './subscription-card';
 
 const CHECKOUT_NOTES = {
   test: 'Test purchases: no money is taken on this server.',
   unavailable: "Plans can't be bought on this server yet.",
 };
 
-function Plans({ paywall: { plans, checkout } }: { paywall: Paywall }) {
-  const entitlements = useEntitlements();
+interface PlansProps extends Offers {
+  subscriptions: Subscription[];
+  nextPath: string;
+}
+
+function Plans({ offers, checkout, subscriptions, nextPath }: PlansProps) {
+  const entitlements = useEntitlements(checkout);
   const entitlement = useEntitlement();
   const queries = useQueryClient();
-  const { then } = useLocalSearchParams();
-  const isHirer = useMe().business !== null;
+  const me = useMe();
   const [period, setPeriod] = useState<Period>(entitlement?.period ?? 'monthly');
 
-  const purchase = useWrite(async (_api, plan: Plan) => {
-    queries.setQueryData(ENTITLEMENT_KEY, await entitlements.makePurchase(plan));
-    toast(`You're on the ${TIERS[plan.tier]} plan`);
-    goBack(pathAfterPlans(then));
+  const purchase = useWrite(async (_api, { tier, period }: Offer) => {
+    const result = await entitlements.makePurchase({ tier, period, userId: me.id, returnTo: nextPath });
+    if (result === 'left') return undefined;
+    if (result === 'pending')
+      return 'Your payment is waiting for approval. The plan unlocks once it goes through.';
+    queries.setQueryData(ENTITLEMENT_KEY, result);
+    if (result.tier !== tier) return `You move to ${TIERS[tier]} when the store next takes a payment.`;
+    toast(`You're on the ${TIERS[tier]} plan`);
+    goBack(nextPath);
+    return undefined;
   });
-  const restore = useWrite(() => entitlements.restorePurchases());
+  async function choose(offer: Offer, warning?: string) {
+    if (warning && !(await confirm({ title: 'Start paying now?', message: warning, yes: 'Carry on' })))
+      return;
+    purchase.mutate(offer);
+  }
 
-  const offered = plans.filter((plan) => plan.period === period);
-  const failure = purchase.error ?? restore.error;
-  const isCovered = ({ tier }: Plan) =>
-    entitlement !== undefined &&
-    (entitlement.tier === tier
-      ? entitlement.period === period
-      : TIER_RANK[entitlement.tier] > TIER_RANK[tier]);
-  const monthly = ({ tier }: Plan) => plans.find((plan) => plan.tier === tier && plan.period === 'monthly');
+  const offered = offers.filter((offer) => offer.period === period);
+  const situation = {
+    entitlement,
+    subscriptions,
+    provider: checkout === 'live' ? billing.provider : undefined,
+    isTeamMember: me.business !== null && me.business.ownerId !== me.id,
+  };
+  const monthly = ({ tier }: Offer) =>
+    offers.find((offer) => offer.tier === tier && offer.period === 'monthly');
 
   return (
     <>
-      <Notice tone="info" message={CHECKOUT_NOTES[checkout]} />
+      {checkout !== 'live' && <Notice tone="info" message={CHECKOUT_NOTES[checkout]} />}
       <Segmented label="Billing period" options={optionsOf(PERIODS)} value={period} onChange={setPeriod} />
-      {failure && <Notice tone="bad" message={failure.message} />}
+      {offered.length === 0 && <Notice tone="info" message={`No ${period} plan is on sale here just now.`} />}
       <Row wrap gap="lg" style={{ alignItems: 'stretch' }}>
-        {(isHirer ? [...offered].reverse() : offered).map((plan, index) => (
-          <PlanCard
-            key={plan.tier}
-            plan={plan}
-            monthlyYearPence={(monthly(plan)?.pricePence ?? 0) * 12}
-            entitlement={entitlement}
-          >
-            {!isCovered(plan) && (
-              <WriteButton
-                kind={index === 0 ? 'primary' : 'secondary'}
-                label={`Choose ${TIERS[plan.tier]}`}
-                disabled={checkout === 'unavailable' || purchase.isPending}
-                isBusy={purchase.isPending && purchase.variables === plan}
-                onPress={() => purchase.mutate(plan)}
-              />
-            )}
-          </PlanCard>
-        ))}
+        {(me.business ? [...offered].reverse() : offered).map((offer, index) => {
+          const action = actionFor(offer, situation);
+          const isChosen = purchase.variables?.tier === offer.tier && purchase.variables.period === period;
+          return (
+            <PlanCard
+              key={offer.tier}
+              offer={offer}
+              monthlyYearPence={(monthly(offer)?.pricePence ?? 0) * 12}
+              entitlement={entitlement}
+            >
+              {isChosen && purchase.error && <Notice tone="bad" message={purchase.error.message} />}
+              {isChosen && purchase.data && <Notice tone="info" message={purchase.data} />}
+              {action && (
+                <WriteButton
+                  kind={index === 0 && subscriptions.length === 0 ? 'primary' : 'secondary'}
+                  label={action.label}
+                  disabled={checkout === 'unavailable' || purchase.isPending}
+                  isBusy={purchase.isPending && isChosen}
+                  onPress={() => choose(offer, action.warning)}
+                />
+              )}
+            </PlanCard>
+          );
+        })}
       </Row>
-      <WriteButton
-        kind="quiet"
-        label="Restore purchases"
-        isBusy={restore.isPending}
-        onPress={() => restore.mutate()}
-      />
-      {restore.data && (
-        <Notice
-          tone="info"
-          message={
-            restore.data.tier === 'free'
-              ? 'This account has no live plan to restore.'
-              : `Your ${TIERS[restore.data.tier]} plan is active.`
-          }
-        />
+      {checkout === 'live' && (
+        <Text variant="detail">
+          {`A plan is charged when you confirm it, and renews each ${period === 'monthly' ? 'month' : 'year'} until you cancel. Cancel ${billing.howToCancel}, and keep it to the end of what you've paid for.`}
+        </Text>
       )}
     </>
   );
 }
 
+function RestoreAndTerms() {
+  const { restorePurchases } = useEntitlements();
+  const restore = useWrite(restorePurchases);
+  const tier = restore.data?.tier;
+  return (
+    <Column gap="sm">
+      {restore.error && <Notice tone="bad" message={restore.error.message} />}
+      {tier && (
+        <Notice
+          tone="info"
+          message={
+            tier === 'free'
+              ? 'This account has no live plan to restore.'
+              : `Your ${TIERS[tier]} plan is active.`
+          }
+        />
+      )}
+      <Row wrap gap="xs" style={{ justifyContent: 'center' }}>
+        <WriteButton
+          kind="quiet"
+          label="Restore purchases"
+          isBusy={restore.isPending}
+          onPress={() => restore.mutate()}
+        />
+        <Row gap="xs">
+          <Button kind="quiet" label="Terms" href="/terms" />
+          <Button kind="quiet" label="Privacy" href="/privacy" />
+        </Row>
+      </Row>
+    </Column>
+  );
+}
+
 export function PaywallScreen() {
+  const params = useLocalSearchParams();
+  const nextPath = pathAfterPlans(params.then);
+  const paid = idsOf(PAID_TIERS).find((tier) => tier === params.paid);
+  const subscriptions = useSubscriptions();
   const query = useQuery({
-    queryKey: ['paywall'],
+    queryKey: ['offers'],
     queryFn: useEntitlements().getPaywall,
     meta: { isSaved: true },
   });
   return (
-    <Screen title="Choose a plan" parent="/me">
+    <Screen title={subscriptions.length > 0 ? 'Your plan' : 'Choose a plan'} parent="/me">
       <Body>
-        <Loaded query={query}>{(paywall) => <Plans paywall={paywall} />}</Loaded>
+        {paid ? (
+          <PaymentReturn tier={paid} nextPath={nextPath} />
+        ) : (
+          <>
+            {subscriptions.map((subscription) => (
+              <SubscriptionCard key={subscription.id} subscription={subscription} />
+            ))}
+            <Loaded query={query}>
+              {(offers) => <Plans {...offers} subscriptions={subscriptions} nextPath={nextPath} />}
+            </Loaded>
+            <RestoreAndTerms />
+          </>
+        )}
       </Body>
     </Screen>
   );

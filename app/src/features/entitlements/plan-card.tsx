@@ -1,7 +1,8 @@
-import type { Entitlement, Plan } from '@treejobs/domain/entitlements/contract';
+import type { Entitlement } from '@treejobs/domain/entitlements/contract';
 import { FEATURE_IDS, FEATURES, type Feature, TIERS } from '@treejobs/domain/entitlements/tiers';
 import { formatPence } from '@treejobs/domain/money/pence';
 import type { ReactNode } from 'react';
+import type { Offer } from '@/platform/billing-types';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { Tag } from '@/ui/tag';
@@ -27,7 +28,7 @@ const AUDIENCE = {
 };
 
 interface Props {
-  plan: Plan;
+  offer: Offer;
   /** What a year costs when paid by the month. */
   monthlyYearPence: number | undefined;
   entitlement: Entitlement | undefined;
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export function PlanCard({
-  plan: { tier, period, pricePence },
+  offer: { tier, period, price, pricePence },
   monthlyYearPence = 0,
   entitlement,
   children,
@@ -47,7 +48,7 @@ export function PlanCard({
     ...(tier === 'business' ? ['Everything in Subscriber'] : []),
     ...added.map((id) => BENEFITS[id]),
   ];
-  const saving = period === 'yearly' ? monthlyYearPence - pricePence : 0;
+  const saving = period === 'yearly' && pricePence ? monthlyYearPence - pricePence : 0;
   // An operator who gives job-seeking away may leave a plan with nothing to sell.
   if (benefits.length === 0) return null;
   return (
@@ -67,7 +68,7 @@ export function PlanCard({
       </Column>
       <Row wrap>
         <Text>
-          <Text variant="display">{formatPence(pricePence)}</Text>
+          <Text variant="display">{price}</Text>
           {period === 'monthly' ? ' a month' : ' a year'}
         </Text>
         {saving > 0 && <Tag tone="good" icon="plan" label={`Save ${formatPence(saving)}`} />}

@@ -1,15 +1,34 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
-import { TIERS } from '@treejobs/domain/entitlements/tiers';
+import { TIERS, type Tier } from '@treejobs/domain/entitlements/tiers';
+import { SUBSCRIPTION_STATES, type SubscriptionState } from '@treejobs/domain/payments/subscriptions';
 import { useMe } from '@/features/accounts/me';
 import { Button } from '@/ui/button';
 import { CanopyPanel } from '@/ui/canopy-panel';
 import { ListRow, RowGroup } from '@/ui/section';
+import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { useEntitlement } from './queries';
+import { useEntitlement, useSubscriptions } from './queries';
+import { dayOf, STATE_TONES, whatHappensNext } from './subscription-words';
+
+function PlanRow({ tier, detail, state }: { tier: Tier; detail: string; state?: SubscriptionState }) {
+  const status = state && state !== 'renewing' && (
+    <Tag tone={STATE_TONES[state]} label={SUBSCRIPTION_STATES[state]} />
+  );
+  return (
+    <RowGroup>
+      <ListRow icon="plan" title={`${TIERS[tier]} plan`} details={[detail]} status={status} href="/plans" />
+    </RowGroup>
+  );
+}
 
 export function PlanPanel() {
   const me = useMe();
   const { tier, tierExpiresAt } = useEntitlement() ?? me;
+  const current = useSubscriptions().find(
+    (paid) =>
+      !paid.handedOver &&
+      (tier === 'free' ? paid.state === 'suspended' : paid.tier === tier && paid.state !== 'suspended'),
+  );
+  if (current) return <PlanRow tier={current.tier} state={current.state} detail={whatHappensNext(current)} />;
   if (tier === 'free' || !tierExpiresAt) {
     return (
       <CanopyPanel>
@@ -23,10 +42,5 @@ export function PlanPanel() {
       </CanopyPanel>
     );
   }
-  const until = `Runs until ${formatDay(londonDay(Date.parse(tierExpiresAt)))}`;
-  return (
-    <RowGroup>
-      <ListRow icon="plan" title={`${TIERS[tier]} plan`} details={[until]} href="/plans" />
-    </RowGroup>
-  );
+  return <PlanRow tier={tier} detail={`Runs until ${dayOf(tierExpiresAt)}`} />;
 }

@@ -1,13 +1,19 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Entitlement } from '@treejobs/domain/entitlements/contract';
+import type { Entitlement, Paywall } from '@treejobs/domain/entitlements/contract';
 import type { Feature } from '@treejobs/domain/entitlements/tiers';
 import { useEffect, useRef } from 'react';
+import { useApiQuery } from '@/platform/api';
+import { billing } from '@/platform/billing';
 import { useApi } from '@/platform/session';
-import { localEntitlements } from './entitlements';
+import { localEntitlements, productionEntitlements } from './entitlements';
 
 export const ENTITLEMENT_KEY = ['entitlement'];
 
-export const useEntitlements = () => localEntitlements(useApi());
+export const useEntitlements = (checkout?: Paywall['checkout']) =>
+  (checkout === 'test' ? localEntitlements : productionEntitlements)(useApi());
+
+export const useSubscriptions = () =>
+  useApiQuery('GET /payments/subscriptions', {}, { isSaved: true }).data?.items ?? [];
 
 /** The saved entitlement stands in while the server is slow, but not past its expiry. */
 function asOfNow(entitlement: Entitlement): Entitlement {
@@ -41,6 +47,9 @@ export function useGatedHref(feature: Feature, href: string): string {
 /** Refreshes the entitlement at launch, and what is on screen whenever it turns out to have changed. */
 export function useRefreshOnPlanChange(): void {
   const queries = useQueryClient();
+  const api = useApi();
+  useEffect(() => billing.watch?.(api, () => void queries.invalidateQueries()), [api, queries]);
+
   const features = useEntitlement(true)?.features.join();
   const previous = useRef(features);
   useEffect(() => {

@@ -2,12 +2,18 @@
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { addMember } from '../../testing/members';
-import { BUSINESS, connectProviders, SUBSCRIBER, tierOf } from '../../testing/payments/providers';
+import {
+  BUSINESS,
+  connectProviders,
+  type Providers,
+  SUBSCRIBER,
+  tierOf,
+} from '../../testing/payments/providers';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 
 describe.each(['stripe', 'apple', 'google'])('%s', (provider) => {
   const server = serverForFile();
-  let providers;
+  let providers: Providers;
   beforeAll(async () => {
     providers = await connectProviders(server);
   });
@@ -82,7 +88,7 @@ describe.each(['stripe', 'apple', 'google'])('%s', (provider) => {
   test('a slow old answer is not written over a newer one', async () => {
     const [member, purchase] = await subscriber();
     const { faults } = providers[provider];
-    let release;
+    let release: () => void;
     faults.beforeReply = (route) => {
       if (!/^GET .*subscriptions.*\//.test(route)) return;
       faults.beforeReply = undefined;

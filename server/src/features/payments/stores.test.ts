@@ -3,13 +3,19 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../platform/clock';
 import { addMember } from '../../testing/members';
 import { makeChain } from '../../testing/payments/apple-chain';
-import { BUSINESS, connectProviders, SUBSCRIBER, tierOf } from '../../testing/payments/providers';
+import {
+  BUSINESS,
+  connectProviders,
+  type Providers,
+  SUBSCRIBER,
+  tierOf,
+} from '../../testing/payments/providers';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { readSigned } from './apple/signed-data';
 import { NotGenuine } from './provider';
 
 const server = serverForFile();
-let providers;
+let providers: Providers;
 beforeAll(async () => {
   providers = await connectProviders(server);
 });

@@ -2,14 +2,20 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { inTransaction } from '../../platform/database/transaction';
 import { addMember, addTeamMember } from '../../testing/members';
-import { BUSINESS, connectProviders, SUBSCRIBER, tierOf } from '../../testing/payments/providers';
+import {
+  BUSINESS,
+  connectProviders,
+  type Providers,
+  SUBSCRIBER,
+  tierOf,
+} from '../../testing/payments/providers';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { startBusiness } from '../businesses/start-business';
 import { handOver, leave } from '../teams/members';
 import { endBilling } from './end-billing';
 
 const server = serverForFile();
-let providers;
+let providers: Providers;
 beforeAll(async () => {
   providers = await connectProviders(server);
 });

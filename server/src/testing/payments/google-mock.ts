@@ -15,10 +15,11 @@ const PURCHASES = `/androidpublisher/v3/applications/${PACKAGE}/purchases/`;
 const PUSH = { email: 'push@example.com', aud: 'https://jobs.example.com/webhooks/google' };
 const ACKNOWLEDGED = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
 
+const newKeys = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
+const [googles, ours] = [newKeys(), newKeys()];
+
 /** Google Play's developer API, its token service and Pub/Sub's pushes, written from their documentation. */
 export async function startGoogleMock(now: () => number) {
-  const newKeys = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const [googles, ours] = [newKeys(), newKeys()];
   const byToken = new Map<string, ReturnType<typeof newPurchase>['resource']>();
   const voided: object[] = [];
   const quirks = { refusesAcknowledgement: false };
@@ -129,11 +130,7 @@ export async function startGoogleMock(now: () => number) {
       },
       /** The old token is left reading as active, which is the harder case. */
       changeTo(next: PlanChoice) {
-        current = newPurchase(
-          next,
-          { isSandbox: options.isSandbox },
-          { linkedPurchaseToken: current.purchaseToken },
-        );
+        current = newPurchase(next, options, { linkedPurchaseToken: current.purchaseToken });
         change();
       },
     };

@@ -50,10 +50,10 @@ export async function startCheckout(
     ensureCustomer(db, stripe, caller.id),
   ]);
   const plansUrl = (paid?: string) => {
-    const query = Object.entries({ paid, then: returnTo }).filter(
-      (pair): pair is [string, string] => !!pair[1],
-    );
-    return siteUrl(config, query.length > 0 ? `/plans?${new URLSearchParams(query)}` : '/plans');
+    const url = new URL(siteUrl(config, '/plans'));
+    if (paid) url.searchParams.set('paid', paid);
+    if (returnTo) url.searchParams.set('then', returnTo);
+    return url.href;
   };
 
   if (current) {

@@ -1,11 +1,17 @@
 import { beforeAll, expect, test } from 'vitest';
 import { DAY_MS } from '../../../platform/clock';
 import { addMember } from '../../../testing/members';
-import { BUSINESS, connectProviders, SUBSCRIBER, tierOf } from '../../../testing/payments/providers';
+import {
+  BUSINESS,
+  connectProviders,
+  type Providers,
+  SUBSCRIBER,
+  tierOf,
+} from '../../../testing/payments/providers';
 import { refusalOf, serverForFile, TEST_START } from '../../../testing/test-server';
 
 const server = serverForFile();
-let providers;
+let providers: Providers;
 beforeAll(async () => {
   providers = await connectProviders(server);
 });

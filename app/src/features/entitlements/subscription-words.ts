@@ -1,0 +1,24 @@
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Subscription } from '@treejobs/domain/payments/contract';
+import type { SubscriptionState } from '@treejobs/domain/payments/subscriptions';
+import type { Tone } from '@/ui/tone';
+
+export const dayOf = (instant: string) => formatDay(londonDay(Date.parse(instant)));
+
+export const STATE_TONES: Record<SubscriptionState, Tone> = {
+  renewing: 'good',
+  cancelled: 'info',
+  grace: 'warn',
+  suspended: 'bad',
+  ended: 'info',
+};
+
+const NEXT: Record<SubscriptionState, (day: string) => string> = {
+  renewing: (day) => `Renews on ${day}`,
+  cancelled: (day) => `Runs until ${day}, and won't renew`,
+  grace: (day) => `Update the payment details by ${day} to keep it`,
+  suspended: () => 'Locked until a payment goes through',
+  ended: () => 'No longer running',
+};
+
+export const whatHappensNext = ({ state, until }: Subscription) => NEXT[state](dayOf(until));

@@ -1,0 +1,44 @@
+import { startStripeMock } from '../server/src/testing/payments/stripe-mock';
+import { freeMember } from './support/people';
+import { test as base, button, expect, link, shown, tab } from './support/test';
+
+const test = base.extend<{ stripe: Awaited<ReturnType<typeof startStripeMock>> }>({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+  stripe: async ({}, use) => use(await startStripeMock(Date.now)),
+  settings: ({ stripe }, use) => use(stripe.env),
+});
+
+test('a plan is bought at Stripe, unlocks only on the word of the server, and is cancelled in the portal', async ({
+  site,
+  open,
+  stripe,
+}) => {
+  const page = await open(await freeMember(site), '/plans');
+  await expect(link(page, 'Terms')).toHaveAttribute('href', '/terms');
+  await button(page, 'Choose Subscriber').click();
+  await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
+
+  // No notification is sent, and Stripe is slow to answer when it is asked.
+  let release: () => void;
+  const held = new Promise<void>((resolve) => {
+    release = resolve;
+  });
+  stripe.faults.beforeReply = (route) => (route.includes(' /v1/') ? held : undefined);
+  await button(page, 'Pay').click();
+  await expect(shown(page, 'Confirming your payment')).toBeVisible();
+  release();
+  await expect(page).toHaveURL(/\/jobs$/);
+
+  await tab(page, 'Me').click();
+  await link(page, /^Subscriber plan.*Renews on/).click();
+  await expect(button(page, 'Switch to Business')).toBeVisible();
+  await button(page, 'Manage plan').click();
+  await button(page, 'Cancel plan').click();
+  await expect(page.getByRole('heading', { name: 'Your plan' })).toBeVisible();
+
+  const [subscription] = stripe.subscriptions;
+  const { headers, body } = await subscription.outbox.at(-1)();
+  const sent = { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body };
+  expect((await fetch(`${site.url}/webhooks/stripe`, sent)).status).toBe(204);
+  await expect(shown(page, /^Runs until .*, and won't renew$/)).toBeVisible();
+});
