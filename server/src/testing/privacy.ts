@@ -11,6 +11,8 @@ import { applyTo, editJob, postJob } from './jobs';
 import { postListing } from './listings';
 import { addOwner, addSubscriber, addTeamMember, type Member } from './members';
 import { openThread, say } from './messages';
+import { addAdministrator, block, report, takeDown } from './moderation';
+import { addPack } from './packs';
 import { givePasswords } from './passwords';
 import { addPhone } from './push';
 import { finishedJob, rate } from './ratings';
@@ -98,9 +100,8 @@ export async function addBusyPerson(server: TestServer) {
   await invite(hirer, me.email);
 
   const post = await me.api('POST /posts', { body: { text: mark, photoUrls: [await file('photo')] } });
-  await me.api('PUT /posts/{id}/like', {
-    params: await friend.api('POST /posts', { body: { text: 'Oak' } }),
-  });
+  const friendsPost = await friend.api('POST /posts', { body: { text: 'Oak' } });
+  await me.api('PUT /posts/{id}/like', { params: friendsPost });
   const site = await addTipSite(me, { name: randomUUID() });
   await me.api('PUT /tip-sites/{id}/confirmation', { params: site, body: { state: 'open' } });
   const listing = await postListing(me, { title: `${mark} chipper`, photoUrls: [await file('photo')] });
@@ -141,7 +142,20 @@ export async function addBusyPerson(server: TestServer) {
   await say(me, workThread, `See you at 8, ${mark}`);
   await say(worker, workThread, 'Will do');
 
+  await addPack(me);
+  await addPack(me, 'business', [{ type: 'employersLiability', expiresOn: '2028-01-01' }]);
+  const admin = await addAdministrator(server);
+  await report(friend, 'post', post, { note: secret });
+  await report(friend, 'message', answer);
+  await report(friend, 'listing', listing);
+  await report(worker, 'person', me, { note: `${mark} was rude` });
+  await report(worker, 'job', ownJob);
+  await report(me, 'post', friendsPost, { note: mark });
+  await takeDown(admin, 'post', post, `Not this, ${mark}`);
+  await block(me, admin);
+  await block(admin, me);
+
   await server.drainTasks();
-  const records = { post, site, thread, workThread, bookedJob, ownJob, pastWork };
+  const records = { site, thread, workThread, bookedJob, ownJob };
   return { me, hirer, friend, worker, colleague, mark, secret, ownFiles, businessFiles, ...records };
 }

@@ -61,9 +61,14 @@ describe('an owner who has used everything deletes their account and closes thei
     const { me, mark, ownFiles, businessFiles } = scene;
     expect(scene.tracesBefore).toEqual(
       expect.arrayContaining([
-        ...['notifications.title', 'tasks.payload', 'messages.topic', 'auditReferences.reference'].map(
-          (place) => `${place}: ${mark}`,
-        ),
+        ...[
+          'notifications.title',
+          'tasks.payload',
+          'messages.topic',
+          'reports.snapshot',
+          'adminActions.note',
+          'auditReferences.reference',
+        ].map((place) => `${place}: ${mark}`),
         `throttles.id: ${me.id}`,
         `teamInvitations.email: ${me.id}`,
       ]),

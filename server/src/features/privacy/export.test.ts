@@ -35,7 +35,7 @@ test("an export holds my records and files, on any tier, and nobody else's priva
   expect(read('me/profile.json')).toMatchObject([
     { email: me.email, postcode: 'SY23 1AA', tradeRoles: ['climber'], createdAt: '2027-07-01T09:00:00.000Z' },
   ]);
-  const [ticket] = read('me/credentials.json');
+  const ticket = read('me/credentials.json').find(({ scanId }) => scanId);
   expect(ticket.reference).toBe(`${mark}/1`);
   expect(Buffer.from(entries[`files/${ticket.scanId}.pdf`])).toEqual(PDF);
   expect(read('me/messages.json')).toHaveLength(2);
