@@ -44,6 +44,10 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => sqlite.close(),
+    // A full disk ends a transaction by itself, and a rollback after that would hide the cause.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
     prepare(sql) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       const statement = statements.get(sql) ?? sqlite.prepare(sql);
