@@ -63,6 +63,8 @@ export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 /** How long a start waits for another process to finish migrating SQLite. */
 const PATIENCE_MS = 60_000;
 
+export const sqliteFile = (dataDir: string) => join(dataDir, 'treejobs.sqlite');
+
 async function migrateThrough(dialect: Dialect): Promise<void> {
   const db = new Kysely({ dialect });
   await migrate(db).finally(() => db.destroy());
@@ -87,7 +89,7 @@ export async function openDatabase(
   if (databaseUrl) await migrateThrough(migrationDialect(databaseUrl, log));
   const dialect = databaseUrl
     ? postgresDialect(databaseUrl, log)
-    : await openSqlite(join(dataDir, 'treejobs.sqlite'), Date.now() + PATIENCE_MS);
+    : await openSqlite(sqliteFile(dataDir), Date.now() + PATIENCE_MS);
   return new Kysely<Tables>({ dialect });
 }
 

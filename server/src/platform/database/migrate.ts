@@ -50,11 +50,15 @@ const MIGRATIONS = {
   '0023-instances': instances,
 };
 
-export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';
+
+/** Stops at `last` where that is given, which is how an older backup is read. */
+export async function migrate<Tables>(db: Kysely<Tables>, last = LATEST): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateTo(last);
   if (!error) return;
-  const unknown = /previously executed migration (\S+) is missing/.exec(String(error))?.[1];
+  const unknown =
+    last in MIGRATIONS ? /previously executed migration (\S+) is missing/.exec(String(error))?.[1] : last;
   if (!unknown) throw error;
   throw new Error(
     `A newer version of Tree Jobs has upgraded it (migration ${unknown}). Run that version, or restore a backup from before the upgrade.`,
