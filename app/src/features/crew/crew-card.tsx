@@ -48,7 +48,7 @@ export function CrewCard({ person, matrix: { tickets, today } }: { person: CrewM
       )}
       {rest.length > 0 && (
         <Text variant="detail" numberOfLines={2}>
-          Also in date: {rest.map(({ name }) => name).join(', ')}
+          Others in date: {rest.map(({ name }) => name).join(', ')}
         </Text>
       )}
     </Tappable>

@@ -109,7 +109,7 @@ function Matrix({ matrix, query }: { matrix: CrewMatrix; query: Loading<CrewMatr
 }
 
 function Crew() {
-  const query = useApiQuery('GET /crew/matrix', {}, { isSaved: true });
+  const query = useApiQuery('GET /crew/matrix', {});
   const matrix = shownData(query);
   if (matrix?.tickets.length) return <Matrix matrix={matrix} query={query} />;
   return (

@@ -1,12 +1,15 @@
 import type { CrewMatrix } from '@treejobs/domain/crew/contract';
 import { router } from 'expo-router';
-import { type MouseEvent, memo } from 'react';
+import { type MouseEvent, memo, useDeferredValue } from 'react';
 import { type Colours, radius, space, TARGET, useColours, useIsWide } from '@/ui/theme';
 import { TONES } from '@/ui/tone';
 import { type CrewMember, cellOf, describeCell, GRID, type GridProps, standingOf } from './matrix-view';
 
 /** What React Native for Web sets the rest of the app in. */
 const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
+/** These fill a screen, and are drawn before the rest. */
+const FIRST_ROWS = 20;
 
 /** One sheet for thousands of cells, which would be slow to style one by one. */
 function styleSheet(colours: Colours, nameWidth: number, columns: number): string {
@@ -28,7 +31,7 @@ function styleSheet(colours: Colours, nameWidth: number, columns: number): strin
     .matrix th[aria-sort] { background: ${colours.brand}; color: ${colours.onBrand} }
     .matrix :is(a, button) { display: grid; align-content: center; width: 100%; min-height: ${TARGET}px; padding: 0;
       border: 0; border-radius: ${radius.sm}px; background: none; font: inherit; color: inherit; text-align: left;
-      text-decoration: none; cursor: pointer; overflow-wrap: break-word }
+      text-decoration: none; cursor: pointer }
     .matrix button span { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3; overflow: hidden }
     .matrix a { font-weight: 400 }
     .matrix a b { color: ${colours.brand} }
@@ -71,6 +74,7 @@ const PersonRow = memo(function PersonRow({ person, tickets, today }: RowProps) 
 
 /** A real table, so that names and headings stay in view and a screen reader can walk it. */
 export function MatrixGrid({ matrix: { people, tickets, today }, sortedBy, onSort }: GridProps) {
+  const rows = useDeferredValue(people, people.slice(0, FIRST_ROWS));
   const nameWidth = useIsWide() ? GRID.nameWidth : GRID.narrowNameWidth;
   return (
     // biome-ignore lint/a11y/noNoninteractiveTabindex: so that the arrow keys can scroll it
@@ -94,7 +98,7 @@ export function MatrixGrid({ matrix: { people, tickets, today }, sortedBy, onSor
           </tr>
         </thead>
         <tbody>
-          {people.map((person) => (
+          {rows.map((person) => (
             <PersonRow key={person.id} person={person} tickets={tickets} today={today} />
           ))}
         </tbody>
