@@ -13,7 +13,8 @@ test('a plan is bought at Stripe, unlocks only on the word of the server, and is
   open,
   stripe,
 }) => {
-  const page = await open(await freeMember(site), '/plans');
+  const member = await freeMember(site);
+  const page = await open(member, '/plans');
   await expect(link(page, 'Terms')).toHaveAttribute('href', '/terms');
   await button(page, 'Choose Subscriber').click();
   await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
@@ -40,5 +41,9 @@ test('a plan is bought at Stripe, unlocks only on the word of the server, and is
   const { headers, body } = await subscription.outbox.at(-1)();
   const sent = { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body };
   expect((await fetch(`${site.url}/webhooks/stripe`, sent)).status).toBe(204);
+  await expect
+    .poll(() => member.api('GET /payments/subscriptions'))
+    .toMatchObject({ items: [{ state: 'cancelled' }] });
+  await page.reload();
   await expect(shown(page, /^Runs until .*, and won't renew$/)).toBeVisible();
 });
