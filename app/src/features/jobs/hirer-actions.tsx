@@ -4,6 +4,8 @@ import { takesApplications } from '@treejobs/domain/jobs/rules';
 import { router } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { useGatedHref } from '@/features/entitlements/queries';
+import type { Filling } from '@/features/staffing/fill-places';
+import { InviteButton } from '@/features/staffing/inviting';
 import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
 import { ActionButton } from '@/ui/action-button';
@@ -77,8 +79,9 @@ export function FilledNotice({ job }: { job: FullJob }) {
   );
 }
 
-/** The next step for a job of ours: publishing a draft, or working through the applicants. */
-export function HirerFooter({ job: { id, status, applicantCount } }: { job: FullJob }) {
+/** The next step for a job of ours: publishing a draft, inviting people, or working through the applicants. */
+export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling | undefined }) {
+  const { id, status, applicantCount } = job;
   const permissions = useMe().business?.permissions;
   const applicantsHref = useGatedHref('manageApplicants', `/my-jobs/${id}/applicants`);
   const publish = useWrite(async (api) => {
@@ -87,6 +90,7 @@ export function HirerFooter({ job: { id, status, applicantCount } }: { job: Full
   });
 
   const isDraft = status === 'draft';
+  const isInviting = !!filling && filling.chosen.ids.length > 0;
   if (!(isDraft ? permissions?.postJobs : permissions?.manageApplicants)) return null;
   return (
     <Footer>
@@ -99,12 +103,22 @@ export function HirerFooter({ job: { id, status, applicantCount } }: { job: Full
           onPress={() => publish.mutate()}
         />
       ) : (
-        <Button
-          kind={applicantCount ? 'primary' : 'secondary'}
-          icon="people"
-          label={`Applicants (${applicantCount ?? 0})`}
-          href={applicantsHref}
-        />
+        <Row wrap style={{ alignItems: 'flex-start' }}>
+          <Button
+            grow
+            kind={applicantCount ? 'primary' : 'secondary'}
+            icon={isInviting ? undefined : 'people'}
+            label={`Applicants (${applicantCount ?? 0})`}
+            href={applicantsHref}
+          />
+          {isInviting && (
+            <InviteButton
+              jobId={id}
+              chosen={filling.chosen}
+              kind={applicantCount ? 'secondary' : 'primary'}
+            />
+          )}
+        </Row>
       )}
     </Footer>
   );

@@ -12,7 +12,7 @@ import { AuditLink } from '@/features/audits/audit-link';
 import { Hirer } from '@/features/businesses/hirer';
 import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { RatingsDue } from '@/features/ratings/ratings-due';
-import { FillPlaces } from '@/features/staffing/fill-places';
+import { FillPlaces, useFilling } from '@/features/staffing/fill-places';
 import { InvitedNotice } from '@/features/staffing/invitation-footer';
 import { MyBrief, OurBrief } from '@/features/staffing/site-brief';
 import { today } from '@/platform/today';
@@ -122,6 +122,8 @@ export function JobDetail({ id }: { id: string }) {
   const query = useJob(id);
   const listed = useListedCard(id);
   const job = shownData(query);
+  const ours = job && !job.locked && job.businessId === businessId ? job : undefined;
+  const filling = useFilling(id, ours);
 
   if (!job) {
     return (
@@ -132,24 +134,23 @@ export function JobDetail({ id }: { id: string }) {
       </Body>
     );
   }
-  const ours = !job.locked && job.businessId === businessId ? job : undefined;
   return (
     <>
       <Body onRefresh={query.refetch}>
         <Summary job={job} hasStatus={!!ours || needsStatus(job)} />
         {!job.locked && !ours && <HeldTag compliance={job.compliance} />}
         {!job.locked && <InvitedNotice job={job} />}
-        {job.myApplication?.status === 'accepted' && <MyBrief jobId={id} />}
         {job.myApplication && <MyApplicationCard application={job.myApplication} job={job} />}
+        {job.myApplication?.status === 'accepted' && <MyBrief jobId={id} />}
         {ours && <RatingsDue jobId={job.id} />}
         {ours && <HirerActions job={ours} />}
-        {ours && <FillPlaces job={ours} />}
+        {filling && <FillPlaces filling={filling} />}
         {ours && <OurBrief job={ours} />}
         {ours && <AuditLink job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
         <TipSitesLink job={job} />
       </Body>
-      {ours ? <HirerFooter job={ours} /> : <ApplyFooter job={job} />}
+      {ours ? <HirerFooter job={ours} filling={filling} /> : <ApplyFooter job={job} />}
     </>
   );
 }

@@ -12,7 +12,6 @@ import {
 } from '@treejobs/domain/jobs/kinds';
 import { hasEnded, scheduleProblem, TERMS_ARE_FIXED } from '@treejobs/domain/jobs/rules';
 import { toTypedPounds } from '@treejobs/domain/money/pence';
-import { formatPostcode, parsePostcode } from '@treejobs/domain/postcodes/shape';
 import type { SiteBrief } from '@treejobs/domain/staffing/contract';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
@@ -20,7 +19,8 @@ import { useRef, useState } from 'react';
 import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
 import { toPickOption } from '@/features/credentials/pick-option';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
-import { describeSite } from '@/features/staffing/wording';
+import { MovedSiteNotice } from '@/features/staffing/moved-site-notice';
+import { describeSite, isAtPostcode } from '@/features/staffing/wording';
 import { today } from '@/platform/today';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { DateField } from '@/ui/form/date-field';
@@ -85,10 +85,8 @@ export function JobForm({ start, original, draft }: Props) {
   const saveAs = useRef<JobStatus>('draft');
   const [wantsBrief, setWantsBrief] = useState(true);
   /** Another site needs a brief of its own. */
-  function briefFor(typed: string) {
-    const postcode = parsePostcode(typed);
-    return postcode && formatPostcode(postcode) === original?.brief?.postcode ? original.brief : null;
-  }
+  const briefFor = (typed: string) =>
+    original?.brief && isAtPostcode(original.brief, typed) ? original.brief : null;
 
   const form = useApiForm({
     schema: 'Job',
@@ -125,6 +123,7 @@ export function JobForm({ start, original, draft }: Props) {
         for (const name of ['startDate', 'endDate'] as const) {
           form.setValue(name, day, { shouldValidate: form.invalidCount > 0 });
         }
+        if (original) form.setValue('places', '1');
       }}
     />
   );
@@ -136,6 +135,7 @@ export function JobForm({ start, original, draft }: Props) {
         {original && (
           <Section title="Need cover quickly?">
             <Card>
+              <Text variant="detail">One place for one day, with everything else as it was.</Text>
               {quickDates}
               {brief && (
                 <TickRow
@@ -173,6 +173,7 @@ export function JobForm({ start, original, draft }: Props) {
         <Section title="Where and when">
           <Card gap="lg">
             <PostcodeField control={control} name="postcode" label="Site postcode" />
+            {id && <MovedSiteNotice jobId={id} typedPostcode={form.watch('postcode')} />}
             <FieldPair>
               <DateField control={control} name="startDate" label="Start date" />
               <DateField

@@ -1,7 +1,7 @@
 import type { Membership } from '@treejobs/domain/businesses/contract';
 import type { OwnJob } from '@treejobs/domain/jobs/contract';
 import type { JobStatus } from '@treejobs/domain/jobs/kinds';
-import { needsPeople } from '@treejobs/domain/staffing/rules';
+import { takesApplications } from '@treejobs/domain/jobs/rules';
 import { plural } from '@treejobs/domain/text/plural';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
@@ -48,7 +48,7 @@ function Counts({ job }: { job: OwnJob }) {
   if (job.status === 'draft') return <JobStatusTag job={job} />;
   return (
     <>
-      {!needsPeople(job, today()) && <JobStatusTag job={job} />}
+      {!takesApplications(job, today()) && <JobStatusTag job={job} />}
       <Tag tone="neutral" icon="people" label={plural(job.applicantCount, 'applicant')} />
       {job.newCount > 0 && <Tag tone="info" icon="clock" label={`${job.newCount} new`} />}
       {job.acceptedCount > 0 && <Tag tone="good" label={describePlaces(job)} />}

@@ -11,7 +11,7 @@ import { toast } from '@/ui/toast';
 const REPLY = "Thanks for the invitation. I'm available.";
 
 export function InvitedNotice({ job }: { job: FullJob }) {
-  if (job.myInvitation === null || !needsPeople(job, today())) return null;
+  if (!job.myInvitation || !needsPeople(job, today())) return null;
   if (job.myInvitation === 'declined') {
     return <Notice tone="neutral" icon="mail" message="You declined this invitation. You can still apply." />;
   }

@@ -11,11 +11,10 @@ import { Field } from '@/ui/form/field';
 import { Column } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
-import { Body, Footer, Screen } from '@/ui/screen';
+import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { Invitees } from './invitees';
 import { InviteButton, MatchList, useChosen } from './inviting';
 import { useInvitees, useMatches } from './queries';
 import { describePeople } from './wording';
@@ -58,7 +57,6 @@ export function InviteScreen() {
             </Text>
           </Column>
         )}
-        <Invitees invitees={invitees ?? []} />
         {isOpen ? (
           <Field label="Miles from the site">
             <Segmented
@@ -90,7 +88,7 @@ export function InviteScreen() {
       </Body>
       {isOpen && !!matches?.length && (
         <Footer>
-          <InviteButton jobId={id} chosen={chosen} kind="primary" />
+          <InviteButton jobId={id} chosen={chosen} kind="primary" onSent={() => goBack(`/jobs/${id}`)} />
         </Footer>
       )}
     </Screen>

@@ -39,7 +39,14 @@ export function MatchList({ matches, chosen }: { matches: Match[]; chosen: Chose
   );
 }
 
-export function InviteButton({ jobId, chosen, kind }: { jobId: string; chosen: Chosen; kind: ButtonKind }) {
+interface InviteProps {
+  jobId: string;
+  chosen: Chosen;
+  kind: ButtonKind;
+  onSent?(): void;
+}
+
+export function InviteButton({ jobId, chosen, kind, onSent }: InviteProps) {
   const workerIds = chosen.ids;
   const isTooMany = workerIds.length > INVITATION_LIMITS.atOnce;
   return (
@@ -60,6 +67,7 @@ export function InviteButton({ jobId, chosen, kind }: { jobId: string; chosen: C
           const sent = `${plural(invitedIds.length, 'invitation')} sent`;
           toast(missed > 0 ? `${sent}. ${describePeople(missed)} can no longer be invited.` : sent);
           chosen.clear();
+          onSent?.();
         }}
       />
     </>

@@ -1,9 +1,14 @@
 import { useApiQuery, usePagedQuery } from '@/platform/api';
 
-export const useMatches = (id: string, maxMiles: number) =>
-  useApiQuery('GET /jobs/{id}/matches', { params: { id }, query: { maxMiles } }, { meanwhile: 'previous' });
+export const useMatches = (id: string, maxMiles: number, enabled = true) =>
+  useApiQuery(
+    'GET /jobs/{id}/matches',
+    { params: { id }, query: { maxMiles } },
+    { enabled, meanwhile: 'previous' },
+  );
 
-export const useInvitees = (id: string) => useApiQuery('GET /jobs/{id}/invitations', { params: { id } });
+export const useInvitees = (id: string, enabled = true) =>
+  useApiQuery('GET /jobs/{id}/invitations', { params: { id } }, { enabled });
 
 export const useMyInvitations = () => usePagedQuery('GET /job-invitations', {});
 

@@ -112,7 +112,7 @@ export function decline(services: Needs, jobId: string, workerId: string): Promi
       topic: 'applicants',
       title: `Invitation declined: ${job.title}`,
       body: `${worker?.displayName} can't do this one.`,
-      href: `/my-jobs/${jobId}/invite`,
+      href: `/jobs/${jobId}`,
       aboutId: workerId,
     });
   });
