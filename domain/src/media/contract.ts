@@ -26,7 +26,7 @@ export const mediaContract = {
   'GET /photos/{id}': { summary: 'Download a photo', access: 'public', query: Size, response: 'file' },
   'GET /attachments/{id}': {
     summary: 'Download a photo from one of my threads, or one that I have yet to send',
-    access: [{ relation: 'attachmentReader' }],
+    access: [{ relation: 'attachmentReader' }, { relation: 'reportedPhoto', administrator: true }],
     query: Size,
     response: 'file',
   },

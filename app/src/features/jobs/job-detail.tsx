@@ -11,6 +11,7 @@ import { MyApplicationCard } from '@/features/applications/my-application-card';
 import { AuditLink } from '@/features/audits/audit-link';
 import { Hirer } from '@/features/businesses/hirer';
 import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
+import { ReportButton } from '@/features/moderation/report-button';
 import { RatingsDue } from '@/features/ratings/ratings-due';
 import { FillPlaces, useFilling } from '@/features/staffing/fill-places';
 import { InvitedNotice } from '@/features/staffing/invitation-footer';
@@ -149,6 +150,7 @@ export function JobDetail({ id }: { id: string }) {
         {ours && <AuditLink job={ours} />}
         {job.locked ? <LockedPanel /> : <FullDetails job={job} isOurs={!!ours} />}
         <TipSitesLink job={job} />
+        {!ours && <ReportButton kind="job" targetId={job.id} />}
       </Body>
       {ours ? <HirerFooter job={ours} filling={filling} /> : <ApplyFooter job={job} />}
     </>

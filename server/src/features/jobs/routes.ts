@@ -2,6 +2,7 @@ import type { jobContract } from '@treejobs/domain/jobs/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import { originOf } from '../../platform/nearby/query';
 import type { Services } from '../../services';
+import { screenJob } from '../moderation/reposts';
 import { deleteDraft, editJob, postJob } from './edit';
 import { listOwnJobs } from './own-jobs';
 import { findPins, searchJobs } from './search';
@@ -15,6 +16,7 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
 
     async 'POST /jobs'({ caller, body }) {
       if (!caller.business) throw new Error('The gate let someone with no business post a job');
+      await screenJob(services.db, caller, body);
       const id = await postJob(services, { businessId: caller.business.id, postedBy: caller.id }, body);
       return viewSavedJob(services, caller, id);
     },
@@ -23,6 +25,7 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
       viewJob(services, caller, params.id, originOf(query, caller)),
 
     async 'PATCH /jobs/{id}'({ caller, params, body }) {
+      await screenJob(services.db, caller, body);
       await editJob(services, params.id, body);
       return viewSavedJob(services, caller, params.id);
     },
