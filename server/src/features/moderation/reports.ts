@@ -88,6 +88,7 @@ export function fileReport(services: Services, caller: Caller, { reason, note, .
       title: `A ${nounOf(target.kind)} has been reported`,
       body: `Reason: ${REPORT_REASONS[reason]}`,
       href: `/admin/reports/${id}`,
+      aboutId: target.targetId,
       // A pile-on is one notice a day, and not one for each report.
       key: `reported/${target.kind}/${target.targetId}/${clock.today()}`,
     });
