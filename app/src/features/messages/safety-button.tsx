@@ -1,3 +1,4 @@
+import { timeAgo } from '@treejobs/domain/dates/time-ago';
 import type { Thread } from '@treejobs/domain/messages/contract';
 import { quoteOf } from '@treejobs/domain/messages/quote';
 import { nounOf, type Target } from '@treejobs/domain/moderation/kinds';
@@ -8,7 +9,6 @@ import { BlockButton } from '@/features/moderation/block-button';
 import { ReportSheet } from '@/features/moderation/report-sheet';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { RelativeTime } from '@/ui/relative-time';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import type { Colour } from '@/ui/theme';
@@ -42,7 +42,7 @@ function Choices({ thread: { id, other, isShared }, onReport, onClose }: Choices
               <ListRow
                 key={message.id}
                 title={quoteOf(message).text}
-                status={<RelativeTime at={message.sentAt} />}
+                details={[timeAgo(Date.parse(message.sentAt), Date.now())]}
                 onPress={() => onReport({ kind: 'message', targetId: message.id })}
               />
             ))}
