@@ -1,0 +1,101 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Kysely } from 'kysely';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { sqliteFile } from '../database/database';
+import { postgresDialect } from '../database/postgres';
+import { sqliteDialect } from '../database/sqlite';
+import { syncFolder } from '../disk';
+import { type Entry, writeArchive } from './archive';
+import { FILES, FORMAT, jsonEntry, KEPT_FILES, MANIFEST, ROWS, type Totals } from './format';
+import { type AnyDb, postgresBatches, sqliteBatches, tableNames } from './tables';
+
+type Where = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+const unlessGone = (error: NodeJS.ErrnoException) =>
+  error.code === 'ENOENT' ? undefined : Promise.reject(error);
+
+/** Skips a file that has just been deleted, and one in `saved` unless it was only half written then. */
+async function* filesUnder(
+  dataDir: string,
+  paths: string[],
+  saved: Map<string, number>,
+): AsyncGenerator<Entry> {
+  for (const path of paths) {
+    const file = join(dataDir, path);
+    const found = await stat(file).catch(unlessGone);
+    if (!found || saved.get(path) === found.size) continue;
+    if (found.isDirectory()) {
+      const inside = (await readdir(file)).map((name) => `${path}/${name}`);
+      yield* filesUnder(dataDir, inside, saved);
+      continue;
+    }
+    const bytes = await readFile(file).catch(unlessGone);
+    if (!bytes) continue;
+    saved.set(path, bytes.length);
+    yield { name: FILES + path, bytes };
+  }
+}
+
+async function lastMigration(db: AnyDb): Promise<string> {
+  const last = db.selectFrom('kysely_migration').select('name').orderBy('name', 'desc').limit(1);
+  return String((await last.executeTakeFirstOrThrow()).name);
+}
+
+async function* contents(db: AnyDb, { dataDir, databaseUrl }: Where, totals: Totals) {
+  const migration = await lastMigration(db);
+  const tables = await tableNames(db);
+  yield jsonEntry(MANIFEST, { format: FORMAT, migration });
+
+  // Files go before the snapshot and again after it, so that one deleted or added meanwhile is kept too.
+  const saved = new Map<string, number>();
+  yield* filesUnder(dataDir, KEPT_FILES, saved);
+  const snapshot = await db
+    .startTransaction()
+    .setAccessMode('read only')
+    .setIsolationLevel('repeatable read')
+    .execute();
+  try {
+    if ((await lastMigration(snapshot)) !== migration)
+      throw new Error('The server was upgraded meanwhile. Try again.');
+    yield* filesUnder(dataDir, KEPT_FILES, saved);
+    totals.files = saved.size;
+    for (const table of tables) {
+      for await (const batch of (databaseUrl ? postgresBatches : sqliteBatches)(snapshot, table)) {
+        const [columns, rows] = [Object.keys(batch[0] ?? {}), batch.map(Object.values)];
+        yield jsonEntry(`${ROWS}${table}-${totals.rows}.json`, { table, columns, rows });
+        totals.rows += rows.length;
+      }
+    }
+  } finally {
+    await snapshot.rollback().execute();
+  }
+}
+
+/** Only reads, so it is safe beside a running server, and before an upgrade. */
+export async function backUp(where: Where, file: string, log: Logger): Promise<Totals> {
+  const { dataDir, databaseUrl } = where;
+  if (!existsSync(databaseUrl ? dataDir : sqliteFile(dataDir)))
+    throw new Error(
+      `${dataDir} holds no server's data. Set TREEJOBS_DATA and DATABASE_URL as the server has them.`,
+    );
+  if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder at ${dirname(file)}.`);
+
+  const dialect = databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(sqliteFile(dataDir));
+  const db: AnyDb = new Kysely({ dialect });
+  const totals = { rows: 0, files: 0 };
+  // A backup that is cut short must never pass for a whole one.
+  const draft = `${file}.${process.pid}.partial`;
+  try {
+    await writeArchive(draft, contents(db, where, totals));
+    await rename(draft, file);
+    await syncFolder(dirname(file));
+    return totals;
+  } finally {
+    await rm(draft, { force: true });
+    await db.destroy();
+  }
+}

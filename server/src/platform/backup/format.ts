@@ -1,0 +1,35 @@
+import { plural } from '@treejobs/domain/text/plural';
+import type { Entry } from './archive';
+
+/** The first entry. Rows are as the database held them after `migration`. */
+export const MANIFEST = 'backup.json';
+export const FORMAT = 1;
+export interface Manifest {
+  format: number;
+  migration: string;
+}
+
+/** Each entry under this holds a batch of one table's rows. */
+export const ROWS = 'rows/';
+export interface Batch {
+  table: string;
+  columns: string[];
+  rows: unknown[][];
+}
+
+/** Each entry under this is a file of the data folder. */
+export const FILES = 'files/';
+/** All that the data folder holds, besides SQLite and local mode's mail. */
+export const KEPT_FILES = ['media', 'pages', 'postcodes', 'postcode-additions.csv', 'signing-key', 'DEMO'];
+
+export interface Totals {
+  rows: number;
+  files: number;
+}
+
+export const describe = ({ rows, files }: Totals) => `${plural(rows, 'row')} and ${plural(files, 'file')}`;
+
+export const jsonEntry = (name: string, value: Manifest | Batch): Entry => ({
+  name,
+  bytes: Buffer.from(JSON.stringify(value)),
+});
