@@ -155,9 +155,9 @@ describe.runIf(inject('postgresUrl'))('two servers on one PostgreSQL', () => {
     const allow = (isAllowed) =>
       sql`alter database ${sql.id(name)} allow_connections ${sql.lit(isAllowed)}`.execute(one.services.db);
     await allow(false);
-    await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name}`.execute(
-      one.services.db,
-    );
+    // Until none is left, since one may have been opening at that moment.
+    const dropAll = sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name}`;
+    await eventually(async () => (await dropAll.execute(one.services.db)).rows).toEqual([]);
     await eventually(async () => (await rawHttp(own.url, '/readyz')).status).toBe(503);
     await eventually(() => api('GET /me').catch(({ problem }) => problem)).toMatchObject({
       status: 503,
