@@ -77,4 +77,8 @@ test('the first administrator takes a reported post down and suspends its author
   const phone = await open(null, '/sign-in');
   await signIn(phone, author.email, PASSWORD);
   await expect(shown(phone, /Your account is suspended.*Repeated fraud/s)).toBeVisible();
+
+  await treejobsAdmin(site, admin.email, '--remove');
+  expect(await treejobsAdmin(site, '--list')).toMatch(/^There are no administrators/);
+  await expect(admin.api('GET /admin/numbers')).rejects.toThrow("That doesn't exist");
 });

@@ -188,3 +188,17 @@ test('typing clears five seconds after the last keystroke, with no word from the
   expect(reader.typists()).toEqual([]);
   expect(from.send).toHaveBeenCalledTimes(2);
 });
+
+test('opening a thread again picks up a message that has been taken down since', async () => {
+  const world = addWorld();
+  for (const text of ['A threat', 'Stop']) world.save({ id: text, text });
+  const chat = world.open();
+  const close = chat.watch('t');
+  await pass(0);
+  close();
+
+  world.saved[0] = { ...world.saved[0], text: 'This message was taken down.' };
+  chat.watch('t');
+  await pass(0);
+  expect(chat.texts()).toEqual(['This message was taken down.', 'Stop']);
+});
