@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { Skeleton } from '@/ui/skeleton';
 import { toast } from '@/ui/toast';
 import { ENTITLEMENT_KEY, useEntitlement, useEntitlements } from './queries';
 
@@ -34,8 +35,14 @@ export function PaymentReturn({ tier, nextPath }: { tier: PaidTier; nextPath: st
     router.replace(nextPath);
   }, [isConfirmed, tier, nextPath]);
 
-  if (!isSlow)
-    return <Notice tone="info" title="Confirming your payment" message="This usually takes a few seconds." />;
+  if (!isSlow) {
+    return (
+      <>
+        <Notice tone="info" title="Confirming your payment" message="This usually takes a few seconds." />
+        <Skeleton />
+      </>
+    );
+  }
   return (
     <Notice
       tone="warn"

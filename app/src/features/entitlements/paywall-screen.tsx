@@ -154,7 +154,7 @@ export function PaywallScreen() {
     meta: { isSaved: true },
   });
   return (
-    <Screen title={subscriptions.length > 0 ? 'Your plan' : 'Choose a plan'} parent="/me">
+    <Screen title={paid || subscriptions.length > 0 ? 'Your plan' : 'Choose a plan'} parent="/me">
       <Body>
         {paid ? (
           <PaymentReturn tier={paid} nextPath={nextPath} />

@@ -25,6 +25,7 @@ export function actionFor(
 ): PlanAction | undefined {
   const own = subscriptions.find(({ isPaidByMe, handedOver }) => isPaidByMe && !handedOver);
   if (own && own.provider === provider) {
+    if (own.state === 'grace' || own.state === 'suspended') return undefined;
     if (own.tier !== tier) return { label: `Switch to ${TIERS[tier]}` };
     return own.period === period ? undefined : { label: `Switch to ${period}` };
   }

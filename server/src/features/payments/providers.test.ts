@@ -1,5 +1,5 @@
 /** The same things happen at every provider, and none may leave anyone on the wrong tier. */
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { addMember } from '../../testing/members';
 import {
@@ -11,13 +11,18 @@ import {
 } from '../../testing/payments/providers';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 
-describe.each(['stripe', 'apple', 'google'])('%s', (provider) => {
-  const server = serverForFile();
-  let providers: Providers;
-  beforeAll(async () => {
-    providers = await connectProviders(server);
-  });
+const server = serverForFile();
+let providers: Providers;
+beforeAll(async () => {
+  providers = await connectProviders(server);
+});
+// Reconciliation would otherwise go over every earlier test's purchases.
+beforeEach(async () => {
+  providers.stripe.subscriptions.length = 0;
+  await server.services.db.deleteFrom('subscriptions').execute();
+});
 
+describe.each(['stripe', 'apple', 'google'])('%s', (provider) => {
   const day = (count) => TEST_START + count * DAY_MS;
   async function goToDay(count, member) {
     server.setTime(day(count));

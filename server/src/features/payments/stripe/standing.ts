@@ -13,6 +13,14 @@ const PERIOD_OF_INTERVAL: Record<string, Period> = { month: 'monthly', year: 'ye
 export const periodOf = ({ recurring }: Stripe.Price) =>
   recurring?.interval_count === 1 ? PERIOD_OF_INTERVAL[recurring.interval] : undefined;
 
+/**
+ * A direct debit can fail days after the subscription turned active, and leave it so. A change of plan that
+ * was given up leaves a void invoice too, but the old plan is still paid for.
+ */
+const wasNeverPaid = (invoice: Stripe.Invoice | null) =>
+  invoice?.status === 'uncollectible' ||
+  (invoice?.status === 'void' && invoice.billing_reason !== 'subscription_update');
+
 /** Refunded in full or charged back, neither of which changes the subscription at Stripe. */
 async function wasTakenBack(stripe: Stripe, invoice: Stripe.Invoice | null): Promise<boolean> {
   if (invoice?.status !== 'paid') return false;
@@ -45,9 +53,7 @@ async function stateOf(
   if (status !== 'active' && status !== 'trialing') return { state: 'ended', until };
 
   const invoice = latest_invoice as Stripe.Invoice | null;
-  // A direct debit can fail days after the subscription turned active, and leave it so.
-  if (invoice?.status === 'void' || invoice?.status === 'uncollectible') return { state: 'suspended', until };
-  if (await wasTakenBack(stripe, invoice)) {
+  if (wasNeverPaid(invoice) || (await wasTakenBack(stripe, invoice))) {
     return { state: 'ended', until, settle: () => stripe.subscriptions.cancel(id) };
   }
   const isLastPeriod = cancel_at_period_end || (cancel_at !== null && cancel_at <= periodEnd);

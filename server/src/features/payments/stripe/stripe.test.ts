@@ -67,8 +67,14 @@ test.each([
 ])('%s takes the plan away, though Stripe still calls it active', async (_, spoil) => {
   const [member, purchase] = await subscriber();
   spoil(purchase.invoices[0]);
-  await providers.reconcile();
-  expect(await tierOf(member)).toBe('free');
+  expect(await purchase.claimAs(member)).toMatchObject({ tier: 'free' });
+  expect(purchase.resource.status).toBe('canceled');
+});
+
+test('an upgrade that was never paid for leaves the old plan alone', async () => {
+  const [member, purchase] = await subscriber();
+  purchase.invoices.unshift({ status: 'void', billing_reason: 'subscription_update' });
+  expect(await purchase.claimAs(member)).toMatchObject({ tier: 'subscriber' });
 });
 
 test('a second unpaid period brings no second grace', async () => {
