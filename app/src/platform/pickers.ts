@@ -3,7 +3,7 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { Platform } from 'react-native';
 import { files } from './files';
 
-export type PickSource = 'camera' | 'library' | 'document';
+export type PickSource = 'camera' | 'library' | 'document' | 'sheet';
 
 export interface PickedFile {
   body: Blob;
@@ -22,6 +22,8 @@ async function launch(source: PickSource, limit: number) {
     if (!granted) throw new Error("Allow the camera in your phone's settings, or choose a photo instead.");
     return launchCameraAsync(IMAGE_OPTIONS);
   }
+  // Phones and Windows label a CSV file in too many ways to list.
+  if (source === 'sheet') return getDocumentAsync({ base64: false });
   if (source === 'document')
     return getDocumentAsync({ type: ['application/pdf', 'image/*', '.heic'], base64: false });
   // In a browser the image picker throws away a HEIC photo that arrives with no type.

@@ -1,5 +1,6 @@
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
 import { Loaded, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
@@ -14,7 +15,7 @@ import { useCredentials } from './queries';
 
 export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
   const query = useCredentials(ownerKind);
-  const { home, parent, title, pitch, privacy, mayEdit, formHref } = useHolder(ownerKind);
+  const { home, packs, parent, title, pitch, privacy, mayEdit, isLocked, formHref } = useHolder(ownerKind);
   const { selectedId, itemProps } = useSelection(
     groupCredentials(shownData(query) ?? []).flatMap(({ items }) => items),
   );
@@ -24,9 +25,11 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
 
   const add = (label: string) =>
     mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
+  const importHref = isLocked ? '/plans' : `/credentials/import?ownerKind=${ownerKind}`;
   const empty = (
     <EmptyState icon="ticket" title="No credentials yet" message={pitch}>
       {add('Add a credential')}
+      {mayEdit && <Button icon="upload" label="Import a sheet" href={importHref} />}
     </EmptyState>
   );
   return (
@@ -42,6 +45,12 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
                 empty
               ) : (
                 <>
+                  {mayEdit && (
+                    <Row wrap>
+                      <Button grow icon="pack" label="Share a pack" href={packs} />
+                      <Button grow icon="upload" label="Import" href={importHref} />
+                    </Row>
+                  )}
                   <CredentialGroups
                     credentials={credentials}
                     renderRow={(credential) => (

@@ -1,4 +1,5 @@
 import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { useIsLocked } from '@/features/entitlements/queries';
 
@@ -10,24 +11,27 @@ export interface HolderProps {
 export const HOLDERS = {
   user: {
     home: '/credentials',
+    packs: '/packs',
     parent: '/me',
     title: 'Credentials',
     feature: 'trackCredentials',
     examples: 'CS30/31/38, first aid, public liability…',
     pitch: 'Log your tickets, cards, insurance and kit once, and hirers can check them at a glance.',
-    privacy: 'References, serial numbers and scans are seen only by you and by hirers you apply to.',
-    scanPrivacy: 'Seen only by you and by hirers you apply to.',
+    privacy:
+      'References, serial numbers and scans are seen only by you, by hirers you apply to and in packs you share.',
+    scanPrivacy: 'Seen only by you, by hirers you apply to and in packs you share.',
     noScan: "None attached. Hirers can see that, so it's worth adding one.",
   },
   business: {
     home: '/business/credentials',
+    packs: '/business/packs',
     parent: '/business',
     title: 'Business credentials',
     feature: 'businessCredentials',
     examples: "Employers' liability, CHAS, a MEWP…",
     pitch: "Keep the firm's insurance, accreditations and kit here. Workers check a hirer's cover too.",
-    privacy: 'References and serial numbers stay within your team.',
-    scanPrivacy: 'Seen only by team members who may edit credentials.',
+    privacy: 'References and serial numbers stay within your team, unless you share a pack.',
+    scanPrivacy: 'Seen only by team members who may edit credentials, and in packs they share.',
     noScan: "None attached. Workers can see that, so it's worth adding one.",
   },
 } as const;
@@ -44,6 +48,10 @@ export function useHolder(ownerKind: OwnerKind) {
     formHref: (path: string) => (isLocked ? '/plans' : `${holder.home}/${path}`),
   };
 }
+
+/** For a screen that has one address for both. */
+export const useOwnerKindParam = (): OwnerKind =>
+  useLocalSearchParams<{ ownerKind?: string }>().ownerKind === 'business' ? 'business' : 'user';
 
 export const ASK_TO_EDIT =
   'To change these or open their scans, ask the owner for the "Edit credentials" permission.';

@@ -1,2 +1,3 @@
-// UNWRITTEN
-export const formSchemas = {};
+import { PackFields } from '@treejobs/domain/packs/contract';
+
+export const formSchemas = { Pack: PackFields };

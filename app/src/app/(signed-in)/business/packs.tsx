@@ -1,0 +1,1 @@
+export { BusinessPacksScreen as default } from '@/features/packs/packs-screen';

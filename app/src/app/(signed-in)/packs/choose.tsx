@@ -1,0 +1,1 @@
+export { PackFormScreen as default } from '@/features/packs/pack-form';

@@ -1,0 +1,59 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
+import { SHEET_LIMITS } from '@treejobs/domain/imports/limits';
+import { type Table, tablesOf } from '@treejobs/domain/imports/tables';
+import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@treejobs/domain/media/limits';
+import { useWrite } from '@/platform/api';
+import { type PickedFile, pickFiles } from '@/platform/pickers';
+import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
+import { Body, Footer } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
+import { WriteButton } from '@/ui/write-button';
+
+async function readTables(api: ApiClient, file: PickedFile): Promise<Table[]> {
+  if (file.body.size > MAX_UPLOAD_BYTES) throw new Error(UPLOAD_TOO_LARGE);
+  const body = new FormData();
+  body.append('file', file.body, file.name);
+  const tables = tablesOf((await api('POST /imports/sheets', { body })).sheets);
+  if (tables.length === 0) throw new Error('That file has headings, but no rows under them.');
+  return tables;
+}
+
+export function ChooseFile({ onRead }: { onRead: (tables: Table[]) => void }) {
+  const reading = useWrite(readTables);
+  async function choose() {
+    const [file] = await pickFiles('sheet', 1);
+    if (file) reading.mutate(file, { onSuccess: onRead });
+  }
+
+  return (
+    <>
+      <Body>
+        <EmptyState
+          icon="table"
+          title="Bring the sheet you keep today"
+          message={`Excel (.xlsx) or CSV, up to ${SHEET_LIMITS.maxRows.toLocaleString('en-GB')} rows, laid out your own way. You check everything before it is saved.`}
+        />
+        <RowGroup>
+          <ListRow
+            icon="ticket"
+            title="Tickets, cards and insurance"
+            details={['Even “CS30/31/38” in one cell']}
+          />
+          <ListRow icon="kit" title="A kit register" details={['With serial numbers and LOLER dates']} />
+          <ListRow icon="people" title="A training matrix" details={['We ask which row is yours']} />
+        </RowGroup>
+      </Body>
+      <Footer>
+        {reading.error && <Notice tone="bad" message={reading.error.message} />}
+        <WriteButton
+          kind="primary"
+          icon="upload"
+          label="Choose a file"
+          isBusy={reading.isPending}
+          onPress={choose}
+        />
+      </Footer>
+    </>
+  );
+}

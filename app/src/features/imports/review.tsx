@@ -1,0 +1,110 @@
+import type { ApiClient } from '@treejobs/domain/api/client';
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
+import type { Values } from '@treejobs/domain/imports/entries';
+import type { Line } from '@treejobs/domain/imports/preview';
+import type { Table } from '@treejobs/domain/imports/tables';
+import { plural } from '@treejobs/domain/text/plural';
+import { useState } from 'react';
+import { ActionButton } from '@/ui/action-button';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Body, Footer } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { ColumnsCard } from './columns-card';
+import { LineList } from './line-list';
+import { DateOrderQuestion, NameQuestions, WhoQuestion } from './questions';
+import { RowSheet } from './row-sheet';
+import { usePreview } from './use-preview';
+
+interface Props {
+  table: Table;
+  ownerKind: OwnerKind;
+  held: Credential[];
+  onImported: () => void;
+}
+
+export function Review({ table, ownerKind, held, onImported }: Props) {
+  const preview = usePreview(table, ownerKind, held);
+  const { lines, people, americanDate, answers, answer, skip } = preview;
+  const [open, setOpen] = useState<Line>();
+  const inState = (...states: Line['state'][]) => lines.filter(({ state }) => states.includes(state));
+  const unsettled = inState('doubtful', 'faulty');
+  const count = lines.reduce((sum, line) => sum + ('fresh' in line ? line.fresh.length : 0), 0);
+
+  function waitingFor(): string | undefined {
+    if (people.length > 0 && lines.length === 0) return 'Say whose rows to import.';
+    if (americanDate && !answers.dateOrder) return 'Say how the dates are written.';
+    if (unsettled.length > 0) return `${unsettled.length} still to answer, fix or skip.`;
+    if (count === 0) return 'There is nothing new to import.';
+    const room = MAX_CREDENTIALS - held.length;
+    return count > room ? `There is room for ${room} more. Skip some, or delete old ones first.` : undefined;
+  }
+
+  async function send(api: ApiClient) {
+    // Those already held go too, so that the server counts identical kit as the preview did.
+    const items = lines.flatMap((line) => ('items' in line ? line.items : []));
+    const { added } = await api('POST /imports/credentials', { body: { ownerKind, items } });
+    toast(`Imported ${plural(added, 'credential')}`);
+    onImported();
+  }
+
+  function fix({ key }: Line, values: Values, meant: string | undefined) {
+    answer({
+      fixes: { ...answers.fixes, [key]: values },
+      isSkipped: { ...answers.isSkipped, [key]: false },
+      names: { ...answers.names, ...(meant && { [values.name?.trim() ?? '']: meant }) },
+    });
+    setOpen(undefined);
+  }
+
+  const blocker = waitingFor();
+  return (
+    <>
+      <Body>
+        <ColumnsCard table={table} roles={preview.roles} onChange={preview.changeRoles} />
+        <WhoQuestion preview={preview} ownerKind={ownerKind} />
+        <DateOrderQuestion preview={preview} />
+        <NameQuestions preview={preview} onEdit={setOpen} />
+        <LineList title="Needs fixing" lines={inState('faulty')} onOpen={setOpen} />
+        <LineList title="Ready to import" lines={inState('ready')} onOpen={setOpen} />
+        <LineList title="Already here" lines={inState('held')} onOpen={setOpen} />
+        <LineList title="Skipped" lines={inState('skipped')} onOpen={setOpen} />
+      </Body>
+      <Footer>
+        <Text role="status" variant="detail">
+          {blocker ?? 'Nothing is saved until you import. Add scans afterwards.'}
+        </Text>
+        <Row wrap>
+          {unsettled.length > 0 && (
+            <Button
+              label={`Skip ${unsettled.length > 1 ? `all ${unsettled.length}` : 'it'}`}
+              onPress={() => skip(unsettled)}
+            />
+          )}
+          <ActionButton
+            grow
+            kind="primary"
+            label={count > 0 ? `Import ${count}` : 'Import'}
+            disabled={!!blocker}
+            write={send}
+          />
+        </Row>
+      </Footer>
+      {open && (
+        <RowSheet
+          line={open}
+          answer={answers.names[open.values.name ?? '']}
+          onSave={(values, meant) => fix(open, values, meant)}
+          onSkip={() => {
+            skip([open]);
+            setOpen(undefined);
+          }}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Pack } from '@treejobs/domain/packs/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { publicLink } from '@/platform/server-origin';
+import { shareLink } from '@/platform/share';
+import { Button } from '@/ui/button';
+import { CanopyPanel } from '@/ui/canopy-panel';
+import { Row } from '@/ui/layout';
+import { QrCode } from '@/ui/qr-code';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { describeLife, describeOpening } from './status';
+
+const CENTRED = { textAlign: 'center' } as const;
+
+export default function LinkPanel({ pack, path }: { pack: Pack; path: string }) {
+  const url = publicLink(path);
+  const copied = (isCopied: boolean) => isCopied && toast('Link copied');
+  return (
+    <CanopyPanel style={{ alignItems: 'center' }}>
+      <Text variant="heading" level={2} colour="onCanopy" style={CENTRED}>
+        {pack.name}
+      </Text>
+      <QrCode text={url} label="QR code for this pack" />
+      <Text variant="detail" colour="onCanopySoft" style={CENTRED}>
+        {`${describeLife(pack)} · ${describeOpening(pack)}\nAnyone with the link sees these references and scans.`}
+      </Text>
+      <Row wrap style={{ justifyContent: 'center' }}>
+        <Button
+          kind="primary"
+          icon="share"
+          label="Share link"
+          onPress={async () => copied((await shareLink(url, 'Compliance pack:')) === 'copied')}
+        />
+        <Button
+          kind="onCanopy"
+          icon="copy"
+          iconOnly
+          label="Copy link"
+          onPress={async () => copied(await setStringAsync(url))}
+        />
+        <Button
+          kind="onCanopy"
+          icon="show"
+          iconOnly
+          label="See what they see"
+          onPress={() => Linking.openURL(url)}
+        />
+      </Row>
+    </CanopyPanel>
+  );
+}

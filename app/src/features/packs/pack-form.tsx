@@ -1,0 +1,111 @@
+import type { Credential } from '@treejobs/domain/credentials/contract';
+import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
+import { addDays } from '@treejobs/domain/dates/calendar-day';
+import { toTypedDay } from '@treejobs/domain/dates/typed-day';
+import type { Pack } from '@treejobs/domain/packs/contract';
+import { packProblems } from '@treejobs/domain/packs/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { HOLDERS, useHolder, useOwnerKindParam } from '@/features/credentials/holder';
+import { useCredentials } from '@/features/credentials/queries';
+import { statusToday } from '@/features/credentials/status';
+import { today } from '@/platform/today';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { DateField } from '@/ui/form/date-field';
+import { FreshRecord } from '@/ui/form/fresh-record';
+import { Submit } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { useApiForm } from '@/ui/form/use-api-form';
+import { Awaiting, shownData } from '@/ui/loaded';
+import { Body, Footer, goBack, Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { CredentialsField } from './credentials-field';
+
+const USUAL_DAYS = 30;
+
+interface Props {
+  ownerKind: OwnerKind;
+  /** A pack to edit or, once its link has ended, to copy. */
+  from?: Pack;
+}
+
+function PackForm({ ownerKind, from, held }: Props & { held: Credential[] }) {
+  const editing = from?.state === 'open' ? from : undefined;
+  const inDate = held.filter((one) => !one.isReplaced && statusToday(one) !== 'expired');
+  const form = useApiForm({
+    schema: 'Pack',
+    defaults: {
+      name: from?.name ?? '',
+      expiresOn: toTypedDay(editing?.expiresOn ?? addDays(today(), USUAL_DAYS)),
+      credentialIds: from?.credentialIds ?? inDate.map(({ id }) => id),
+    },
+    check: (fields) => packProblems(fields, today()),
+    async save(api, body) {
+      if (!editing) {
+        const { id } = await api('POST /packs', { body: { ...body, ownerKind } });
+        return router.replace(`/packs/${id}`);
+      }
+      await api('PATCH /packs/{id}', { params: { id: editing.id }, body });
+      toast('Pack saved');
+      goBack(HOLDERS[ownerKind].packs);
+    },
+  });
+
+  const { control } = form;
+  return (
+    <>
+      <Body>
+        <TextField
+          control={control}
+          name="name"
+          label="Who is it for?"
+          placeholder="School grounds, site manager"
+          hint="To tell your packs apart. They won't see this."
+        />
+        <DateField control={control} name="expiresOn" label="Link works until" />
+        <CredentialsField control={control} name="credentialIds" label="Sharing" held={held} />
+      </Body>
+      <Footer>
+        <Submit form={form} label={editing ? 'Save' : 'Make link'} />
+      </Footer>
+    </>
+  );
+}
+
+function WithCredentials(props: Props) {
+  const query = useCredentials(props.ownerKind);
+  const { formHref } = useHolder(props.ownerKind);
+  const held = query.hasNextPage ? undefined : shownData(query);
+  if (held?.length) return <PackForm {...props} held={held} />;
+  return (
+    <Body>
+      {held ? (
+        <EmptyState
+          icon="ticket"
+          title="Nothing to share yet"
+          message="A pack is made of credentials, so add those first."
+        >
+          <Button kind="primary" icon="plus" label="Add a credential" href={formHref('new')} />
+        </EmptyState>
+      ) : (
+        <Awaiting query={query} />
+      )}
+    </Body>
+  );
+}
+
+export function PackFormScreen() {
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const ownerKind = useOwnerKindParam();
+  return (
+    <Screen title="Choose what to share" parent={HOLDERS[ownerKind].packs}>
+      {from ? (
+        <FreshRecord route="GET /packs/{id}" id={from}>
+          {(pack) => <WithCredentials ownerKind={pack.ownerKind} from={pack} />}
+        </FreshRecord>
+      ) : (
+        <WithCredentials ownerKind={ownerKind} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { timeAgo } from '@treejobs/domain/dates/time-ago';
+import type { Pack } from '@treejobs/domain/packs/contract';
+import { PACK_STATES, packState } from '@treejobs/domain/packs/rules';
+import { today } from '@/platform/today';
+import { Tag } from '@/ui/tag';
+
+/** Worked out here, so that a pack saved days ago is still right. */
+export const stateToday = (pack: Pack) => packState(pack, today());
+
+export function PackTag({ pack }: { pack: Pack }) {
+  const state = stateToday(pack);
+  const isOpen = state === 'open';
+  return (
+    <Tag tone={isOpen ? 'good' : 'neutral'} icon={isOpen ? 'link' : 'lock'} label={PACK_STATES[state]} />
+  );
+}
+
+export function describeLife(pack: Pack): string {
+  if (pack.revokedAt) return `Revoked on ${formatDay(londonDay(Date.parse(pack.revokedAt)), today())}`;
+  return `${stateToday(pack) === 'open' ? 'Works until' : 'Worked until'} ${formatDay(pack.expiresOn, today())}`;
+}
+
+export const describeOpening = ({ lastOpenedAt }: Pack) =>
+  lastOpenedAt ? `Last opened: ${timeAgo(Date.parse(lastOpenedAt), Date.now())}` : 'Not opened yet';
