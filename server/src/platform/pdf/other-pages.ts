@@ -6,7 +6,7 @@ import { FRAME } from './style';
 
 type Library = typeof PdfLib;
 const LIBRARY = '@cantoo/pdf-lib';
-const LARGEST_STREAM_BYTES = 64 * 1024 * 1024;
+const LARGEST_STREAM_BYTES = 16 * 1024 * 1024;
 
 export type Unreadable = 'locked' | 'damaged' | 'tooLong';
 

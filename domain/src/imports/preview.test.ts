@@ -1,0 +1,191 @@
+import { expect, test } from 'vitest';
+import { readDay } from './cells';
+import { guessRoles } from './columns';
+import { entriesOf, isKitTable } from './entries';
+import { monthFirstExample, NO_ANSWERS, peopleIn, preview } from './preview';
+import { tablesOf } from './tables';
+
+const today = '2027-07-01';
+const tablesIn = (text: string) =>
+  tablesOf([{ name: '', rows: text.split('\n').map((line) => line.split('|')) }]);
+
+function read(text: string, { ownerKind = 'user', held = [], table: at = 0, ...answers } = {}) {
+  const table = tablesIn(text)[at];
+  const roles = guessRoles(table, today);
+  const entries = entriesOf(table, roles);
+  const context = { ownerKind, held, isKitTable: isKitTable(roles), today };
+  const lines = preview(entries, { ...NO_ANSWERS, ...answers }, context);
+  const fresh = lines.flatMap((line) => line.fresh ?? []);
+  const states = lines.map(({ row, state }) => `${row} ${state}`);
+  return { roles, entries, lines, fresh, states, people: peopleIn(entries, context) };
+}
+
+test.each([
+  '31/07/2027',
+  '31.7.27',
+  '31-Jul-27',
+  'Sat 31st July 2027',
+  'Saturday, July 31, 2027',
+  '2027-07-31 00:00:00',
+  '31/07/2027 00:00',
+  '20270731',
+  '46599',
+  '46599.5',
+])('%s is a day', (cell) => expect(readDay(cell)).toBe('2027-07-31'));
+
+test.each(['Jul-27', '07/2027', '2027', '31/02/2027', '07/31/2027', '123456'])('%s is not', (cell) =>
+  expect(readDay(cell)).toBeUndefined(),
+);
+
+const TICKETS = `My tickets
+Updated|01/06/2027
+
+Qualification|Cert No.|Awarding body|Date passed|Expiry date|Cover|Notes
+CS30/31/38|A1|City & Guilds|3 March 2019|n/a||Resat
+Public liability £5m|PL-9|Trust Insurance||46599
+First aid|||1.2.26|1.2.29
+Chipper||Lantra ITA|2020-01-05|never
+PTS||||soon
+Qualification|Cert No.|Awarding body|Date passed|Expiry date|Cover|Notes
+Basket weaving`;
+
+test('a list is read under its titles, and only certain names are taken', () => {
+  const { states, fresh, lines } = read(TICKETS);
+  expect(states).toEqual(['5 ready', '6 ready', '7 doubtful', '8 ready', '9 faulty', '11 doubtful']);
+  const shared = {
+    reference: 'A1',
+    issuer: 'City & Guilds',
+    issuedOn: '2019-03-03',
+    writtenAs: 'CS30/31/38',
+  };
+  expect(fresh).toMatchObject([
+    ...['cs30', 'cs31', 'cs38'].map((type) => ({ type, ...shared })),
+    { type: 'public_liability', sumInsuredPence: 500_000_000, expiresOn: '2027-07-31' },
+    { type: 'chipper', route: 'integrated' },
+  ]);
+  expect(lines[2].candidates.map(({ id }) => id)).toEqual(['efaw', 'faw', 'efaw_f', 'faw_f']);
+  expect(lines[4].problems).toEqual([{ field: 'expiresOn', message: expect.stringContaining('"soon"') }]);
+});
+
+test('a row is settled by an answer, a fix or a skip, and a second import finds nothing new', () => {
+  const { lines } = read(TICKETS);
+  const answers = {
+    names: { 'First aid': 'efaw_f', 'Basket weaving': 'other:ticket' },
+    fixes: { [lines[4].key]: { ...lines[4].values, expiresOn: '1/1/28' } },
+    isSkipped: { [lines[3].key]: true },
+  };
+  const { fresh } = read(TICKETS, answers);
+  expect(fresh.map(({ type }) => type).slice(3)).toEqual(['public_liability', 'efaw_f', 'pts', 'other']);
+  expect(read(TICKETS, { ...answers, held: fresh }).fresh).toEqual([]);
+});
+
+test('a combined certificate holds its tickets, a renewal is new, and a repeated row is not', () => {
+  const held = [{ type: 'cs30_31' }, { type: 'efaw', expiresOn: '2026-01-01' }];
+  const { fresh } = read('Ticket|Expires\nCS30, CS31, CS39\nEFAW|1/1/29\nEFAW|01/01/2029', { held });
+  expect(fresh.map(({ type }) => type)).toEqual(['cs39', 'efaw']);
+});
+
+test.each([
+  ['with no headings', 'CS38|1/2/2019\nCS39|1/2/2020'],
+  ['as one column', 'Tickets\nCS38\nCS39'],
+  ['under "Name"', 'Name|Date\nCS38|1/2/2019\nCS39|1/2/2020'],
+  ['by code and title', 'Unit|Title\n206|Tree climbing and aerial rescue\nCS39|Saw up a tree'],
+  ['with one that is only booked', 'Course|Status\nCS38|Passed\nCS39|\nCS41|Booked'],
+])('a list is read %s', (_, text) => {
+  expect(read(text).fresh.map(({ type }) => type)).toEqual(['cs38', 'cs39']);
+});
+
+const KIT = `Item|Make|Serial no|Issued to|LOLER||Inspected by|Result
+||||Last|Next
+Sequoia harness|Petzl|H-1|Tom Pryce|1/3/27|1/9/27|J Bevan|Pass
+Rope wrench|ISC|W-2|Ana Pop|1/3/27|1/9/27
+Karabiner||||1/3/27|1/9/27
+Karabiner||||1/3/27|1/9/27
+Chipper|Timberwolf|TW-230
+Climbing rope||R-1||1/3/27|||Failed
+Sling||1.23457E+11`;
+
+test("a kit register with merged headings is the firm's, whoever the kit is issued to", () => {
+  const { fresh, states, people } = read(KIT, { ownerKind: 'business' });
+  expect(people).toEqual([]);
+  expect(states.slice(5)).toEqual(['8 skipped', '9 faulty']);
+  expect(fresh).toMatchObject([
+    {
+      type: 'harness',
+      serialNumber: 'H-1',
+      examinedOn: '2027-03-01',
+      lolerDueOn: '2027-09-01',
+      examiner: 'J Bevan',
+    },
+    { type: 'other', category: 'equipment', writtenAs: 'Rope wrench, ISC' },
+    { type: 'connector' },
+    { type: 'connector' },
+    { type: 'chipper_machine' },
+  ]);
+  expect(read(KIT, { ownerKind: 'business', held: fresh.slice(0, 3) }).fresh).toEqual(fresh.slice(3));
+  expect(read(KIT, { people: ['Tom Pryce'] }).fresh).toMatchObject([{ serialNumber: 'H-1' }]);
+});
+
+test('a second table lower down is read by its own headings', () => {
+  const text = 'Ticket|Issued\nCS38|1/2/2019\n\nItem|Next inspection|Serial\nHarness|1/9/27|H-1';
+  expect(tablesIn(text).map(({ title }) => title)).toEqual(['Your sheet', 'Your sheet, from row 4']);
+  expect(read(text, { table: 1 }).fresh).toMatchObject([{ type: 'harness', lolerDueOn: '2027-09-01' }]);
+});
+
+test.each([
+  [
+    'tickets across',
+    'Name|DOB|CS38|EFAW+F|CS41\nTom Pryce|1/1/90|1/1/20|1/1/28|1/1/21\nAna Pop|2/2/92|2/2/22|2/2/29|No',
+  ],
+  [
+    'merged headings',
+    'Training matrix\nFirst name|Surname|CS38||EFAW+F\n||Cert no|Passed|Expiry\nTom|Pryce|A|1/1/20|1/1/28\nAna|Pop|B|2/2/22|2/2/29',
+  ],
+  [
+    'groups over tickets',
+    '|Climbing||Safety\n|CS38|CS41|EFAW+F\nTom Pryce|1/1/20|Y|1/1/28\nAna Pop|2/2/22|-|2/2/29',
+  ],
+  ['people across', '|Tom Pryce|Ana Pop\nCS38|1/1/20|2/2/22\nCS41|1/1/21\nEFAW+F|1/1/28|2/2/29'],
+  [
+    'a name merged down',
+    'Name|Ticket|Issued|Expires\nTom Pryce|CS38|1/1/20\n|CS41|1/1/21\nAna Pop|CS38|2/2/22\n|EFAW+F||2/2/29',
+  ],
+  [
+    'an odd heading',
+    'Lad|Ticket|Issued|Expires\nTom Pryce|CS41|1/1/21\nAna Pop|CS38|2/2/22\nAna Pop|EFAW+F||2/2/29',
+  ],
+  [
+    'names as sections',
+    'Ticket|Issued|Expires\nTom Pryce\nCS41|1/1/21\nAna Pop\nCS38|2/2/22\nEFAW+F||2/2/29',
+  ],
+])('a sheet of many people, with %s, gives only the chosen one', (_, text) => {
+  expect(read(text)).toMatchObject({ people: ['Tom Pryce', 'Ana Pop'], lines: [] });
+  const { fresh, lines } = read(text, { people: ['Ana Pop'] });
+  expect(lines).toHaveLength(2);
+  expect(fresh).toMatchObject([
+    { type: 'cs38', issuedOn: '2022-02-02' },
+    { type: 'efaw_f', expiresOn: '2029-02-02' },
+  ]);
+  expect(read(text, { people: ['Ana Pop'], ownerKind: 'business' }).fresh).toEqual([]);
+});
+
+test('two people of one name are told apart, and an X is not taken for a tick', () => {
+  const text = 'Name|CS30|CS38\nJohn Jones|✓|X\nJohn Jones||✓';
+  const { people, states, fresh } = read(text, { people: ['John Jones (row 2)'] });
+  expect(people).toEqual(['John Jones (row 2)', 'John Jones (row 3)']);
+  expect([states, fresh]).toMatchObject([['2 ready', '2 faulty'], [{ type: 'cs30' }]]);
+});
+
+test('an American date raises the question for the rest', () => {
+  const text = 'Ticket|Expires\nPTS|01/02/2028\nEFAW|07/31/2028';
+  expect(monthFirstExample(read(text).entries)).toBe('07/31/2028');
+  expect(read(text, { dateOrder: 'monthFirst' }).fresh).toMatchObject([
+    { expiresOn: '2028-01-02' },
+    { expiresOn: '2028-07-31' },
+  ]);
+});
+
+test('a sum split by an unquoted comma is never read as a smaller one', () => {
+  const { states } = read('Policy|Expires|Cover\nPublic liability|1/1/28|£500|000');
+  expect(states).toEqual(['2 faulty']);
+});

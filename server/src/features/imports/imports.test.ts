@@ -1,0 +1,114 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { addOwner, addSubscriber, addTeamMember } from '../../testing/members';
+import { sheetUpload } from '../../testing/sheets';
+import { refusalOf, serverForFile } from '../../testing/test-server';
+import { PDF } from '../../testing/uploads';
+
+const server = serverForFile();
+
+const read = async (content) =>
+  (await addSubscriber(server)).api('POST /imports/sheets', sheetUpload(content));
+const workbook = (sheets) => writeExcelFile(sheets, { dateFormat: 'dd/mm/yyyy' }).toBuffer();
+
+test.each([
+  ['commas', '\ufeffTicket,Cover\r\n"CS30, CS31",£5m\r\n,\r\n'],
+  ['semicolons', 'Ticket;Cover\nCS30, CS31;£5m'],
+  ['tabs', 'Ticket\tCover\t\rCS30, CS31\t£5m\u0007'],
+])('a CSV file with %s is read', async (_, content) => {
+  const rows = [
+    ['Ticket', 'Cover'],
+    ['CS30, CS31', '£5m'],
+  ];
+  expect(await read(content)).toEqual({ sheets: [{ name: '', rows }] });
+});
+
+test('a workbook gives every worksheet, with its dates as days and its rows in place', async () => {
+  const file = await workbook([
+    {
+      sheet: 'Tickets',
+      data: [[{ value: 'Wyn', columnSpan: 2 }, null], [], ['PTS', new Date('2027-07-31'), 5_000_000]],
+    },
+    { sheet: 'Kit', data: [['Harness']] },
+  ]);
+  expect((await read(file)).sheets).toEqual([
+    { name: 'Tickets', rows: [['Wyn'], [], ['PTS', '2027-07-31', '5000000']] },
+    { name: 'Kit', rows: [['Harness']] },
+  ]);
+});
+
+async function withWorksheet(xml: Uint8Array) {
+  const parts = unzipSync(await workbook([{ sheet: 'Tickets', data: [['CS38']] }]));
+  return Buffer.from(zipSync({ ...parts, 'xl/worksheets/sheet1.xml': xml }, { level: 1 }));
+}
+
+test('a workbook that unpacks too far is refused, whether or not it owns up to its size', async () => {
+  const size = 21 * 1024 * 1024;
+  const bomb = await withWorksheet(new Uint8Array(size));
+  expect((await refusalOf(read(bomb))).detail).toContain('more than 20 MB of cells');
+
+  const declared = Buffer.alloc(4);
+  declared.writeUInt32LE(size);
+  bomb.writeUInt32LE(1000, bomb.lastIndexOf(declared));
+  expect((await refusalOf(read(bomb))).detail).toContain('damaged');
+});
+
+test.each([
+  ['an old .xls', Buffer.from('d0cf11e0a1b11ae1'.padEnd(2000, '0'), 'hex'), 'old Excel file (.xls)'],
+  ['a PDF', PDF, "isn't a spreadsheet"],
+  ['another kind of zip', zipSync({ 'content.xml': strToU8('<a/>') }), "isn't an Excel workbook"],
+  ['half a zip', Buffer.from('PK\x03\x04 and no more'), 'damaged'],
+  ['Windows text', Buffer.from('Cover\n£5m', 'latin1'), 'CSV UTF-8'],
+  ['an open quotation mark', 'Ticket,Ref\nCS38,A\n"CS39,B', 'Row 3 opens'],
+  ['nothing but separators', ',,\n,,', 'no rows'],
+  ['too many rows', 'CS38\n'.repeat(5001), '5,000 rows'],
+  ['too many columns', `${','.repeat(200)}a`, '200 columns'],
+  ['too many bytes', 'a'.repeat(2 * 1024 * 1024 + 1), 'over 2 MB'],
+])('%s is refused with the reason', async (_, content, reason) => {
+  expect(await refusalOf(read(content))).toMatchObject({
+    status: 422,
+    detail: expect.stringContaining(reason),
+  });
+});
+
+const ITEMS = [
+  { type: 'cs38', issuedOn: '2019-03-03' },
+  { type: 'Public liability insurance', expiresOn: '31/07/2027', sumInsuredPence: '£5m' },
+  { type: 'connector' },
+  { type: 'Karabiner', writtenAs: null },
+];
+const typesHeld = async ({ api }, query = {}) =>
+  (await api('GET /credentials', { query })).items.map(({ type }) => type);
+
+test('the same import, sent twice at once and then again, adds nothing twice', async () => {
+  const worker = await addSubscriber(server);
+  const send = () => worker.api('POST /imports/credentials', { body: { items: ITEMS } });
+  const both = await Promise.all([send(), send()]);
+  expect(both.map(({ added }) => added).sort()).toEqual([0, 4]);
+  expect(await send()).toEqual({ added: 0, alreadyHeld: 4 });
+  expect(await typesHeld(worker)).toEqual(['connector', 'connector', 'public_liability', 'cs38']);
+});
+
+test('one bad item stops them all, and is named', async () => {
+  const worker = await addSubscriber(server);
+  for (const [bad, reason] of [
+    [{ type: 'pts' }, /Item 5: PTS runs out/],
+    [{ type: '202' }, /Item 5: .*Did you mean/],
+  ]) {
+    const problem = await refusalOf(
+      worker.api('POST /imports/credentials', { body: { items: [...ITEMS, bad] } }),
+    );
+    expect(problem.detail).toMatch(reason);
+  }
+  expect(await typesHeld(worker)).toEqual([]);
+});
+
+test("a business's import needs the permission, and an item can't choose its own owner", async () => {
+  const [owner, other] = [await addOwner(server), await addSubscriber(server)];
+  const body = { ownerKind: 'business', items: [{ type: 'mewp', ownerId: other.id, ownerKind: 'user' }] };
+  const viewer = await addTeamMember(server, owner, {});
+  expect((await refusalOf(viewer.api('POST /imports/credentials', { body }))).code).toBe('not_permitted');
+  await owner.api('POST /imports/credentials', { body });
+  expect([await typesHeld(owner, { ownerKind: 'business' }), await typesHeld(other)]).toEqual([['mewp'], []]);
+});
