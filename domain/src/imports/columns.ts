@@ -19,6 +19,7 @@ export const MATRIX_ROLES = {
   'ticket.expiresOn': 'A ticket, with expiry dates',
   'ticket.reference': 'A ticket, with references',
   'ticket.sumInsuredPence': 'Insurance, with sums insured',
+  'person.someDay': 'A person, with dates of both kinds',
   'person.issuedOn': 'A person, with the dates passed',
   'person.expiresOn': 'A person, with expiry dates',
 } as const;
@@ -41,7 +42,7 @@ const holdsText = ({ cells }: Column) =>
   shareOf(cells, (cell) => /\p{L}/u.test(cell) && !isMark(cell)) >= MOSTLY;
 
 /** Nothing is issued in the future. For what always lapses, a past date is more safely read as its expiry. */
-function dayField({ cells }: Column, today: CalendarDay, ticket = ''): 'issuedOn' | 'expiresOn' {
+export function dayField(cells: string[], today: CalendarDay, ticket = ''): 'issuedOn' | 'expiresOn' {
   const match = matchName(ticket);
   const lapses = match.kind !== 'unknown' && match.types.every(({ mustExpire }) => mustExpire);
   return lapses || cells.some((cell) => (readDay(cell) ?? '') > today) ? 'expiresOn' : 'issuedOn';
@@ -73,7 +74,7 @@ function guessMatrix(columns: Column[], today: CalendarDay): Role[] {
     if (/refresh\w* due/i.test(heading) && !/fisa/i.test(heading)) return 'ignored';
     if (about === 'due') return 'ticket.expiresOn';
     const stated = `ticket.${about}`;
-    return stated in MATRIX_ROLES ? (stated as Role) : `ticket.${dayField(column, today, ticket)}`;
+    return stated in MATRIX_ROLES ? (stated as Role) : `ticket.${dayField(column.cells, today, ticket)}`;
   });
   const unheaded = columns.findIndex((column, index) => index < firstTicket && holdsText(column));
   return roles.includes('person')
@@ -91,7 +92,7 @@ function guessList(columns: Column[], today: CalendarDay): Role[] {
     const { heading, meaning, cells } = column;
     if (column === named) return 'name';
     if (!hasDates && people.includes(column) && (people.length > 1 || looksLikePerson(heading))) {
-      return `person.${dayField({ ...column, cells: people.flatMap((person) => person.cells) }, today)}`;
+      return 'person.someDay';
     }
     if (meaning === 'name') return 'wording';
     if (meaning === 'personOrName')
@@ -100,11 +101,11 @@ function guessList(columns: Column[], today: CalendarDay): Role[] {
     if (
       meaning === 'examinedOn' &&
       /^loler( date)?$/i.test(heading) &&
-      dayField(column, today) === 'expiresOn'
+      dayField(column.cells, today) === 'expiresOn'
     )
       return 'lolerDueOn';
     if (meaning === 'someDay' || (!heading && shareOf(cells, isDay) >= MOSTLY))
-      return dayField(column, today);
+      return dayField(column.cells, today);
     if (meaning) return meaning === 'nothingWanted' ? 'ignored' : (meaning satisfies Field);
     const isBeforeName = named !== undefined && index < columns.indexOf(named);
     return isBeforeName &&

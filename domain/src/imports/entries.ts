@@ -1,7 +1,8 @@
 /** Turns a table into entries: one thing that somebody holds, still in the sheet's own words. */
 import { matchName } from '../credentials/names';
+import type { CalendarDay } from '../dates/calendar-day';
 import { isDay, isNo, isYes, looksLikePerson } from './cells';
-import { JOINED, type Role } from './columns';
+import { dayField, JOINED, type Role } from './columns';
 import { FIELDS, type Field, KIT_FIELDS, splitHeading } from './headings';
 import type { Table, TableRow } from './tables';
 
@@ -73,14 +74,18 @@ function readMatrix(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
   });
 }
 
-function readPeopleAcross(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
-  return table.rows.flatMap((row) =>
-    crossings(table, roles, row, 'person').map(({ heading, values }) => ({
+function readPeopleAcross(table: Table, roles: Role[], today: CalendarDay): Omit<Entry, 'key'>[] {
+  return table.rows.flatMap((row) => {
+    const { name } = valuesOf(table, roles, row);
+    // A row is one ticket, so its dates are all of one kind.
+    const dated: Role = `person.${dayField(row.cells, today, name)}`;
+    const rowRoles = roles.map((role) => (role === 'person.someDay' ? dated : role));
+    return crossings(table, rowRoles, row, 'person').map(({ heading, values }) => ({
       row: row.number,
       person: heading,
-      values: { name: valuesOf(table, roles, row).name, ...values },
-    })),
-  );
+      values: { name, ...values },
+    }));
+  });
 }
 
 function readList(table: Table, roles: Role[]): Omit<Entry, 'key'>[] {
@@ -124,10 +129,10 @@ function namesIn(cell = ''): string[] {
   return isList ? parts : [cell];
 }
 
-export function entriesOf(table: Table, roles: Role[]): Entry[] {
+export function entriesOf(table: Table, roles: Role[], today: CalendarDay): Entry[] {
   const has = (kind: string) => roles.some((role) => role.startsWith(`${kind}.`));
   const read = has('ticket') ? readMatrix : has('person') ? readPeopleAcross : readList;
-  return read(table, roles)
+  return read(table, roles, today)
     .flatMap((entry) =>
       namesIn(entry.values.name).map((name) => ({ ...entry, values: { ...entry.values, name } })),
     )

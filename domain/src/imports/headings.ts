@@ -71,7 +71,7 @@ const MEANINGS: [Meaning, RegExp][] = [
   ['personOrName', /^name$/],
   [
     'name',
-    /^((ticket|qualification|qual|cert|certificate|certification|credential|course|training|competenc[ey]|unit|award|card|licence|policy|insurance|item|kit|equipment|asset|machine|product|type|title|description|details|code|what|nptc|cs)s?\b ?(name|held|of|or|and)? ?)+$/,
+    /^((ticket|qualification|qual|cert|certificate|certification|credential|course|training|competenc[ey]|unit|award|card|licence|policy|insurance|item|kit|equipment|asset|machine|product|type|title|description|details|code|what|nptc|cs|name|held|of|or|and)s?( |$))+$/,
   ],
 ];
 

@@ -12,7 +12,7 @@ const tablesIn = (text: string) =>
 function read(text: string, { ownerKind = 'user', held = [], table: at = 0, ...answers } = {}) {
   const table = tablesIn(text)[at];
   const roles = guessRoles(table, today);
-  const entries = entriesOf(table, roles);
+  const entries = entriesOf(table, roles, today);
   const context = { ownerKind, held, isKitTable: isKitTable(roles), today };
   const lines = preview(entries, { ...NO_ANSWERS, ...answers }, context);
   const fresh = lines.flatMap((line) => line.fresh ?? []);

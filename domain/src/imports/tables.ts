@@ -25,13 +25,12 @@ const tidy = (cell: string) => orNothing(cell.replace(/[^\S\n]+/g, ' ').trim());
 
 function findHeader(rows: TableRow[]): TableRow | undefined {
   const top = rows.slice(0, MOST_TITLE_ROWS);
-  const firstRecord = top.findIndex(
-    (row) => filledIn(row).length > 2 && row.cells.some(isDay) && row.cells.some(isKnownName),
-  );
-  const above = firstRecord < 0 ? top : top.slice(0, firstRecord);
-  const ratings = above.map(({ cells }) => rateHeader(cells));
-  const best = Math.max(0, ...ratings);
-  if (best > 0) return above[ratings.indexOf(best)];
+  const ratings = top.map(({ cells }) => rateHeader(cells));
+  const first = ratings.findIndex(Boolean);
+  if (first >= 0) {
+    const records = top.findIndex(({ cells }, index) => index > first && cells.some(isMark));
+    return top[ratings.indexOf(Math.max(...ratings.slice(0, records < 0 ? undefined : records)))];
+  }
 
   // Headings that mean nothing to us, such as people's names, stand just above the first record.
   const before = top[top.findIndex(({ cells }) => cells.some(isKnownName)) - 1];

@@ -18,7 +18,7 @@ import { today } from '@/platform/today';
 export function usePreview(table: Table, ownerKind: OwnerKind, held: Credential[]) {
   const [roles, setRoles] = useState(() => guessRoles(table, today()));
   const [answers, setAnswers] = useState(NO_ANSWERS);
-  const entries = useMemo(() => entriesOf(table, roles), [table, roles]);
+  const entries = useMemo(() => entriesOf(table, roles, today()), [table, roles]);
   const worked = useMemo(() => {
     const context = { ownerKind, held, isKitTable: isKitTable(roles), today: today() };
     return {

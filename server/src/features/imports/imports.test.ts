@@ -10,7 +10,8 @@ const server = serverForFile();
 
 const read = async (content) =>
   (await addSubscriber(server)).api('POST /imports/sheets', sheetUpload(content));
-const workbook = (sheets) => writeExcelFile(sheets, { dateFormat: 'dd/mm/yyyy' }).toBuffer();
+const workbook = (sheets) =>
+  writeExcelFile(sheets.map((sheet) => ({ ...sheet, dateFormat: 'dd/mm/yyyy' }))).toBuffer();
 
 test.each([
   ['commas', '\ufeffTicket,Cover\r\n"CS30, CS31",£5m\r\n,\r\n'],

@@ -5,6 +5,8 @@ import { invalidInput } from '../../platform/http/refusal';
 import { readSheets } from '../../platform/sheet/read';
 import { UnreadableSheet } from '../../platform/sheet/sheet';
 
+/** Enough to show which separator a file uses. */
+const HEADINGS_RATED = 12;
 const UNSEEN = /[\u200b\ufeff]|\p{Cs}|[^\P{Cc}\s]/gu;
 
 const refuse = (message: string) => invalidInput({ field: 'file', message });
@@ -12,7 +14,7 @@ const refuse = (message: string) => invalidInput({ field: 'file', message });
 export async function readUploadedSheets(file: Buffer): Promise<Sheet[]> {
   const rules = {
     ...SHEET_LIMITS,
-    rateHeader: (cells: string[]) => rateHeader(cells.slice(0, SHEET_LIMITS.maxColumns)),
+    rateHeader: (cells: string[]) => rateHeader(cells.slice(0, HEADINGS_RATED)),
   };
   const read = await readSheets(file, rules).catch((error: unknown) => {
     throw error instanceof UnreadableSheet ? refuse(error.message) : error;
