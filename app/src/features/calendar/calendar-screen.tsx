@@ -29,8 +29,7 @@ const PENS = optionsOf({ ...MARKS, clear: 'Clear' });
 const MONTH_CARD = { padding: space.xs, marginHorizontal: -space.sm };
 
 function hintFor(range: { first?: CalendarDay } | undefined): string {
-  if (!range)
-    return 'Tap days to mark them. You come first for invitations on free days, and get none for busy ones.';
+  if (!range) return 'Tap days to mark them. Hirers see you first for jobs on your free days.';
   return range.first
     ? `From ${formatDay(range.first, today())}. Now tap the last day.`
     : 'Tap the first day.';

@@ -33,7 +33,7 @@ function UnderPin<Key extends ListKey>({ subject, search, pin, onClose }: PanelP
   const { ground, line } = useColours();
   const place = useIsWide()
     ? styles.beside
-    : [styles.below, { height: pin.count > 1 ? '56%' : 244 } as const];
+    : [styles.below, { height: pin.count > 1 ? '56%' : 284 } as const];
   return (
     <View
       role="region"

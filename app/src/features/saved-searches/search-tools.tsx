@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ComponentType, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useGatedHref, useIsLocked } from '@/features/entitlements/queries';
 import { useJobFilters } from '@/features/jobs/use-job-filters';
 import { useLinkedPlace } from '@/features/nearby/linked-place';
@@ -14,6 +15,7 @@ const QUALIFIED = [{ id: 'qualified', label: 'Jobs I qualify for' }];
 /** Above the job list. The sheet brings the form code with it, so it is fetched only when asked for. */
 export function SearchTools() {
   const [filters, setFilters] = useJobFilters();
+  const isNarrow = useWindowDimensions().width < 360;
   const isLocked = useIsLocked('jobDetails');
   const ticketsHref = useGatedHref('jobDetails', `/one-ticket-away${useLinkedPlace()?.queryString ?? ''}`);
   const [saving, setSaving] = useState<{ Sheet?: ComponentType<SaveSheetProps>; hasFailed?: true }>({});
@@ -34,7 +36,13 @@ export function SearchTools() {
             isLocked ? router.push('/plans') : setFilters({ ...filters, qualified: !filters.qualified })
           }
         />
-        <Button grow label="Save search" onPress={openSheet} />
+        <Button
+          grow={!isNarrow}
+          iconOnly={isNarrow}
+          icon="bookmark"
+          label="Save search"
+          onPress={openSheet}
+        />
       </Row>
       {filters.qualified && (
         <Button kind="quiet" icon="ticket" label="See jobs that are one ticket away" href={ticketsHref} />

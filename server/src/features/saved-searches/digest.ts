@@ -13,17 +13,11 @@ const PEOPLE_A_BATCH = 20;
 /** A literal, so that the planners can match the partial index. */
 const AWAITS_DIGEST = sql<SqlBool>`"awaitsDigest" = 1`;
 
-/** The jobs that each person is waiting to hear of. A job, or the search that found it, may have changed since. */
-async function stillWanted(services: Services, userIds: string[], cutOff: number) {
-  const waiting = await services.db
-    .selectFrom('jobAlerts')
-    .select(['userId', 'jobId'])
-    .where('userId', 'in', userIds)
-    .where(AWAITS_DIGEST)
-    .where('createdAt', '<=', cutOff)
-    .orderBy('createdAt', 'desc')
-    .execute();
-  const wanted = new Map(userIds.map((id): [string, Row<'jobs'>[]] => [id, []]));
+type Waiting = Pick<Row<'jobAlerts'>, 'userId' | 'jobId'>;
+
+/** Each person's jobs that still fit. A job, or the search that found it, may have changed since. */
+async function stillWanted(services: Services, waiting: Waiting[]) {
+  const wanted = new Map(waiting.map(({ userId }): [string, Row<'jobs'>[]] => [userId, []]));
   for (const id of new Set(waiting.map(({ jobId }) => jobId))) {
     await setImmediate();
     const job = await listedJobs(services).selectAll().where('id', '=', id).executeTakeFirst();
@@ -36,17 +30,24 @@ async function stillWanted(services: Services, userIds: string[], cutOff: number
 }
 
 async function digestSome(services: Services, userIds: string[]): Promise<void> {
-  const cutOff = services.clock.now();
-  const wanted = await stillWanted(services, userIds, cutOff);
+  const waiting = await services.db
+    .selectFrom('jobAlerts')
+    .select(['userId', 'jobId'])
+    .where('userId', 'in', userIds)
+    .where(AWAITS_DIGEST)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const wanted = await stillWanted(services, waiting);
   await inTransaction(services, async (inside) => {
     for (const [userId, jobs] of wanted) {
+      const jobIds = waiting.flatMap((alert) => (alert.userId === userId ? alert.jobId : []));
       // Of two runs at once, only one finds the rows still waiting.
       const claimed = await inside.db
         .updateTable('jobAlerts')
         .set({ awaitsDigest: 0 })
         .where('userId', '=', userId)
         .where(AWAITS_DIGEST)
-        .where('createdAt', '<=', cutOff)
+        .where('jobId', 'in', jobIds)
         .returning('jobId')
         .execute();
       const fresh = jobs.filter(({ id }) => claimed.some(({ jobId }) => jobId === id));
