@@ -2,7 +2,6 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import type { Relations } from '../access/gate';
 import { findApplication } from '../applications/records';
-import { findInvitation } from '../staffing/invitation-records';
 import { isListed } from './listing';
 
 export function jobRelations(services: Services): Relations<'jobHirer' | 'jobViewer'> {
@@ -14,13 +13,23 @@ export function jobRelations(services: Services): Relations<'jobHirer' | 'jobVie
     return job?.businessId === business.id;
   }
 
+  async function isInvited(caller: Caller, jobId: string) {
+    const invitation = await db
+      .selectFrom('jobInvitations')
+      .innerJoin('jobs', 'jobs.id', 'jobInvitations.jobId')
+      .select('jobs.id')
+      .where((row) => row.and({ jobId, workerId: caller.id, status: 'published' }))
+      .executeTakeFirst();
+    return invitation !== undefined;
+  }
+
   return {
     jobHirer,
-    /** Off the lists, a job is still open to its own team and to those who applied or were invited. */
+    /** Off the lists, a job is still open to its own team and to those who applied, and until it closes to those invited. */
     jobViewer: async (caller, id) =>
       (await isListed(services, id)) ||
       (await jobHirer(caller, id)) ||
       (await findApplication(db, id, caller.id)) !== undefined ||
-      (await findInvitation(db, id, caller.id)) !== undefined,
+      (await isInvited(caller, id)),
   };
 }

@@ -60,6 +60,8 @@ test('an invitation waits out of sight while the job is full, and goes when its 
   expect(await invitationsOf(worker)).toHaveLength(1);
   await insertAbout(owner, 'blocks', { blockerId: worker.id });
   expect(await invitationsOf(worker)).toEqual([]);
+  await editJob(owner, job, { status: 'closed' });
+  expect(await refusalOf(openJob(worker, job))).toMatchObject({ status: 404 });
 });
 
 test('nobody but a match can be invited, and a regular need not be listed', async () => {
