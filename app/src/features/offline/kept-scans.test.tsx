@@ -3,14 +3,18 @@ import { keptFiles } from '@/platform/kept-files';
 import { setToken } from '@/platform/session';
 import { openApp, signInAs } from '@/testing/open-app';
 
-test("a phone keeps its owner's scans, shows them from its own disk, and drops them with the session", async () => {
+test("a phone keeps its owner's scans and risk assessments, shows them from its own disk, and drops them with the session", async () => {
   const api = await signInAs('Climber');
   const { items } = await api('GET /credentials', { query: { limit: 100 } });
   const scanned = items.filter(({ fileUrl }) => fileUrl);
+  const assessments = (await api('GET /site-briefs')).items.filter(({ riskAssessment }) => riskAssessment);
+  expect(assessments).not.toEqual([]);
   await keptFiles.put('someone-else.jpg', new ArrayBuffer(1), 'image/jpeg');
   openApp('/credentials');
 
-  await waitFor(async () => expect(await keptFiles.names()).toHaveLength(scanned.length));
+  await waitFor(async () =>
+    expect(await keptFiles.names()).toHaveLength(scanned.length + assessments.length),
+  );
   expect(await keptFiles.names()).not.toContain('someone-else.jpg');
 
   const { label } = scanned.find(({ fileKind, isReplaced }) => fileKind === 'image' && !isReplaced);

@@ -81,6 +81,7 @@ test('nobody but a match can be invited, and a regular need not be listed', asyn
     kind: 'person',
     targetId: suspended.id,
     wasListed: 0,
+    excerpt: '',
     reason: 'Spam',
   });
 
