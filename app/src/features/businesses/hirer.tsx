@@ -1,5 +1,6 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
+import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { PublicCredentials } from '@/features/credentials/public-credentials';
 import { MessageButton } from '@/features/messages/message-button';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
@@ -31,10 +32,12 @@ export function Hirer({ job: { id: jobId, businessId, businessName, myApplicatio
             <Row>{business && <RatingSummaryTag rating={business.rating} />}</Row>
           </Column>
         </Row>
-        <Row wrap>
-          <Button grow label="Business card" href={`/businesses/${businessId}`} />
-          {!myApplication && <MessageButton grow to={{ businessId, jobId }} />}
-        </Row>
+        {!isStandIn(businessId) && (
+          <Row wrap>
+            <Button grow label="Business card" href={`/businesses/${businessId}`} />
+            {!myApplication && <MessageButton grow to={{ businessId, jobId }} />}
+          </Row>
+        )}
       </Card>
       {business && <Standing credentials={business.credentials} />}
     </Section>

@@ -1,7 +1,8 @@
 import { PAGES, type PageName } from '@treejobs/domain/site/pages';
 import { idsOf } from '@treejobs/domain/text/labels';
 import { lazy, Suspense, useState } from 'react';
-import { Row } from '@/ui/layout';
+import { Platform } from 'react-native';
+import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -29,9 +30,12 @@ export function PageLinks() {
       </Row>
       {open && (
         <Sheet title={PAGES[open]} onClose={() => setOpen(undefined)}>
-          <Suspense>
-            <PageText name={open} />
-          </Suspense>
+          {/* Takes focus, so that a keyboard can scroll a page that has no links. */}
+          <Column tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+            <Suspense>
+              <PageText name={open} />
+            </Suspense>
+          </Column>
         </Sheet>
       )}
     </>

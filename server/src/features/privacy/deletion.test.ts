@@ -6,6 +6,7 @@ import { applyTo, openJob, postJob } from '../../testing/jobs';
 import { addMember, addOwner, addSubscriber, addTeamMember } from '../../testing/members';
 import { addPair, say, viewThread } from '../../testing/messages';
 import { givePasswords } from '../../testing/passwords';
+import { BUSINESS, connectProviders } from '../../testing/payments/providers';
 import { addBusyPerson, deleteAccount, tracesOf } from '../../testing/privacy';
 import { PASSWORD, register, startRegistering } from '../../testing/registration';
 import { accept, invite, outcomesOf } from '../../testing/teams';
@@ -125,6 +126,9 @@ describe('an owner who has used everything deletes their account and closes thei
 
     const history = (await worker.api('GET /applications', {})).items;
     expect(history.map(({ status }) => status).sort()).toEqual(['accepted', 'cancelled']);
+    for (const { jobId } of history) {
+      expect(await openJob(worker, { id: jobId })).toMatchObject({ title: 'Reduction' });
+    }
     const ratings = await worker.api('GET /users/{id}/ratings', { params: worker });
     expect(ratings.items).toMatchObject([{ stars: 5, comment: null, from: 'Closed business' }]);
     expect((await friend.api('GET /tip-sites/{id}', { params: site })).name).toBe(site.name);
@@ -201,4 +205,22 @@ test('an owner closes their business, keeps their account and joins another team
   expect(await owner.api('GET /me')).toMatchObject({ business: null, tier: 'free' });
   await accept(owner, await invite(other, owner.email));
   expect((await owner.api('GET /me')).businessId).toBe(other.businessId);
+});
+
+test('deleting stops Stripe, for a person and their business, and warns of a store', async () => {
+  const providers = await connectProviders(server);
+  const [owner, onPhone] = [await addMember(server), await addMember(server)];
+  await owner.api('POST /businesses', { body: { name: 'Paying Ltd' } });
+  const { resource } = await providers.subscribe('stripe', owner, BUSINESS);
+  await providers.subscribe('apple', onPhone);
+  expect((await owner.api('GET /me/deletion')).stores).toEqual([]);
+  expect((await onPhone.api('GET /me/deletion')).stores).toEqual(['apple']);
+
+  await givePasswords(server, owner, onPhone);
+  await deleteAccount(owner, 'close');
+  await deleteAccount(onPhone);
+  await providers.wait();
+  expect(resource.status).toBe('canceled');
+  expect(providers.stripe.customers.has(resource.customer)).toBe(false);
+  expect(await tracesOf(server, [owner.id, onPhone.id])).toEqual([]);
 });
