@@ -143,7 +143,8 @@ export async function addBusyPerson(server: TestServer) {
   await say(worker, workThread, 'Will do');
 
   await addPack(me);
-  await addPack(me, 'business', [{ type: 'employersLiability', expiresOn: '2028-01-01' }]);
+  const cover = { type: 'employersLiability', expiresOn: '2028-01-01' };
+  await addPack(me, 'business', [cover]);
   const admin = await addAdministrator(server);
   await report(friend, 'post', post, { note: secret });
   await report(friend, 'message', answer);
