@@ -46,6 +46,7 @@ export function someJob(random: Random, { id: postedBy, businessId }: Owner): Ro
     minPublicLiabilityPence: required.includes('public_liability')
       ? random.pick([null, 2 * MILLION, 5 * MILLION, 10 * MILLION])
       : null,
+    status: 'published',
     district: 'Test',
     places: 1,
     kitProvided: 0,

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Random } from '../demo/random';
 import { toSearchRow } from '../features/saved-searches/searches';
+import type { Services } from '../services';
 import { insertAll, someCredentials, someFilters } from './marketplace';
-import type { TestServer } from './test-server';
 
 /** People with made-up searches. One in five is on a plan and holds tickets; `held` is null for the rest. */
-export async function addSeekers(server: TestServer, random: Random, count: number, searchesEach: number) {
+export async function addSeekers(
+  { db, clock }: Services,
+  random: Random,
+  count: number,
+  searchesEach: number,
+) {
   const seekers = Array.from({ length: count }, () => {
     const id = randomUUID();
     const searches = Array.from({ length: searchesEach }, () => ({
@@ -16,7 +21,6 @@ export async function addSeekers(server: TestServer, random: Random, count: numb
     return { id, searches, held: random.next() < 0.2 ? someCredentials(random, id) : null };
   });
 
-  const { db, clock } = server.services;
   const createdAt = clock.now();
   const account = {
     passwordHash: '',

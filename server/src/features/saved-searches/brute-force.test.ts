@@ -10,7 +10,7 @@ const server = serverForFile();
 
 test('publishing among 50,000 saved searches alerts exactly those that brute force would', async () => {
   const { db } = server.services;
-  const seekers = await addSeekers(server, createRandom(1), 5000, 10);
+  const seekers = await addSeekers(server.services, createRandom(1), 5000, 10);
   const { id } = await postJob(await addOwner(server), {
     title: 'oak',
     description: 'larch',
