@@ -9,7 +9,7 @@ interface Named {
   writtenAs?: string | null;
 }
 
-export const EQUIPMENT = CREDENTIAL_TYPES.filter(({ category }) => category === 'equipment');
+const EQUIPMENT = CREDENTIAL_TYPES.filter(({ category }) => category === 'equipment');
 
 /** The category settles only whether "Chipper" is the ticket or the machine. */
 function matchIn(category: CredentialCategory | undefined, typed: string): NameMatch {

@@ -49,9 +49,7 @@ export function valuesFor({ category }: Kind, values: Values): Values {
 
 function wordingOf({ type, category }: Kind, { name = '', wording }: Values): string {
   if (!wording || wording === name) return name;
-  return type === OTHER_TYPE || (category === 'equipment' && name.includes(' '))
-    ? `${name}, ${wording}`
-    : wording;
+  return type === OTHER_TYPE || category === 'equipment' ? `${name}, ${wording}` : wording;
 }
 
 export function toItem(kind: Kind, values: Values, today: CalendarDay, isMonthFirst: boolean) {

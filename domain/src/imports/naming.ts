@@ -1,9 +1,9 @@
 /** What an entry is. A ticket is taken only from a certain name, or from the holder's own answer. */
 import { type CredentialType, credentialType, OTHER_TYPE } from '../credentials/catalogue';
 import type { CredentialCategory } from '../credentials/kinds';
-import { wordsOf } from '../credentials/name-index';
+import { keyOf, typesNamed, wordsOf } from '../credentials/name-index';
 import { matchName, QUALIFICATIONS } from '../credentials/names';
-import { EQUIPMENT } from '../credentials/resolve-type';
+
 import type { Values } from './entries';
 import { KIT_FIELDS } from './headings';
 
@@ -22,8 +22,8 @@ export function kindAnswered(answer: string): Kind {
   return type ? toKind(type) : { type: OTHER_TYPE, category: answer.split(':')[1] as CredentialCategory };
 }
 
-function exactly(name: string, among: CredentialType[]): CredentialType[] | undefined {
-  const match = matchName(name, among);
+function ticketsIn(name: string): CredentialType[] | undefined {
+  const match = matchName(name, QUALIFICATIONS);
   return match.kind === 'exact' ? match.types : undefined;
 }
 
@@ -32,10 +32,10 @@ function kitIn(name: string): CredentialType | undefined {
   const phrases = name
     .split(/[,(:]| [-–] /)
     .map((phrase) => wordsOf(phrase).filter((word) => !/\d|^mm?$/.test(word)));
-  const endings = phrases.flatMap((words) => [2, 1].map((count) => words.slice(-count).join(' ')));
-  return endings.flatMap(
-    (ending) => exactly(ending, EQUIPMENT) ?? exactly(ending.replace(/s$/, ''), EQUIPMENT) ?? [],
-  )[0];
+  const endings = phrases.flatMap((words) => [3, 2, 1].map((count) => words.slice(-count).join(' ')));
+  return endings
+    .flatMap((ending) => [ending, ending.replace(/s$/, '')].map(keyOf).flatMap(typesNamed))
+    .find(({ category }) => category === 'equipment');
 }
 
 export function identify(
@@ -44,14 +44,16 @@ export function identify(
 ): { kinds: Kind[] } | { candidates: CredentialType[] } {
   const { name = '', wording = '' } = values;
   const hasKitDetails = KIT_FIELDS.some((field) => values[field]);
-  const tickets = exactly(name, QUALIFICATIONS) ?? exactly(wording, QUALIFICATIONS);
   const kit = kitIn(name) ?? kitIn(wording);
+  if (kit && hasKitDetails) return { kinds: [toKind(kit)] };
 
-  if (hasKitDetails && (kit || !tickets)) {
+  const tickets = ticketsIn(name) ?? ticketsIn(wording);
+
+  if (hasKitDetails && !tickets) {
     const match = matchName(name, QUALIFICATIONS);
     // "First aid" with a due date is a doubtful ticket, though it shares its columns with kit.
-    if (!kit && match.kind === 'candidates' && !values.examinedOn) return { candidates: match.types };
-    return { kinds: [kit ? toKind(kit) : { type: OTHER_TYPE, category: 'equipment' }] };
+    if (match.kind === 'candidates' && !values.examinedOn) return { candidates: match.types };
+    return { kinds: [{ type: OTHER_TYPE, category: 'equipment' }] };
   }
   // "Chipper" is a ticket and a machine.
   if (tickets) return isKitTable && kit ? { candidates: [...tickets, kit] } : { kinds: tickets.map(toKind) };

@@ -47,7 +47,8 @@ First aid|||1.2.26|1.2.29
 Chipper||Lantra ITA|2020-01-05|never
 PTS||||soon
 Qualification|Cert No.|Awarding body|Date passed|Expiry date|Cover|Notes
-Basket weaving`;
+Basket weaving
+Total|||||5000000`;
 
 test('a list is read under its titles, and only certain names are taken', () => {
   const { states, fresh, lines } = read(TICKETS);

@@ -10,7 +10,7 @@ type Compared = Pick<Credential, 'type'> &
     >
   >;
 
-/** A record with its texts reduced once, since each is compared with every other. */
+/** A record with its texts reduced to what tells it from another. */
 function comparable(record: Compared) {
   const key = (text: string | null | undefined) => keyOf(text ?? '');
   const type = credentialType(record.type);
@@ -32,12 +32,19 @@ function comparable(record: Compared) {
  * number is counted, so that three karabiners in a sheet are three, however often it is imported.
  */
 export function newcomerTest(held: readonly Compared[]): (record: Compared) => boolean {
-  const known = held.map(comparable);
+  const byIdentity = new Map<string, ReturnType<typeof comparable>[]>();
+  function alike({ identity }: { identity: string }) {
+    const known = byIdentity.get(identity) ?? [];
+    byIdentity.set(identity, known);
+    return known;
+  }
+  for (const one of held.map(comparable)) alike(one).push(one);
+
   return (record) => {
     const next = comparable(record);
+    const known = alike(next);
     const index = known.findIndex(
-      ({ types, identity, details }) =>
-        identity === next.identity &&
+      ({ types, details }) =>
         types.includes(record.type) &&
         details.every((detail, at) => !detail || !next.details[at] || detail === next.details[at]),
     );

@@ -18,6 +18,8 @@ export interface Table {
 }
 
 const MOST_TITLE_ROWS = 30;
+/** A line that tells Excel the separator, or one that adds up the rest. */
+const NOT_A_RECORD = /^(sep=|(sub|grand )?totals?:?$)/i;
 
 const filledIn = ({ cells }: TableRow) => cells.filter(Boolean);
 /** A line break stays, since it may separate the tickets in a cell. */
@@ -94,8 +96,10 @@ function split(name: string, rows: TableRow[], knownHeader?: TableRow): Table[] 
 export function tablesOf(sheets: Sheet[]): Table[] {
   return sheets.flatMap(({ name, rows }) => {
     const numbered = rows.map((cells, index) => ({ number: index + 1, cells: cells.map(tidy) }));
-    // Excel reads a first line such as "sep=;" as the separator, and doesn't show it.
-    const filled = numbered.filter((row) => filledIn(row).length > 0 && !row.cells[0]?.startsWith('sep='));
+
+    const filled = numbered.filter(
+      (row) => filledIn(row).length > 0 && !NOT_A_RECORD.test(filledIn(row)[0] ?? ''),
+    );
     return split(name || 'Your sheet', filled);
   });
 }
