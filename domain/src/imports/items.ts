@@ -47,6 +47,12 @@ export function valuesFor({ category }: Kind, values: Values): Values {
   return moved;
 }
 
+/** A narrow column shows five million as 5E+06. */
+function asPounds(cell: string): string {
+  if (ROUNDED_BY_EXCEL.test(cell)) return String(Number(cell));
+  return cell.replace(/gbp/i, '').replace(/(\d)\s(?=\d{3}\b)/g, '$1,');
+}
+
 function wordingOf({ type, category }: Kind, { name = '', wording }: Values): string {
   if (!wording || wording === name) return name;
   return type === OTHER_TYPE || category === 'equipment' ? `${name}, ${wording}` : wording;
@@ -77,7 +83,7 @@ export function toItem(kind: Kind, values: Values, today: CalendarDay, isMonthFi
       refuse(field, `"${text}" isn't a whole date. Enter one like ${isMonthFirst ? '07/31' : '31/07'}/2027.`);
   }
   if (values.sumInsuredPence?.trim()) {
-    const cover = readCover(values.sumInsuredPence.replace(/gbp/i, '').replace(/(\d)\s(?=\d{3}\b)/g, '$1,'));
+    const cover = readCover(asPounds(values.sumInsuredPence));
     if ('pence' in cover) item.sumInsuredPence = cover.pence;
     else refuse('sumInsuredPence', `"${values.sumInsuredPence}" can't be read as cover. ${cover.message}`);
   }

@@ -1,22 +1,23 @@
 import type { Sheet } from '@treejobs/domain/imports/contract';
-import { rateHeader } from '@treejobs/domain/imports/headings';
+import { meaningOf } from '@treejobs/domain/imports/headings';
 import { LONGEST_CELL, MOST_CHARACTERS, SHEET_LIMITS } from '@treejobs/domain/imports/limits';
 import { invalidInput } from '../../platform/http/refusal';
 import { readSheets } from '../../platform/sheet/read';
 import { UnreadableSheet } from '../../platform/sheet/sheet';
 
-/** Enough to show which separator a file uses. */
-const HEADINGS_RATED = 12;
+const HEADINGS_RATED = 20;
 const UNSEEN = /[\u200b\ufeff]|\p{Cs}|[^\P{Cc}\s]/gu;
 
 const refuse = (message: string) => invalidInput({ field: 'file', message });
 
+/** Enough to show which separator a file uses. The preview looks harder for the header itself. */
+function rateHeader(cells: string[]): number {
+  const headings = cells.slice(0, HEADINGS_RATED).filter(meaningOf).length;
+  return headings > 1 ? headings : 0;
+}
+
 export async function readUploadedSheets(file: Buffer): Promise<Sheet[]> {
-  const rules = {
-    ...SHEET_LIMITS,
-    rateHeader: (cells: string[]) => rateHeader(cells.slice(0, HEADINGS_RATED)),
-  };
-  const read = await readSheets(file, rules).catch((error: unknown) => {
+  const read = await readSheets(file, { ...SHEET_LIMITS, rateHeader }).catch((error: unknown) => {
     throw error instanceof UnreadableSheet ? refuse(error.message) : error;
   });
   let characters = 0;

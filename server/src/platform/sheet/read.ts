@@ -14,7 +14,7 @@ async function readByContent(file: Buffer, rules: SheetRules): Promise<Sheet[]> 
   if (mime && /^(application\/(pdf|xml)|image\/(jpeg|png|heic|webp))$/.test(mime)) {
     throw new UnreadableSheet("That isn't a spreadsheet. Choose a CSV file or an Excel workbook (.xlsx).");
   }
-  return [{ name: '', rows: readCsv(file, rules) }];
+  return [{ name: '', rows: await readCsv(file, rules) }];
 }
 
 /** Every cell of a CSV file or an Excel workbook, as text. A date cell reads as 2027-07-31. */
