@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY_MS, toIso } from '../../platform/clock';
-import { inTransaction } from '../../platform/database/transaction';
 import { addMember, addTeamMember } from '../../testing/members';
+import { givePasswords } from '../../testing/passwords';
 import {
   BUSINESS,
   connectProviders,
@@ -9,6 +9,7 @@ import {
   SUBSCRIBER,
   tierOf,
 } from '../../testing/payments/providers';
+import { deleteAccount } from '../../testing/privacy';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { startBusiness } from '../businesses/start-business';
 import { handOver, leave } from '../teams/members';
@@ -39,12 +40,13 @@ async function handedOver(provider) {
   return scene;
 }
 
-const deleteAccount = ({ id }) =>
-  inTransaction(server.services, async (inside) => {
-    const stores = await endBilling(inside, { userId: id });
-    await inside.db.deleteFrom('users').where('id', '=', id).execute();
-    return stores;
-  });
+/** Answers with the stores that it warned of. */
+async function warnAndDelete(member) {
+  await givePasswords(server, member);
+  const { stores } = await member.api('GET /me/deletion');
+  await deleteAccount(member);
+  return stores;
+}
 
 test('someone who pays in one place is stopped from buying in another, until they cancel', async () => {
   const member = await addMember(server);
@@ -96,7 +98,7 @@ describe('ending billing', () => {
     const member = await addMember(server);
     const purchase = await providers.subscribe('stripe', member);
     providers.stripe.faults.isDown = true;
-    expect(await deleteAccount(member)).toEqual([]);
+    expect(await warnAndDelete(member)).toEqual([]);
     await server.drainTasks();
     await server.services.db.deleteFrom('tasks').execute();
     providers.stripe.faults.isDown = false;
@@ -116,7 +118,7 @@ describe('ending billing', () => {
   test('a store goes on billing a deleted account, whose next account can restore the purchase', async () => {
     const member = await addMember(server);
     const purchase = await providers.subscribe('apple', member);
-    expect(await deleteAccount(member)).toEqual(['apple']);
+    expect(await warnAndDelete(member)).toEqual(['apple']);
     expect(await purchase.claimAs(await addMember(server))).toMatchObject({ tier: 'subscriber' });
   });
 
@@ -125,7 +127,7 @@ describe('ending billing', () => {
     ['apple', 32],
   ])('a business keeps what its deleted founder paid %s for', async (provider, days) => {
     const { founder, heir, purchase } = await handedOver(provider);
-    await deleteAccount(founder);
+    await warnAndDelete(founder);
     await server.drainTasks();
     await purchase.notify();
     await providers.reconcile();
