@@ -1,10 +1,6 @@
 import { londonDay } from '@treejobs/domain/dates/calendar-day';
-import { type ColumnDefinitionBuilder as Column, type Kysely, sql } from 'kysely';
-import { partOf, primaryKey, required } from './columns';
-
-/** A row that stays, without the link, when its parent goes. */
-const outlives = (parent: string) => (column: Column) =>
-  column.references(`${parent}.id`).onDelete('set null');
+import { type Kysely, sql } from 'kysely';
+import { outlives, partOf, primaryKey, required } from './columns';
 
 const INDEXES = [
   ['regularsByUser', 'regulars', ['userId']],

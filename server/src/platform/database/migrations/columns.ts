@@ -10,3 +10,7 @@ export const partOf = (parent: string) => (column: Column) =>
 
 /** A row whose parent can't go until this has been dealt with. */
 export const refersTo = (parent: string) => (column: Column) => column.notNull().references(`${parent}.id`);
+
+/** A row that stays, without the link, when its parent goes. */
+export const outlives = (parent: string) => (column: Column) =>
+  column.references(`${parent}.id`).onDelete('set null');
