@@ -4,7 +4,7 @@ const MILLION = 100_000_000;
 const THOUSAND = 100_000;
 const SHORTHAND = /^(?<figure>.+?)\s*(?:(?<millions>m|mn|mil|mill|million)|k|thousand)$/i;
 
-export const MIN_COVER_PENCE = 100 * 100;
+const MIN_COVER_PENCE = 100 * 100;
 export const MAX_COVER_PENCE = 1000 * MILLION;
 
 /** Reads a sum insured as people write it, "5m", "£2.5 million", "500k" or "£5,000,000", into pence. */

@@ -14,7 +14,7 @@ import {
 import type { Table } from './tables';
 
 /** In a training matrix, a column's heading is a ticket or a person, and its cells are about that. */
-export const MATRIX_ROLES = {
+const MATRIX_ROLES = {
   'ticket.issuedOn': 'A ticket, with the dates passed',
   'ticket.expiresOn': 'A ticket, with expiry dates',
   'ticket.reference': 'A ticket, with references',

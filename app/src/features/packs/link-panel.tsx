@@ -23,13 +23,13 @@ export default function LinkPanel({ pack, path }: { pack: Pack; path: string }) 
       </Text>
       <QrCode text={url} label="QR code for this pack" />
       <Text variant="detail" colour="onCanopySoft" style={CENTRED}>
-        {`${describeLife(pack)} · ${describeOpening(pack)}\nAnyone with the link sees these references and scans.`}
+        {`${describeLife(pack)}\n${describeOpening(pack)}\nAnyone with the link sees these references and scans.`}
       </Text>
       <Row wrap style={{ justifyContent: 'center' }}>
         <Button
           kind="primary"
           icon="share"
-          label="Share link"
+          label="Share"
           onPress={async () => copied((await shareLink(url, 'Compliance pack:')) === 'copied')}
         />
         <Button
