@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'package/*',
+  testIgnore: ['package/*', 'sweep/*'],
   outputDir: process.env.TREEJOBS_E2E_OUTPUT ?? 'test-results',
   fullyParallel: true,
   workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
