@@ -31,8 +31,17 @@ function unprivileged() {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
+interface ClusterOptions {
+  isDurable?: boolean;
+  /** A folder that `saveAs` wrote. */
+  copyOf?: string;
+  settings?: Record<string, string>;
+}
+
+const copyFolder = (from: string, to: string) => promisify(execFile)('cp', ['-Rp', from, to]);
+
 /** A throwaway cluster on a loopback port. It syncs to disk only when it has to be durable. */
-export async function startPostgresCluster({ isDurable = false } = {}) {
+export async function startPostgresCluster({ isDurable = false, copyOf, settings }: ClusterOptions = {}) {
   const bin = findPostgres();
   if (!bin) throw new Error('PostgreSQL is not installed.');
   const folder = mkdtempSync(join(tmpdir(), 'treejobs-pg-'));
@@ -47,15 +56,26 @@ export async function startPostgresCluster({ isDurable = false } = {}) {
   const run = (program: string, ...args: string[]) => promisify(execFile)(...command(program, ...args));
 
   const port = await freePort();
-  await run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
-  const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=${isDurable}`;
-  const start = () => run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', settings, 'start');
+  if (copyOf) await copyFolder(copyOf, join(folder, 'data'));
+  else
+    await run('initdb', '--username=treejobs', '--auth=trust', '--encoding=UTF8', '--no-sync', '--no-locale');
+  const all = { listen_addresses: '127.0.0.1', max_connections: 300, fsync: isDurable, ...settings };
+  const options = [
+    `-p ${port} -k ${folder}`,
+    ...Object.entries(all).map((pair) => `-c ${pair.join('=')}`),
+  ].join(' ');
+  const start = () => run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', options, 'start');
   await start();
   return {
     url: `postgres://treejobs@127.0.0.1:${port}/postgres`,
     /** Stops with no checkpoint, so that the next start has to recover. */
     crash: () => run('pg_ctl', '--mode=immediate', 'stop'),
     start,
+    async saveAs(copy: string) {
+      await run('pg_ctl', '--timeout=600', 'stop');
+      await copyFolder(join(folder, 'data'), copy);
+      await start();
+    },
     stop() {
       execFileSync(...command('pg_ctl', '--mode=immediate', 'stop'));
       rmSync(folder, { recursive: true, force: true });
