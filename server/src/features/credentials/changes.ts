@@ -73,7 +73,8 @@ async function applyEdit(
   return { ...after, scanId: await scanAfter(db, holder, before, fileUrl) };
 }
 
-export function addCredential(services: Needs, holder: Holder, fields: CredentialFields): Promise<string> {
+/** Adds all of them or none, and gives their ids. */
+export function addCredentials(services: Needs, holder: Holder, list: CredentialFields[]): Promise<string[]> {
   const { ownerId, ownerKind } = holder;
   return inTransaction(services, async (inside) => {
     const { db, clock } = inside;
@@ -83,17 +84,32 @@ export function addCredential(services: Needs, holder: Holder, fields: Credentia
       .select(({ fn }) => [fn.countAll().as('count'), fn.max('createdAt').as('latest')])
       .where('ownerId', '=', ownerId)
       .executeTakeFirstOrThrow();
-    if (Number(held.count) >= MAX_CREDENTIALS) {
+    if (Number(held.count) + list.length > MAX_CREDENTIALS) {
       throw new Refusal('conflict', `You can keep ${MAX_CREDENTIALS} credentials. Delete an old one first.`);
     }
 
     // Never the same twice, since the order of adding settles which of two undated records is the renewal.
     const createdAt = Math.max(clock.now(), Number(held.latest) + 1);
-    const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind, createdAt };
-    const added = await applyEdit(inside, holder, blank, fields);
-    await withHirersInformed(inside, added, () => db.insertInto('credentials').values(added).execute());
-    return blank.id;
+    const added: Stored[] = [];
+    for (const fields of list) {
+      const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind, createdAt: createdAt + added.length };
+      added.push(await applyEdit(inside, holder, blank, fields));
+    }
+    // No hirer has seen a new record, so one stands for them all.
+    const [first] = added;
+    if (first)
+      await withHirersInformed(inside, first, () => db.insertInto('credentials').values(added).execute());
+    return added.map(({ id }) => id);
   });
+}
+
+export async function addCredential(
+  services: Needs,
+  holder: Holder,
+  fields: CredentialFields,
+): Promise<string> {
+  const [id = ''] = await addCredentials(services, holder, [fields]);
+  return id;
 }
 
 /** Adds every ticket in a list, or none of them. Each keeps the list as its holder's wording. */
@@ -103,12 +119,7 @@ export function addListedCredentials(
   fields: CredentialFields,
 ): Promise<string[]> {
   const listed = listedTypes(fields.type).map(({ id }) => ({ writtenAs: fields.type, ...fields, type: id }));
-  return inTransaction(services, async (inside) => {
-    const ids: string[] = [];
-    for (const one of listed.length > 0 ? listed : [fields])
-      ids.push(await addCredential(inside, holder, one));
-    return ids;
-  });
+  return addCredentials(services, holder, listed.length > 0 ? listed : [fields]);
 }
 
 /** Changes a record, then removes the scan that it had if nothing uses that any more. */
