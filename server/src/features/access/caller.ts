@@ -1,7 +1,10 @@
 import { byPermission, type Permissions } from '@treejobs/domain/businesses/permissions';
 import { type Feature, featuresOf, type Tier } from '@treejobs/domain/entitlements/tiers';
 import type { Point } from '@treejobs/domain/geo/distance';
+import { type Expression, expressionBuilder, sql } from 'kysely';
 import { HOUR_MS } from '../../platform/clock';
+import type { Tables } from '../../platform/database/database';
+import { template } from '../../platform/database/template';
 import { isDiskFull } from '../../platform/disk';
 import type { Services } from '../../services';
 import { SESSION_IDLE_MS } from '../accounts/sessions';
@@ -19,16 +22,8 @@ export interface Caller {
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'sessions'>;
 
-/** Reads the session, seat and plan on every request, so that losing any of them takes effect at once. */
-export async function identifyCaller(services: Needs, token: string): Promise<Caller | undefined> {
-  const sessionId = await services.sessions.verify(token);
-  return sessionId ? callerOfSession(services, sessionId) : undefined;
-}
-
-export async function callerOfSession(services: Needs, sessionId: string): Promise<Caller | undefined> {
-  const { db, clock, config } = services;
-  const now = clock.now();
-  const row = await db
+const callerRows = template((needs, given: { ids: Expression<unknown>; idleSince: number }) =>
+  expressionBuilder<Tables, never>()
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('teamMembers as seat', 'seat.userId', 'users.id')
@@ -37,35 +32,58 @@ export async function callerOfSession(services: Needs, sessionId: string): Promi
       'users.id',
       'users.lat',
       'users.lng',
+      'sessions.id as sessionId',
       'sessions.lastSeenAt',
       'seat.businessId',
       'businesses.ownerId',
     ])
     .select(['seat.postJobs', 'seat.manageApplicants', 'seat.message', 'seat.editCredentials'])
     .select(({ ref }) =>
-      bestPlan(services, ref('users.id'), ref('seat.businessId')).select('entitlements.tier').as('tier'),
+      bestPlan(needs, ref('users.id'), ref('seat.businessId')).select('entitlements.tier').as('tier'),
     )
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.lastSeenAt', '>', now - SESSION_IDLE_MS)
-    .executeTakeFirst();
-  if (!row) return undefined;
+    .where('sessions.id', 'in', sql<string>`(${given.ids})`)
+    .where('sessions.lastSeenAt', '>', given.idleSince),
+);
+
+/** Reads the session, seat and plan on every request, so that losing any of them takes effect at once. */
+export async function identifyCaller(services: Needs, token: string): Promise<Caller | undefined> {
+  const sessionId = await services.sessions.verify(token);
+  return sessionId ? callerOfSession(services, sessionId) : undefined;
+}
+
+export async function callerOfSession(services: Needs, sessionId: string): Promise<Caller | undefined> {
+  return (await callersOfSessions(services, [sessionId])).get(sessionId);
+}
+
+/** By session, leaving out those that have ended. */
+export async function callersOfSessions(services: Needs, sessionIds: string[]): Promise<Map<string, Caller>> {
+  const { db, clock, config } = services;
+  const callers = new Map<string, Caller>();
+  if (sessionIds.length === 0) return callers;
+  const now = clock.now();
+  const query = callerRows(services, { ids: sql.join(sessionIds), idleSince: now - SESSION_IDLE_MS });
+  const { rows } = await query.execute(db);
 
   // Hourly is close enough for an idle limit counted in days, and spares most reads a write.
-  if (now - row.lastSeenAt > HOUR_MS) {
-    const seen = db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', sessionId);
+  const due = rows.filter(({ lastSeenAt }) => now - lastSeenAt > HOUR_MS).map(({ sessionId }) => sessionId);
+  if (due.length > 0) {
+    const seen = db.updateTable('sessions').set({ lastSeenAt: now }).where('id', 'in', due);
     // People can still read while the disk is full.
     await seen.execute().catch((error) => isDiskFull(error) || Promise.reject(error));
   }
 
-  const tier = row.tier ?? 'free';
-  const isOwner = row.ownerId === row.id;
-  const permissions = byPermission((permission) => isOwner || row[permission] === 1);
-  return {
-    id: row.id,
-    sessionId,
-    home: row.lat === null || row.lng === null ? null : { lat: row.lat, lng: row.lng },
-    tier,
-    features: featuresOf(tier, config.isWorkSeekingFree),
-    business: row.businessId === null ? null : { id: row.businessId, isOwner, permissions },
-  };
+  for (const row of rows) {
+    const tier = row.tier ?? 'free';
+    const isOwner = row.ownerId === row.id;
+    const permissions = byPermission((permission) => isOwner || row[permission] === 1);
+    callers.set(row.sessionId, {
+      id: row.id,
+      sessionId: row.sessionId,
+      home: row.lat === null || row.lng === null ? null : { lat: row.lat, lng: row.lng },
+      tier,
+      features: featuresOf(tier, config.isWorkSeekingFree),
+      business: row.businessId === null ? null : { id: row.businessId, isOwner, permissions },
+    });
+  }
+  return callers;
 }

@@ -9,6 +9,7 @@ export const SESSION_IDLE_MS = 30 * DAY_MS;
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'treejobs';
+const MAX_REMEMBERED_TOKENS = 20_000;
 
 export interface Sessions {
   /** Records a session and returns its token. The token works only while that row exists. */
@@ -22,6 +23,19 @@ export async function createSessions(secret: Uint8Array<ArrayBuffer>, clock: Clo
     'sign',
     'verify',
   ]);
+  // A signature that was good stays good. Whether its session still exists is read on every request.
+  const verified = new Map<string, { sessionId?: string; expiresAt: number }>();
+
+  async function checkSignature(token: string) {
+    const rules = { algorithms: [ALGORITHM], audience: AUDIENCE, currentDate: new Date(clock.now()) };
+    const { payload } = (await jwtVerify(token, key, rules).catch(() => undefined)) ?? {};
+    if (!payload?.exp) return undefined;
+    if (verified.size >= MAX_REMEMBERED_TOKENS) verified.clear();
+    const claims = { sessionId: payload.jti, expiresAt: payload.exp * 1000 };
+    verified.set(token, claims);
+    return claims;
+  }
+
   return {
     async start(trx, userId) {
       await requireNotSuspended(trx, userId);
@@ -37,14 +51,9 @@ export async function createSessions(secret: Uint8Array<ArrayBuffer>, clock: Clo
         .setExpirationTime(new Date(now + SESSION_LIFE_MS))
         .sign(key);
     },
-    verify: (token) =>
-      jwtVerify(token, key, {
-        algorithms: [ALGORITHM],
-        audience: AUDIENCE,
-        currentDate: new Date(clock.now()),
-      }).then(
-        ({ payload }) => payload.jti,
-        () => undefined,
-      ),
+    async verify(token) {
+      const claims = verified.get(token) ?? (await checkSignature(token));
+      return claims && clock.now() < claims.expiresAt ? claims.sessionId : undefined;
+    },
   };
 }

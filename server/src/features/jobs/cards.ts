@@ -50,17 +50,20 @@ export async function cardsById(db: Db, ids: string[], origin: Point | null): Pr
   return new Map(jobs.map((job) => [job.id, toCard(job, origin)]));
 }
 
-const FOUND_COLUMNS = sql.raw([...CARD_COLUMNS, ...REQUIREMENT_COLUMNS].map((name) => `"${name}"`).join());
+/** Written out, because the query builder's work on sixteen columns is a measurable part of a search. */
+export const FOUND_COLUMNS = sql.raw<Row<'jobs'>>(
+  [...CARD_COLUMNS, ...REQUIREMENT_COLUMNS].map((name) => `"${name}"`).join(),
+);
 
-/** Cards that say what their reader lacks. Without a wallet they say nothing of the requirements. */
+/** Makes cards that say what their reader lacks. Without a wallet they say nothing of the requirements. */
+export function cardMarker(origin: Point | null, wallet: Wallet | null): (job: Row<'jobs'>) => FoundJob {
+  const unmetIn = wallet && unmetBy(wallet);
+  return (job) => Object.assign(toCard(job, origin), { unmet: unmetIn?.(job) ?? null });
+}
+
 export async function markedCardsById(db: Db, ids: string[], origin: Point | null, wallet: Wallet | null) {
   if (ids.length === 0) return new Map<string, FoundJob>();
-  // Written out, because the query builder's work on fifteen columns is a measurable part of a search.
-  const { rows } = await sql<
-    Row<'jobs'>
-  >`select ${FOUND_COLUMNS} from jobs where id in (${sql.join(ids)})`.execute(db);
-  const unmetIn = wallet && unmetBy(wallet);
-  return new Map(
-    rows.map((job) => [job.id, Object.assign(toCard(job, origin), { unmet: unmetIn?.(job) ?? null })]),
-  );
+  const query = sql<Row<'jobs'>>`select ${FOUND_COLUMNS} from jobs where id in (${sql.join(ids)})`;
+  const cards = (await query.execute(db)).rows.map(cardMarker(origin, wallet));
+  return new Map(cards.map((card) => [card.id, card]));
 }

@@ -1,4 +1,5 @@
 import { type SqlBool, sql } from 'kysely';
+import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
 import { businessHasPlan } from '../entitlements/live-plans';
 
@@ -8,11 +9,11 @@ type Needs = Pick<Services, 'clock' | 'config'>;
 export const IS_PUBLISHED = sql<SqlBool>`status = 'published' and "isFull" = 0`;
 
 /** What else a published job needs to be on the lists. Both are read afresh, so nothing has to expire it. */
-export function isCurrent(services: Needs) {
-  const hasPlan = businessHasPlan(services, sql.ref('jobs.businessId'));
+export const isCurrent = template((needs) => {
+  const hasPlan = businessHasPlan(needs, sql.ref('jobs.businessId'));
   // Left bare, both planners turn the test into a join, and may then start from the plans and not the index.
-  return sql<SqlBool>`("endDate" is null or "endDate" >= ${services.clock.today()}) and (${hasPlan}) is true`;
-}
+  return sql<SqlBool>`("endDate" is null or "endDate" >= ${needs.clock.today()}) and (${hasPlan}) is true`;
+});
 
 export async function isListed(services: Needs & Pick<Services, 'db'>, jobId: string): Promise<boolean> {
   const job = await services.db

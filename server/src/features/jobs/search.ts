@@ -5,11 +5,11 @@ import type { Pin } from '@treejobs/domain/geo/contract';
 import type { FoundJob, JobFilters, JobSearch } from '@treejobs/domain/jobs/contract';
 import { type SqlBool, sql } from 'kysely';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
-import { nearbyPage, requireOrigin } from '../../platform/nearby/query';
+import { nearbyRows, requireOrigin } from '../../platform/nearby/query';
 import { countByPin, type Search } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { markedCardsById } from './cards';
+import { cardMarker, FOUND_COLUMNS } from './cards';
 import { checkFilters, filterRules } from './filters';
 import { IS_PUBLISHED, isCurrent } from './listing';
 import { qualifiesWith, readWallets, standingOf, type Wallet, withTicket } from './qualification';
@@ -60,7 +60,8 @@ export async function searchJobs(services: Needs, caller: Caller, query: JobSear
   const { db } = services;
   const wallet = await walletOf(services, caller);
   const search = toSearch(services, caller, query, wallet);
-  return nearbyPage(db, search, query, (ids) => markedCardsById(db, ids, search.origin, wallet));
+  const { items, nextCursor } = await nearbyRows(db, search, query, FOUND_COLUMNS);
+  return { items: items.map(cardMarker(search.origin, wallet)), nextCursor };
 }
 
 export async function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<Pin[]> {

@@ -33,21 +33,42 @@ export const connectionTo = (url: string): pg.ClientConfig => ({
 const isLost = (error: Error) =>
   error instanceof pg.DatabaseError ? LOST_STATES.test(error.code ?? '') : !(error instanceof TypeError);
 
+/** A connection keeps its statements until it closes, so it is closed when it has this many. */
+const MAX_STATEMENTS = 400;
+const MAX_PREPARED_PARAMETERS = 200;
+
+/** Another server's migration may add a column, and a prepared statement fails if its result changes shape. */
+function returnsEveryColumn(sql: string): boolean {
+  const outer = sql.replace(/\([^()]*\)/g, '');
+  return outer === sql ? /(select\s|returning\s|[,.])\s*\*/.test(sql) : returnsEveryColumn(outer);
+}
+
+const statementNames = new WeakMap<pg.PoolClient, Map<string, string | undefined>>();
+
+/** PostgreSQL parses and plans an unnamed statement each time, which costs more than running most. */
+function nameOf(names: Map<string, string | undefined>, sql: string, parameters: unknown[]) {
+  if (parameters.length === 0 || parameters.length > MAX_PREPARED_PARAMETERS) return undefined;
+  if (!names.has(sql)) names.set(sql, returnsEveryColumn(sql) ? undefined : `s${names.size}`);
+  return names.get(sql);
+}
+
 /** Tells a lost connection from a bad query, and keeps it from going back into the pool. */
 async function checkOut(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch((error) => Promise.reject(new DatabaseUnavailable(error)));
+  const names = statementNames.get(client) ?? new Map();
+  statementNames.set(client, names);
   let loss: DatabaseUnavailable | undefined;
   async function query(sql: string, parameters: unknown[]) {
     // Spares a rollback its own wait for the time-out.
     if (loss) throw loss;
     try {
-      return await client.query(sql, parameters);
+      return await client.query({ name: nameOf(names, sql, parameters), text: sql, values: parameters });
     } catch (error) {
       if (isLost(error as Error)) loss = new DatabaseUnavailable(error as Error);
       throw loss ?? error;
     }
   }
-  const release = (isSpoilt?: boolean) => client.release(loss ?? isSpoilt);
+  const release = (isSpoilt?: boolean) => client.release(loss ?? (isSpoilt || names.size >= MAX_STATEMENTS));
   // Without the overload for cursors, which nothing here uses.
   return { query, release } as unknown as PostgresPoolClient;
 }

@@ -1,3 +1,4 @@
+import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -47,7 +48,15 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   await mountMetrics(app, services);
 
   await mountWebApp(app, config.webDir);
-  await app.register(compress, { encodings: ['br', 'gzip'], threshold: 2048, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 2048,
+    // A page of a list comes out a tenth larger than at the default, for a third of the work.
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    // Below this a stream costs more than the compression, and queues for a thread behind uploads.
+    syncThreshold: 65_536,
+    globalDecompression: false,
+  });
 
   let document: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, async () => (document ??= openApiDocument(config)));

@@ -1,6 +1,7 @@
 import type { Page } from '@treejobs/domain/api/paging';
 import type { NearbyPaging } from '@treejobs/domain/geo/contract';
 import { type Point, toPin } from '@treejobs/domain/geo/distance';
+import type { Expression } from 'kysely';
 import type { Db } from '../database/database';
 import { readCursor, toPage } from '../http/cursor';
 import { invalidInput } from '../http/refusal';
@@ -35,6 +36,19 @@ export function requireOrigin(query: Partial<Point>, caller: Caller): Point {
   throw invalidInput({ field: 'lat', message });
 }
 
+/** One page of a search, as rows with these columns. */
+export async function nearbyRows<Columns>(
+  db: Db,
+  search: Search,
+  query: NearbyPaging,
+  columns?: Expression<Columns>,
+) {
+  const pin = pointIn(query, 'pinLat', 'pinLng');
+  const paging = { after: readCursor(query.cursor), count: query.limit + 1, columns };
+  const found = await findNearby(db, { ...search, pin: pin && toPin(pin) }, query.sort, paging);
+  return toPage(found, query.limit, ({ value }) => value);
+}
+
 /** One page of a search. `load` fetches whatever is shown for the ids that were found. */
 export async function nearbyPage<Item>(
   db: Db,
@@ -42,11 +56,7 @@ export async function nearbyPage<Item>(
   query: NearbyPaging,
   load: (ids: string[]) => Promise<Map<string, Item>>,
 ): Promise<Page<Item>> {
-  const pin = pointIn(query, 'pinLat', 'pinLng');
-  const paging = { after: readCursor(query.cursor), count: query.limit + 1 };
-  const found = await findNearby(db, { ...search, pin: pin && toPin(pin) }, query.sort, paging);
-
-  const { items, nextCursor } = toPage(found, query.limit, ({ value }) => value);
+  const { items, nextCursor } = await nearbyRows(db, search, query);
   const ids = items.map(({ id }) => id);
   const loaded = await load(ids);
   return { items: ids.flatMap((id) => loaded.get(id) ?? []), nextCursor };

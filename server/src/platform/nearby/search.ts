@@ -3,12 +3,13 @@
  * listed rows, one leading on (band, lng) and one on (date, id). Both go on to hold the position, the id
  * and every column that is filtered, so that a search reads no rows until it has chosen its page.
  */
-import type { Point } from '@treejobs/domain/geo/distance';
-import { type Expression, type SqlBool, sql } from 'kysely';
+import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
+import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
 import type { Keyset } from '../http/cursor';
 import { atPin, closenessAt, closenessTo, inBoxAround, milesAt } from './geometry';
 import { toPosition } from './position';
+import { firstSpread, nextSpread, rememberSpread } from './spread';
 
 type Condition = Expression<SqlBool>;
 
@@ -24,13 +25,13 @@ export interface Search {
   pin?: Point;
 }
 
-interface Paging {
+interface Paging<Columns = unknown> {
   after: Keyset | undefined;
   count: number;
+  /** A list of the table's columns to read as well, with the id among them. */
+  columns?: Expression<Columns>;
 }
 
-const FIRST_RING_MILES = 4;
-const RING_GROWTH = 3;
 /** Below this, so few of the newest rows are in range that sorting the whole area is quicker. */
 const WIDE_AREA_MILES = 20;
 const LONGEST_WALK_ROWS = 20_000;
@@ -62,26 +63,40 @@ function fromArea(search: Search, miles: number, narrowing: Condition[]) {
   return sql`from ${sql.table(search.table)} where ${allOf(conditions)}`;
 }
 
+/** Adds the wanted columns to the few rows that were chosen, in the same trip to the database. */
+async function read<Found>(db: Db, { table }: Search, { columns }: Paging, chosen: RawBuilder<unknown>) {
+  const query = columns
+    ? sql<Found>`select value, ${columns} from (${chosen}) as chosen
+        join ${sql.table(table)} using (id) order by value desc, id desc`
+    : chosen.$castTo<Found>();
+  return (await query.execute(db)).rows;
+}
+
 /** Reads ever wider rings until the page is full. Rings never overlap, so their rows are already in order. */
-async function findNearest(db: Db, search: Search, { after, count }: Paging): Promise<Keyset[]> {
+async function findNearest<Found extends Keyset>(db: Db, search: Search, paging: Paging): Promise<Found[]> {
+  const { after, count } = paging;
   const closeness = closenessTo(search.origin);
   const reach = reachOf(search);
-  const found: Keyset[] = [];
-  let miles = after ? milesAt(after.value) : 0;
-  let width = search.pin ? reach : FIRST_RING_MILES;
+  const start = after ? milesAt(after.value) : 0;
+  const found: Found[] = [];
+  let spread = search.pin ? reach : firstSpread(search);
   let beyond: Condition[] = after ? [sql`(${closeness}, id) < (${after.value}, ${after.id})`] : [];
-  do {
-    miles = Math.min(miles + width, reach);
-    const { rows } = await sql<Keyset>`select id, ${closeness} as value ${fromArea(search, miles, beyond)}
-      order by value desc, id desc limit ${count - found.length}`.execute(db);
-    found.push(...rows);
+  for (;;) {
+    const miles = Math.min(Math.hypot(start, spread), reach);
+    const ring = sql`select id, ${closeness} as value ${fromArea(search, miles, beyond)}
+      order by value desc, id desc limit ${count - found.length}`;
+    found.push(...(await read<Found>(db, search, paging, ring)));
+    if (found.length === count || miles === reach) break;
     beyond = [sql`${closeness} <= ${closenessAt(miles)}`];
-    width *= RING_GROWTH;
-  } while (found.length < count && miles < reach);
+    spread = nextSpread(spread, found.length / count);
+  }
+  const last = found[count - 1];
+  if (!after && !search.pin) rememberSpread(search, last ? milesAt(last.value) : reach);
   return found;
 }
 
-async function findNewest(db: Db, search: Search, { after, count }: Paging): Promise<Keyset[]> {
+async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: Paging): Promise<Found[]> {
+  const { after, count } = paging;
   const table = sql.table(search.table);
   const date = sql.ref(search.dateColumn);
   const reach = reachOf(search);
@@ -91,22 +106,28 @@ async function findNewest(db: Db, search: Search, { after, count }: Paging): Pro
     // In an empty part of the country the walk would read every row, so it gives up after about as many
     // as the area holds on a busy marketplace: one to the square mile.
     const patience = Math.min((2 * search.maxMiles) ** 2, LONGEST_WALK_ROWS);
-    const { rows } = await sql<Keyset>`select id, ${date} as value from (
+    const walk = sql`select id, ${date} as value from (
         select * from ${table} where ${allOf([search.isIndexed, ...older])}
         order by ${date} desc, id desc limit ${patience}
       ) as ${table} where ${allOf(matchesWithin(search, reach))}
-      order by ${date} desc, id desc limit ${count}`.execute(db);
+      order by ${date} desc, id desc limit ${count}`;
+    const rows = await read<Found>(db, search, paging, walk);
     if (rows.length === count) return rows;
   }
   // Adding zero keeps the planners off the date index.
-  const { rows } = await sql<Keyset>`select id, ${date} + 0 as value ${fromArea(search, reach, older)}
-    order by value desc, id desc limit ${count}`.execute(db);
-  return rows;
+  const area = sql`select id, ${date} + 0 as value ${fromArea(search, reach, older)}
+    order by value desc, id desc limit ${count}`;
+  return read(db, search, paging, area);
 }
 
-/** The next rows in order, each as its id and the value that a cursor needs to carry on after it. */
-export function findNearby(db: Db, search: Search, sort: 'nearest' | 'newest', paging: Paging) {
-  return sort === 'nearest' ? findNearest(db, search, paging) : findNewest(db, search, paging);
+/** The next rows in order, each with its id and the value that a cursor needs to carry on after it. */
+export function findNearby<Columns = unknown>(
+  db: Db,
+  search: Search,
+  sort: NearbySort,
+  paging: Paging<Columns>,
+) {
+  return (sort === 'nearest' ? findNearest : findNewest)<Keyset & Columns>(db, search, paging);
 }
 
 /** The `from` and `where` of everything that a search finds. */
