@@ -1,0 +1,45 @@
+/** As a phone's largest text setting does. The tab bar limits its own labels, so it is left alone. */
+export function doubleText() {
+  const elements = [...document.querySelectorAll<HTMLElement>('body *:not(nav *)')];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight };
+  });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    element.style.fontSize = `calc(2 * ${fontSize})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(2 * ${lineHeight})`;
+  }
+}
+
+/** Words and controls that run off the side, and short words split by too narrow a column. */
+export function findMisfits(): string[] {
+  const misfits = new Set<string>();
+  const isOffSide = ({ left, right }: DOMRect) => left < -1 || right > innerWidth + 1;
+
+  /** Hidden, cut short with an ellipsis on purpose, or in something made to scroll sideways. */
+  function isExcused(element: Element | null): boolean {
+    if (!element) return false;
+    const { overflowX, textOverflow, display } = getComputedStyle(element);
+    const scrolls = /auto|scroll/.test(overflowX) && element !== document.documentElement;
+    const isHidden = display === 'none' || element.ariaHidden === 'true';
+    return scrolls || isHidden || textOverflow === 'ellipsis' || isExcused(element.parentElement);
+  }
+
+  for (const control of document.querySelectorAll('a, button, input, textarea, [role][tabindex]')) {
+    if (!isOffSide(control.getBoundingClientRect()) || isExcused(control)) continue;
+    misfits.add(`off the side: ${control.ariaLabel ?? control.textContent}`);
+  }
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+    if (isExcused(text.parentElement)) continue;
+    for (const { 0: word, index } of text.textContent.matchAll(/[^\s\-–/]+/g)) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      if (isOffSide(range.getBoundingClientRect())) misfits.add(`off the side: ${text.textContent}`);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1 && word.length <= 12) misfits.add(`split word: ${word}`);
+    }
+  }
+  return [...misfits];
+}

@@ -1,0 +1,86 @@
+import { join } from 'node:path';
+import { createClient } from '@treejobs/domain/api/client';
+import { globSync } from 'tinyglobby';
+import { DEMO_EMAILS, DEMO_PASSWORD } from '../../server/src/demo/accounts';
+import type { Site } from '../support/site';
+
+const files = globSync('**/*.tsx', {
+  cwd: join(import.meta.dirname, '../../app/src/app'),
+  ignore: ['**/_layout*.tsx', '+*'],
+}).sort();
+
+const FIRMS = /^\/(business|businesses|crew|directory|my-jobs|people)\b/;
+
+/** Whichever of the demo's people has the most to see there. */
+function visitorTo(file: string, route: string) {
+  if (!file.startsWith('(signed-in)')) return null;
+  if (route.startsWith('/admin')) return 'administrator';
+  if (/^\/(join|plans)\b/.test(route)) return 'free';
+  return FIRMS.test(route) ? 'owner' : 'climber';
+}
+
+export const VISITS = files.map((file) => {
+  const route = `/${file}`.replace(/\/\([\w-]+\)|(\/index)?\.tsx$/g, '') || '/';
+  return { route, visitor: visitorTo(file, route) };
+});
+
+async function signIn(site: Site, email: string) {
+  const body = { email, password: DEMO_PASSWORD };
+  const { token } = await createClient({ origin: site.url })('POST /auth/sign-in', { body });
+  const api = createClient({ origin: site.url, token });
+  const list = async (key, request?) => (await api(key, request)).items;
+  const first = async (key, request?) => (await list(key, request))[0]?.id;
+  return { ...(await api('GET /me')), token, api, list, first };
+}
+
+/** A real record for each address that names one. The longest match is used. */
+async function findRecords({ owner, climber, free, teamMember, administrator }) {
+  const business = { params: { id: owner.businessId } };
+  const jobs = await owner.list('GET /businesses/{id}/jobs', business);
+  const job = jobs.find(({ status, applicantCount }) => status === 'published' && applicantCount > 1).id;
+  const bookings = await climber.list('GET /applications');
+  const { challengeId } = await free.api('POST /auth/register', {
+    body: { email: 'newcomer@example.com', password: DEMO_PASSWORD, acceptTerms: true },
+  });
+  return {
+    '/admin/accounts/[id]': climber.id,
+    '/admin/reports/[id]': await administrator.first('GET /admin/reports'),
+    '/business/credentials/[id]': await owner.first('GET /credentials', { query: { ownerKind: 'business' } }),
+    '/business/team/[userId]': teamMember.id,
+    '/businesses/[id]': owner.businessId,
+    '/c/[slug]': (await owner.api('GET /businesses/{id}', business)).cardSlug,
+    '/connect/[code]': (await teamMember.api('POST /invites')).code,
+    '/connections/[id]': await climber.first('GET /connections'),
+    '/cpd/[id]': await climber.first('GET /cpd'),
+    '/credentials/[id]': await climber.first('GET /credentials'),
+    '/jobs/[id]': bookings.find(({ status }) => status === 'accepted').job.id,
+    '/join/[id]': await free.first('GET /team-invitations'),
+    '/listings/[id]': await climber.first('GET /listings'),
+    '/listings/[id]/edit': await climber.first('GET /listings/mine'),
+    '/messages/[id]': await climber.first('GET /threads'),
+    '/my-jobs/[id]': job,
+    '/my-jobs/[id]/audit': jobs.find(({ status, acceptedCount }) => status === 'closed' && acceptedCount).id,
+    '/my-jobs/applicant/[id]': await owner.first('GET /jobs/{id}/applications', { params: { id: job } }),
+    '/packs/[id]': await climber.first('GET /packs'),
+    '/people/[id]': climber.id,
+    '/rate/[id]': await climber.first('GET /ratings/due'),
+    '/reset-password/[challengeId]': challengeId,
+    '/tip-sites/[id]': await climber.first('GET /tip-sites'),
+    '/verify/[challengeId]': challengeId,
+  };
+}
+
+export async function exploreDemo(site: Site) {
+  const people = {};
+  for (const [name, email] of Object.entries(DEMO_EMAILS)) people[name] = await signIn(site, email);
+  const records = await findRecords(people);
+
+  function addressOf(route: string) {
+    const match = Object.keys(records).findLast((start) => route.startsWith(start));
+    return route.replace(/\[\w+\]/, () => {
+      if (!records[match]) throw new Error(`findRecords has no record for ${route}`);
+      return records[match];
+    });
+  }
+  return { people, addressOf };
+}
