@@ -11,7 +11,7 @@ const IGNORED = /[\p{M}\p{Cf}'‘’]/gu;
 /** Letters and digits part, so that "CS38" and "cs 38" read alike. Other signs stand for themselves. */
 const PIECE = /\p{L}+|\p{N}+|[^\s,.;:!?()"“”/\p{Pd}]/gu;
 
-/** Stored signatures depend on these and on `bitsOf`: a change needs a migration that rewrites them. */
+/** Stored signatures depend on these and on `toSignature`: a change needs a migration that rewrites them. */
 const SIGNATURE_COLUMNS = ['sig0', 'sig1', 'sig2', 'sig3', 'sig4', 'sig5', 'sig6', 'sig7'] as const;
 /** As many as a JavaScript number holds exactly. */
 const BITS_A_COLUMN = 53;
@@ -26,26 +26,30 @@ export function toSearchText(text: string): string {
   return pieces.map((piece) => ` ${piece}`).join('');
 }
 
-/** By FNV-1a, whose 32 bits are read as digits. */
-function bitsOf(prefix: string): number[] {
+/** By FNV-1a. */
+function hashOf(prefix: string): number {
   let hash = 0x811c9dc5;
   for (const character of prefix) hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193) >>> 0;
-  const size = SIGNATURE_COLUMNS.length * BITS_A_COLUMN;
-  return Array.from({ length: BITS_A_PREFIX }, (_, digit) => Math.floor(hash / size ** digit) % size);
+  return hash;
 }
 
 export function toSignature(searchText: string): Signature {
-  const prefixes = searchText
-    .split(' ')
-    .flatMap((word) =>
-      PREFIX_LENGTHS.flatMap((length) => (word.length < length ? [] : word.slice(0, length))),
-    );
-  const bits = [...new Set(prefixes.flatMap(bitsOf))];
+  const bits = new Uint8Array(SIGNATURE_COLUMNS.length * BITS_A_COLUMN);
+  for (const word of searchText.split(' ')) {
+    for (const length of PREFIX_LENGTHS) {
+      if (word.length < length) continue;
+      // The hash is read as digits, each of which names a bit.
+      let digits = hashOf(word.slice(0, length));
+      for (let digit = 0; digit < BITS_A_PREFIX; digit++) {
+        bits[digits % bits.length] = 1;
+        digits = Math.floor(digits / bits.length);
+      }
+    }
+  }
   const numberIn = (column: number) =>
-    bits.reduce(
-      (sum, bit) => (Math.floor(bit / BITS_A_COLUMN) === column ? sum + 2 ** (bit % BITS_A_COLUMN) : sum),
-      0,
-    );
+    bits
+      .subarray(column * BITS_A_COLUMN, (column + 1) * BITS_A_COLUMN)
+      .reduceRight((sum, bit) => 2 * sum + bit, 0);
   return Object.fromEntries(SIGNATURE_COLUMNS.map((name, column) => [name, numberIn(column)])) as Signature;
 }
 
