@@ -1,7 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusOnArrival } from '@/platform/keyboard-focus';
 import { useIsShowingSavedData } from '@/platform/online';
 import { setPageTitle } from '@/platform/page-title';
 import { IconButton } from './button';
@@ -55,6 +56,8 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
   const isWide = useIsWide();
   const { top, left, right } = useSafeAreaInsets();
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+  const heading = useRef<View>(null);
+  useFocusOnArrival(heading);
 
   const back = parent ? () => goBack(parent) : onBack;
   const ink = isWide ? 'ink' : 'onCanopy';
@@ -67,7 +70,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
       <Column gap="sm" style={[styles.header, paint, { paddingTop: top + space.sm }]}>
         <Row gap="xs" style={styles.titleRow}>
           {back && <IconButton label="Back" icon="back" colour={ink} onPress={back} style={styles.back} />}
-          <Column grow>
+          <View ref={heading} style={styles.title}>
             <Text
               variant={back && !isWide ? 'heading' : 'title'}
               level={1}
@@ -81,7 +84,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
                 {subtitle}
               </Text>
             )}
-          </Column>
+          </View>
           {action}
         </Row>
         {toolbar}
@@ -126,6 +129,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   titleRow: { minHeight: TARGET },
+  title: { flex: 1, minWidth: 0 },
   back: { marginLeft: -space.md },
   banner: { justifyContent: 'center', paddingVertical: space.sm, paddingHorizontal: space.lg },
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },

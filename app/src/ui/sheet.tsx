@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '@/platform/keyboard-focus';
+import { Backdrop } from './backdrop';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Footer } from './screen';
@@ -21,6 +23,7 @@ export function Sheet({ title, onClose, toolbar, footer, children }: Props) {
   const { scrim, surface } = useColours();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusReturn();
   const backdrop = { backgroundColor: scrim, paddingTop: top + space.xxl };
   const content = {
     gap: space.lg,
@@ -38,7 +41,7 @@ export function Sheet({ title, onClose, toolbar, footer, children }: Props) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdrop, isWide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <View
           style={[
             styles.sheet,

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DETAIL_PANE, focusDetail } from '@/platform/keyboard-focus';
 import { useColours, useIsWide } from './theme';
 
 const LIST_WIDTH = 420;
@@ -13,11 +14,16 @@ export function useSelection(items: { id: string }[] = []) {
   const isWide = useIsWide();
   const { open } = useLocalSearchParams<{ open?: string }>();
   const selectedId = isWide ? (items.find(({ id }) => id === open) ?? items[0])?.id : undefined;
+
+  function select(id: string) {
+    focusDetail();
+    router.setParams({ open: id });
+  }
   return {
     selectedId,
     itemProps: (id: string) => ({
       isSelected: id === selectedId,
-      onPress: isWide ? () => router.setParams({ open: id }) : undefined,
+      onPress: isWide ? () => select(id) : undefined,
     }),
   };
 }
@@ -34,7 +40,11 @@ export function SplitView({ detail, children }: { detail: ReactNode; children: R
       >
         {children}
       </View>
-      {detail && <View style={{ flex: 1 }}>{detail}</View>}
+      {detail && (
+        <View {...DETAIL_PANE} style={{ flex: 1, outlineOffset: -2 }}>
+          {detail}
+        </View>
+      )}
     </View>
   );
 }

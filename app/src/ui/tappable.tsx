@@ -21,6 +21,20 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 
 const isWeb = Platform.OS === 'web';
 
+const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+/** The arrows move without choosing, because a choice may close the list or load another. */
+function moveAmongRadios(event: KeyboardEvent) {
+  const step = ARROW_STEPS[event.key];
+  if (!step || event.altKey || event.metaKey) return;
+  event.preventDefault();
+  const radio = event.target as HTMLElement;
+  const radios = [
+    ...(radio.closest('[role="radiogroup"]')?.querySelectorAll<HTMLElement>('[role="radio"]') ?? []),
+  ];
+  radios.at((radios.indexOf(radio) + step) % radios.length)?.focus();
+}
+
 /** Everything that can be tapped: big enough for a glove, and it shows that it was pressed. */
 export function Tappable({ href, onPress, style, disabled, ...rest }: TappableProps) {
   function press(event?: GestureResponderEvent) {
@@ -35,6 +49,7 @@ export function Tappable({ href, onPress, style, disabled, ...rest }: TappablePr
 
   // React Native for Web gives the space bar to buttons alone, but it is how a keyboard ticks a box.
   function onKeyDown(event: KeyboardEvent) {
+    if (rest.role === 'radio') moveAmongRadios(event);
     if (event.key !== ' ' || disabled || !('aria-checked' in rest)) return;
     event.preventDefault();
     onPress?.();

@@ -96,6 +96,23 @@ export function verdictOn({ records }: AuditedWorker): Verdict {
   return gap ? 'noRecord' : 'nothingRequired';
 }
 
+/** What an auditor would otherwise find only by reading every record. It is about first days that were recorded. */
+export function caveatsOn({ workers }: Audit): string[] {
+  const started = workers.flatMap(({ cancelledAt, records }) => {
+    const requirements = records.find(({ moment }) => moment === 'firstDay')?.requirements ?? [];
+    return requirements.length > 0 ? [{ cancelledAt, requirements }] : [];
+  });
+  const held = started.flatMap(({ requirements }) => requirements).filter(({ state }) => state === 'held');
+  const checked = held.filter(({ check }) => check && !check.undoneAt).length;
+  const lapsing = held.filter(({ lapsesBeforeJobEnds }) => lapsesBeforeJobEnds).length;
+  const cancelled = started.filter(({ cancelledAt }) => cancelledAt).length;
+  return [
+    held.length > 0 && `Certificates checked: ${checked} of ${held.length}.`,
+    lapsing > 0 && `Due to run out before the job's end: ${lapsing}.`,
+    cancelled > 0 && `Bookings cancelled on or after the first day: ${cancelled}.`,
+  ].filter((line) => typeof line === 'string');
+}
+
 /** The answer to an auditor's question, in one sentence. */
 export function summarise({ workers }: Audit): { verdict: Verdict; sentence: string } {
   const booked: Verdict[] = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');

@@ -1,6 +1,7 @@
 import type { ApplicantFile } from '@treejobs/domain/applications/contract';
 import { transitionsFrom } from '@treejobs/domain/applications/transitions';
 import { isRatable } from '@treejobs/domain/ratings/rules';
+import { needsPeople } from '@treejobs/domain/staffing/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
@@ -57,7 +58,7 @@ function File({ file }: { file: ApplicantFile }) {
           <RequirementList requirements={compliance.requirements} />
         </Section>
       )}
-      {credentials.length > 0 && (
+      {credentials.some(({ hasScan }) => hasScan || !file.canOpenScans) && (
         <Notice
           tone="info"
           message={
@@ -84,6 +85,11 @@ export function ApplicantDetail({ id }: { id: string }) {
       {file && transitionsFrom(file.status, side, file.job, today()).length > 0 && (
         <Footer>
           <TransitionButtons application={file} job={file.job} side={side} isCompliant={file.compliance.ok} />
+        </Footer>
+      )}
+      {side === 'hirer' && file?.status === 'cancelled' && needsPeople(file.job, today()) && (
+        <Footer>
+          <Button kind="primary" icon="search" label="Find cover" href={`/jobs/${file.job.id}`} />
         </Footer>
       )}
     </>

@@ -18,7 +18,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row, useCardStyle } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
+import { Screen, useHeaderButtonKind } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
 import { Tappable } from '@/ui/tappable';
@@ -89,6 +89,8 @@ export function ApplicantsScreen() {
     { isSaved: true },
   );
   const { selectedId, itemProps } = useSelection(query.data);
+  const kind = useHeaderButtonKind();
+  const inviteHref = job && needsPeople(job, today()) && `/my-jobs/${id}/invite`;
 
   const header = (
     <Column gap="md">
@@ -118,14 +120,19 @@ export function ApplicantsScreen() {
       title="No applicants yet"
       message="Each person who applies appears here, checked against the certifications that you asked for."
     >
-      {job && needsPeople(job, today()) && (
-        <Button kind="primary" label="Invite people" href={`/my-jobs/${id}/invite`} />
-      )}
+      {inviteHref && <Button kind="primary" label="Invite people" href={inviteHref} />}
       <Button label="View the job" href={`/jobs/${id}`} />
     </EmptyState>
   );
   return (
-    <Screen title="Applicants" parent="/my-jobs">
+    <Screen
+      title="Applicants"
+      parent="/my-jobs"
+      action={
+        inviteHref &&
+        !!query.data?.length && <Button kind={kind} icon="send" label="Invite" href={inviteHref} />
+      }
+    >
       <SplitView detail={selectedId && <ApplicantDetail key={selectedId} id={selectedId} />}>
         <PagedList
           query={query}

@@ -1,5 +1,5 @@
 import type { Audit } from '@treejobs/domain/audits/contract';
-import { AUDIT_EXPLAINED, summarise } from '@treejobs/domain/audits/wording';
+import { AUDIT_EXPLAINED, caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/platform/api';
@@ -28,7 +28,11 @@ function Record({ audit }: { audit: Audit }) {
         </Text>
       </Column>
       {workers.length > 0 ? (
-        <Notice tone={VERDICT_TONES[verdict]} title={sentence} message={AUDIT_EXPLAINED} />
+        <Notice
+          tone={VERDICT_TONES[verdict]}
+          title={sentence}
+          message={[...caveatsOn(audit), AUDIT_EXPLAINED].join('\n')}
+        />
       ) : (
         <EmptyState
           icon="survey"

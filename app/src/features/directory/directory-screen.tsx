@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
 import { BusinessDetail } from '@/features/businesses/business-detail';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
+import { SideSwitch } from '@/features/nearby/side-switch';
 import type { Subject } from '@/features/nearby/subject';
 import { usePreference } from '@/platform/use-preference';
 import { Button } from '@/ui/button';
 import { useHeaderButtonKind } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
 import { BusinessCard, WorkerCard } from './cards';
 import { DirectoryFilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, type Side, toQuery } from './filters';
@@ -41,9 +41,7 @@ export function DirectoryScreen() {
   const screen = {
     title: 'Directory',
     parent: '/me',
-    top: (
-      <Segmented label="Find" options={SIDES} value={side} onChange={(show) => router.setParams({ show })} />
-    ),
+    switcher: <SideSwitch label="Find" sides={SIDES} value={side} />,
     filtering: {
       filters,
       none: NO_FILTERS,

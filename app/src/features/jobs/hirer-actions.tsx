@@ -6,6 +6,7 @@ import { useMe } from '@/features/accounts/me';
 import { useGatedHref } from '@/features/entitlements/queries';
 import type { Filling } from '@/features/staffing/fill-places';
 import { InviteButton } from '@/features/staffing/inviting';
+import { useIsAnyoneWaiting } from '@/features/staffing/queries';
 import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
 import { ActionButton } from '@/ui/action-button';
@@ -91,6 +92,8 @@ export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling |
 
   const isDraft = status === 'draft';
   const isInviting = !!filling && filling.chosen.ids.length > 0;
+  const isAnyoneWaiting = useIsAnyoneWaiting(id, isInviting && !!applicantCount);
+  const leadsToApplicants = isInviting ? isAnyoneWaiting : !!applicantCount;
   if (!(isDraft ? permissions?.postJobs : permissions?.manageApplicants)) return null;
   return (
     <Footer>
@@ -106,7 +109,7 @@ export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling |
         <Row wrap style={{ alignItems: 'flex-start' }}>
           <Button
             grow
-            kind={applicantCount ? 'primary' : 'secondary'}
+            kind={leadsToApplicants ? 'primary' : 'secondary'}
             icon={isInviting ? undefined : 'people'}
             label={`Applicants (${applicantCount ?? 0})`}
             href={applicantsHref}
@@ -115,7 +118,7 @@ export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling |
             <InviteButton
               jobId={id}
               chosen={filling.chosen}
-              kind={applicantCount ? 'secondary' : 'primary'}
+              kind={leadsToApplicants ? 'secondary' : 'primary'}
             />
           )}
         </Row>

@@ -13,6 +13,7 @@ import { Hirer } from '@/features/businesses/hirer';
 import { AskedRequirements, HeldTag, RequirementList } from '@/features/credentials/requirements';
 import { ReportButton } from '@/features/moderation/report-button';
 import { RatingsDue } from '@/features/ratings/ratings-due';
+import { Booked } from '@/features/staffing/booked';
 import { FillPlaces, useFilling } from '@/features/staffing/fill-places';
 import { InvitedNotice } from '@/features/staffing/invitation-footer';
 import { MyBrief, OurBrief } from '@/features/staffing/site-brief';
@@ -145,6 +146,7 @@ export function JobDetail({ id }: { id: string }) {
         {job.myApplication?.status === 'accepted' && <MyBrief jobId={id} />}
         {ours && <RatingsDue jobId={job.id} />}
         {ours && <HirerActions job={ours} />}
+        {ours && <Booked job={ours} />}
         {filling && <FillPlaces filling={filling} />}
         {ours && <OurBrief job={ours} />}
         {ours && <AuditLink job={ours} />}

@@ -1,14 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
+import { SideSwitch } from '@/features/nearby/side-switch';
 import type { Subject } from '@/features/nearby/subject';
 import { TipSiteSearch } from '@/features/tip-sites/tip-sites-screen';
 import { usePreference } from '@/platform/use-preference';
 import { Button } from '@/ui/button';
 import { useHeaderButtonKind } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
 import { useIsWide } from '@/ui/theme';
 import { KitFilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, toQuery } from './filters';
@@ -56,11 +55,7 @@ const SIDES = [
 
 export function MarketScreen() {
   const side = useLocalSearchParams<{ show?: string }>().show === 'tip-sites' ? 'tip-sites' : 'kit';
-  const switcher = (
-    <View style={{ minWidth: 220 }}>
-      <Segmented label="Show" options={SIDES} value={side} onChange={(show) => router.setParams({ show })} />
-    </View>
-  );
+  const switcher = <SideSwitch label="Show" sides={SIDES} value={side} />;
   return side === 'kit' ? (
     <KitSearch switcher={switcher} />
   ) : (

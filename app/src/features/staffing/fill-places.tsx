@@ -1,8 +1,6 @@
 import { TRAVEL_MILES } from '@treejobs/domain/geo/distance';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
 import { needsPeople } from '@treejobs/domain/staffing/rules';
-import { useMe } from '@/features/accounts/me';
-import { useIsLocked } from '@/features/entitlements/queries';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { shownData } from '@/ui/loaded';
@@ -10,13 +8,11 @@ import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { Invitees } from './invitees';
 import { MatchList, SUGGESTED, useChosen } from './inviting';
-import { useInvitees, useMatches } from './queries';
+import { useInvitees, useMatches, useMayHire } from './queries';
 
 /** For a job of ours that needs people: the best few to invite, until somebody has been. */
 export function useFilling(jobId: string, ours: FullJob | undefined) {
-  const mayInvite = useMe().business?.permissions.manageApplicants === true;
-  const isLocked = useIsLocked('manageApplicants');
-  const isOn = mayInvite && !isLocked && !!ours && needsPeople(ours, today());
+  const isOn = useMayHire() && !!ours && needsPeople(ours, today());
   const invitees = shownData(useInvitees(jobId, isOn))?.items;
   const isFirstRound = isOn && invitees?.length === 0;
   const matches = shownData(useMatches(jobId, TRAVEL_MILES.usual, isFirstRound))?.items;

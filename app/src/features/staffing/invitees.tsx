@@ -8,15 +8,17 @@ function Answer({ invitee: { application, hasDeclined } }: { invitee: Invitee })
   if (!application) return <Tag tone="neutral" icon="clock" label="No answer yet" />;
   const { status } = application;
   if (status === 'submitted') return <Tag tone="info" icon="applications" label="Applied" />;
-  return <Tag tone={status === 'accepted' ? 'good' : 'neutral'} label={APPLICATION_STATUSES[status]} />;
+  return <Tag tone="neutral" label={APPLICATION_STATUSES[status]} />;
 }
 
+/** Those who have been accepted are listed as booked instead. */
 export function Invitees({ invitees }: { invitees: Invitee[] }) {
-  if (invitees.length === 0) return null;
+  const unbooked = invitees.filter(({ application }) => application?.status !== 'accepted');
+  if (unbooked.length === 0) return null;
   return (
     <Section title="Invited">
       <RowGroup>
-        {invitees.map((invitee) => (
+        {unbooked.map((invitee) => (
           <ListRow
             key={invitee.id}
             title={invitee.displayName}

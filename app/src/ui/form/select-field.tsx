@@ -8,7 +8,7 @@ import { Column } from '../layout';
 import { Sheet } from '../sheet';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
-import { space } from '../theme';
+import { space, useIsWide } from '../theme';
 import { TickRow } from '../tick-row';
 import { Field, type FieldProps } from './field';
 
@@ -31,6 +31,7 @@ export function SelectField<Values extends FieldValues>(props: Props<Values>) {
   const { control, name, label, hint, options, placeholder = 'Choose', search, onPick, disabled } = props;
   const { field, fieldState } = useController({ control, name });
   const [typed, setTyped] = useState<string>();
+  const isWide = useIsWide();
   const isMultiple = Array.isArray(field.value);
   const chosen: string[] = [field.value].flat();
   const summary = options.flatMap((option) => (chosen.includes(option.id) ? [option.label] : [])).join('\n');
@@ -50,6 +51,9 @@ export function SelectField<Values extends FieldValues>(props: Props<Values>) {
   }
 
   const found = typed === undefined ? [] : matching(typed.trim());
+  function pickOnlyMatch() {
+    if (found[0] && found.length === 1) pick(found[0].id);
+  }
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Tappable
@@ -68,7 +72,16 @@ export function SelectField<Values extends FieldValues>(props: Props<Values>) {
         <Sheet
           title={label}
           onClose={close}
-          toolbar={<SearchInput label="Search" value={typed} onChangeText={setTyped} />}
+          toolbar={
+            <SearchInput
+              label="Search"
+              value={typed}
+              onChangeText={setTyped}
+              autoFocus={isWide}
+              blurOnSubmit={false}
+              onSubmitEditing={pickOnlyMatch}
+            />
+          }
           footer={isMultiple && <Button kind="primary" label={`Done (${chosen.length})`} onPress={close} />}
         >
           <Column gap="xs" role={isMultiple ? 'group' : 'radiogroup'} aria-label="Options">

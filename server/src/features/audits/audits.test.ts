@@ -1,4 +1,4 @@
-import { summarise } from '@treejobs/domain/audits/wording';
+import { caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import { parse } from 'csv-parse/sync';
 import { extractText } from 'unpdf';
 import { describe, expect, test } from 'vitest';
@@ -145,6 +145,26 @@ test.each([
   expect((await records())[0].requirements[0].reference).toBe(reference);
   expect((await audit()).workers[0].cancelledAt).toBe(`2027-07-${day}T08:00:00.000Z`);
   expect(summarise(await audit()).sentence).toBe(sentence);
+});
+
+test('the summary owns up to what is unchecked, runs out or was cut short', async () => {
+  at(1);
+  const { owner, worker, ticket, job, audit } = await scene('2027-07-13');
+  const application = await book(owner, job, worker);
+  expect(caveatsOn(await audit())).toEqual([]);
+  at(12);
+  expect(caveatsOn(await audit())).toEqual([
+    'Certificates checked: 0 of 1.',
+    "Due to run out before the job's end: 1.",
+  ]);
+  await check(owner, ticket);
+  await move(owner, application, 'cancelled');
+  expect(caveatsOn(await audit())).toEqual([
+    'Certificates checked: 1 of 1.',
+    "Due to run out before the job's end: 1.",
+    'Bookings cancelled on or after the first day: 1.',
+  ]);
+  at(1);
 });
 
 test('a check belongs to the version that was seen, and to the business that made it', async () => {

@@ -1,6 +1,7 @@
 import type { Audit, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
 import {
   AUDIT_EXPLAINED,
+  caveatsOn,
   DELETED_ACCOUNT,
   describeAuditedCheck,
   describeBooking,
@@ -40,9 +41,14 @@ function recordBlock(record: AuditRecord, worker: AuditedWorker): Block {
   return { table: { columns, rows } };
 }
 
+/** Always with the year, since the file is kept. */
+function describeDates({ startDate, endDate }: Audit): string {
+  if (!endDate) return `From ${formatDay(startDate)}`;
+  return [...new Set([startDate, endDate])].map((day) => formatDay(day)).join(' to ');
+}
+
 export function auditPdf(audit: Audit, today: CalendarDay): Promise<Download> {
-  const { businessName, title, postcode, startDate, endDate, workers } = audit;
-  const dates = endDate ? `${formatDay(startDate)} to ${formatDay(endDate)}` : `From ${formatDay(startDate)}`;
+  const { businessName, title, postcode, startDate, workers } = audit;
   const columns = ['Worker', 'Booking', 'Finding'].map((heading) => ({ heading, share: 1 }));
   const overview = workers.map((worker): Cell[] => {
     const verdict = verdictOn(worker);
@@ -54,11 +60,11 @@ export function auditPdf(audit: Audit, today: CalendarDay): Promise<Download> {
   });
   return pdfDownload(`job-audit-${startDate}.pdf`, {
     title: `Job audit: ${title}`,
-    subtitle: `${businessName} · ${postcode} · ${dates}`,
+    subtitle: `${businessName} · ${postcode} · ${describeDates(audit)}`,
     footer: `${title}. Exported on ${formatDay(today)}. Times are UK times.`,
     blocks: [
       { heading: summarise(audit).sentence },
-      { paragraph: AUDIT_EXPLAINED },
+      { paragraph: [...caveatsOn(audit), AUDIT_EXPLAINED].join('\n') },
       { table: { columns, rows: overview } },
       ...workers.flatMap((worker) => [
         { heading: worker.name ?? DELETED_ACCOUNT },
