@@ -79,4 +79,13 @@ test('the first administrator takes a reported post down and suspends its author
   await expect(admin.api('GET /admin/numbers')).rejects.toThrow("That doesn't exist");
   await signIn(phone, author.email, PASSWORD);
   await expect(shown(phone, /Your account is suspended.*Repeated fraud/s)).toBeVisible();
+
+  await link(phone, 'Download or delete my data').click();
+  await expect(shown(phone, /^While your account is suspended/)).toBeVisible();
+  await field(phone, 'Email').fill(author.email);
+  await field(phone, 'Your password').fill(PASSWORD);
+  await button(phone, 'Continue').click();
+  await button(phone, 'Delete my account').click();
+  await button(phone, 'Delete for good').click();
+  await expect(shown(phone, 'Your account has been deleted')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { sweepAccounts } from './features/accounts/sweep';
 import { reviewBookings } from './features/crew/review-bookings';
-import { crewTasks } from './features/crew/tasks';
+import { remindOfEndingGrants } from './features/entitlements/grant-reminders';
 import { sweepUploads } from './features/media/sweep';
 import { notificationMailTask } from './features/notifications/email';
 import { sweepInbox } from './features/notifications/inbox';
@@ -28,6 +28,7 @@ const DAILY: Record<DailyJob, (services: Services) => Promise<void>> = {
   ratings: offerDueRatings,
   inboxSweep: sweepInbox,
   subscriptions: reconcileSubscriptions,
+  grants: remindOfEndingGrants,
   jobDigests: sendDigests,
   bookings: reviewBookings,
   uploadSweep: sweepUploads,
@@ -46,7 +47,6 @@ export async function startBackground(services: Services, print: (text: string) 
     ...pushTasks(services),
     ...paymentTasks(services),
     ...savedSearchTasks(services),
-    ...crewTasks(services),
     ...privacyTasks(services),
     daily: ({ job }) => DAILY[job](services),
   });

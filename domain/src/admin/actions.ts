@@ -6,6 +6,7 @@ export const ADMIN_ACTIONS = {
   putBack: 'Put back a {kind}',
   suspend: 'Suspended a {kind}',
   lift: "Lifted a {kind}'s suspension",
+  clearProfile: "Cleared part of a {kind}'s profile",
   grantPlan: 'Granted a plan',
   revokePlan: 'Revoked a plan',
   verify: 'Verified a tip site',
@@ -14,3 +15,6 @@ export const ADMIN_ACTIONS = {
   standDown: 'Removed an administrator',
 } as const;
 export type AdminAction = keyof typeof ADMIN_ACTIONS;
+
+/** What can be removed from a person's profile or a business's card, short of suspending them. */
+export const PROFILE_PARTS = { picture: 'Photo or logo', name: 'Name' } as const;

@@ -6,7 +6,7 @@ import { PAID_TIERS, TIERS } from '../entitlements/tiers';
 import { Party, TargetFields } from '../moderation/contract';
 import { MODERATION_LIMITS, REPORT_REASONS, REPORT_STATUSES, TARGET_KINDS } from '../moderation/kinds';
 import { TipSite } from '../tip-sites/contract';
-import { ADMIN_ACTIONS } from './actions';
+import { ADMIN_ACTIONS, PROFILE_PARTS } from './actions';
 
 const access = [{ administrator: true }] as const;
 const kind = oneOf(TARGET_KINDS);
@@ -19,6 +19,15 @@ export const TakeDownReason = type({
     required: 'Say why. They will be told.',
   }),
 });
+
+export const ProfileClearing = TakeDownReason.merge({
+  parts: choice('a part', PROFILE_PARTS)
+    .array()
+    .pipe((chosen, ctx) =>
+      chosen.length > 0 ? [...new Set(chosen)] : ctx.error({ message: 'Choose what to remove.' }),
+    ),
+});
+export type ProfileClearing = typeof ProfileClearing.infer;
 
 /** The words of something that was reported. */
 const Snapshot = type({
@@ -170,6 +179,11 @@ export const adminContract = {
     response: pageOf(AccountSummary),
   },
   'GET /admin/accounts/{id}': { summary: 'A person or a business', access, response: Account },
+  'POST /admin/accounts/{id}/clearings': {
+    summary: "Remove a person's or business's picture or name, for good. This upholds their open reports",
+    access,
+    body: ProfileClearing,
+  },
   'POST /admin/accounts/{id}/grants': {
     summary: "Grant a person a plan, without payment. A business's is granted to its owner",
     access,

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { existingPassword, Verification } from '../accounts/contract';
+import { existingPassword, SignIn, Verification } from '../accounts/contract';
 import { email } from '../accounts/email';
 import { oneOf } from '../api/fields';
 import type { Routes } from '../api/route';
@@ -54,6 +54,8 @@ const DeletionPreview = type({
 });
 export type DeletionPreview = typeof DeletionPreview.infer;
 
+const ExportLink = type({ url: 'string', fileName: 'string' });
+
 const OWNER = [{ relation: 'businessOwner' }] as const;
 
 export const privacyContract = {
@@ -79,7 +81,7 @@ export const privacyContract = {
     summary:
       'Get an address for downloading all my data. It works for five minutes, while this session lasts',
     access: 'signedIn',
-    response: type({ url: 'string', fileName: 'string' }),
+    response: ExportLink,
   },
   'GET /export': {
     summary: "All of one person's data and files, as a zip",
@@ -96,6 +98,23 @@ export const privacyContract = {
     summary: 'Delete my account, at once and for good',
     access: 'signedIn',
     body: AccountDeletion,
+  },
+  'POST /suspended/export': {
+    summary: 'Get an address for downloading the data of my suspended account, which has no session',
+    access: 'public',
+    body: SignIn,
+    response: ExportLink,
+  },
+  'POST /suspended/deletion-preview': {
+    summary: 'What deleting my suspended account would affect',
+    access: 'public',
+    body: SignIn,
+    response: DeletionPreview,
+  },
+  'POST /suspended/deletion': {
+    summary: "Delete my suspended account. Its address can't register again for a year",
+    access: 'public',
+    body: SignIn.merge(AccountDeletion),
   },
   'GET /businesses/{id}/closure': {
     summary: 'What closing my business would affect',

@@ -3,11 +3,13 @@ import { Command, Option } from 'commander';
 import { listAdministrators, setAdministrator } from '../features/admin/administrators';
 import { createClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
+import { requireServerData } from '../platform/data-folder';
 import { createLog } from '../platform/log';
 import { openServices, type Services } from '../services';
 
 const HELP = `
-The person must have registered. It takes effect at once, and is safe while the server runs.
+Give it the server's TREEJOBS_DATA and DATABASE_URL. The person must have registered.
+It takes effect at once, and is safe while the server runs.
 Administrators find Admin on their Me tab. docs/moderation.md has the rest.`;
 
 async function describeAdministrators({ db }: Services): Promise<string> {
@@ -28,7 +30,9 @@ async function change(services: Services, typed: string, isWanted: boolean): Pro
 async function runAdmin(typed: string | undefined, { list, remove }: { list?: true; remove?: true }) {
   if (list && typed) throw new Error('Give an email address or --list, but not both.');
   if (remove && !typed) throw new Error('Give the email address of the administrator to remove.');
-  const services = await openServices(readConfig(process.env), createClock(), createLog(process.stderr));
+  const config = readConfig(process.env);
+  requireServerData(config);
+  const services = await openServices(config, createClock(), createLog(process.stderr));
   const work = typed ? change(services, typed, !remove) : describeAdministrators(services);
   console.log(await work.finally(() => services.db.destroy()));
 }

@@ -69,3 +69,10 @@ test('a busy port gets a clear message and no stack trace', async () => {
   expect([status, output]).toEqual([1, expect.stringContaining(`Port ${port} is in use`)]);
   expect(output).not.toMatch(/^\s+at /m);
 });
+
+test('admin names the settings, and makes no empty server, when it is pointed at the wrong folder', async () => {
+  const TREEJOBS_DATA = await scratchFolder();
+  const { status, output } = await treejobs(['admin', 'me@example.com'], { TREEJOBS_DATA }).ended;
+  expect([status, output]).toEqual([1, expect.stringContaining('Set TREEJOBS_DATA')]);
+  expect(readdirSync(TREEJOBS_DATA)).toEqual([]);
+});

@@ -33,3 +33,7 @@ export async function writeDurably(root: string, file: string, bytes: Buffer): P
   await writeFile(file, bytes, { mode: 0o600, flush: true });
   for (let path = file; path.length > root.length; path = dirname(path)) await syncFolder(dirname(path));
 }
+
+/** For `catch`: a file that isn't there becomes undefined. */
+export const unlessGone = (error: NodeJS.ErrnoException) =>
+  error.code === 'ENOENT' ? undefined : Promise.reject(error);

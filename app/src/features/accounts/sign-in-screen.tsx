@@ -1,3 +1,4 @@
+import { RefusedError } from '@treejobs/domain/api/client';
 import { useAtomValue } from 'jotai';
 import { wasSessionEndedAtom } from '@/platform/session';
 import { Button } from '@/ui/button';
@@ -11,6 +12,7 @@ import { signIn } from './sign-in';
 export function SignInScreen() {
   const wasSessionEnded = useAtomValue(wasSessionEndedAtom);
   const form = useApiForm({ schema: 'SignIn', defaults: { email: '', password: '' }, save: signIn });
+  const isSuspended = form.failure instanceof RefusedError && form.failure.problem.code === 'suspended';
   return (
     <Screen title="Sign in" parent="/welcome">
       <Body>
@@ -27,6 +29,12 @@ export function SignInScreen() {
           onSubmitEditing={form.submit}
         />
         {form.failure && <Notice tone="bad" message={form.failure.message} />}
+        {isSuspended && (
+          <>
+            <Button label="Contact us" href="/contact" />
+            <Button label="Download or delete my data" href="/suspended" />
+          </>
+        )}
         <Button kind="primary" label="Sign in" isBusy={form.isSaving} onPress={form.submit} />
         <Button kind="quiet" label="Forgotten your password?" href="/forgot-password" />
       </Body>

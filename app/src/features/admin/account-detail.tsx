@@ -12,6 +12,7 @@ import { ListRow, RowGroup } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { AdminScreen } from './admin-screen';
+import { ClearProfileButton } from './clear-profile-button';
 import { GrantedPlans } from './granted-plans';
 import { PartyRow } from './parties';
 import { TakeDownButton, TakeDownNotice } from './take-down-buttons';
@@ -63,6 +64,7 @@ function Facts({ account }: { account: Account }) {
         </RowGroup>
       )}
       <GrantedPlans account={account} />
+      <ClearProfileButton kind={kind} id={id} />
       {!suspension && !isAdministrator && <TakeDownButton kind={kind} targetId={id} />}
     </>
   );

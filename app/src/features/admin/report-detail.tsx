@@ -21,6 +21,7 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { AdminScreen } from './admin-screen';
+import { ClearProfileButton } from './clear-profile-button';
 import { PartyRow } from './parties';
 import { TakeDownButton, TakeDownNotice } from './take-down-buttons';
 
@@ -115,6 +116,7 @@ export function ReportDetail({ id }: { id: string }) {
         <Section title={`The ${nounOf(kind)}`}>
           {since !== 'unchanged' && <Notice tone="info" icon="history" message={SINCE[since]} />}
           <Evidence {...report} />
+          {isAccount(kind) && status === 'open' && <ClearProfileButton kind={kind} id={report.targetId} />}
         </Section>
         <Section title="Who">
           <RowGroup>

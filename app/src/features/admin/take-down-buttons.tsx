@@ -1,8 +1,10 @@
 import type { TakeDown } from '@treejobs/domain/admin/contract';
 import { isAccount, nounOf, type Target, type TargetKind } from '@treejobs/domain/moderation/kinds';
 import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { ActionButton } from '@/ui/action-button';
 import type { ButtonProps } from '@/ui/button';
+import type { FieldProps } from '@/ui/form/field';
 import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
@@ -14,9 +16,9 @@ import { WriteButton } from '@/ui/write-button';
 
 const CONSEQUENCES: Record<TargetKind, string> = {
   person:
-    "They are signed out everywhere and can't sign in. Their profile, posts and listings are hidden, and a business that they own is suspended too.",
+    "They are signed out everywhere and can't sign in. Their profile, posts and listings are hidden, and a business that they own is suspended too. Their card payments stop and their open applications are withdrawn.",
   business:
-    "Its card is hidden and its jobs are taken down, which ends open applications. Its team can still sign in, but can't hire or write for it.",
+    "Its card is hidden and its jobs are taken down, which ends open applications. Its team can still sign in, but can't hire or write for it. Its card payments stop.",
   job: 'It leaves the lists and its open applications end. Anyone who is booked is warned, and their booking stands.',
   message:
     'Everyone in the conversation sees that a message was taken down, in place of its words and photos.',
@@ -27,6 +29,19 @@ const CONSEQUENCES: Record<TargetKind, string> = {
 };
 
 type Look = Pick<ButtonProps, 'grow'>;
+
+export function ReasonField<Values extends FieldValues>(
+  props: Pick<FieldProps<Values>, 'control' | 'name'> & { autoFocus?: boolean },
+) {
+  return (
+    <TextField
+      {...props}
+      label="Reason"
+      hint="They are sent these words, so don't say who reported it."
+      multiline
+    />
+  );
+}
 
 function ReasonSheet({ kind, targetId, onClose }: Target & { onClose: () => void }) {
   const verb = isAccount(kind) ? 'Suspend' : 'Take down';
@@ -46,15 +61,10 @@ function ReasonSheet({ kind, targetId, onClose }: Target & { onClose: () => void
       onClose={onClose}
       footer={<Submit form={form} kind="danger" label={verb} />}
     >
-      <Text>{CONSEQUENCES[kind]} You can undo this.</Text>
-      <TextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="They are sent these words, so don't say who reported it."
-        multiline
-        autoFocus
-      />
+      <Text>
+        {CONSEQUENCES[kind]} {isAccount(kind) ? 'You can lift it later.' : 'You can undo this.'}
+      </Text>
+      <ReasonField control={form.control} name="reason" autoFocus />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { GrantFields, TakeDownReason } from '@treejobs/domain/admin/contract';
+import { GrantFields, ProfileClearing, TakeDownReason } from '@treejobs/domain/admin/contract';
 import { ReportFields } from '@treejobs/domain/moderation/contract';
 
-export const formSchemas = { ReportFields, TakeDownReason, GrantFields };
+export const formSchemas = { ReportFields, TakeDownReason, ProfileClearing, GrantFields };

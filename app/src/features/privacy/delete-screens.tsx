@@ -1,86 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { DeletionPreview } from '@treejobs/domain/privacy/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { OwnPasswordField } from '@/features/accounts/fields';
-import { useForgetAccount } from '@/features/accounts/sign-in';
 import { returnPath } from '@/features/shell/return-path';
 import { PageLinks } from '@/features/site/page-links';
 import { useApiQuery } from '@/platform/api';
 import { createQueryClient } from '@/platform/query-cache';
 import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
-import { ChoiceField } from '@/ui/form/choice-field';
-import { Submit } from '@/ui/form/submit';
-import { useApiForm } from '@/ui/form/use-api-form';
 import { Loaded } from '@/ui/loaded';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
-import { ExportButton } from './export-button';
-import { ClosureOutcome, DeletionOutcome, StoreWarning } from './outcomes';
-
-const LAST_CHANCE = {
-  title: 'Delete your account?',
-  message: "It happens at once, and we can't bring it back.",
-  yes: 'Delete for good',
-  no: 'Keep my account',
-  isDestructive: true,
-};
-
-function DeletionForm({ preview }: { preview: DeletionPreview }) {
-  const owned = preview.ownedBusiness;
-  const heirs =
-    owned?.colleagues.map(({ id, displayName }) => ({ id, label: `Hand it to ${displayName}` })) ?? [];
-  const forgetAccount = useForgetAccount();
-  const form = useApiForm({
-    schema: 'AccountDeletion',
-    defaults: { password: '', business: owned && heirs.length === 0 ? 'close' : '' },
-    check: ({ business }) =>
-      owned && !business ? [{ field: 'business', message: 'Choose what happens to your business.' }] : [],
-    async save(api, body) {
-      if (!(await confirm(LAST_CHANCE))) return;
-      await api('POST /me/deletion', { body });
-      forgetAccount();
-      router.replace('/welcome');
-      toast('Your account has been deleted');
-    },
-  });
-  const choice = form.watch('business');
-  return (
-    <>
-      <Text>
-        This deletes the account for {preview.email}, and can't be undone. You may want a copy of your data
-        first.
-      </Text>
-      <ExportButton />
-      <StoreWarning stores={preview.stores} />
-      <Section title="What happens">
-        <DeletionOutcome preview={preview} />
-      </Section>
-      {owned && (
-        <Section title={owned.name}>
-          <ChoiceField
-            control={form.control}
-            name="business"
-            label="What happens to your business"
-            hint={
-              choice === 'close'
-                ? undefined
-                : 'A new owner takes on its team, jobs, records and the rest of the plan that you paid for.'
-            }
-            options={[...heirs, { id: 'close', label: 'Close it' }]}
-          />
-          {choice === 'close' && <ClosureOutcome preview={owned} />}
-        </Section>
-      )}
-      <OwnPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
-      <Submit form={form} kind="danger" icon="trash" label="Delete my account" />
-    </>
-  );
-}
+import { DeletionForm } from './deletion-form';
+import { DeletionOutcome } from './outcomes';
 
 export function DeleteAccountScreen() {
   const query = useApiQuery('GET /me/deletion', {});

@@ -9,7 +9,6 @@ import { formSchemas as businesses } from '@/features/businesses/form-schemas';
 import { formSchemas as connections } from '@/features/connections/form-schemas';
 import { formSchemas as cpd } from '@/features/cpd/form-schemas';
 import { formSchemas as credentials } from '@/features/credentials/form-schemas';
-import { formSchemas as crew } from '@/features/crew/form-schemas';
 import { formSchemas as jobs } from '@/features/jobs/form-schemas';
 import { formSchemas as listings } from '@/features/listings/form-schemas';
 import { formSchemas as moderation } from '@/features/moderation/form-schemas';
@@ -39,7 +38,6 @@ export const schemas = {
   ...privacy,
   ...savedSearches,
   ...staffing,
-  ...crew,
   ...packs,
 };
 

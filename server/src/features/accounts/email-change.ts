@@ -3,6 +3,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import { enqueueSealedMail } from '../../platform/mail/tasks';
 import type { Services } from '../../services';
+import { requireNotBarred } from '../moderation/barred-addresses';
 import { checkCode, spendChallenge, spent, startChallenge } from './challenges';
 import { emailChanged, NOTICE_LIFE_MS } from './emails';
 import { type Confirmation, withOwnPassword } from './own-password';
@@ -39,6 +40,7 @@ export async function finishEmailChange(
       .where('id', '=', userId)
       .returning('email')
       .executeTakeFirstOrThrow(spent);
+    await requireNotBarred(inside, db, challenge.email);
     await spendChallenge(db, challenge);
     await db
       .updateTable('users')

@@ -3,6 +3,7 @@ import type { SignIn, Verification } from '@treejobs/domain/accounts/contract';
 import { type Db, lockRow } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { requireNotBarred } from '../moderation/barred-addresses';
 import { checkCode, spendChallenge } from './challenges';
 import { matchesPassword } from './passwords';
 import { countAttempt, uncountAttempt } from './throttle';
@@ -16,6 +17,7 @@ export async function finishRegistering(services: Needs, given: typeof Verificat
 
   const user = { id: randomUUID(), email, passwordHash, tradeRoles: '[]', termsAcceptedAt: sentAt };
   return services.db.transaction().execute(async (trx) => {
+    await requireNotBarred(services, trx, email);
     await spendChallenge(trx, challenge);
     await trx
       .insertInto('users')
@@ -55,9 +57,11 @@ export async function withPassword<Result>(
   });
 }
 
+export const wrongCredentials = () =>
+  new Refusal('wrong_credentials', "That email address or password isn't right.");
+
 export function signIn(services: Needs, given: typeof SignIn.infer, ip: string) {
-  const ifWrong = new Refusal('wrong_credentials', "That email address or password isn't right.");
-  return withPassword(services, { ...given, ip }, ifWrong, async (trx, userId) => ({
+  return withPassword(services, { ...given, ip }, wrongCredentials(), async (trx, userId) => ({
     token: await services.sessions.start(trx, userId),
   }));
 }

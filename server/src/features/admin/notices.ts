@@ -3,13 +3,17 @@
 import { excerptOf } from '@treejobs/domain/moderation/excerpt';
 import { nounOf, type Target, type TargetKind } from '@treejobs/domain/moderation/kinds';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
+import { siteUrl } from '../../platform/config';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import type { Content } from '../moderation/content';
 import { membersWith } from '../notifications/members-with';
 import { notify } from '../notifications/notify';
 
-const APPEAL = 'Contact us if you think that is wrong.';
+export const APPEAL = 'Contact us if you think that is wrong.';
+const BILLING =
+  "A plan that was bought on our website won't renew. One from the App Store or Google Play has to be cancelled there.";
+const RENEW = 'If a paid plan was stopped, you can renew it under Plans.';
 
 const PAGES: Partial<Record<TargetKind, string>> = {
   job: '/jobs',
@@ -25,13 +29,22 @@ function wordingOf(
   const why = `\n\nReason: ${reason}\n\n${APPEAL}`;
   if (kind === 'person') {
     return reason
-      ? ['Your Tree Jobs account is suspended', `You can't sign in, and what you posted is hidden.${why}`]
-      : ['Your Tree Jobs account is back', 'The suspension has been lifted, and you can sign in again.'];
+      ? [
+          'Your Tree Jobs account is suspended',
+          `You can't sign in, and what you posted is hidden. ${BILLING}${why}`,
+        ]
+      : [
+          'Your Tree Jobs account is back',
+          `The suspension has been lifted, and you can sign in again. ${RENEW}`,
+        ];
   }
   if (kind === 'business') {
     return reason
-      ? ['Your business is suspended', `${excerpt} can't hire or send messages, and its jobs are down.${why}`]
-      : ['Your business is back', `The suspension of ${excerpt} has been lifted.`];
+      ? [
+          'Your business is suspended',
+          `${excerpt} can't hire or send messages, and its jobs are down. ${BILLING}${why}`,
+        ]
+      : ['Your business is back', `The suspension of ${excerpt} has been lifted. ${RENEW}`];
   }
   return reason
     ? [`Your ${nounOf(kind)} was taken down`, `We have taken down "${excerpt}".${why}`]
@@ -45,7 +58,7 @@ export async function tellAuthor(
   { authorId, businessId, snapshot }: Content,
   reason?: string,
 ): Promise<void> {
-  const { db, clock } = services;
+  const { db, clock, config } = services;
   const [title, body] = wordingOf(kind, excerptOf(snapshot), reason);
   if (kind === 'person') {
     // They can't open their inbox, so this goes by email whatever they have chosen.
@@ -54,7 +67,12 @@ export async function tellAuthor(
       .select('email')
       .where('id', '=', targetId)
       .executeTakeFirstOrThrow();
-    return enqueue(db, clock.now(), 'mail', { to: email, subject: title, text: body });
+    const links = `\n\nContact us: ${siteUrl(config, '/contact')}\nDownload or delete your data: ${siteUrl(config, '/suspended')}`;
+    return enqueue(db, clock.now(), 'mail', {
+      to: email,
+      subject: title,
+      text: reason ? body + links : body,
+    });
   }
   const readers = businessId
     ? await membersWith(db, businessId, 'postJobs')

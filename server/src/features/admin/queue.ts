@@ -6,10 +6,10 @@ import type { Db, Row } from '../../platform/database/database';
 import { pagedByCreation } from '../../platform/database/keyset';
 import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
-import { urlOfMedia } from '../media/attach';
 import { readContent } from '../moderation/content';
 import { findParty, partiesOf } from '../moderation/parties';
 import { findTakeDown } from '../moderation/standing';
+import { evidenceUrl } from './evidence';
 import { toTakeDown } from './take-downs';
 
 async function toSummaries(db: Db, rows: Row<'reports'>[]): Promise<ReportSummary[]> {
@@ -69,7 +69,7 @@ export async function viewReport(db: Db, id: string): Promise<Report> {
     ...summary,
     note,
     reporter,
-    photoUrls: photoIds.map((photoId) => urlOfMedia(kind === 'message' ? 'attachment' : 'photo', photoId)),
+    photoUrls: await Promise.all(photoIds.map((photoId) => evidenceUrl(db, kind, photoId))),
     since: now ? ifStillThere : 'deleted',
     takeDown: takeDown ? toTakeDown(takeDown) : null,
     otherOpenCount: others.count,

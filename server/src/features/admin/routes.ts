@@ -3,6 +3,7 @@ import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
 import { findAccounts, viewAccount } from './accounts';
 import { listActions } from './audit';
+import { clearProfile } from './clear-profile';
 import { decideReport } from './decisions';
 import { readNumbers } from './numbers';
 import { grant, revoke } from './plans';
@@ -24,6 +25,8 @@ export function adminHandlers(services: Services): Handlers<typeof adminContract
     'DELETE /admin/take-downs/{id}': ({ caller, params }) => putBack(services, caller.id, params.id),
     'GET /admin/accounts': ({ query }) => findAccounts(db, query),
     'GET /admin/accounts/{id}': ({ params }) => viewAccount(services, params.id),
+    'POST /admin/accounts/{id}/clearings': ({ caller, params, body }) =>
+      clearProfile(services, caller.id, params.id, body),
     'POST /admin/accounts/{id}/grants': ({ caller, params, body }) =>
       grant(services, caller.id, params.id, body),
     'DELETE /admin/grants/{id}': ({ caller, params }) => revoke(services, caller.id, params.id),

@@ -18,6 +18,7 @@ import { record } from './audit';
 import { closeReports } from './decisions';
 import { EFFECTS } from './effects';
 import { tellAuthor } from './notices';
+import { settleSuspension } from './suspension';
 
 type TakeDownRow = Row<'takeDowns'>;
 
@@ -65,6 +66,7 @@ async function bringDown(
     .set({ wasListed: toFlag(wasListed) })
     .where('id', '=', id)
     .execute();
+  await settleSuspension(services, target);
   for (const dependant of dependants) {
     const found = await readContent(db, dependant);
     // A team reads this reason, so it isn't the one that their owner was given.

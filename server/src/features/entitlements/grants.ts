@@ -5,7 +5,7 @@ import { HOUR_MS } from '../../platform/clock';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { heldBy, lockHolder } from './holder';
+import { heldBy, keeperOf, lockHolder } from './holder';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
 
@@ -56,17 +56,18 @@ export function grantPlan(
   });
 }
 
-/** Answers with what the grant was, and whom it was made to. A plan that was bought can't be revoked. */
+/** Answers with what the grant was, and whose it is now. A plan that was bought can't be revoked. */
 export function revokeGrant(services: Needs, grantId: string): Promise<{ userId: string; tier: PaidTier }> {
   return inTransaction(services, async ({ db, live }) => {
     const revoked = await db
       .deleteFrom('entitlements')
       .where('id', '=', grantId)
       .where('source', '=', 'grant')
-      .returning(['userId', 'tier'])
+      .returning(['userId', 'businessId', 'tier'])
       .executeTakeFirstOrThrow(notFound);
-    live.publish(db, [revoked.userId], { type: 'refresh' });
-    return revoked;
+    const userId = await keeperOf(db, revoked);
+    live.publish(db, [userId], { type: 'refresh' });
+    return { userId, tier: revoked.tier };
   });
 }
 

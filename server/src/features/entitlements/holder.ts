@@ -32,3 +32,13 @@ export async function lockHolder(trx: Db, userId: string, tier: PaidTier) {
   const isForAnothersBusiness = businessId !== null && person.ownerId !== userId;
   return { userId, businessId: isForAnothersBusiness ? null : businessId, isForAnothersBusiness };
 }
+
+/** Who to tell about a plan. A business may have been handed over since it was given. */
+export async function keeperOf(db: Db, { userId, businessId }: Holder): Promise<string> {
+  const business = await db
+    .selectFrom('businesses')
+    .select('ownerId')
+    .where('id', '=', businessId)
+    .executeTakeFirst();
+  return business?.ownerId ?? userId;
+}

@@ -2,8 +2,10 @@ import { explainGate, type Feature } from '@treejobs/domain/entitlements/tiers';
 import type { mediaContract } from '@treejobs/domain/media/contract';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
 import type { Handlers } from '../../platform/http/handlers';
-import { Refusal } from '../../platform/http/refusal';
+import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { downloadEvidence } from '../admin/evidence';
+import { isWithheld } from '../moderation/withheld-photos';
 import { downloadMedia } from './download';
 import { storeMedia } from './store';
 import { createTurns } from './turns';
@@ -20,9 +22,14 @@ export function mediaHandlers(services: Services): Handlers<typeof mediaContract
         throw new Refusal('plan_required', explainGate(feature));
       return takeTurn(caller.id, () => storeMedia(services, caller.id, purpose, file));
     },
-    'GET /photos/{id}': ({ params, query }) => downloadMedia(services, 'photo', params.id, query.size),
-    'GET /attachments/{id}': ({ params, query }) =>
-      downloadMedia(services, 'attachment', params.id, query.size),
+    async 'GET /photos/{id}'({ params, query }) {
+      if (await isWithheld(services.db, params.id)) throw notFound();
+      return downloadMedia(services, 'photo', params.id, query.size);
+    },
+    'GET /attachments/{id}': ({ params, query, relation }) =>
+      relation === 'reportedPhoto'
+        ? downloadEvidence(services, params.id, query.size)
+        : downloadMedia(services, 'attachment', params.id, query.size),
     'GET /documents/{id}': ({ params, query }) => downloadMedia(services, 'document', params.id, query.size),
     'GET /scans/{id}': ({ params, query }) => downloadMedia(services, 'scan', params.id, query.size),
   };

@@ -2,6 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { DAY_MS } from '../../platform/clock';
+import { unlessGone } from '../../platform/disk';
 import type { Services } from '../../services';
 import { removeMediaFiles } from './files';
 import { IS_UNUSED } from './uses';
@@ -11,10 +12,6 @@ const UNUSED_LIFE_MS = 30 * DAY_MS;
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log'>;
 
 const UPLOAD_FILE = /^([\da-f-]{36})\.\w+$/;
-
-/** Something that has just gone is nothing to sweep. */
-const ifGone = (error: NodeJS.ErrnoException) =>
-  error.code === 'ENOENT' ? undefined : Promise.reject(error);
 
 async function sweepRows(services: Needs): Promise<void> {
   const { db, clock } = services;
@@ -57,7 +54,7 @@ async function sweepStrayFiles(services: Needs): Promise<void> {
   if (firstAt === null) return;
 
   const root = join(config.dataDir, 'media');
-  for (const folder of (await readdir(root, { withFileTypes: true }).catch(ifGone)) ?? []) {
+  for (const folder of (await readdir(root, { withFileTypes: true }).catch(unlessGone)) ?? []) {
     if (!folder.isDirectory() || folder.name.length !== 2) continue;
     const rows = await db
       .selectFrom('media')
@@ -69,7 +66,7 @@ async function sweepStrayFiles(services: Needs): Promise<void> {
     for (const name of await readdir(join(root, folder.name))) {
       const id = UPLOAD_FILE.exec(name)?.[1];
       if (!id || known.has(id)) continue;
-      const writtenAt = (await stat(join(root, folder.name, name)).catch(ifGone))?.mtimeMs ?? 0;
+      const writtenAt = (await stat(join(root, folder.name, name)).catch(unlessGone))?.mtimeMs ?? 0;
       if (writtenAt < firstAt || writtenAt > clock.now() - UNUSED_LIFE_MS) continue;
       // Asked for by itself, since the range above depends on the database's collation.
       const row = await db.selectFrom('media').select('id').where('id', '=', id).executeTakeFirst();

@@ -4,6 +4,7 @@ import type { SendMail } from '../../platform/mail/mail';
 import { enqueue } from '../../platform/tasks/queue';
 import type { TaskHandlers } from '../../platform/tasks/runner';
 import type { Services } from '../../services';
+import { isStanding } from '../moderation/standing';
 import { reachOf } from './reach';
 
 export function notificationMailTask(
@@ -17,6 +18,8 @@ export function notificationMailTask(
         .innerJoin('users', 'users.id', 'notifications.userId')
         .select(['users.email', 'notifications.title', 'notifications.body', 'notifications.href'])
         .where('notifications.id', '=', notificationId)
+        // They could neither open it nor turn it off.
+        .where(({ ref }) => isStanding('person', ref('users.id')))
         .executeTakeFirst();
       if (!notice) return;
       const text = [

@@ -4,7 +4,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import { heldBy } from '../entitlements/holder';
-import { orderStop, subscriptionsWithPlans } from './queries';
+import { orderStop, stopRenewing, subscriptionsWithPlans } from './queries';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
 
@@ -23,6 +23,13 @@ function subscriptionsOf(db: Db, party: Party) {
 export async function storesStillBilling(db: Db, party: Party): Promise<Store[]> {
   const billing = (await subscriptionsOf(db, party)).filter(({ state }) => willChargeAgain(state));
   return [...new Set(billing.flatMap(({ provider }) => (provider === 'stripe' ? [] : [provider])))];
+}
+
+/** For a suspension. Time that is paid for runs on, in case it is lifted. */
+export async function stopRenewals(services: Needs, party: Party): Promise<void> {
+  for (const subscription of await subscriptionsOf(services.db, party)) {
+    await stopRenewing(services, subscription);
+  }
 }
 
 async function releaseBusiness(services: Needs, businessId: string): Promise<void> {

@@ -9,6 +9,7 @@ import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { notTheOwner, planOnSale } from '../entitlements/on-sale';
+import { isTakenDown } from '../moderation/standing';
 import { settingsOf } from './adapters';
 import { listSubscriptions } from './list';
 
@@ -22,6 +23,10 @@ export async function checkPurchase(
   settingsOf(services.config, provider);
   planOnSale(services.config, wanted);
   if (wanted.tier === 'business' && caller.business?.isOwner === false) throw notTheOwner();
+  const businessId = wanted.tier === 'business' && caller.business?.id;
+  if (businessId && (await isTakenDown(services.db, 'business', businessId))) {
+    throw new Refusal('suspended', "Your business is suspended, so it couldn't use the plan.");
+  }
 
   const paid = (await listSubscriptions(services, caller)).filter(({ isPaidByMe }) => isPaidByMe);
   const own = paid.filter(({ handedOver }) => !handedOver);

@@ -1,3 +1,4 @@
+import { willChargeAgain } from '@treejobs/domain/payments/subscriptions';
 import type { Db, Row } from '../../platform/database/database';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
@@ -16,9 +17,19 @@ export type Subscription = Row<'subscriptions'> &
 /** Kept on the row as well as queued, so that the daily reconciliation carries it out if the task gives up. */
 export async function orderStop(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
-  { id, provider, reference }: Row<'subscriptions'>,
+  { id, provider, reference }: Pick<Subscription, 'id' | 'provider' | 'reference'>,
   stop: Row<'subscriptions'>['stop'],
 ): Promise<void> {
   await db.updateTable('subscriptions').set({ stop }).where('id', '=', id).execute();
   await enqueue(db, clock.now(), 'refreshSubscription', { provider, reference });
+}
+
+/** Only Stripe lets us. One that is waiting for a payment ends now, or that payment would still be taken. */
+export async function stopRenewing(
+  services: Pick<Services, 'db' | 'clock'>,
+  subscription: Pick<Subscription, 'id' | 'provider' | 'reference' | 'state'>,
+): Promise<void> {
+  const { provider, state } = subscription;
+  if (provider !== 'stripe' || !willChargeAgain(state)) return;
+  await orderStop(services, subscription, state === 'renewing' ? 'atPeriodEnd' : 'now');
 }

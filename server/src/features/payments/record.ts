@@ -6,9 +6,10 @@ import { isProduction } from '../../platform/config';
 import { type Db, lockRow } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { type Holder, heldBy, lockHolder } from '../entitlements/holder';
+import { isTakenDown } from '../moderation/standing';
 import { tellOfChange, tellOfDouble } from './notices';
 import type { Standing } from './provider';
-import { orderStop, type Subscription, subscriptionsWithPlans } from './queries';
+import { type Subscription, stopRenewing, subscriptionsWithPlans } from './queries';
 import type { SubscriptionKey } from './refresh';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'live'>;
@@ -79,8 +80,7 @@ async function retireOthers(
     .execute();
   for (const other of others) {
     if (!willChargeAgain(other.state) || TIER_RANK[other.tier] > TIER_RANK[plan.tier]) continue;
-    if (other.provider === 'stripe')
-      await orderStop(services, other, other.state === 'renewing' ? 'atPeriodEnd' : 'now');
+    await stopRenewing(services, other);
     await tellOfDouble(services, other);
   }
 }
@@ -143,6 +143,10 @@ export async function recordStanding(
   if (predecessor && facts.replaces) await end(services, predecessor);
   const isNewToHolder = !before || before.state === 'ended' || before.businessId !== holder.businessId;
   if (state === 'renewing' && isNewToHolder) await retireOthers(services, id, plan);
+  // A checkout that was open when they were suspended can still be paid.
+  if (buyer && isNewToHolder && (await isTakenDown(db, 'person', buyer.id))) {
+    await stopRenewing(services, { id, ...key, state });
+  }
   await tellOfChange(services, before, { id, ...key, ...facts, ...plan });
   return { kind: 'recorded', buyerId: facts.buyerId };
 }

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { addMember, addTeamMember } from '../../testing/members';
+import { addAdministrator, takeDown } from '../../testing/moderation';
 import { givePasswords } from '../../testing/passwords';
 import {
   BUSINESS,
@@ -90,6 +91,31 @@ describe('after a handover', () => {
     await providers.subscribe('stripe', heir, BUSINESS);
     const { items } = await founder.api('GET /notifications');
     expect(items.map(({ body }) => body).join()).toContain('Cancel the older one through Google Play');
+  });
+});
+
+describe('a suspension', () => {
+  const suspend = async (kind, target) => takeDown(await addAdministrator(server), kind, target);
+
+  test('stops a renewal at Stripe, even of a payment that is heard of afterwards', async () => {
+    const [payer, latecomer] = [await addMember(server), await addMember(server)];
+    const purchases = [
+      await providers.subscribe('stripe', payer),
+      await providers.buy('stripe', latecomer, SUBSCRIBER),
+    ];
+    await suspend('person', payer);
+    await suspend('person', latecomer);
+    await purchases[1].notify();
+    const stopping = { status: 'active', cancel_at_period_end: true };
+    expect(purchases.map(({ resource }) => resource)).toMatchObject([stopping, stopping]);
+  });
+
+  test("stops a business's renewal, and sells it no other plan", async () => {
+    const { founder, purchase, businessId } = await firm('stripe');
+    await suspend('business', { id: businessId });
+    await server.drainTasks();
+    expect(purchase.resource.cancel_at_period_end).toBe(true);
+    expect(await refusalOf(storeCheck(founder, 'apple', BUSINESS))).toMatchObject({ code: 'suspended' });
   });
 });
 

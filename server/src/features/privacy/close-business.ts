@@ -4,9 +4,11 @@ import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { JOB_TYPES } from '@treejobs/domain/jobs/kinds';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
+import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { type Confirmation, withOwnPassword } from '../accounts/own-password';
 import { withSearchColumns } from '../jobs/columns';
+import { isTakenDown } from '../moderation/standing';
 import { notify } from '../notifications/notify';
 import { endBilling } from '../payments/end-billing';
 import { lockOwnTeam } from '../teams/seats';
@@ -125,8 +127,15 @@ export async function windUp(inside: Services, ownerId: string, businessId: stri
 }
 
 export async function closeBusiness(services: Services, confirmation: Confirmation, businessId: string) {
-  const mediaIds = await withOwnPassword(services, confirmation, (inside) =>
-    windUp(inside, confirmation.userId, businessId),
-  );
+  const mediaIds = await withOwnPassword(services, confirmation, async (inside) => {
+    // It would take its suspension and the reports against it along, and its owner could start another.
+    if (await isTakenDown(inside.db, 'business', businessId)) {
+      throw new Refusal(
+        'suspended',
+        "A suspended business can't be closed. Contact us, or delete your account.",
+      );
+    }
+    return windUp(inside, confirmation.userId, businessId);
+  });
   await scrub(services, mediaIds);
 }

@@ -7,6 +7,8 @@ import { type Confirmation, withOwnPassword } from '../accounts/own-password';
 import { type Attempt, forgiveAddress, LIMITS } from '../accounts/throttle';
 import { moveApplication } from '../applications/move';
 import { takeFirstDayRecords } from '../audits/first-day';
+import { barAddress } from '../moderation/barred-addresses';
+import { isTakenDown } from '../moderation/standing';
 import { membersWith } from '../notifications/members-with';
 import { notify } from '../notifications/notify';
 import { endBilling } from '../payments/end-billing';
@@ -98,6 +100,7 @@ export async function deleteAccount(
     const { db } = inside;
     // Changing a unique column makes PostgreSQL hold back any new row that refers to this one.
     await db.updateTable('users').set({ email: userId }).where('id', '=', userId).execute();
+    if (await isTakenDown(db, 'person', userId)) await barAddress(inside, db, email);
     await takeFirstDayRecords(inside, { workerId: userId });
     const businessFiles = await leaveBusiness(inside, userId, business);
     await endApplications(inside, userId);

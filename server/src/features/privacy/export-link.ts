@@ -3,7 +3,6 @@ import { API_PREFIX } from '@treejobs/domain/api/route';
 import { type Clock, DAY_MS, MINUTE_MS } from '../../platform/clock';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import type { Caller } from '../access/caller';
 import { digest } from '../accounts/digest';
 import { countUse } from '../accounts/throttle';
 
@@ -16,12 +15,13 @@ type Needs = Pick<Services, 'db' | 'clock' | 'keys'>;
 
 export const exportName = (clock: Clock) => `tree-jobs-${clock.today()}.zip`;
 
-const ticketFor = ({ keys }: Needs, sessionId: string, endsAt: string) =>
-  [sessionId, endsAt, digest(keys, 'export', sessionId, endsAt)].join('.');
+const ticketFor = ({ keys }: Needs, standingId: string, endsAt: string) =>
+  [standingId, endsAt, digest(keys, 'export', standingId, endsAt)].join('.');
 
-export async function issueExportLink(services: Needs, caller: Caller) {
-  await countUse(services, `exports/${caller.id}`, EXPORTS_A_DAY, DAY_MS);
-  const ticket = ticketFor(services, caller.sessionId, String(services.clock.now() + LINK_LIFE_MS));
+/** `standingId` names the session or the suspension under which they asked. The link ends with it. */
+export async function issueExportLink(services: Needs, userId: string, standingId: string) {
+  await countUse(services, `exports/${userId}`, EXPORTS_A_DAY, DAY_MS);
+  const ticket = ticketFor(services, standingId, String(services.clock.now() + LINK_LIFE_MS));
   return { url: `${API_PREFIX}/export?ticket=${ticket}`, fileName: exportName(services.clock) };
 }
 
@@ -29,15 +29,16 @@ export async function issueExportLink(services: Needs, caller: Caller) {
 export async function redeemTicket(services: Needs, ticket: string): Promise<string> {
   const { db, clock, keys } = services;
   const runOut = () => new Refusal('not_found', 'This link has run out. Ask for your data again.');
-  const [sessionId = '', endsAt = ''] = ticket.split('.');
+  const [standingId = '', endsAt = ''] = ticket.split('.');
   // Digests are compared, so the time that it takes says nothing of the right ticket.
-  const isOurs = digest(keys, ticket) === digest(keys, ticketFor(services, sessionId, endsAt));
+  const isOurs = digest(keys, ticket) === digest(keys, ticketFor(services, standingId, endsAt));
   if (!isOurs || Number(endsAt) <= clock.now()) throw runOut();
 
   const { userId } = await db
     .selectFrom('sessions')
     .select('userId')
-    .where('id', '=', sessionId)
+    .where('id', '=', standingId)
+    .unionAll(db.selectFrom('takeDowns').select('targetId as userId').where('id', '=', standingId))
     .executeTakeFirstOrThrow(runOut);
   await countUse(services, `downloads/${userId}`, DOWNLOADS_A_DAY, DAY_MS);
   return userId;

@@ -3,7 +3,6 @@ import type { ClosurePreview, DeletionPreview } from '@treejobs/domain/privacy/c
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import type { Caller } from '../access/caller';
 import { storesStillBilling } from '../payments/end-billing';
 import { applicationsInHand, isNotOver } from './in-hand';
 import { threadsWith } from './threads';
@@ -44,12 +43,13 @@ export async function previewClosure(services: Needs, businessId: string): Promi
   };
 }
 
-export async function previewDeletion(services: Needs, { id, business }: Caller): Promise<DeletionPreview> {
+export async function previewDeletion(services: Needs, id: string): Promise<DeletionPreview> {
   const { db } = services;
+  const owned = await db.selectFrom('businesses').select('id').where('ownerId', '=', id).executeTakeFirst();
   const applications = applicationsInHand(services).where('applicantId', '=', id);
   return {
     ...(await db.selectFrom('users').select('email').where('id', '=', id).executeTakeFirstOrThrow(notFound)),
-    ownedBusiness: business?.isOwner ? await previewClosure(services, business.id) : null,
+    ownedBusiness: owned ? await previewClosure(services, owned.id) : null,
     stores: await storesStillBilling(db, { userId: id }),
     bookings: await count(applications.where('applications.status', '=', 'accepted')),
     threads: await count(threadsWith(db, id).where('lastSeq', '>', 0)),

@@ -8,6 +8,7 @@ import { deleteAccount } from './delete-account';
 import { downloadExport } from './export';
 import { issueExportLink, redeemTicket } from './export-link';
 import { previewClosure, previewDeletion } from './previews';
+import { identifySuspended } from './suspended';
 
 export function privacyHandlers(services: Services): Handlers<typeof privacyContract> {
   return {
@@ -17,11 +18,22 @@ export function privacyHandlers(services: Services): Handlers<typeof privacyCont
     'GET /me/sessions': async ({ caller }) => ({ items: await listSessions(services, caller) }),
     'DELETE /me/sessions': ({ caller }) => endOtherSessions(services.db, caller),
     'DELETE /me/sessions/{id}': ({ params }) => endSession(services.db, params.id),
-    'POST /me/export': ({ caller }) => issueExportLink(services, caller),
+    'POST /me/export': ({ caller }) => issueExportLink(services, caller.id, caller.sessionId),
     'GET /export': async ({ query }) => downloadExport(services, await redeemTicket(services, query.ticket)),
-    'GET /me/deletion': ({ caller }) => previewDeletion(services, caller),
+    'GET /me/deletion': ({ caller }) => previewDeletion(services, caller.id),
     'POST /me/deletion': ({ caller, body: { password, business }, ip }) =>
       deleteAccount(services, { userId: caller.id, password, ip }, business),
+    async 'POST /suspended/export'({ body, ip }) {
+      const { userId, suspensionId } = await identifySuspended(services, body, ip);
+      return issueExportLink(services, userId, suspensionId);
+    },
+    async 'POST /suspended/deletion-preview'({ body, ip }) {
+      return previewDeletion(services, (await identifySuspended(services, body, ip)).userId);
+    },
+    async 'POST /suspended/deletion'({ body, ip }) {
+      const { userId } = await identifySuspended(services, body, ip);
+      await deleteAccount(services, { userId, password: body.password, ip }, body.business);
+    },
     'GET /businesses/{id}/closure': ({ params }) => previewClosure(services, params.id),
     'POST /businesses/{id}/closure': ({ caller, params, body: { password }, ip }) =>
       closeBusiness(services, { userId: caller.id, password, ip }, params.id),

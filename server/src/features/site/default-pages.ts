@@ -69,7 +69,8 @@ Google, for payments; and Google or Apple, where their maps are shown.
 # How long we keep it
 Until you delete it, or your account. A sign-in ends after 30 days unused, and an upload that nothing uses is removed
 after 30 days. Deleting your account takes effect at once, though backups hold a copy until they are replaced.
-Past bookings, the stars that you gave and tip sites that you added stay, without your name.
+Past bookings, the stars that you gave and tip sites that you added stay, without your name. If the account was
+suspended, we keep a scrambled form of its email address for a year, so that it can't register again.
 
 # Your rights
 From Account and privacy you can download your data, change your address and delete your account. To ask for anything
@@ -85,7 +86,8 @@ If anyone is in danger, call 999.
 
 # Locked out
 "Forgotten your password?" on the sign-in screen emails you a code. If you have lost that mailbox, or your account is
-suspended, write to us with the address that you registered.`;
+suspended, write to us with the address that you registered. While you are suspended you can still download or delete
+your data: try to sign in, and follow the link.`;
 
 /** What a page says until the operator writes their own. */
 export const DEFAULT_PAGES: Record<PageName, (operator: string) => string> = { terms, privacy, contact };

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { SitePage } from '@treejobs/domain/site/contract';
 import { PAGES, type PageName } from '@treejobs/domain/site/pages';
 import type { Config } from '../../platform/config';
+import { unlessGone } from '../../platform/disk';
 import { notFound } from '../../platform/http/refusal';
 import { DEFAULT_PAGES } from './default-pages';
 
@@ -21,10 +22,8 @@ function toBlock(written: string): SitePage['blocks'][number] {
 /** The operator's own file is read each time, so an edit needs no restart. */
 export async function readPage({ dataDir, operator }: Config, name: string): Promise<SitePage> {
   if (!isPage(name)) throw notFound();
-  const own = await readFile(join(dataDir, 'pages', `${name}.md`), 'utf8').catch(
-    (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? '' : Promise.reject(error)),
-  );
-  const text = own.trim() || DEFAULT_PAGES[name](operator.name ?? 'the operator of this service');
+  const own = await readFile(join(dataDir, 'pages', `${name}.md`), 'utf8').catch(unlessGone);
+  const text = own?.trim() || DEFAULT_PAGES[name](operator.name ?? 'the operator of this service');
   return {
     blocks: text.replaceAll('\r', '').split(BLOCK_BREAK).map(toBlock),
     operator: {

@@ -3,19 +3,14 @@ import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
-import type { Config } from '../config';
+import { type DataPlace, requireServerData } from '../data-folder';
 import { sqliteFile } from '../database/database';
 import { postgresDialect } from '../database/postgres';
 import { sqliteDialect } from '../database/sqlite';
-import { syncFolder } from '../disk';
+import { syncFolder, unlessGone } from '../disk';
 import { type Entry, writeArchive } from './archive';
 import { FILES, FORMAT, jsonEntry, KEPT_FILES, MANIFEST, ROWS, type Totals } from './format';
 import { type AnyDb, postgresBatches, sqliteBatches, tableNames } from './tables';
-
-type Where = Pick<Config, 'dataDir' | 'databaseUrl'>;
-
-const unlessGone = (error: NodeJS.ErrnoException) =>
-  error.code === 'ENOENT' ? undefined : Promise.reject(error);
 
 /** Skips a file that has just been deleted, and one in `saved` unless it was only half written then. */
 async function* filesUnder(
@@ -44,9 +39,20 @@ async function lastMigration(db: AnyDb): Promise<string> {
   return String((await last.executeTakeFirstOrThrow()).name);
 }
 
-async function* contents(db: AnyDb, { dataDir, databaseUrl }: Where, totals: Totals) {
-  const migration = await lastMigration(db);
+/** PostgreSQL's rows with the wrong folder would make a backup that looks whole and has no scans. */
+async function requireUploads(db: AnyDb, dataDir: string): Promise<void> {
+  const hasUploads = await db.selectFrom('media').select('id').limit(1).executeTakeFirst();
+  if (!hasUploads || existsSync(join(dataDir, 'media'))) return;
+  throw new Error(
+    `The database has uploads, and ${dataDir} has none. Set TREEJOBS_DATA as the server has it.`,
+  );
+}
+
+async function* contents(db: AnyDb, { dataDir, databaseUrl }: DataPlace, totals: Totals) {
   const tables = await tableNames(db);
+  if (tables.length === 0) throw new Error("The database holds no server's data. Check DATABASE_URL.");
+  await requireUploads(db, dataDir);
+  const migration = await lastMigration(db);
   yield jsonEntry(MANIFEST, { format: FORMAT, migration });
 
   // Files go before the snapshot and again after it, so that one deleted or added meanwhile is kept too.
@@ -75,12 +81,9 @@ async function* contents(db: AnyDb, { dataDir, databaseUrl }: Where, totals: Tot
 }
 
 /** Only reads, so it is safe beside a running server, and before an upgrade. */
-export async function backUp(where: Where, file: string, log: Logger): Promise<Totals> {
+export async function backUp(where: DataPlace, file: string, log: Logger): Promise<Totals> {
   const { dataDir, databaseUrl } = where;
-  if (!existsSync(databaseUrl ? dataDir : sqliteFile(dataDir)))
-    throw new Error(
-      `${dataDir} holds no server's data. Set TREEJOBS_DATA and DATABASE_URL as the server has them.`,
-    );
+  requireServerData(where);
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder at ${dirname(file)}.`);
 

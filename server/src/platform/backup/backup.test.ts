@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, serverForTest } from '../../testing/fixtures';
@@ -121,6 +121,13 @@ test('a mistyped data folder is not saved as an empty backup', async () => {
     "holds no server's data",
   );
   expect(await readdir(folder)).toEqual([]);
+});
+
+test('a folder that lacks the uploads is not saved as a whole backup', async () => {
+  const source = await serverForTest();
+  await upload(await addSubscriber(source), 'scan', PDF);
+  await rm(join(source.services.config.dataDir, 'media'), { recursive: true });
+  await expect(backupOf(source)).rejects.toThrow('The database has uploads');
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
-import type { Config } from '../config';
+import type { DataPlace } from '../data-folder';
 import { sqliteFile } from '../database/database';
 import { migrate } from '../database/migrate';
 import { migrationDialect } from '../database/postgres';
@@ -12,8 +12,6 @@ import { writeDurably } from '../disk';
 import { type Entry, readArchive } from './archive';
 import { type Batch, FILES, FORMAT, KEPT_FILES, MANIFEST, type Manifest, ROWS, type Totals } from './format';
 import { type AnyDb, fillPostgres, fillSqlite, insertBatch, tableNames } from './tables';
-
-type Where = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 function readManifest(file: string, first: Entry | undefined): Manifest {
   if (first?.name !== MANIFEST) throw new Error(`${file} is not a Tree Jobs backup.`);
@@ -30,7 +28,7 @@ function keptPath(name: string): string {
   throw new Error(`The backup holds ${JSON.stringify(name)}, which no backup should.`);
 }
 
-async function load(db: AnyDb, { dataDir, databaseUrl }: Where, file: string): Promise<Totals> {
+async function load(db: AnyDb, { dataDir, databaseUrl }: DataPlace, file: string): Promise<Totals> {
   const entries = readArchive(file);
   let rows = 0;
   await migrate(db, readManifest(file, (await entries.next()).value).migration);
@@ -59,7 +57,7 @@ async function keptFilesIn(folder: string): Promise<string[]> {
     .filter((path) => kept.some((name) => path === name || path.startsWith(join(name, '/'))));
 }
 
-async function undo(db: AnyDb, { dataDir, databaseUrl }: Where): Promise<void> {
+async function undo(db: AnyDb, { dataDir, databaseUrl }: DataPlace): Promise<void> {
   for (const path of await keptFilesIn(dataDir)) await rm(path);
   for (const table of await tableNames(db, true)) {
     const drop = db.schema.dropTable(table);
@@ -68,7 +66,7 @@ async function undo(db: AnyDb, { dataDir, databaseUrl }: Where): Promise<void> {
 }
 
 /** All or nothing, and only into an empty database and folder. An older backup is brought up to date. */
-export async function restore(where: Where, file: string, log: Logger): Promise<Totals> {
+export async function restore(where: DataPlace, file: string, log: Logger): Promise<Totals> {
   const { dataDir, databaseUrl } = where;
   if (!existsSync(file)) throw new Error(`There is no file at ${file}.`);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });

@@ -7,6 +7,7 @@ const DAILY_JOBS = [
   'ratings',
   'inboxSweep',
   'subscriptions',
+  'grants',
   'jobDigests',
   'bookings',
   'uploadSweep',

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { CrewTasks } from '../../features/crew/tasks';
 import type { PaymentTasks } from '../../features/payments/tasks';
 import type { PrivacyTasks } from '../../features/privacy/tasks';
 import type { SavedSearchTasks } from '../../features/saved-searches/tasks';
@@ -8,7 +7,7 @@ import type { Push } from '../push/push';
 import type { DailyJob } from './daily';
 
 /** Each kind of background work, with what it is given. */
-export interface TaskPayloads extends PaymentTasks, SavedSearchTasks, CrewTasks, PrivacyTasks {
+export interface TaskPayloads extends PaymentTasks, SavedSearchTasks, PrivacyTasks {
   mail: { to: string; subject: string; text: string };
   sealedMail: { sealed: string };
   daily: { job: DailyJob };

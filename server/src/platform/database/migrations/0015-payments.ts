@@ -1,8 +1,5 @@
-import type { ColumnDefinitionBuilder as Column, Kysely } from 'kysely';
-import { primaryKey, required } from './columns';
-
-const outlives = (parent: string) => (column: Column) =>
-  column.references(`${parent}.id`).onDelete('set null');
+import type { Kysely } from 'kysely';
+import { outlives, primaryKey, required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema

@@ -1,11 +1,9 @@
 import { type ColumnDefinitionBuilder as Column, type Kysely, sql } from 'kysely';
-import { partOf, primaryKey, required } from './columns';
+import { outlives, partOf, primaryKey, required } from './columns';
 import { SIGNATURE } from './search-columns';
 
 const goesWith = (parent: string) => (column: Column) =>
   column.references(`${parent}.id`).onDelete('cascade');
-const outlasts = (parent: string) => (column: Column) =>
-  column.references(`${parent}.id`).onDelete('set null');
 
 const INDEXES = [
   ['blocksByBlocked', 'blocks', ['blockedId', 'blockerId']],
@@ -84,7 +82,7 @@ async function createAdministration(db: Kysely<unknown>): Promise<void> {
     .addColumn('targetId', 'text', required)
     .addColumn('authorId', 'text', goesWith('users'))
     .addColumn('businessId', 'text', goesWith('businesses'))
-    .addColumn('causeId', 'text', outlasts('takeDowns'))
+    .addColumn('causeId', 'text', outlives('takeDowns'))
     .addColumn('wasListed', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('excerpt', 'text', required)
@@ -94,12 +92,12 @@ async function createAdministration(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('adminActions')
     .addColumn('id', 'text', primaryKey)
-    .addColumn('adminId', 'text', outlasts('users'))
+    .addColumn('adminId', 'text', outlives('users'))
     .addColumn('action', 'text', required)
     .addColumn('kind', 'text', required)
     .addColumn('targetId', 'text')
-    .addColumn('userId', 'text', outlasts('users'))
-    .addColumn('businessId', 'text', outlasts('businesses'))
+    .addColumn('userId', 'text', outlives('users'))
+    .addColumn('businessId', 'text', outlives('businesses'))
     .addColumn('createdAt', 'bigint', required)
     .addColumn('note', 'text', required)
     .execute();

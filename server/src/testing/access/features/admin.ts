@@ -43,6 +43,10 @@ export const cases: AccessCases<typeof adminContract> = {
   })),
   'GET /admin/accounts': forAdministrators(),
   'GET /admin/accounts/{id}': forAdministrators(({ worker }) => ({ params: { id: worker.id } })),
+  'POST /admin/accounts/{id}/clearings': forAdministrators(({ worker }) => ({
+    params: { id: worker.id },
+    body: { parts: ['name'], reason: 'Offensive' },
+  })),
   'POST /admin/accounts/{id}/grants': forAdministrators(({ worker }) => ({
     params: { id: worker.id },
     body: A_GRANT,

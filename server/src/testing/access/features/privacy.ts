@@ -1,10 +1,24 @@
 import type { privacyContract } from '@treejobs/domain/privacy/contract';
+import { addMember } from '../../members';
+import { addAdministrator, takeDown } from '../../moderation';
 import { givePasswords } from '../../passwords';
 import { freshEmail, latestCode, PASSWORD as password } from '../../registration';
+import type { TestServer } from '../../test-server';
 import type { AccessCases } from '../cases';
 import { EVERYONE, SIGNED_IN, WORKER } from '../cast';
 
 const OWNER = ['owner', 'lapsedOwner'] as const;
+
+/** The password in the body is what lets these in, whoever sends it. */
+const whileSuspended = {
+  async request(_cast: unknown, server: TestServer) {
+    const member = await addMember(server);
+    await givePasswords(server, member);
+    await takeDown(await addAdministrator(server), 'person', member);
+    return { body: { email: member.email, password } };
+  },
+  allowed: EVERYONE,
+};
 
 export const cases: AccessCases<typeof privacyContract> = {
   'POST /me/email': {
@@ -48,6 +62,9 @@ export const cases: AccessCases<typeof privacyContract> = {
     },
     allowed: SIGNED_IN,
   },
+  'POST /suspended/export': whileSuspended,
+  'POST /suspended/deletion-preview': whileSuspended,
+  'POST /suspended/deletion': whileSuspended,
   'GET /businesses/{id}/closure': {
     request: ({ owner }) => ({ params: { id: owner.businessId } }),
     allowed: [...OWNER],

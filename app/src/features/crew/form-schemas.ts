@@ -1,2 +1,0 @@
-// UNWRITTEN
-export const formSchemas = {};

@@ -1,0 +1,92 @@
+import type { ProfileClearing } from '@treejobs/domain/admin/contract';
+import type { Party } from '@treejobs/domain/moderation/contract';
+import { lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { notFound } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { searchColumns } from '../businesses/columns';
+import { hasEntry, syncEntry } from '../directory/entries';
+import { deletePhotos } from '../media/photos';
+import { readContent } from '../moderation/content';
+import { findParty } from '../moderation/parties';
+import { notify } from '../notifications/notify';
+import { record } from './audit';
+import { closeReports } from './decisions';
+import { APPEAL } from './notices';
+
+type Part = ProfileClearing['parts'][number];
+
+interface Profile {
+  table: 'users' | 'businesses';
+  href: string;
+  words: Record<Part, string>;
+  clear: Record<Part, (services: Services, id: string) => Promise<unknown>>;
+}
+
+const PROFILES: Record<Party['kind'], Profile> = {
+  person: {
+    table: 'users',
+    href: '/profile',
+    words: { picture: 'photo', name: 'name' },
+    clear: {
+      picture: ({ db }, id) => db.updateTable('users').set({ photoId: null }).where('id', '=', id).execute(),
+      async name(services, id) {
+        await services.db.updateTable('users').set({ displayName: 'Member' }).where('id', '=', id).execute();
+        await syncEntry(services, id, await hasEntry(services.db, id));
+      },
+    },
+  },
+  business: {
+    table: 'businesses',
+    href: '/business/card',
+    words: { picture: 'logo', name: 'business name' },
+    clear: {
+      picture: ({ db }, id) =>
+        db.updateTable('businesses').set({ logoId: null }).where('id', '=', id).execute(),
+      async name({ db }, id) {
+        const card = await db
+          .selectFrom('businesses')
+          .selectAll()
+          .where('id', '=', id)
+          .executeTakeFirstOrThrow();
+        // The card's address was made from the name.
+        const blank = { name: 'Unnamed business', cardSlug: `business-${id}` };
+        await db
+          .updateTable('businesses')
+          .set({ ...blank, ...searchColumns({ ...card, ...blank }) })
+          .where('id', '=', id)
+          .execute();
+      },
+    },
+  },
+};
+
+export async function clearProfile(
+  services: Services,
+  adminId: string,
+  id: string,
+  { parts, reason }: ProfileClearing,
+): Promise<void> {
+  const photoIds = await inTransaction(services, async (inside) => {
+    const party = await findParty(inside.db, id);
+    if (!party) throw notFound();
+    const { table, href, words, clear } = PROFILES[party.kind];
+    const target = { kind: party.kind, targetId: id };
+    await lockRow(inside.db, table, id);
+    const before = await readContent(inside.db, target);
+    if (!before?.authorId) throw notFound();
+
+    for (const part of parts) await clear[part](inside, id);
+    const removed = parts.map((part) => words[part]).join(' and ');
+    await record(inside, adminId, 'clearProfile', target, `Removed the ${removed}. ${reason}`);
+    await closeReports(inside, target, 'upheld');
+    await notify(inside, [before.authorId], {
+      topic: 'account',
+      title: `We have removed your ${removed}`,
+      body: `You can choose another.\n\nReason: ${reason}\n\n${APPEAL}`,
+      href,
+    });
+    return before.photoIds;
+  });
+  await deletePhotos(services, photoIds);
+}

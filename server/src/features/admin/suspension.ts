@@ -1,0 +1,39 @@
+/** What a suspension ends for good. Lifting it restarts none of this. */
+import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
+import type { Target } from '@treejobs/domain/moderation/kinds';
+import type { Services } from '../../services';
+import { moveApplication } from '../applications/move';
+import { membersWith } from '../notifications/members-with';
+import { notify } from '../notifications/notify';
+import { stopRenewals } from '../payments/end-billing';
+import { applicationsInHand } from '../privacy/in-hand';
+
+/** Nobody should book a worker who can't sign in, or count on one without knowing. */
+async function leaveJobs(services: Services, userId: string): Promise<void> {
+  const applications = await applicationsInHand(services)
+    .select(['applications.id', 'applications.status', 'jobId', 'businessId', 'title'])
+    .where('applicantId', '=', userId)
+    .where('applications.status', 'in', ['accepted', ...OPEN_STATUSES])
+    .orderBy('jobId')
+    .execute();
+  for (const { id, status, jobId, businessId, title } of applications) {
+    if (status !== 'accepted') {
+      await moveApplication(services, 'applicant', id, { status: 'withdrawn' });
+      continue;
+    }
+    await notify(services, await membersWith(services.db, businessId, 'manageApplicants'), {
+      topic: 'applicants',
+      title: `Check a booking: ${title}`,
+      body: "We have suspended a worker that you booked, so they can't see the job or your messages. The booking stands unless you cancel it.",
+      href: `/my-jobs/${jobId}/applicants`,
+      aboutId: businessId,
+    });
+  }
+}
+
+export async function settleSuspension(services: Services, { kind, targetId }: Target): Promise<void> {
+  if (kind === 'business') await stopRenewals(services, { businessId: targetId });
+  if (kind !== 'person') return;
+  await stopRenewals(services, { userId: targetId });
+  await leaveJobs(services, targetId);
+}

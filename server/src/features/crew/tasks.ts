@@ -1,8 +1,0 @@
-// UNWRITTEN
-import type { Services } from '../../services';
-
-export type CrewTasks = Record<never, never>;
-
-export function crewTasks(_services: Services) {
-  return {};
-}

@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import type { Config } from './config';
+import { sqliteFile } from './database/database';
+
+export type DataPlace = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+/** For a command that is run beside a server. Given the wrong settings, it would otherwise find an empty one. */
+export function requireServerData({ dataDir, databaseUrl }: DataPlace): void {
+  if (existsSync(databaseUrl ? dataDir : sqliteFile(dataDir))) return;
+  throw new Error(
+    `${dataDir} holds no server's data. Set TREEJOBS_DATA and DATABASE_URL as the server has them.`,
+  );
+}
