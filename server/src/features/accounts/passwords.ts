@@ -1,9 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 import commonPasswords from 'fxa-common-password-list';
+import pLimit from 'p-limit';
 import { invalidInput } from '../../platform/http/refusal';
 
 /** OWASP's minimum for argon2id, which is the library's default algorithm. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+/** A hash fills a core, so a rush of sign-ins gets a quarter of them and the rest go on serving. */
+export const takePasswordTurn = pLimit(Math.ceil(availableParallelism() / 4));
 
 export const hashPassword = (password: string): Promise<string> => hash(password, COST);
 
