@@ -4,15 +4,19 @@ export type CalendarDay = string;
 const DAY_MS = 86_400_000;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-const london = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/London',
-  year: 'numeric',
-  month: '2-digit',
-  day: '2-digit',
-});
+let london: Intl.DateTimeFormat | undefined;
 
 /** The day that it is in Britain at this instant, whatever zone the machine is in. */
 export function londonDay(instant: number): CalendarDay {
+  // Britain is on UTC or an hour ahead, so only the last hour needs Intl, which is slow to start and to ask.
+  const utc = new Date(instant);
+  if (utc.getUTCHours() < 23) return utc.toISOString().slice(0, 10);
+  london ??= new Intl.DateTimeFormat('en-GB', {
+    timeZone: 'Europe/London',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
   return london.format(instant).split('/').reverse().join('-');
 }
 

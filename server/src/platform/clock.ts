@@ -12,14 +12,7 @@ export interface Clock {
 }
 
 export function createClock(now: () => number = Date.now): Clock {
-  let known = { hour: Number.NaN, day: '' };
-  function today(): CalendarDay {
-    // Intl is slow, and London's day changes only on the hour.
-    const hour = Math.floor(now() / HOUR_MS);
-    if (hour !== known.hour) known = { hour, day: londonDay(hour * HOUR_MS) };
-    return known.day;
-  }
-  return { now, today };
+  return { now, today: () => londonDay(now()) };
 }
 
 export function toIso(instant: number): string;
