@@ -5,6 +5,9 @@ import manifest from '../package.json';
 import { packageFile } from '../server/src/platform/package-files';
 import type { BuildStep } from './build-step';
 
+/** Every start needs these, and finding and loading their many small files was a third of it. */
+const BUNDLED = /^(arktype|kysely|jose|fastify|@fastify\/.*|file-type|commander)$/;
+
 export const serverStep: BuildStep = {
   name: 'server',
   inputs: ['server/src', 'domain/src', 'package.json', 'package-lock.json', 'scripts/build-server.ts'],
@@ -23,7 +26,11 @@ export const serverStep: BuildStep = {
       platform: 'node',
       target: 'node20',
       format: 'esm',
-      external: Object.keys(manifest.dependencies),
+      external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
+      // For the bundled packages that are CommonJS.
+      banner: {
+        js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);",
+      },
     });
   },
 };

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// The commands import what they need only as they run, so that none waits for another's libraries.
+import '../platform/uncompiled-schemas';
 import { Command } from 'commander';
 import { adminCommand } from './admin';
 import { backupCommand } from './backup';
