@@ -139,7 +139,14 @@ test('a question about a job quotes it, and the next account on the device inher
   await button(page, 'Message the hirer').click();
   await send(page, 'Is there a MEWP?');
   await expect(bubbles(page, 'Wyn Worker')).toContainText(job.title);
+  await expect(shown(page, 'Sent')).toBeVisible();
 
+  let isSocketDeaf = true;
+  await page.routeWebSocket(/live$/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => (isSocketDeaf && frame.includes('"send"')) || server.send(frame));
+  });
+  await page.reload();
   await page.route('**/threads/*/messages', (route) => route.abort());
   await send(page, 'Never to be sent');
   await expect(shown(page, 'Sending')).toBeVisible();
@@ -147,6 +154,7 @@ test('a question about a job quotes it, and the next account on the device inher
   await signOut(page);
   await link(page, 'Sign in').click();
   await page.unrouteAll();
+  isSocketDeaf = false;
   await signIn(page, next.email, PASSWORD);
   await link(page, 'Messages').click();
   await expect(shown(page, 'No messages yet')).toBeVisible();

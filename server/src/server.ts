@@ -47,7 +47,7 @@ export async function startServer(config: Config, { clock, log, print, beforeLis
   }
 
   try {
-    mountSockets(app, services);
+    mountSockets(app, services, tasks.wake);
     await mountApi(app, services);
     await beforeListening?.(services);
     await app.listen({ host: config.host, port: config.port });

@@ -85,7 +85,7 @@ const Recipient = type({
 });
 export type Recipient = typeof Recipient.infer;
 
-const NewMessage = type({
+export const NewMessage = type({
   id: type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).describe('a UUID'),
   text: text({ max: MAX_TEXT_CHARACTERS, multiline: true }).default(''),
   'replyToId?': Id.or('null'),
@@ -102,12 +102,15 @@ const HistoryQuery = PageQuery.merge({ 'before?': seq('before'), 'after?': seq('
 export type HistoryQuery = typeof HistoryQuery.infer;
 
 /** What an app may send over the socket. `hello` comes first. */
-export const ClientFrame = type({ type: "'hello'", token: 'string' }).or({
-  type: "'typing'",
-  threadId: Id,
-  /** How long ago the last keystroke was. */
-  'idleMs?': type.number.atLeast(0).atMost(TYPING_MS),
-});
+export const ClientFrame = type({ type: "'hello'", token: 'string' })
+  .or({
+    type: "'typing'",
+    threadId: Id,
+    /** How long ago the last keystroke was. */
+    'idleMs?': type.number.atLeast(0).atMost(TYPING_MS),
+  })
+  /** `message` is a `NewMessage`. A bad one is declined, and leaves the socket open. */
+  .or({ type: "'send'", threadId: Id, message: { id: Id } });
 export type ClientFrame = typeof ClientFrame.infer;
 
 const members = [{ relation: 'threadMember' }] as const;

@@ -4,6 +4,7 @@ import type { Message } from './contract';
 
 export const LIVE_PATH = `${API_PREFIX}/live`;
 export const HEARTBEAT_MS = 20_000;
+export const MAX_FRAME_BYTES = 4096;
 
 export const CLOSE_CODES = { malformed: 4400, signedOut: 4401, tooFast: 4429 } as const;
 
@@ -15,6 +16,8 @@ export type LiveEvent =
   /** Something changed, so fetch again whatever is on screen. */
   | { type: 'refresh' }
   | { type: 'message'; message: Message }
+  /** A `send` stored nothing. Posting the same message gives the reason, or its first copy. */
+  | { type: 'declined'; id: string }
   | { type: 'read'; threadId: string; seq: number }
   | { type: 'typing'; threadId: string; userId: string; name: string; idleMs: number }
   | { type: 'presence'; userId: string; isOnline: boolean };

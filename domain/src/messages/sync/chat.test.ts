@@ -202,3 +202,34 @@ test('opening a thread again picks up a message that has been taken down since',
   await pass(0);
   expect(chat.texts()).toEqual(['This message was taken down.', 'Stop']);
 });
+
+test('messages go over the socket one at a time, each acknowledged by its own event', async () => {
+  const world = addWorld();
+  const chat = world.open();
+  const [socket] = world.sockets;
+  socket.say({ type: 'ready' });
+  for (const text of ['One', 'Two']) chat.write(text);
+  for (const at of [0, 1]) {
+    expect(socket.sent).toHaveLength(at + 1);
+    socket.say({ type: 'message', message: world.save(socket.sent[at].message) });
+  }
+  await pass(10_000);
+  expect([chat.texts(), chat.unsent(), world.posts]).toEqual([['One', 'Two'], [], 0]);
+});
+
+test.each([
+  ['declines it', 'Hello', ({ say }) => say({ type: 'declined', id: 'Hello' })],
+  ['closes', 'Hello', (socket) => socket.dispatchEvent(new Event('close'))],
+  ['says nothing for three seconds', 'Hello', () => pass(3000)],
+  ['has no room for it', '🌳'.repeat(1000), () => undefined],
+])('a message is posted, once, if the socket %s', async (_, text, fail) => {
+  const world = addWorld();
+  const chat = world.open();
+  world.sockets[0].say({ type: 'ready' });
+  chat.write(text);
+  await fail(world.sockets[0]);
+  await pass(0);
+  expect([chat.texts(), chat.unsent()]).toEqual([[text], []]);
+  await pass(10_000);
+  expect(world.posts).toBe(1);
+});

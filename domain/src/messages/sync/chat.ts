@@ -31,14 +31,20 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
     api,
     cache,
     onChange,
-    // A message whose acknowledgement was lost turns out to have been sent.
+    // This is how the socket acknowledges a message, and how one whose reply was lost turns out to have been sent.
     onArrived(messages) {
       for (const { id } of messages) outbox.forget(id);
     },
   });
-  const outbox = createOutbox({ api, store, onChange, onSent: histories.receive });
   const typists = createTypists(onChange);
   const connection = createConnection({ token, openSocket, onEvent, onLost });
+  const outbox = createOutbox({
+    api,
+    store,
+    sendFrame: connection.send,
+    onChange,
+    onSent: histories.receive,
+  });
   const reporter = createTypingReporter(connection.send);
 
   function onEvent(event: LiveEvent): void {
@@ -53,6 +59,9 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
         typists.stopped(event.message.threadId, event.message.senderId);
         histories.receive(event.message);
         onStale('threads');
+        break;
+      case 'declined':
+        outbox.postInstead(event.id);
         break;
       case 'typing':
         typists.heard(event);
@@ -76,6 +85,7 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
 
   function onLost(): void {
     typists.clear();
+    outbox.postInstead();
     poll();
   }
 
@@ -93,8 +103,9 @@ export function createChat({ api, token, store, cache, openSocket, onStale }: Op
     },
     /** Out of sight the socket is closed, which is how the server knows to push. The outbox carries on. */
     run({ isInUse }: { isInUse: boolean }) {
+      if (!isInUse) disconnect();
       outbox.wake();
-      if (!isInUse) return disconnect();
+      if (!isInUse) return;
       polling ??= setInterval(poll, POLL_MS);
       connection.open();
     },

@@ -1,10 +1,11 @@
 import type { ClientFrame } from '../contract';
-import { HEARTBEAT_MS, type LiveEvent } from '../frames';
+import { HEARTBEAT_MS, type LiveEvent, MAX_FRAME_BYTES } from '../frames';
 import { backoffMs } from './backoff';
 
 const READY_WITHIN_MS = 10_000;
 const MAX_SILENCE_MS = 2.5 * HEARTBEAT_MS;
 const MAX_WAIT_MS = 30_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** The part of a WebSocket that is the same in browsers, on phones and in Node. */
 export interface Socket {
@@ -71,9 +72,12 @@ export function createConnection({ token, openSocket, onEvent, onLost }: Options
     },
     close,
     isReady: () => isReady,
-    /** Dropped while the socket is down: nothing that matters travels this way. */
-    send(frame: ClientFrame) {
-      if (isReady) current?.send(JSON.stringify(frame));
+    /** False when the socket is down, or the frame might be too big for it. */
+    send(frame: ClientFrame): boolean {
+      const text = JSON.stringify(frame);
+      if (!isReady || text.length * MAX_BYTES_PER_CODE_UNIT > MAX_FRAME_BYTES) return false;
+      current?.send(text);
+      return true;
     },
   };
 }

@@ -1,10 +1,12 @@
 import { type ApiClient, RefusedError } from '../../api/client';
-import type { Message, Quote } from '../contract';
+import type { ClientFrame, Message, Quote } from '../contract';
 import { SENDING_MS } from '../limits';
 import { backoffMs } from './backoff';
 
 const PREFIX = 'outbox/';
 const MAX_WAIT_MS = 4000;
+/** With no signal a socket goes quiet without closing, so a message that it has not answered is posted. */
+const SOCKET_PATIENCE_MS = 3000;
 
 export interface Outgoing {
   id: string;
@@ -35,9 +37,25 @@ export interface OutboxStore {
 interface Options {
   api: ApiClient;
   store: OutboxStore;
+  /** False when the socket can't take it. */
+  sendFrame(frame: ClientFrame): boolean;
   onSent(message: Message): void;
   onChange(): void;
 }
+
+/** One thread's request that is under way, or the wait before the next. */
+interface Lane {
+  id: string;
+  request?: AbortController;
+  wait?: ReturnType<typeof setTimeout>;
+}
+
+const toBody = ({ id, text, photoUrls, replyTo }: Queued) => ({
+  id,
+  text,
+  photoUrls,
+  replyToId: replyTo?.id,
+});
 
 const msLeft = ({ queuedAt }: Queued) => queuedAt + SENDING_MS - Date.now();
 
@@ -51,32 +69,28 @@ const isFinal = (error: unknown): error is RefusedError =>
  * Two tabs need no lock. Each message has a key of its own, so neither overwrites the other's; each waits
  * for one message to be acknowledged before the next; and the server keeps one copy of an id.
  */
-export function createOutbox({ api, store, onSent, onChange }: Options) {
+export function createOutbox({ api, store, sendFrame, onSent, onChange }: Options) {
   let unsent: Unsent[] = [];
   let isRunning = false;
   let expiry: ReturnType<typeof setTimeout> | undefined;
-  /** By thread: the request that is under way, or the wait before the next. */
-  const lanes = new Map<
-    string,
-    { id: string; request: AbortController; wait?: ReturnType<typeof setTimeout> }
-  >();
+  let hasSocketGoneQuiet = false;
+  const lanes = new Map<string, Lane>();
 
   function closeLane(threadId: string): void {
     const lane = lanes.get(threadId);
     lanes.delete(threadId);
     clearTimeout(lane?.wait);
-    lane?.request.abort();
+    lane?.request?.abort();
   }
 
-  async function attempt(queued: Queued, failures: number): Promise<void> {
-    const { id, threadId, text, photoUrls, replyTo } = queued;
+  async function post(queued: Queued, failures: number): Promise<void> {
+    const { id, threadId } = queued;
     const request = new AbortController();
     lanes.set(threadId, { id, request });
     try {
-      const body = { id, text, photoUrls, replyToId: replyTo?.id };
       const message = await api('POST /threads/{id}/messages', {
         params: { id: threadId },
-        body,
+        body: toBody(queued),
         signal: request.signal,
       });
       if (!isRunning) return;
@@ -92,11 +106,34 @@ export function createOutbox({ api, store, onSent, onChange }: Options) {
       const wait = setTimeout(
         () => {
           review();
-          if (lanes.get(threadId)?.request === request) void attempt(queued, failures + 1);
+          if (lanes.get(threadId)?.request === request) void post(queued, failures + 1);
         },
         backoffMs(failures, MAX_WAIT_MS),
       );
       lanes.set(threadId, { id, request, wait });
+    }
+  }
+
+  /** Over the socket if it is up. Refusals and retries are all left to `post`. */
+  function attempt(queued: Queued): void {
+    const { id, threadId } = queued;
+    const isOnSocket = !hasSocketGoneQuiet && sendFrame({ type: 'send', threadId, message: toBody(queued) });
+    if (!isOnSocket) return void post(queued, 0);
+    const wait = setTimeout(() => {
+      hasSocketGoneQuiet = true;
+      postInstead(id);
+    }, SOCKET_PATIENCE_MS);
+    lanes.set(threadId, { id, wait });
+  }
+
+  /** Stops waiting on the socket for this message, or for all. */
+  function postInstead(id?: string): void {
+    review();
+    for (const queued of unsent) {
+      const lane = lanes.get(queued.threadId);
+      if (lane?.id !== queued.id || lane.request || (id && id !== queued.id)) continue;
+      closeLane(queued.threadId);
+      void post(queued, 0);
     }
   }
 
@@ -111,7 +148,7 @@ export function createOutbox({ api, store, onSent, onChange }: Options) {
     const sending = unsent.filter(({ status }) => status === 'sending');
 
     for (const [threadId, lane] of lanes) if (!sending.some(({ id }) => id === lane.id)) closeLane(threadId);
-    for (const queued of sending) if (!lanes.has(queued.threadId)) void attempt(queued, 0);
+    for (const queued of sending) if (!lanes.has(queued.threadId)) attempt(queued);
 
     clearTimeout(expiry);
     if (sending.length > 0) expiry = setTimeout(review, Math.min(...sending.map(msLeft)));
@@ -138,9 +175,10 @@ export function createOutbox({ api, store, onSent, onChange }: Options) {
     unsent: () => unsent,
     send,
     forget,
+    postInstead,
     /** Starts sending, and cuts short any wait between attempts. */
     wake() {
-      isRunning = true;
+      [isRunning, hasSocketGoneQuiet] = [true, false];
       for (const [threadId, { wait }] of lanes) if (wait) closeLane(threadId);
       review();
     },

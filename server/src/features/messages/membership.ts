@@ -5,6 +5,7 @@ import { blocksAround } from '../moderation/blocks';
 
 export type ThreadRow = Row<'threads'>;
 export type Sides = Pick<ThreadRow, 'personId' | 'otherPersonId' | 'businessId'>;
+export type Members = (thread: Sides) => string[];
 
 /** The business whose threads this person shares, if any. */
 export const sharedBusinessOf = ({ business }: Caller) =>
@@ -49,7 +50,7 @@ async function seatsAt(db: Db, businessIds: string[]) {
  * Gives a lookup of who hears each of these threads. Seats and blocks are read afresh every time, so a removed
  * member hears nothing more, even on a socket that is still open. A block between the two sides leaves nobody.
  */
-export async function membersOf(db: Db, threads: Sides[]): Promise<(thread: Sides) => string[]> {
+export async function membersOf(db: Db, threads: Sides[]): Promise<Members> {
   const seats = await seatsAt(db, [...new Set(threads.flatMap(({ businessId }) => businessId ?? []))]);
   const areApart = await blocksAround(db, [...new Set(threads.map(({ personId }) => personId))]);
   return ({ personId, otherPersonId, businessId }) => {

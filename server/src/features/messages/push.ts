@@ -1,6 +1,5 @@
 import type { Message } from '@treejobs/domain/messages/contract';
 import { quoteOf } from '@treejobs/domain/messages/quote';
-import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { businessSummaries } from '../businesses/summaries';
@@ -9,17 +8,34 @@ import { messageViews } from './history';
 import { isOnBusinessSide, type Sides } from './membership';
 import { latestMessagesOf, threadsOf } from './thread-queries';
 
-export async function pushMessage(services: Services, userIds: string[], thread: Sides, message: Message) {
-  const { id, threadId, senderId, senderName } = message;
-  const firm = isOnBusinessSide(thread, senderId) ? thread.businessId : null;
-  const business = firm && (await businessSummaries(services.db, [firm])).get(firm);
-  await pushOnly(services, userIds, {
-    id,
-    topic: 'messages',
-    title: business ? `${senderName}, ${business.name}` : senderName,
-    body: quoteOf(message).text,
-    href: `/messages/${threadId}`,
+/** A message, and the people who had no socket to hear it on. */
+export interface Missed {
+  userIds: string[];
+  thread: Sides;
+  message: Message;
+}
+
+const firmOf = ({ thread, message }: Missed) =>
+  isOnBusinessSide(thread, message.senderId) ? thread.businessId : null;
+
+export async function pushMessages(services: Services, missed: Missed[]): Promise<void> {
+  const firms = await businessSummaries(
+    services.db,
+    missed.flatMap((one) => firmOf(one) ?? []),
+  );
+  const pushes = missed.map((one) => {
+    const { id, threadId, senderName } = one.message;
+    const firm = firms.get(firmOf(one) ?? '');
+    const title = firm ? `${senderName}, ${firm.name}` : senderName;
+    return {
+      userIds: one.userIds,
+      id,
+      title,
+      body: quoteOf(one.message).text,
+      href: `/messages/${threadId}`,
+    };
   });
+  await pushOnly(services, 'messages', pushes);
 }
 
 /** A phone that loses its signal seems online until a heartbeat fails. This pushes what it was sent meanwhile. */
@@ -29,9 +45,9 @@ export async function pushMissed(services: Services, caller: Caller, since: numb
   const threads = recent.filter(({ unreadCount }) => unreadCount);
   const rows = await latestMessagesOf(db, threads);
   const view = await messageViews(db, rows);
-  for (const thread of threads) {
+  const missed = threads.flatMap((thread) => {
     const row = rows.find(({ threadId }) => threadId === thread.id);
-    if (!row || row.senderId === caller.id) continue;
-    await inTransaction(services, (inside) => pushMessage(inside, [caller.id], thread, view(row)));
-  }
+    return row && row.senderId !== caller.id ? { userIds: [caller.id], thread, message: view(row) } : [];
+  });
+  await pushMessages(services, missed);
 }

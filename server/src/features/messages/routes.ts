@@ -21,8 +21,8 @@ export function messageHandlers(services: Services): Handlers<typeof messageCont
 
     'GET /threads/{id}/messages': ({ params, query }) => listMessages(db, params.id, query),
 
-    'POST /threads/{id}/messages': ({ caller, params, body }) =>
-      sendMessage(services, caller, params.id, body),
+    'POST /threads/{id}/messages': async ({ caller, params, body }) =>
+      (await sendMessage(services, caller, params.id, body)).message,
 
     'PUT /threads/{id}/read': ({ caller, params, body }) =>
       markRead(services, params.id, caller.id, body.seq),

@@ -1,112 +1,124 @@
 import type { Message, NewMessage } from '@treejobs/domain/messages/contract';
-import { MAX_MESSAGES_A_MINUTE } from '@treejobs/domain/messages/limits';
-import { MINUTE_MS } from '../../platform/clock';
-import { type Db, lockRow, type Row } from '../../platform/database/database';
+import type { Db } from '../../platform/database/database';
+import { groupCommit } from '../../platform/database/group-commit';
 import { inTransaction } from '../../platform/database/transaction';
-import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import type { Caller } from '../access/caller';
-import { ownPhotoIds } from '../media/photos';
-import { requireOpen } from './closure';
+import { type Caller, callersOfSessions } from '../access/caller';
 import { messageViews } from './history';
 import { setNextTopic } from './marks';
-import { membersOfThread, oppositeMembers } from './membership';
-import { requirePlanToWrite } from './plans';
-import { pushMessage } from './push';
+import { oppositeMembers } from './membership';
+import { type Missed, pushMessages } from './push';
+import { readFacts, type Sending } from './send-facts';
+import { type Accepted, accept, idTaken } from './send-rules';
 
-const idTaken = () => new Refusal('conflict', 'Another message has this id. Give each message a new UUID.');
+interface Queued extends Omit<Sending, 'caller'> {
+  /** Someone who has just passed the gate, or the id of a socket's session. */
+  from: Caller | string;
+}
 
-const toMessage = async (db: Db, row: Row<'messages'>) => (await messageViews(db, [row]))(row);
+interface Sent {
+  message: Message;
+  isNew: boolean;
+}
 
-/** The thread is held until the commit, so numbers are given out in the order that they become visible. */
-async function lockThread(db: Db, id: string, senderId: string, since: number) {
-  await lockRow(db, 'threads', id);
-  return db
-    .selectFrom('threads')
-    .where('id', '=', id)
-    .selectAll()
-    .select((row) => [
-      row
-        .selectFrom('threadMarks')
-        .select('nextTopic')
-        .where((mark) => mark.and({ threadId: id, userId: senderId }))
-        .as('topic'),
-      row
-        .selectFrom('messages')
-        .select((recent) => recent.fn.countAll<number>().as('count'))
-        .where('senderId', '=', senderId)
-        .where('sentAt', '>', since)
-        .as('recentCount'),
-    ])
+const withoutRefusals = <Item>(items: (Item | Refusal)[]) =>
+  items.filter((item): item is Item => !(item instanceof Refusal));
+
+const asRefusal = (error: unknown) => (error instanceof Refusal ? error : Promise.reject(error));
+
+async function save(db: Db, accepted: Accepted[]): Promise<void> {
+  if (accepted.length === 0) return;
+  const rows = accepted.map(({ row }) => row);
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('messages')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .executeTakeFirstOrThrow();
-}
+  // Another server has just used one of these ids, in another thread.
+  if (Number(numInsertedOrUpdatedRows) < rows.length) throw idTaken();
 
-async function requireInThread(db: Db, threadId: string, id: string): Promise<void> {
-  const original = db
-    .selectFrom('messages')
-    .select('id')
-    .where((row) => row.and({ id, threadId }));
-  if (await original.executeTakeFirst()) return;
-  throw invalidInput({
-    field: 'replyToId',
-    message: "The message that you replied to isn't in this thread.",
-  });
-}
-
-export function sendMessage(
-  services: Services,
-  caller: Caller,
-  threadId: string,
-  { id, text, replyToId = null, photoUrls = [] }: NewMessage,
-): Promise<Message> {
-  if (text === '' && photoUrls.length === 0) {
-    throw invalidInput({ field: 'text', message: 'Write a message, or attach a photo.' });
-  }
-  return inTransaction(services, async (inside) => {
-    const { db, clock, live } = inside;
-    const senderId = caller.id;
-    const { topic, recentCount, ...thread } = await lockThread(
-      db,
-      threadId,
-      senderId,
-      clock.now() - MINUTE_MS,
-    );
-
-    // Before every other rule, so that a message that was saved is never reported as refused.
-    const saved = await db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
-    if (saved?.threadId === threadId && saved.senderId === senderId) return toMessage(db, saved);
-
-    await requireOpen(db, senderId, thread);
-    await requirePlanToWrite(inside, caller, thread);
-    if ((recentCount ?? 0) >= MAX_MESSAGES_A_MINUTE) {
-      throw new Refusal('too_many_attempts', 'You are sending too quickly. Wait a minute.', {
-        retryAfterSeconds: 60,
-      });
-    }
-    if (replyToId) await requireInThread(db, threadId, replyToId);
-    const photoIds = await ownPhotoIds(db, senderId, photoUrls, [], 'photoUrls', 'attachment');
-
-    const [seq, sentAt] = [thread.lastSeq + 1, clock.now()];
-    const row = await db
-      .insertInto('messages')
-      .values({ id, threadId, seq, senderId, text, replyToId, topic, sentAt })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returningAll()
-      .executeTakeFirstOrThrow(idTaken);
-    const photos = photoIds.map((photoId, position) => ({ messageId: id, position, photoId }));
-    if (photos.length > 0) await db.insertInto('messagePhotos').values(photos).execute();
-    await db
-      .updateTable('threads')
-      .set({ lastSeq: seq, lastMessageAt: sentAt })
-      .where('id', '=', threadId)
-      .execute();
+  const photos = accepted.flatMap(({ row, photoIds }) =>
+    photoIds.map((photoId, position) => ({ messageId: row.id, position, photoId })),
+  );
+  if (photos.length > 0) await db.insertInto('messagePhotos').values(photos).execute();
+  await db
+    .updateTable('threads')
+    .set((thread) => ({
+      lastSeq: thread
+        .selectFrom('messages')
+        .select(({ fn }) => fn.max('seq').as('seq'))
+        .whereRef('threadId', '=', 'threads.id'),
+      lastMessageAt: rows.at(-1)?.sentAt,
+    }))
+    .where(
+      'id',
+      'in',
+      rows.map(({ threadId }) => threadId),
+    )
+    .execute();
+  for (const { threadId, senderId, topic } of rows)
     if (topic) await setNextTopic(db, threadId, senderId, null);
+}
 
-    const message = await toMessage(db, row);
-    const memberIds = await membersOfThread(db, thread);
+/** A refused message is left out of its group, and the rest go ahead. */
+async function sendGroup(inside: Services, group: (Sending | Refusal)[]): Promise<(Sent | Refusal)[]> {
+  const { db, live } = inside;
+  const sendings = withoutRefusals(group);
+  if (sendings.length === 0) return group as Refusal[];
+  const facts = await readFacts(inside, sendings);
+  const outcomes: (Accepted | Refusal)[] = [];
+  for (const sending of group) {
+    outcomes.push(
+      sending instanceof Refusal ? sending : await accept(inside, facts, sending).catch(asRefusal),
+    );
+  }
+  const accepted = withoutRefusals(outcomes);
+  await save(
+    db,
+    accepted.filter(({ isNew }) => isNew),
+  );
+
+  const view = await messageViews(
+    db,
+    accepted.map(({ row }) => row),
+  );
+  const missed: Missed[] = [];
+  const answers = outcomes.map((outcome) => {
+    if (outcome instanceof Refusal) return outcome;
+    const { row, thread, isNew } = outcome;
+    const message = view(row);
+    if (!isNew) return { message, isNew };
+    const memberIds = facts.members(thread);
     live.publish(db, memberIds, { type: 'message', message });
-    const away = oppositeMembers(thread, memberIds, senderId).filter((userId) => !live.isOnline(userId));
-    if (away.length > 0) await pushMessage(inside, away, thread, message);
-    return message;
+    const userIds = oppositeMembers(thread, memberIds, row.senderId).filter((id) => !live.isOnline(id));
+    if (userIds.length > 0) missed.push({ userIds, thread, message });
+    return { message, isNew };
   });
+  await pushMessages(inside, missed);
+  return answers;
+}
+
+/** A socket has passed no gate, so its session, seat and plan are read here, once for the whole group. */
+async function identify(services: Services, group: Queued[]): Promise<(Sending | Refusal)[]> {
+  const sessionIds = group.flatMap(({ from }) => (typeof from === 'string' ? from : []));
+  const callers = await callersOfSessions(services, sessionIds);
+  return group.map(({ from, threadId, message }) => {
+    const caller = typeof from === 'string' ? callers.get(from) : from;
+    return caller ? { caller, threadId, message } : new Refusal('signed_out', 'Sign in to carry on.');
+  });
+}
+
+const queues = new WeakMap<Services, (queued: Queued) => Promise<Sent>>();
+
+/** Stores a message together with any others that are waiting, and only then delivers it. */
+export function sendMessage(services: Services, from: Queued['from'], threadId: string, message: NewMessage) {
+  const queue =
+    queues.get(services) ??
+    groupCommit<Queued, Sent>(async (group) => {
+      const sendings = await identify(services, group);
+      return inTransaction(services, (inside) => sendGroup(inside, sendings));
+    });
+  queues.set(services, queue);
+  return queue({ from, threadId, message });
 }

@@ -1,4 +1,5 @@
 import { HEARTBEAT_MS } from '@treejobs/domain/messages/frames';
+import type { Line } from '../../platform/live/line';
 import type { Services } from '../../services';
 import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
 
@@ -6,7 +7,7 @@ const SESSIONS_PER_QUERY = 1000;
 
 /** Notices sessions ending by looking for their rows, so no way of ending one has to know about sockets. */
 export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | 'clock' | 'log' | 'peers'>) {
-  const watched = new Set<{ sessionId: string; onEnded: () => void }>();
+  const watched = new Set<Line>();
 
   let latestCheck = Promise.resolve();
   let isCheckWaiting = false;
@@ -16,7 +17,7 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
     const waiting = [...watched];
     while (waiting.length > 0) {
       const batch = waiting.splice(0, SESSIONS_PER_QUERY);
-      const ids = batch.map(({ sessionId }) => sessionId);
+      const ids = batch.map(({ sessionId = '' }) => sessionId);
       const rows = await db
         .selectFrom('sessions')
         .select('id')
@@ -25,7 +26,7 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
         .where('lastSeenAt', '>', clock.now() - SESSION_IDLE_MS)
         .execute();
       const alive = new Set(rows.map(({ id }) => id));
-      for (const { sessionId, onEnded } of batch) if (!alive.has(sessionId)) onEnded();
+      for (const line of batch) if (!alive.has(line.sessionId ?? '')) line.signOut();
     }
   }
 
@@ -45,11 +46,8 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
       check();
       peers.tell({ type: 'sessions' });
     },
-    watch(sessionId: string, onEnded: () => void): () => void {
-      const entry = { sessionId, onEnded };
-      watched.add(entry);
-      return () => void watched.delete(entry);
-    },
+    watch: (line: Line) => void watched.add(line),
+    forget: (line: Line) => void watched.delete(line),
     stop: () => clearInterval(timer),
   };
 }

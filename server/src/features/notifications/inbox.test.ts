@@ -126,7 +126,7 @@ test('two switches flipped together both hold', async () => {
 test('chat is pushed until that is turned off, and never listed or emailed', async () => {
   const member = await addMember(server);
   const phone = await addPhone(server, member);
-  const chat = (id) => pushOnly(server.services, [member.id], { ...NOTICE, topic: 'messages', id });
+  const chat = (id) => pushOnly(server.services, 'messages', [{ ...NOTICE, id, userIds: [member.id] }]);
   await chat('first');
   await choose(member, { topic: 'messages', push: false });
   await chat('second');

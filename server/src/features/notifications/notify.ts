@@ -91,12 +91,19 @@ export function notify(services: NotifyNeeds, userIds: string[], notice: Notice)
 /** For chat, which keeps its own unread count: no inbox row and no email. */
 export async function pushOnly(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
-  userIds: string[],
-  push: Push,
+  topic: Push['topic'],
+  pushes: (Omit<Push, 'topic'> & { userIds: string[] })[],
 ): Promise<void> {
-  if (userIds.length === 0) return;
-  const deviceIds = [...(await reachOf({ db, clock }, userIds, push.topic)).values()].flatMap(
-    (reach) => reach.deviceIds,
+  const everyone = [...new Set(pushes.flatMap(({ userIds }) => userIds))];
+  if (everyone.length === 0) return;
+  const reach = await reachOf({ db, clock }, everyone, topic);
+  const tasks = pushes.flatMap(({ userIds, ...push }) =>
+    pushesTo(
+      userIds.flatMap((userId) => reach.get(userId)?.deviceIds ?? []),
+      { ...push, topic },
+    ),
   );
-  await enqueue(db, clock.now(), 'push', ...pushesTo(deviceIds, push));
+  for (let start = 0; start < tasks.length; start += PEOPLE_AT_ONCE) {
+    await enqueue(db, clock.now(), 'push', ...tasks.slice(start, start + PEOPLE_AT_ONCE));
+  }
 }

@@ -1,8 +1,9 @@
 import { ClientFrame } from '@treejobs/domain/messages/contract';
 import { CLOSE_CODES, HEARTBEAT_MS, type LiveEvent } from '@treejobs/domain/messages/frames';
 import type { Logger } from 'pino';
-import type { RawData, WebSocket } from 'ws';
+import { type RawData, WebSocket } from 'ws';
 
+const HELLO_WITHIN_MS = 10_000;
 const FRAME_WINDOW_MS = 10_000;
 const MAX_FRAMES_PER_WINDOW = 100;
 /** A device that falls this far behind is cut off, and catches up over REST. */
@@ -17,58 +18,108 @@ function readFrame(data: RawData): ClientFrame | undefined {
   }
 }
 
-/** One socket, with its limits and heartbeat. Valid frames reach `onFrame` one at a time, in order. */
-export function openLine(socket: WebSocket, log: Logger, onFrame: (frame: ClientFrame) => Promise<void>) {
-  let handled = Promise.resolve();
-  let framesInWindow = 0;
-  let hasAnswered = true;
-  let pingedAt = Date.now();
-  let confirmedUpTo = pingedAt;
+export interface Exchange {
+  log: Logger;
+  /** Gets each line's valid frames one at a time, in order. */
+  onFrame(line: Line, frame: ClientFrame): Promise<void>;
+}
 
-  function send(event: LiveEvent): void {
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-    else socket.send(JSON.stringify(event));
+const NOTHING_UNDER_WAY = Promise.resolve();
+const ignore = () => undefined;
+
+/**
+ * One socket, with its limits and heartbeat. It is a class so that thousands of idle sockets share one set of
+ * listeners, where closures would cost each its own.
+ */
+export class Line extends WebSocket {
+  /** Set once its hello has been accepted. */
+  sessionId: string | undefined;
+  private exchange: Exchange | undefined;
+  private impatience: NodeJS.Timeout | undefined;
+  private heartbeat: NodeJS.Timeout | undefined;
+  private handled = NOTHING_UNDER_WAY;
+  private framesInWindow = 0;
+  private windowEndsAt = 0;
+  private hasAnswered = true;
+  private pingedAt = Date.now();
+  private confirmedUpTo = this.pingedAt;
+
+  start(exchange: Exchange): void {
+    this.exchange = exchange;
+    this.impatience = setTimeout(() => this.signOut(), HELLO_WITHIN_MS);
+    this.on('ping', this.countFrame).on('pong', this.hearPong).on('message', this.hearFrame);
+    // After an error ws has already closed the socket, with the code for what was wrong.
+    this.on('error', ignore).on('close', this.stopTimers);
   }
 
-  function countFrame(): void {
-    if (++framesInWindow > MAX_FRAMES_PER_WINDOW) socket.close(CLOSE_CODES.tooFast, 'Too many frames.');
+  admit(sessionId: string): void {
+    clearTimeout(this.impatience);
+    [this.sessionId, this.impatience] = [sessionId, undefined];
+    this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
   }
 
-  const window = setInterval(() => (framesInWindow = 0), FRAME_WINDOW_MS);
-  const heartbeat = setInterval(() => {
-    if (!hasAnswered) return socket.terminate();
-    [hasAnswered, pingedAt] = [false, Date.now()];
-    socket.ping();
-    send({ type: 'heartbeat' });
-  }, HEARTBEAT_MS);
+  isOpen(): boolean {
+    return this.readyState === this.OPEN;
+  }
 
-  socket.on('ping', countFrame);
-  socket.on('pong', () => {
-    countFrame();
-    [hasAnswered, confirmedUpTo] = [true, pingedAt];
-  });
-  socket.on('message', (data) => {
-    countFrame();
-    if (socket.readyState !== socket.OPEN) return;
+  tell(event: LiveEvent): void {
+    if (this.bufferedAmount > MAX_UNSENT_BYTES) this.terminate();
+    else this.send(JSON.stringify(event));
+  }
+
+  signOut(): void {
+    this.close(CLOSE_CODES.signedOut, 'Sign in to carry on.');
+  }
+
+  /** Takes the frame that is being handled off the count. */
+  excuseFrame(): void {
+    this.framesInWindow = Math.max(0, this.framesInWindow - 1);
+  }
+
+  /** How far back what was sent may not have arrived. */
+  doubtfulMs(): number {
+    return Date.now() - this.confirmedUpTo;
+  }
+
+  private stopTimers(): void {
+    clearTimeout(this.impatience);
+    clearInterval(this.heartbeat);
+  }
+
+  private beat(): void {
+    if (!this.hasAnswered) {
+      this.terminate();
+      return;
+    }
+    [this.hasAnswered, this.pingedAt] = [false, Date.now()];
+    this.ping();
+    this.tell({ type: 'heartbeat' });
+  }
+
+  private countFrame(): void {
+    const now = Date.now();
+    if (now >= this.windowEndsAt) [this.framesInWindow, this.windowEndsAt] = [0, now + FRAME_WINDOW_MS];
+    if (++this.framesInWindow > MAX_FRAMES_PER_WINDOW) this.close(CLOSE_CODES.tooFast, 'Too many frames.');
+  }
+
+  private hearPong(): void {
+    this.countFrame();
+    [this.hasAnswered, this.confirmedUpTo] = [true, this.pingedAt];
+  }
+
+  private hearFrame(data: RawData): void {
+    this.countFrame();
+    if (!this.isOpen()) return;
     const frame = readFrame(data);
-    if (!frame) return socket.close(CLOSE_CODES.malformed, 'That frame is not one of ours.');
-    handled = handled
-      .then(() => (socket.readyState === socket.OPEN ? onFrame(frame) : undefined))
+    if (!frame) {
+      this.close(CLOSE_CODES.malformed, 'That frame is not one of ours.');
+      return;
+    }
+    this.handled = this.handled
+      .then(() => (this.isOpen() ? this.exchange?.onFrame(this, frame) : undefined))
       .catch((err: unknown) => {
-        log.error({ err }, 'Frame failed');
-        socket.close(SERVER_ERROR);
+        this.exchange?.log.error({ err }, 'Frame failed');
+        this.close(SERVER_ERROR);
       });
-  });
-  // ws has already closed the socket, with the code for what was wrong.
-  socket.on('error', () => undefined);
-  socket.on('close', () => {
-    clearInterval(window);
-    clearInterval(heartbeat);
-  });
-
-  return {
-    send,
-    /** How far back what was sent may not have arrived. */
-    doubtfulMs: () => Date.now() - confirmedUpTo,
-  };
+  }
 }

@@ -1,10 +1,11 @@
 import { type IncomingMessage, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
+import { MAX_FRAME_BYTES } from '@treejobs/domain/messages/frames';
 import type { FastifyInstance } from 'fastify';
-import { type WebSocket, WebSocketServer } from 'ws';
+import { WebSocketServer } from 'ws';
 import { Refusal } from '../http/refusal';
+import { type Exchange, Line } from './line';
 
-const MAX_FRAME_BYTES = 4096;
 /** The standard close code that asks a client to connect again. */
 const SERVICE_RESTART = 1012;
 const GOODBYE_WITHIN_MS = 1000;
@@ -19,9 +20,13 @@ function declineUpgrade(app: FastifyInstance, request: IncomingMessage, socket: 
   app.server.emit('connection', socket);
 }
 
+function hangUp(this: Socket): void {
+  this.destroy();
+}
+
 /** Accepts WebSockets at a path. The handshake goes through the app's hooks, so the host rules hold for it too. */
-export function acceptSockets(app: FastifyInstance, path: string, onSocket: (socket: WebSocket) => void) {
-  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+export function acceptLines(app: FastifyInstance, path: string, exchange: Exchange) {
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES, WebSocket: Line });
   const heads = new WeakMap<IncomingMessage, Buffer>();
   let isClosing = false;
 
@@ -29,7 +34,7 @@ export function acceptSockets(app: FastifyInstance, path: string, onSocket: (soc
     const isOurs = request.url === path && request.headers.upgrade?.toLowerCase() === 'websocket';
     if (!isOurs) return declineUpgrade(app, request, socket, head);
     heads.set(request, head);
-    socket.on('error', () => socket.destroy());
+    socket.on('error', hangUp);
     const response = new ServerResponse(request);
     response.assignSocket(socket);
     response.on('finish', () => socket.destroySoon());
@@ -41,7 +46,10 @@ export function acceptSockets(app: FastifyInstance, path: string, onSocket: (soc
     if (!head) throw new Refusal('malformed_request', `Open ${path} as a WebSocket, with no query string.`);
     if (isClosing) throw new Refusal('busy', 'The server is restarting.');
     reply.hijack();
-    sockets.handleUpgrade(raw, raw.socket, head, onSocket);
+    // Or the socket would keep the whole request and reply in memory for as long as it is open.
+    reply.raw.detachSocket(raw.socket);
+    raw.socket.off('error', hangUp);
+    sockets.handleUpgrade(raw, raw.socket, head, (line) => line.start(exchange));
   });
 
   app.addHook('preClose', async () => {
