@@ -1,11 +1,8 @@
-import { email as emailField } from '@treejobs/domain/accounts/email';
 import { Command, Option } from 'commander';
-import { listAdministrators, setAdministrator } from '../features/admin/administrators';
 import { createClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
-import { requireServerData } from '../platform/data-folder';
 import { createLog } from '../platform/log';
-import { openServices, type Services } from '../services';
+import type { Services } from '../services';
 
 const HELP = `
 Give it the server's TREEJOBS_DATA and DATABASE_URL. The person must have registered.
@@ -13,6 +10,7 @@ It takes effect at once, and is safe while the server runs.
 Administrators find Admin on their Me tab. docs/moderation.md has the rest.`;
 
 async function describeAdministrators({ db }: Services): Promise<string> {
+  const { listAdministrators } = await import('../features/admin/administrators');
   const lines = (await listAdministrators(db)).map(
     ({ email, displayName }) => `${email}\t${displayName ?? ''}`,
   );
@@ -20,6 +18,8 @@ async function describeAdministrators({ db }: Services): Promise<string> {
 }
 
 async function change(services: Services, typed: string, isWanted: boolean): Promise<string> {
+  const { email: emailField } = await import('@treejobs/domain/accounts/email');
+  const { setAdministrator } = await import('../features/admin/administrators');
   const email = emailField(typed);
   if (typeof email !== 'string') throw new Error(email.summary);
   const isChanged = await setAdministrator(services, email, isWanted);
@@ -30,6 +30,8 @@ async function change(services: Services, typed: string, isWanted: boolean): Pro
 async function runAdmin(typed: string | undefined, { list, remove }: { list?: true; remove?: true }) {
   if (list && typed) throw new Error('Give an email address or --list, but not both.');
   if (remove && !typed) throw new Error('Give the email address of the administrator to remove.');
+  const { requireServerData } = await import('../platform/data-folder');
+  const { openServices } = await import('../services');
   const config = readConfig(process.env);
   requireServerData(config);
   const services = await openServices(config, createClock(), createLog(process.stderr));

@@ -4,8 +4,7 @@ import { createClock } from '../platform/clock';
 import { type Config, readConfig } from '../platform/config';
 import { batched, createLog } from '../platform/log';
 import { isEveryAddress, lanAddresses, urlOf } from '../platform/this-machine';
-import { type Surroundings, startServer } from '../server';
-import { stillToDo } from './launch-list';
+import type { Surroundings } from '../server';
 
 export interface ListenOptions {
   host?: string | true;
@@ -38,6 +37,8 @@ function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Conf
 
 /** Serves until a signal, then finishes what is under way. */
 export async function runServer(config: Config, beforeListening?: Surroundings['beforeListening']) {
+  const { startServer } = await import('../server');
+  const { stillToDo } = await import('./launch-list');
   const log = createLog(batched(process.stderr), config.running.logLevel);
   const surroundings = { clock: createClock(), log, print: console.log };
   const { url, port, services, markStopping, stop } = await startServer(config, {

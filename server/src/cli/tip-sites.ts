@@ -5,7 +5,6 @@ import type { ImportReport } from '../features/tip-sites/import/import-sites';
 import { createClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
 import { createLog } from '../platform/log';
-import { openServices } from '../services';
 
 const MAX_MEGABYTES = 20;
 
@@ -34,6 +33,7 @@ function summarise({ added, updated, unchanged, problems, ignored }: ImportRepor
 async function runImport(file: string): Promise<void> {
   const sheet = await readSpreadsheet(file);
   const { importSites } = await import('../features/tip-sites/import/import-sites');
+  const { openServices } = await import('../services');
   const services = await openServices(readConfig(process.env), createClock(), createLog(process.stderr));
   const report = await importSites(services, sheet).finally(() => services.db.destroy());
   for (const { line, message } of report.problems) console.error(`Line ${line}: ${message}`);
@@ -42,10 +42,10 @@ async function runImport(file: string): Promise<void> {
 }
 
 export function tipSitesCommand(): Command {
-  const tipSites = new Command('tip-sites').description('Manage the tip site directory');
+  const tipSites = new Command('tip-sites').description('manage the tip site directory');
   tipSites
     .command('import')
-    .description('Add and update tip sites from a spreadsheet')
+    .description('add and update tip sites from a spreadsheet')
     .argument('<file>', 'a CSV file or an Excel workbook (.xlsx)')
     .addHelpText('after', COLUMNS_HELP)
     .action(runImport);

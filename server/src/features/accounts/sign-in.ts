@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { requireNotBarred } from '../moderation/barred-addresses';
 import { checkCode, spendChallenge } from './challenges';
-import { matchesPassword } from './passwords';
+import { matchesPassword, takePasswordTurn } from './passwords';
 import { countAttempt, uncountAttempt } from './throttle';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'keys' | 'sessions'>;
@@ -43,10 +43,13 @@ export async function withPassword<Result>(
   act: (trx: Db, userId: string) => Promise<Result>,
 ): Promise<Result> {
   const attempt = { action: 'passwordGuess', email, ip } as const;
-  await countAttempt(services, attempt);
-  const user = await findUser(services.db, email);
-  const isRight = await matchesPassword(user?.passwordHash, password);
-  if (!user || !isRight) throw ifWrong;
+  // The counting waits its turn too, or a rush would make all its writes at once.
+  const user = await takePasswordTurn(async () => {
+    await countAttempt(services, attempt);
+    const found = await findUser(services.db, email);
+    return (await matchesPassword(found?.passwordHash, password)) ? found : undefined;
+  });
+  if (!user) throw ifWrong;
   await uncountAttempt(services, attempt);
 
   return services.db.transaction().execute(async (trx) => {
