@@ -5,6 +5,7 @@ import type { PostcodeStore } from './features/postcodes/store';
 import { openPostcodes } from './features/postcodes/store';
 import type { Clock } from './platform/clock';
 import { type Config, isProduction } from './platform/config';
+import { cantOpen } from './platform/data-folder';
 import { type Db, openDatabase } from './platform/database/database';
 import { isDemoFolder } from './platform/demo-folder';
 import { createPeers, type Peers } from './platform/instances/peers';
@@ -39,10 +40,7 @@ export async function openServices(config: Config, clock: Clock, log: Logger): P
   const postcodes = await openPostcodes(config);
   const keys = await loadKeys(config);
   const sessions = await createSessions(keys.sessions, clock);
-  const db = await openDatabase(config, log).catch((cause: NodeJS.ErrnoException) => {
-    const where = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir}`;
-    throw new Error(`Can't open the database ${where}: ${cause.message || cause.code}`, { cause });
-  });
+  const db = await openDatabase(config, log).catch(cantOpen(config));
   const peers = createPeers(log, keys);
   return { config, clock, log, db, keys, sessions, postcodes, peers, live: createLive(peers) };
 }

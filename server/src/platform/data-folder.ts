@@ -11,3 +11,11 @@ export function requireServerData({ dataDir, databaseUrl }: DataPlace): void {
     `${dataDir} holds no server's data. Set TREEJOBS_DATA and DATABASE_URL as the server has them.`,
   );
 }
+
+/** For `catch`. A driver's own message doesn't say which setting is at fault. */
+export const cantOpen =
+  ({ dataDir, databaseUrl }: DataPlace) =>
+  (cause: NodeJS.ErrnoException): never => {
+    const where = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
+    throw new Error(`Can't open the database ${where}: ${cause.message || cause.code}`, { cause });
+  };

@@ -8,7 +8,7 @@ import { Details } from '@/ui/details';
 import { Column, Row } from '@/ui/layout';
 import { Loaded } from '@/ui/loaded';
 import { Body } from '@/ui/screen';
-import { ListRow, RowGroup } from '@/ui/section';
+import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { AdminScreen } from './admin-screen';
@@ -64,8 +64,10 @@ function Facts({ account }: { account: Account }) {
         </RowGroup>
       )}
       <GrantedPlans account={account} />
-      <ClearProfileButton kind={kind} id={id} />
-      {!suspension && !isAdministrator && <TakeDownButton kind={kind} targetId={id} />}
+      <Section title="If they break the terms">
+        <ClearProfileButton kind={kind} id={id} />
+        {!suspension && !isAdministrator && <TakeDownButton kind={kind} targetId={id} />}
+      </Section>
     </>
   );
 }

@@ -12,13 +12,13 @@ import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { SECTIONS } from './admin-screen';
 
-/** Two to a row on a phone, and in rows that come out even at a desk. */
+/** In rows that come out even, unless large text needs a row for each. */
 function Figures({ figures }: { figures: Record<string, number> }) {
   const isThreeAbreast = useIsWide() && Object.keys(figures).length % 3 === 0;
   return (
     <Row wrap style={{ alignItems: 'stretch' }}>
       {Object.entries(figures).map(([name, figure]) => (
-        <Card key={name} style={{ gap: 0, flexGrow: 1, flexBasis: isThreeAbreast ? '30%' : 130 }}>
+        <Card key={name} style={{ gap: 0, flexGrow: 1, minWidth: isThreeAbreast ? '30%' : '45%' }}>
           <Text variant="title" colour="brand">
             {figure.toLocaleString('en-GB')}
           </Text>

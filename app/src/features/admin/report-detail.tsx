@@ -56,7 +56,11 @@ function Evidence({ snapshot: { title, detail, text, earlier }, photoUrls }: Rep
         </Column>
       )}
       {text !== '' && <Text selectable>{text}</Text>}
-      {photoUrls.length > 0 && <PhotoGallery urls={photoUrls} />}
+      {photoUrls.length > 0 && (
+        <Column style={{ maxWidth: 400 }}>
+          <PhotoGallery urls={photoUrls} />
+        </Column>
+      )}
     </Card>
   );
 }

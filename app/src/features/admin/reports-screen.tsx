@@ -36,7 +36,9 @@ function ReportCard({ report, isSelected, onPress }: SelectableProps & { report:
         <Text variant="strong" numberOfLines={2}>
           {excerptOf(report.snapshot)}
         </Text>
-        <Text variant="detail">{namesOf(report.authors)}</Text>
+        <Text variant="detail">
+          {report.kind === 'person' ? report.snapshot.detail : namesOf(report.authors)}
+        </Text>
       </Column>
     </Tappable>
   );

@@ -12,6 +12,7 @@ import { Body, Footer, Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { DeletionForm } from './deletion-form';
+import { ExportButton } from './export-button';
 import { DeletionOutcome } from './outcomes';
 
 export function DeleteAccountScreen() {
@@ -19,7 +20,18 @@ export function DeleteAccountScreen() {
   return (
     <Screen title="Delete my account" parent="/account">
       <Body>
-        <Loaded query={query}>{(preview) => <DeletionForm preview={preview} />}</Loaded>
+        <Loaded query={query}>
+          {(preview) => (
+            <>
+              <Text>
+                This deletes the account for {preview.email}, and can't be undone. You may want a copy of your
+                data first.
+              </Text>
+              <ExportButton />
+              <DeletionForm preview={preview} />
+            </>
+          )}
+        </Loaded>
       </Body>
     </Screen>
   );

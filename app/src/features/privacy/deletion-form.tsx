@@ -8,9 +8,7 @@ import { ChoiceField } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/submit';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { ExportButton } from './export-button';
 import { ClosureOutcome, DeletionOutcome, StoreWarning } from './outcomes';
 
 const LAST_CHANCE = {
@@ -48,11 +46,6 @@ export function DeletionForm({ preview, suspended }: Props) {
   const choice = form.watch('business');
   return (
     <>
-      <Text>
-        This deletes the account for {preview.email}, and can't be undone. You may want a copy of your data
-        first.
-      </Text>
-      <ExportButton suspended={suspended} />
       <StoreWarning stores={preview.stores} />
       <Section title="What happens">
         <DeletionOutcome preview={preview} />

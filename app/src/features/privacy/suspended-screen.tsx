@@ -7,6 +7,7 @@ import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { DeletionForm } from './deletion-form';
+import { ExportButton } from './export-button';
 
 type Account = ComponentProps<typeof DeletionForm>;
 
@@ -37,9 +38,12 @@ export function SuspendedScreen() {
       <Body>
         {account ? (
           <>
+            <Text>One zip holds your profile, credentials, applications, messages, scans and photos.</Text>
+            <ExportButton suspended={account.suspended} />
             <Notice
-              tone="info"
-              message="Deleting gives up any appeal, and this address can't register again for a year."
+              tone="warn"
+              title="If you delete your account"
+              message="It can't be undone or appealed, and this address can't register again for a year."
             />
             <DeletionForm {...account} />
           </>

@@ -67,7 +67,7 @@ export async function tellAuthor(
       .select('email')
       .where('id', '=', targetId)
       .executeTakeFirstOrThrow();
-    const links = `\n\nContact us: ${siteUrl(config, '/contact')}\nDownload or delete your data: ${siteUrl(config, '/suspended')}`;
+    const links = `\n\nOur contact details: ${siteUrl(config, '/contact')}\nDownload or delete your data: ${siteUrl(config, '/suspended')}`;
     return enqueue(db, clock.now(), 'mail', {
       to: email,
       subject: title,

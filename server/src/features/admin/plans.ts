@@ -15,12 +15,14 @@ export function grant(
 ): Promise<Grant> {
   return inTransaction(services, async (inside) => {
     const granted = await grantPlan(inside, userId, plan);
+    const owned = inside.db.selectFrom('businesses').select('id').where('ownerId', '=', userId);
+    const business = plan.tier === 'business' ? await owned.executeTakeFirst() : undefined;
     const term = `${TIERS[plan.tier]} plan until ${formatDay(plan.until)}`;
     await record(
       inside,
       adminId,
       'grantPlan',
-      { kind: 'person', targetId: userId },
+      { kind: 'person', targetId: userId, businessId: business?.id },
       `${term}. ${note}`.trim(),
     );
     await notify(inside, [userId], {

@@ -35,6 +35,20 @@ test("the operator's own file takes a page's place, as a Windows editor saves it
   ]);
 });
 
+test("a solicitor's numbered clauses stay apart, and Markdown's marks don't show", async () => {
+  const folder = join(server.services.config.dataDir, 'pages');
+  await mkdir(folder, { recursive: true });
+  await writeFile(
+    join(folder, 'terms.md'),
+    '1. Be **kind**.\n1.1 Read [the rules](https://example.com/r).\n(a) Twice.',
+  );
+  expect((await read('terms')).blocks.map(({ text }) => text)).toEqual([
+    '1. Be kind.',
+    '1.1 Read the rules (https://example.com/r).',
+    '(a) Twice.',
+  ]);
+});
+
 test.each(['../signing-key', 'constructor'])('%s is not a page', async (name) => {
   expect((await refusalOf(read(name))).code).toBe('not_found');
 });

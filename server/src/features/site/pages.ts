@@ -9,11 +9,15 @@ import { DEFAULT_PAGES } from './default-pages';
 
 const isPage = (name: string): name is PageName => Object.hasOwn(PAGES, name);
 
-/** A heading or a list item starts a block, and so does whatever follows a heading or an empty line. */
-const BLOCK_BREAK = /\n\s*\n|\n(?=\s*(?:#+|[-*]) )|(?<=^#+ .*)\n/m;
+/** A heading, a list item or a numbered clause starts a block, and so does whatever follows a heading or an empty line. */
+const BLOCK_BREAK = /\n\s*\n|\n(?=\s*(?:#+|[-*]|\d+\.[\d.]*|\([a-z]+\)) )|(?<=^#+ .*)\n/m;
 
 function toBlock(written: string): SitePage['blocks'][number] {
-  const text = written.trim().replace(/\s+/g, ' ');
+  const text = written
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replaceAll('**', '')
+    .replace(/\[([^[\]]+)\]\(([^()\s]+)\)/g, '$1 ($2)');
   const [mark = ''] = /^(#+|[-*]) /.exec(text) ?? [];
   if (mark === '') return { kind: 'paragraph', text };
   return { kind: mark.startsWith('#') ? 'heading' : 'item', text: text.slice(mark.length) };

@@ -3,7 +3,7 @@ import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
-import { type DataPlace, requireServerData } from '../data-folder';
+import { cantOpen, type DataPlace, requireServerData } from '../data-folder';
 import { sqliteFile } from '../database/database';
 import { postgresDialect } from '../database/postgres';
 import { sqliteDialect } from '../database/sqlite';
@@ -48,8 +48,9 @@ async function requireUploads(db: AnyDb, dataDir: string): Promise<void> {
   );
 }
 
-async function* contents(db: AnyDb, { dataDir, databaseUrl }: DataPlace, totals: Totals) {
-  const tables = await tableNames(db);
+async function* contents(db: AnyDb, where: DataPlace, totals: Totals) {
+  const { dataDir, databaseUrl } = where;
+  const tables = await tableNames(db).catch(cantOpen(where));
   if (tables.length === 0) throw new Error("The database holds no server's data. Check DATABASE_URL.");
   await requireUploads(db, dataDir);
   const migration = await lastMigration(db);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, serverForTest } from '../../testing/fixtures';
@@ -21,6 +23,14 @@ async function backupOf({ services }) {
   const file = join(await scratchFolder(), 'backup.tar.gz');
   await backUp(services.config, file, log());
   return file;
+}
+
+/** The address of something that is not PostgreSQL. */
+async function hangingUp() {
+  const listener = createServer((socket) => socket.resume().end()).listen(0, '127.0.0.1');
+  onTestFinished(() => void listener.close());
+  await once(listener, 'listening');
+  return `postgres://nobody@127.0.0.1:${listener.address().port}/none`;
 }
 
 async function rowsAt(place) {
@@ -121,6 +131,12 @@ test('a mistyped data folder is not saved as an empty backup', async () => {
     "holds no server's data",
   );
   expect(await readdir(folder)).toEqual([]);
+});
+
+test('a database that refuses is named as the cause', async () => {
+  const place = { dataDir: await scratchFolder(), databaseUrl: await hangingUp() };
+  await expect(restore(place, await backupOf(server), log())).rejects.toThrow('at DATABASE_URL');
+  await expect(backUp(place, join(place.dataDir, 'b.tar.gz'), log())).rejects.toThrow('at DATABASE_URL');
 });
 
 test('a folder that lacks the uploads is not saved as a whole backup', async () => {

@@ -3,7 +3,7 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
-import type { DataPlace } from '../data-folder';
+import { cantOpen, type DataPlace } from '../data-folder';
 import { sqliteFile } from '../database/database';
 import { migrate } from '../database/migrate';
 import { migrationDialect } from '../database/postgres';
@@ -76,7 +76,7 @@ export async function restore(where: DataPlace, file: string, log: Logger): Prom
   const dialect = databaseUrl ? migrationDialect(databaseUrl, log) : sqliteDialect(sqliteFile(dataDir));
   const db: AnyDb = new Kysely({ dialect });
   try {
-    if ((await tableNames(db)).length > 0)
+    if ((await tableNames(db).catch(cantOpen(where))).length > 0)
       throw new Error('The database is in use. Restore into a new one, that no server has started on.');
     return await load(db, where, file).catch((error) => undo(db, where).then(() => Promise.reject(error)));
   } finally {
