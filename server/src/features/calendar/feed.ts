@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import { daysLeft, toRuns } from '@treejobs/domain/calendar/days';
 import { addDays } from '@treejobs/domain/dates/calendar-day';
@@ -8,7 +8,7 @@ import { siteUrl } from '../../platform/config';
 import type { Download } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
+import { digest, isSameSecret } from '../accounts/digest';
 import { isStanding } from '../moderation/standing';
 import { acceptedJobs, SCHEDULE_COLUMNS } from './bookings';
 
@@ -43,8 +43,7 @@ export async function openFeed(services: Needs, userId: string) {
 
 async function ownerOf(services: Needs, secret: string): Promise<string> {
   const [feedId = ''] = secret.split('.');
-  const [given, expected] = [Buffer.from(secret), Buffer.from(secretOf(services, feedId))];
-  if (given.length !== expected.length || !timingSafeEqual(given, expected)) throw notFound();
+  if (!isSameSecret(secret, secretOf(services, feedId))) throw notFound();
   const { userId } = await services.db
     .selectFrom('calendarFeeds')
     .select('userId')

@@ -1,16 +1,10 @@
 import type { CpdRelation } from '@treejobs/domain/cpd/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { ownedBy } from '../access/owned-by';
 
 export function cpdRelations({ db }: Pick<Services, 'db'>): Relations<CpdRelation> {
   return {
-    async cpdAuthor(caller, id) {
-      const entry = await db
-        .selectFrom('cpdEntries')
-        .select('userId')
-        .where('id', '=', id)
-        .executeTakeFirst();
-      return entry?.userId === caller.id;
-    },
+    cpdAuthor: ownedBy(db, 'cpdEntries', 'userId'),
   };
 }

@@ -1,6 +1,5 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { Keys } from '../../platform/keys';
-import { digest } from '../accounts/digest';
+import { digest, isSameSecret } from '../accounts/digest';
 
 const PROOF_LENGTH = 32;
 
@@ -13,6 +12,5 @@ export const secretOf = (keys: Keys, id: string) =>
 
 export function packIdIn(keys: Keys, secret: string): string | undefined {
   const id = secret.slice(0, -PROOF_LENGTH);
-  const [given, expected] = [Buffer.from(secret), Buffer.from(secretOf(keys, id))];
-  return given.length === expected.length && timingSafeEqual(given, expected) ? id : undefined;
+  return isSameSecret(secret, secretOf(keys, id)) ? id : undefined;
 }

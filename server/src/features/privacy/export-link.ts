@@ -3,7 +3,7 @@ import { API_PREFIX } from '@treejobs/domain/api/route';
 import { type Clock, DAY_MS, MINUTE_MS } from '../../platform/clock';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
+import { digest, isSameSecret } from '../accounts/digest';
 import { countUse } from '../accounts/throttle';
 
 const LINK_LIFE_MS = 5 * MINUTE_MS;
@@ -30,8 +30,7 @@ export async function redeemTicket(services: Needs, ticket: string): Promise<str
   const { db, clock, keys } = services;
   const runOut = () => new Refusal('not_found', 'This link has run out. Ask for your data again.');
   const [standingId = '', endsAt = ''] = ticket.split('.');
-  // Digests are compared, so the time that it takes says nothing of the right ticket.
-  const isOurs = digest(keys, ticket) === digest(keys, ticketFor(services, standingId, endsAt));
+  const isOurs = isSameSecret(ticket, ticketFor(services, standingId, endsAt));
   if (!isOurs || Number(endsAt) <= clock.now()) throw runOut();
 
   const { userId } = await db
