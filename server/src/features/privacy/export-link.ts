@@ -27,7 +27,7 @@ export async function issueExportLink(services: Needs, userId: string, standingI
 
 /** Gives the id of the person whose ticket it is. */
 export async function redeemTicket(services: Needs, ticket: string): Promise<string> {
-  const { db, clock, keys } = services;
+  const { db, clock } = services;
   const runOut = () => new Refusal('not_found', 'This link has run out. Ask for your data again.');
   const [standingId = '', endsAt = ''] = ticket.split('.');
   const isOurs = isSameSecret(ticket, ticketFor(services, standingId, endsAt));
