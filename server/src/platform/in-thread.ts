@@ -7,15 +7,18 @@ const HEAP_MEGABYTES = 256;
 
 /**
  * Runs a library over somebody's file on a thread of its own, which is stopped if it takes too much time or
- * memory. `work` is sent as source text, so it can use only its arguments and can name no inner function.
+ * memory. `work` and `prepare` are sent as source text, so they can use only their arguments and can name no
+ * inner function.
  */
 export async function inThread<Library, Input, Output>(
   libraryName: string,
   input: Input,
   work: (library: Library, input: Input) => Promise<Output>,
+  prepare?: (library: Library) => void,
 ): Promise<Output> {
   const source = `
     const { parentPort, workerData: { library, input } } = require('node:worker_threads');
+    (${prepare})?.(require(library));
     (${work})(require(library), input).then((output) => parentPort.postMessage(output));`;
   const worker = new Worker(source, {
     eval: true,

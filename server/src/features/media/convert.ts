@@ -4,6 +4,7 @@ import { isPaper, MAX_MEGAPIXELS, type MediaPurpose } from '@treejobs/domain/med
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../../platform/http/refusal';
+import { withoutMetadata } from '../../platform/pdf/metadata';
 import type { MediaFiles } from './files';
 import { decodeHeic } from './heic';
 
@@ -63,7 +64,7 @@ export async function convertUpload(
   purpose: MediaPurpose,
 ): Promise<MediaFiles & { kind: MediaKind }> {
   const format = (await fileTypeFromBuffer(bytes))?.ext ?? '';
-  if (format === 'pdf' && isPaper(purpose)) return { kind: 'pdf', full: bytes };
+  if (format === 'pdf' && isPaper(purpose)) return { kind: 'pdf', full: await withoutMetadata(bytes) };
   if (!PICTURES.includes(format)) {
     throw refuseFile(
       'unsupported_media_type',

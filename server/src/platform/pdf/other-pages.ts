@@ -1,12 +1,7 @@
 /** Takes the look of another PDF's pages into a document of ours, and nothing else of it. */
-import type * as PdfLib from '@cantoo/pdf-lib';
-import { inThread } from '../in-thread';
 import type { Pages } from './document';
 import { FRAME } from './style';
-
-type Library = typeof PdfLib;
-const LIBRARY = '@cantoo/pdf-lib';
-const LARGEST_STREAM_BYTES = 16 * 1024 * 1024;
+import { type Library, withLibrary } from './with-library';
 
 export type Unreadable = 'locked' | 'damaged' | 'tooLong';
 
@@ -18,20 +13,10 @@ export interface Placement {
 
 async function copyPlainPages(
   lib: Library,
-  { file, maxPages, maxStream }: { file: Uint8Array; maxPages: number; maxStream: number },
+  { file, maxPages }: { file: Uint8Array; maxPages: number },
 ): Promise<Pages | Unreadable> {
-  const { PDFArray, PDFDict, PDFDocument, PDFName, PDFNumber, PDFRawStream, PDFStream } = lib;
+  const { PDFArray, PDFDict, PDFDocument, PDFName, PDFNumber, PDFStream } = lib;
   const plain = await PDFDocument.create();
-
-  // The library unpacks a stream of any size, into memory that a thread's limit doesn't count.
-  const packed = PDFRawStream.of(plain.context.obj({ Filter: 'ASCIIHexDecode' }), new Uint8Array());
-  const decoder = Object.getPrototypeOf(Object.getPrototypeOf(lib.decodePDFRawStream(packed)));
-  decoder.ensureBuffer = new Proxy(decoder.ensureBuffer, {
-    apply(grow, stream, [bytes]) {
-      if (bytes > maxStream) throw new RangeError('A stream is too large');
-      return grow.call(stream, bytes);
-    },
-  });
 
   // A certificate that is only protected from editing opens with an empty password.
   const source = await PDFDocument.load(file, { password: '' }).catch((error: Error) => error);
@@ -93,8 +78,7 @@ async function copyPlainPages(
 
 /** A PDF's pages, upright and without its scripts, links and attachments, or else why there are none. */
 export function readPages(file: Uint8Array, maxPages: number): Promise<Pages | Unreadable> {
-  const input = { file, maxPages, maxStream: LARGEST_STREAM_BYTES };
-  return inThread(LIBRARY, input, copyPlainPages).catch(() => 'damaged');
+  return withLibrary({ file, maxPages }, copyPlainPages).catch(() => 'damaged');
 }
 
 async function fillFrames(
@@ -115,5 +99,5 @@ async function fillFrames(
 }
 
 export async function placePages(file: Uint8Array, placements: Placement[]): Promise<Buffer> {
-  return Buffer.from(await inThread(LIBRARY, { file, placements, frame: FRAME }, fillFrames));
+  return Buffer.from(await withLibrary({ file, placements, frame: FRAME }, fillFrames));
 }
