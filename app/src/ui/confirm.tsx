@@ -12,18 +12,21 @@ interface Question {
   isDestructive?: boolean;
 }
 
-const questionAtom = atom<(Question & { answer(isYes: boolean): void }) | null>(null);
+const questionAtom = atom<(Question & { answer(isYes?: boolean): void }) | null>(null);
 
-/** Asks before something that is hard to undo. `Alert.alert` does nothing in a browser. */
-export function confirm(question: Question): Promise<boolean> {
+/** Answers nothing if it is closed with neither button. `Alert.alert` does nothing in a browser. */
+export function ask(question: Question): Promise<boolean | undefined> {
   return new Promise((answer) => getDefaultStore().set(questionAtom, { ...question, answer }));
 }
+
+/** Asks before something that is hard to undo. */
+export const confirm = (question: Question) => ask(question).then(Boolean);
 
 export function ConfirmHost() {
   const [question, setQuestion] = useAtom(questionAtom);
   if (!question) return null;
 
-  const answerWith = (isYes: boolean) => () => {
+  const answerWith = (isYes?: boolean) => () => {
     setQuestion(null);
     question.answer(isYes);
   };
@@ -39,7 +42,7 @@ export function ConfirmHost() {
     </Row>
   );
   return (
-    <Sheet title={question.title} onClose={answerWith(false)} footer={buttons}>
+    <Sheet title={question.title} onClose={answerWith()} footer={buttons}>
       <Text>{question.message}</Text>
     </Sheet>
   );

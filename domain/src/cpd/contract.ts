@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { day, text } from '../api/fields';
+import { ChosenId, day, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { readHours, toMinutes } from './hours';
@@ -66,7 +66,7 @@ export const cpdContract = {
   'POST /cpd': {
     summary: 'Log CPD or a toolbox talk',
     access: [{ feature: 'trackCredentials' }],
-    body: CpdFields,
+    body: CpdFields.merge(ChosenId),
     response: CpdEntry,
     status: 201,
   },

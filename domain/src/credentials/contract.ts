@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { choice, day, oneOf, orBlank, text } from '../api/fields';
+import { ChosenId, choice, day, oneOf, orBlank, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { MediaKind, mediaUrl } from '../media/contract';
@@ -99,7 +99,7 @@ export type Requirement = typeof Requirement.infer;
 export const Compliance = type({ ok: 'boolean', requirements: Requirement.array() });
 export type Compliance = typeof Compliance.infer;
 
-const NewCredential = CredentialFields.merge({ 'ownerKind?': OwnerKind });
+const NewCredential = CredentialFields.merge(ChosenId).merge({ 'ownerKind?': OwnerKind });
 
 export const forBusiness = { permission: 'editCredentials', feature: 'businessCredentials' } as const;
 const isForBusiness = (body: Readonly<Record<string, unknown>>) => body.ownerKind === 'business';

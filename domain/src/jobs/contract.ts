@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { choice, choices, day, numeric, oneOf, orBlank, pence, text } from '../api/fields';
+import { ChosenId, choice, choices, day, numeric, oneOf, orBlank, pence, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { Application } from '../applications/application';
@@ -122,7 +122,7 @@ export const jobContract = {
     summary: 'Post a job, or save it as a draft',
     access: [{ permission: 'postJobs', feature: 'postJobs' }],
     /** `copyBriefFrom` is another job of the business's, whose site brief this one starts with. */
-    body: JobFields.merge({ 'copyBriefFrom?': text({ max: 100 }) }),
+    body: JobFields.merge(ChosenId).merge({ 'copyBriefFrom?': text({ max: 100 }) }),
     response: FullJob,
     status: 201,
   },

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { Person } from '../accounts/contract';
-import { choice, choices, numeric, oneOf, pence, text } from '../api/fields';
+import { ChosenId, choice, choices, numeric, oneOf, pence, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { NearbyFilters, NearbyPaging, Origin, Pins } from '../geo/contract';
@@ -98,7 +98,7 @@ export const listingContract = {
   'POST /listings': {
     summary: 'List kit for hire or for sale',
     access: [{ feature: 'sellKit' }],
-    body: ListingFields,
+    body: ListingFields.merge(ChosenId),
     response: Listing,
     status: 201,
   },

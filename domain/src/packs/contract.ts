@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { day, oneOf, text } from '../api/fields';
+import { ChosenId, day, oneOf, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { addingForHolder, forBusiness, OwnerKind } from '../credentials/contract';
@@ -51,7 +51,7 @@ export const packContract = {
   'POST /packs': {
     summary: 'Share chosen credentials by a link that needs no account',
     access: addingForHolder,
-    body: PackFields.merge({ 'ownerKind?': OwnerKind }),
+    body: PackFields.merge(ChosenId).merge({ 'ownerKind?': OwnerKind }),
     response: Pack,
     status: 201,
   },

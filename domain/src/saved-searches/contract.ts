@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { choice, oneOf, text } from '../api/fields';
+import { ChosenId, choice, oneOf, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { NearbyFilters } from '../geo/contract';
@@ -73,7 +73,7 @@ export const savedSearchContract = {
   'POST /saved-searches': {
     summary: 'Save a job search. Saving the same one again changes its name and frequency',
     access: 'signedIn',
-    body: NewSearch,
+    body: NewSearch.merge(ChosenId),
     response: SavedSearch,
     status: 201,
   },

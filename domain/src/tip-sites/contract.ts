@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { choice, choices, oneOf, text } from '../api/fields';
+import { ChosenId, choice, choices, oneOf, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { NearbyFilters, NearbyPaging, Origin, Pins } from '../geo/contract';
@@ -89,7 +89,7 @@ export const tipSiteContract = {
   'POST /tip-sites': {
     summary: 'Add a tip site',
     access: 'signedIn',
-    body: TipSiteFields,
+    body: TipSiteFields.merge(ChosenId),
     response: TipSite,
     status: 201,
   },

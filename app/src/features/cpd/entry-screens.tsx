@@ -29,8 +29,11 @@ function EntryForm({ entry }: { entry?: CpdEntry }) {
       toolboxTalk: entry?.toolboxTalk ?? false,
     },
     check: (fields) => cpdProblems(fields, today()),
-    async save(api, body) {
-      await (params ? api('PATCH /cpd/{id}', { params, body }) : api('POST /cpd', { body }));
+    isNew: !entry,
+    async save(api, body, newId) {
+      await (params
+        ? api('PATCH /cpd/{id}', { params, body })
+        : api('POST /cpd', { body: { ...body, id: newId } }));
       toast('CPD saved');
       goBack('/cpd');
     },

@@ -68,11 +68,14 @@ export function CredentialForm({ ownerKind, start, draft }: Props) {
     defaults: toValues(start),
     check: (fields) =>
       credentialProblems({ ...fields, type: typesOf(fields.type)[0]?.id ?? fields.type }, today()),
-    async save(api, body) {
+    isNew: !id,
+    async save(api, body, newId) {
       const count = typesOf(body.type).length;
       await (id
         ? api('PATCH /credentials/{id}', { params: { id }, body })
-        : api(count > 1 ? 'POST /credentials/batch' : 'POST /credentials', { body: { ...body, ownerKind } }));
+        : api(count > 1 ? 'POST /credentials/batch' : 'POST /credentials', {
+            body: { ...body, id: newId, ownerKind },
+          }));
       toast(count > 1 ? `${count} credentials saved` : 'Credential saved');
       goBack(holder.home);
     },

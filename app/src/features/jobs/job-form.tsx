@@ -93,12 +93,13 @@ export function JobForm({ start, original, draft }: Props) {
     draft,
     defaults: toValues(start),
     check: (fields) => [scheduleProblem(fields) ?? []].flat(),
-    async save(api, fields) {
+    isNew: !id,
+    async save(api, fields, newId) {
       const body = { ...fields, status: saveAs.current };
       const copyBriefFrom = wantsBrief ? briefFor(fields.postcode)?.jobId : undefined;
       const job = await (id
         ? api('PATCH /jobs/{id}', { params: { id }, body })
-        : api('POST /jobs', { body: { ...body, copyBriefFrom } }));
+        : api('POST /jobs', { body: { ...body, id: newId, copyBriefFrom } }));
       const published = isLive ? 'Changes saved' : 'Job published';
       toast(job.status === 'draft' ? 'Draft saved' : published);
       if (id) goBack(`/jobs/${id}`);

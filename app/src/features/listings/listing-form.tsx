@@ -41,11 +41,12 @@ export function ListingForm({ start }: { start: Partial<Listing> }) {
     schema: 'Listing',
     draft: `listing/${id ?? 'new'}`,
     defaults: toValues(start),
-    async save(api, fields) {
+    isNew: !id,
+    async save(api, fields, newId) {
       const body = { ...fields, priceUnit: fields.mode === 'sale' ? 'total' : fields.priceUnit };
       const listing = await (id
         ? api('PATCH /listings/{id}', { params: { id }, body })
-        : api('POST /listings', { body }));
+        : api('POST /listings', { body: { ...body, id: newId } }));
       toast(id ? 'Changes saved' : 'Your kit is listed');
       if (id) goBack(`/listings/${id}`);
       else router.replace(`/listings/${listing.id}`);

@@ -40,9 +40,10 @@ function PackForm({ ownerKind, from, held }: Props & { held: Credential[] }) {
       credentialIds: from?.credentialIds ?? inDate.map(({ id }) => id),
     },
     check: (fields) => packProblems(fields, today()),
-    async save(api, body) {
+    isNew: !editing,
+    async save(api, body, newId) {
       if (!editing) {
-        const { id } = await api('POST /packs', { body: { ...body, ownerKind } });
+        const { id } = await api('POST /packs', { body: { ...body, id: newId, ownerKind } });
         return router.replace(`/packs/${id}`);
       }
       await api('PATCH /packs/{id}', { params: { id: editing.id }, body });

@@ -33,9 +33,10 @@ export function SaveSheet({ onClose }: SaveSheetProps) {
   const form = useApiForm({
     schema: 'SearchSettings',
     defaults: { name: [...suggested].slice(0, MAX_SEARCH_NAME_CHARACTERS).join(''), frequency: 'instant' },
-    async save(api, settings) {
+    isNew: true,
+    async save(api, settings, newId) {
       await api('POST /saved-searches', {
-        body: { ...toQuery(filters), ...origin.point, q, placeName, ...settings },
+        body: { ...toQuery(filters), ...origin.point, q, placeName, ...settings, id: newId },
       });
       toast('Search saved');
       onClose();

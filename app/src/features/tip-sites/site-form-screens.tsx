@@ -41,7 +41,8 @@ function SiteForm({ site }: { site?: TipSite }) {
     schema: 'TipSite',
     draft: `tip-site/${site?.id ?? 'new'}`,
     defaults,
-    async save(api, fields) {
+    isNew: !site,
+    async save(api, fields, newId) {
       if (site) {
         await api('PATCH /tip-sites/{id}', {
           params: { id: site.id },
@@ -50,7 +51,7 @@ function SiteForm({ site }: { site?: TipSite }) {
         toast('Thanks for the correction');
         return goBack(`/tip-sites/${site.id}`);
       }
-      const { id } = await api('POST /tip-sites', { body: fields });
+      const { id } = await api('POST /tip-sites', { body: { ...fields, id: newId } });
       toast('Tip site added');
       router.replace(`/tip-sites/${id}`);
     },

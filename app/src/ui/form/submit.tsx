@@ -47,10 +47,19 @@ export function Submit({ form, waitingFor, children, ...button }: Props) {
   );
 }
 
-export function RestoredDraft({ form }: { form: { wasRestored: boolean; discardDraft(): void } }) {
+interface DraftState {
+  wasRestored: boolean;
+  mayBeSaved: boolean;
+  discardDraft(): void;
+}
+
+export function RestoredDraft({ form }: { form: DraftState }) {
   if (!form.wasRestored) return null;
+  const standing = form.mayBeSaved
+    ? "It may have been saved already, and saving again won't add it twice."
+    : "It hasn't been saved yet.";
   return (
-    <Notice tone="info" message="We kept what you typed last time. It hasn't been saved yet.">
+    <Notice tone="info" message={`We kept what you typed last time. ${standing}`}>
       <Button label="Start again" onPress={form.discardDraft} />
     </Notice>
   );

@@ -5,6 +5,7 @@ import { type DefaultValues, type FieldErrors, type FieldValues, type Path, useF
 import { useWrite } from '@/platform/api';
 import { useSession } from '@/platform/session';
 import type { Parsed, SchemaName } from './schemas';
+import { useNewRecord } from './use-new-record';
 
 interface Options<Name extends SchemaName, Values> {
   schema: Name;
@@ -13,7 +14,9 @@ interface Options<Name extends SchemaName, Values> {
   draft?: string;
   /** Rules that span fields. */
   check?: (parsed: Parsed<Name>) => FieldProblem[];
-  save: (api: ApiClient, parsed: Parsed<Name>) => Promise<unknown>;
+  /** The form adds a record. `save` is then given the id to send with it, which makes a retry safe. */
+  isNew?: boolean;
+  save: (api: ApiClient, parsed: Parsed<Name>, newId?: string) => Promise<unknown>;
 }
 
 const loadSchemas = () => import('./schemas').catch((cause) => Promise.reject(new UnreachableError(cause)));
@@ -31,13 +34,16 @@ async function parse(
 export function useApiForm<Name extends SchemaName, Values extends FieldValues>(
   options: Options<Name, Values>,
 ) {
-  const { schema, defaults, draft, check, save } = options;
+  const { schema, defaults, draft, check, isNew, save } = options;
   const store = useSession()?.store;
   const draftKey = draft && `draft/${draft}`;
   const [restored, setRestored] = useState(() => (draftKey ? store?.read<Values>(draftKey) : undefined));
   const [failure, setFailure] = useState<Error>();
   const isSubmitting = useRef(false);
-  const write = useWrite(save);
+  const newRecord = useNewRecord(draftKey);
+  const write = useWrite((api, sending: { parsed: Parsed<Name>; newId?: string }) =>
+    save(api, sending.parsed, sending.newId),
+  );
 
   const form = useForm<Values, unknown, Parsed<Name>>({
     defaultValues: { ...defaults, ...restored } as DefaultValues<Values>,
@@ -71,6 +77,12 @@ export function useApiForm<Name extends SchemaName, Values extends FieldValues>(
 
   function forgetDraft() {
     if (draftKey) store?.remove(draftKey);
+    newRecord.forget();
+  }
+
+  function send(parsed: Parsed<Name>) {
+    const saveAs = (newId?: string) => write.mutateAsync({ parsed, newId }).then(forgetDraft);
+    return isNew ? newRecord.send(parsed as object, saveAs) : saveAs();
   }
 
   return {
@@ -82,6 +94,8 @@ export function useApiForm<Name extends SchemaName, Values extends FieldValues>(
     /** Why the last save failed, when no field is to blame. */
     failure,
     wasRestored: restored !== undefined,
+    /** The restored draft was sent, but no reply came. */
+    mayBeSaved: newRecord.mayBeSaved,
     discardDraft() {
       form.reset(defaults);
       forgetDraft();
@@ -92,9 +106,7 @@ export function useApiForm<Name extends SchemaName, Values extends FieldValues>(
       if (isSubmitting.current) return;
       isSubmitting.current = true;
       setFailure(undefined);
-      await form
-        .handleSubmit((parsed) => write.mutateAsync(parsed).then(forgetDraft))()
-        .catch(showFailure);
+      await form.handleSubmit(send)().catch(showFailure);
       isSubmitting.current = false;
     },
   };

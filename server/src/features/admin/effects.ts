@@ -59,6 +59,8 @@ const person: Effect = {
 /** The gate and the directory read the take-down itself, so only the jobs have to be moved. */
 const business: Effect = {
   async hide({ db, clock }, id) {
+    // Publishing takes the same lock, so no job can go up behind this.
+    await lockRow(db, 'businesses', id);
     const jobs = await db
       .selectFrom('jobs')
       .select('id')

@@ -47,7 +47,12 @@ function check({ clock }: Needs, fields: Partial<CpdFields>): void {
   if (problems.length > 0) throw invalidInput(...problems);
 }
 
-export function addEntry(services: Needs, userId: string, fields: CpdFields): Promise<CpdEntry> {
+export function addEntry(
+  services: Needs,
+  userId: string,
+  fields: CpdFields,
+  id: string = randomUUID(),
+): Promise<CpdEntry> {
   check(services, fields);
   const { hours, toolboxTalk = false, ...plain } = fields;
   return inTransaction(services, async ({ db, clock }) => {
@@ -64,7 +69,7 @@ export function addEntry(services: Needs, userId: string, fields: CpdFields): Pr
 
     const row = {
       ...plain,
-      id: randomUUID(),
+      id,
       userId,
       minutes: toMinutes(hours),
       toolboxTalk: toFlag(toolboxTalk),

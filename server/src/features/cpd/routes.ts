@@ -1,4 +1,5 @@
 import type { cpdContract } from '@treejobs/domain/cpd/contract';
+import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -15,7 +16,12 @@ export function cpdHandlers(services: Services): Handlers<typeof cpdContract> {
       return { ...(await cpdTotals(db, caller.id, today)), months: await cpdByMonth(db, caller.id, today) };
     },
     'GET /cpd/export': ({ caller }) => exportLog(db, caller.id),
-    'POST /cpd': ({ caller, body }) => addEntry(services, caller.id, body),
+    'POST /cpd': ({ caller, body: { id: chosenId, ...fields } }) =>
+      createOnce(db, 'cpdEntries', chosenId, {
+        owner: { userId: caller.id },
+        create: (id) => addEntry(services, caller.id, fields, id),
+        revise: (id) => editEntry(services, id, fields),
+      }),
     'GET /cpd/{id}': async ({ caller, params }) =>
       toEntry(await latestFirst(db, caller.id).where('id', '=', params.id).executeTakeFirstOrThrow(notFound)),
     'PATCH /cpd/{id}': ({ params, body }) => editEntry(services, params.id, body),

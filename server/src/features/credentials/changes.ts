@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { OTHER_TYPE } from '@treejobs/domain/credentials/catalogue';
 import type { CredentialFields } from '@treejobs/domain/credentials/contract';
-import { listedTypes } from '@treejobs/domain/credentials/names';
 import { resolveType } from '@treejobs/domain/credentials/resolve-type';
 import { credentialProblems, MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
 import type { Db, Row } from '../../platform/database/database';
-import { inTransaction } from '../../platform/database/transaction';
+import { afterCommit, inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { withHirersInformed } from '../crew/credential-changes';
@@ -74,7 +73,11 @@ async function applyEdit(
 }
 
 /** Adds all of them or none, and gives their ids. */
-export function addCredentials(services: Needs, holder: Holder, list: CredentialFields[]): Promise<string[]> {
+export function addCredentials(
+  services: Needs,
+  holder: Holder,
+  list: (CredentialFields & { id?: string })[],
+): Promise<string[]> {
   const { ownerId, ownerKind } = holder;
   return inTransaction(services, async (inside) => {
     const { db, clock } = inside;
@@ -91,8 +94,8 @@ export function addCredentials(services: Needs, holder: Holder, list: Credential
     // Never the same twice, since the order of adding settles which of two undated records is the renewal.
     const createdAt = Math.max(clock.now(), Number(held.latest) + 1);
     const added: Stored[] = [];
-    for (const fields of list) {
-      const blank = { ...BLANK, id: randomUUID(), ownerId, ownerKind, createdAt: createdAt + added.length };
+    for (const { id = randomUUID(), ...fields } of list) {
+      const blank = { ...BLANK, id, ownerId, ownerKind, createdAt: createdAt + added.length };
       added.push(await applyEdit(inside, holder, blank, fields));
     }
     // No hirer has seen a new record, so one stands for them all.
@@ -112,16 +115,6 @@ export async function addCredential(
   return id;
 }
 
-/** Adds every ticket in a list, or none of them. Each keeps the list as its holder's wording. */
-export function addListedCredentials(
-  services: Needs,
-  holder: Holder,
-  fields: CredentialFields,
-): Promise<string[]> {
-  const listed = listedTypes(fields.type).map(({ id }) => ({ writtenAs: fields.type, ...fields, type: id }));
-  return addCredentials(services, holder, listed.length > 0 ? listed : [fields]);
-}
-
 /** Changes a record, then removes the scan that it had if nothing uses that any more. */
 async function changeCredential(
   services: Needs,
@@ -136,7 +129,9 @@ async function changeCredential(
     await change(inside, before);
     return before.scanId ? deleteUnusedScans(inside.db, { id: before.scanId }) : [];
   });
-  await removeMediaFiles(services, unused);
+  // A rollback of the caller's own transaction would bring the scan's row back, but not its files.
+  if (services.db.isTransaction) afterCommit(services.db, () => void removeMediaFiles(services, unused));
+  else await removeMediaFiles(services, unused);
 }
 
 export function editCredential(services: Needs, holder: Holder, id: string, edit: Edit): Promise<void> {

@@ -5,7 +5,8 @@ import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { addCredential, addListedCredentials, deleteCredential, editCredential } from './changes';
+import { addOnce, splitListed } from './add-once';
+import { deleteCredential, editCredential } from './changes';
 import { type Holder, holderFor } from './holder';
 import { credentialRows, toCredentials } from './queries';
 
@@ -36,13 +37,14 @@ export function credentialHandlers(services: Services): Handlers<typeof credenti
       );
       return toPage(unread.reverse(), query.limit, ({ createdAt }) => createdAt);
     },
-    'POST /credentials': async ({ caller, body: { ownerKind, ...fields } }) => {
+    'POST /credentials': async ({ caller, body: { id: chosenId, ownerKind, ...fields } }) => {
       const holder = holderFor(caller, ownerKind);
-      return readOne(caller, holder, await addCredential(services, holder, fields));
+      const [id = ''] = await addOnce(services, holder, chosenId, [fields]);
+      return readOne(caller, holder, id);
     },
-    'POST /credentials/batch': async ({ caller, body: { ownerKind, ...fields } }) => {
+    'POST /credentials/batch': async ({ caller, body: { id: chosenId, ownerKind, ...fields } }) => {
       const holder = holderFor(caller, ownerKind);
-      const ids = await addListedCredentials(services, holder, fields);
+      const ids = await addOnce(services, holder, chosenId, splitListed(fields));
       return { items: (await readAll(caller, holder)).filter(({ id }) => ids.includes(id)) };
     },
     'GET /credentials/{id}': ({ caller, relation, params }) =>

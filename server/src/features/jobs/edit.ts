@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { JobFields } from '@treejobs/domain/jobs/contract';
 import { inTransaction } from '../../platform/database/transaction';
-import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { askToReconfirm, endOpenApplications } from '../applications/job-changes';
 import { settlePlaces } from '../applications/places';
 import { recordJobChange } from '../audits/booking-changes';
+import { lockStandingBusiness } from '../moderation/standing';
 import { queueJobAlerts } from '../saved-searches/tasks';
 import { copyBrief } from '../staffing/briefs';
 import { checkDates, checkEdit, TERMS } from './checks';
@@ -19,6 +20,7 @@ export async function postJob(
   services: Omit<Needs, 'live'>,
   poster: Pick<JobFacts, 'businessId' | 'postedBy'>,
   { copyBriefFrom, ...fields }: JobFields & { copyBriefFrom?: string },
+  id: string = randomUUID(),
 ): Promise<string> {
   const { clock, postcodes } = services;
   const { status = 'draft', description = '', endDate = null, places = 1 } = fields;
@@ -29,7 +31,7 @@ export async function postJob(
     minPublicLiabilityPence: null,
     ...fields,
     ...poster,
-    id: randomUUID(),
+    id,
     status,
     description,
     endDate,
@@ -44,6 +46,7 @@ export async function postJob(
   };
   checkDates(undefined, job, clock.today());
   await inTransaction(services, async (inside) => {
+    if (status === 'published') await lockStandingBusiness(inside.db, job.businessId);
     await inside.db
       .insertInto('jobs')
       .values(withSearchColumns(withCoverRequired(job, fields)))
@@ -54,6 +57,21 @@ export async function postJob(
   return job.id;
 }
 
+/** A second try at posting a job, which may ask for a brief that the first did not. */
+export async function postJobAgain(
+  services: Needs,
+  id: string,
+  { copyBriefFrom, ...fields }: JobFields & { copyBriefFrom?: string },
+): Promise<void> {
+  await editJob(services, id, fields);
+  if (!copyBriefFrom) return;
+  await inTransaction(services, async (inside) => {
+    const job = await lockJob(inside.db, id);
+    const brief = inside.db.selectFrom('siteBriefs').select('jobId').where('jobId', '=', id);
+    if (!(await brief.executeTakeFirst())) await copyBrief(inside, copyBriefFrom, job);
+  });
+}
+
 export async function editJob(services: Needs, id: string, fields: Partial<JobFields>): Promise<void> {
   const { requiredCertTypes: _names, kitProvided: _isProvided, ...plain } = fields;
   const place = fields.postcode === undefined ? {} : await placeColumns(services.postcodes, fields.postcode);
@@ -61,6 +79,14 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
 
   await inTransaction(services, async (inside) => {
     const { db, clock } = inside;
+    if (fields.status === 'published') {
+      const { businessId } = await db
+        .selectFrom('jobs')
+        .select('businessId')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(notFound);
+      await lockStandingBusiness(db, businessId);
+    }
     const before = await lockJob(db, id);
     const job = withCoverRequired({ ...before, ...changes }, fields);
     const changed = (Object.keys(job) as (keyof JobFacts)[]).filter((key) => job[key] !== before[key]);

@@ -1,9 +1,10 @@
 import type { jobContract } from '@treejobs/domain/jobs/contract';
+import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { originOf } from '../../platform/nearby/query';
 import type { Services } from '../../services';
 import { screenJob } from '../moderation/reposts';
-import { deleteDraft, editJob, postJob } from './edit';
+import { deleteDraft, editJob, postJob, postJobAgain } from './edit';
 import { listOwnJobs } from './own-jobs';
 import { findPins, searchJobs } from './search';
 import { viewJob, viewSavedJob } from './views';
@@ -14,10 +15,15 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
 
     'GET /jobs/pins': async ({ caller, query }) => ({ items: await findPins(services, caller, query) }),
 
-    async 'POST /jobs'({ caller, body }) {
+    async 'POST /jobs'({ caller, body: { id: chosenId, ...body } }) {
       if (!caller.business) throw new Error('The gate let someone with no business post a job');
       await screenJob(services.db, caller, body);
-      const id = await postJob(services, { businessId: caller.business.id, postedBy: caller.id }, body);
+      const poster = { businessId: caller.business.id, postedBy: caller.id };
+      const id = await createOnce(services.db, 'jobs', chosenId, {
+        owner: poster,
+        create: (id) => postJob(services, poster, body, id),
+        revise: (id) => postJobAgain(services, id, body).then(() => id),
+      });
       return viewSavedJob(services, caller, id);
     },
 

@@ -47,12 +47,16 @@ async function attachPhotos(trx: Db, ownerId: string, listingId: string, urls: s
 }
 
 /** Returns the new listing's id. */
-export async function postListing(services: Needs, ownerId: string, fields: ListingFields): Promise<string> {
+export async function postListing(
+  services: Needs,
+  ownerId: string,
+  fields: ListingFields,
+  id: string = randomUUID(),
+): Promise<string> {
   const { photoUrls = [], description = '', ...plain } = fields;
   checkPrice(fields);
   await requireDecent(fields, 'title', 'description');
   const listing = { ...plain, description, ...(await placeColumns(services.postcodes, fields.postcode)) };
-  const id = randomUUID();
   await inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'users', ownerId);
     await requireNotSuspended(db, ownerId);

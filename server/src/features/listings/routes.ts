@@ -1,4 +1,5 @@
 import type { listingContract } from '@treejobs/domain/listings/contract';
+import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { nearbyPage, originOf, requireOrigin } from '../../platform/nearby/query';
 import { countByPin } from '../../platform/nearby/search';
@@ -23,8 +24,14 @@ export function listingHandlers(services: Services): Handlers<typeof listingCont
 
     'GET /listings/mine': ({ caller, query }) => listOwnListings(db, caller, query),
 
-    'POST /listings': async ({ caller, body }) =>
-      viewListing(db, caller, await postListing(services, caller.id, body), caller.home),
+    async 'POST /listings'({ caller, body: { id: chosenId, ...fields } }) {
+      const id = await createOnce(db, 'listings', chosenId, {
+        owner: { ownerId: caller.id },
+        create: (id) => postListing(services, caller.id, fields, id),
+        revise: (id) => editListing(services, caller.id, id, fields).then(() => id),
+      });
+      return viewListing(db, caller, id, caller.home);
+    },
 
     'GET /listings/{id}': ({ caller, params, query }) =>
       viewListing(db, caller, params.id, originOf(query, caller)),

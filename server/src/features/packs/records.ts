@@ -16,7 +16,7 @@ type Needs = Pick<Services, 'db' | 'clock' | 'keys'>;
 
 export const ownerIdOf = ({ userId, businessId }: Row<'packs'>) => businessId ?? userId ?? '';
 
-const ownerColumn = ({ ownerKind }: Holder) => (ownerKind === 'user' ? 'userId' : 'businessId');
+export const ownerColumn = ({ ownerKind }: Holder) => (ownerKind === 'user' ? 'userId' : 'businessId');
 const packsOf = (db: Db, holder: Holder) =>
   db.selectFrom('packs').where(ownerColumn(holder), '=', holder.ownerId);
 
@@ -81,14 +81,18 @@ function requireSound({ clock }: Needs, fields: Partial<PackFields>): void {
   if (problems.length > 0) throw invalidInput(...problems);
 }
 
-export function addPack(services: Needs, holder: Holder, { credentialIds, ...fields }: PackFields) {
+export function addPack(
+  services: Needs,
+  holder: Holder,
+  { credentialIds, ...fields }: PackFields,
+  id: string = randomUUID(),
+) {
   requireSound(services, fields);
   return inTransaction(services, async ({ db, clock }) => {
     await lockHolder(db, holder);
     if ((await packsOf(db, holder).select('id').execute()).length >= MAX_PACKS) {
       throw new Refusal('conflict', `You can keep ${MAX_PACKS} packs. Delete an old one first.`);
     }
-    const id = randomUUID();
     await db
       .insertInto('packs')
       .values({ ...fields, id, [ownerColumn(holder)]: holder.ownerId, createdAt: clock.now() })

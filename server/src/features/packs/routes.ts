@@ -1,10 +1,11 @@
 import type { packContract } from '@treejobs/domain/packs/contract';
+import { createOnce, derivedId } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { holderFor } from '../credentials/holder';
 import { downloadPack } from './pdf';
-import { addPack, editPack, listPacks, requirePack, revokePack, viewPack } from './records';
+import { addPack, editPack, listPacks, ownerColumn, requirePack, revokePack, viewPack } from './records';
 
 export function packHandlers(services: Services): Handlers<typeof packContract> {
   const { db } = services;
@@ -17,8 +18,16 @@ export function packHandlers(services: Services): Handlers<typeof packContract> 
       }
       return listPacks(services, holder, query);
     },
-    'POST /packs': async ({ caller, body: { ownerKind, ...fields } }) =>
-      viewPack(services, await addPack(services, holderFor(caller, ownerKind), fields)),
+    async 'POST /packs'({ caller, body: { id: chosenId, ownerKind, ...fields } }) {
+      const holder = holderFor(caller, ownerKind);
+      // A link follows from the id, so whoever could pick the id could take over a deleted pack's link.
+      const id = await createOnce(db, 'packs', chosenId && derivedId(services.keys, caller.id, chosenId), {
+        owner: { [ownerColumn(holder)]: holder.ownerId },
+        create: (id) => addPack(services, holder, fields, id),
+        revise: (id) => editPack(services, holder, id, fields).then(() => id),
+      });
+      return viewPack(services, id);
+    },
     'GET /packs/{id}': ({ params }) => viewPack(services, params.id),
     async 'PATCH /packs/{id}'({ caller, relation, params: { id }, body }) {
       await editPack(services, holderFor(caller, relation === 'packTeam' ? 'business' : 'user'), id, body);

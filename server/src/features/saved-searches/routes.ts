@@ -1,4 +1,5 @@
 import type { savedSearchContract } from '@treejobs/domain/saved-searches/contract';
+import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
 import { listFoundJobs } from './found-jobs';
@@ -12,7 +13,14 @@ export function savedSearchHandlers(services: Services): Handlers<typeof savedSe
       items: await findOpenings(services, caller, query),
     }),
     'GET /saved-searches': ({ caller, query }) => listSearches(db, caller.id, query),
-    'POST /saved-searches': ({ caller, body }) => saveSearch(services, caller, body),
+    'POST /saved-searches'({ caller, body: { id: chosenId, ...sent } }) {
+      const save = (id: string) => saveSearch(services, caller, sent, id);
+      return createOnce(db, 'savedSearches', chosenId, {
+        owner: { userId: caller.id },
+        create: save,
+        revise: save,
+      });
+    },
     'PATCH /saved-searches/{id}': ({ params, body }) => editSearch(db, params.id, body),
     'DELETE /saved-searches/{id}': async ({ params }) => {
       await db.deleteFrom('savedSearches').where('id', '=', params.id).execute();

@@ -82,14 +82,16 @@ export async function editSearch(db: Db, id: string, changes: Partial<SearchSett
   return toSavedSearch(row);
 }
 
+/** Given the id of one of the caller's searches, it replaces that one. */
 export async function saveSearch(
   services: Pick<Services, 'db' | 'clock' | 'config'>,
   caller: Caller,
   sent: NewSearch,
+  id: string = randomUUID(),
 ): Promise<SavedSearch> {
   checkFilters(sent);
   if (sent.qualified) requireWallet(await walletOf(services, caller));
-  const row = toSearchRow(caller, sent, services.clock.now());
+  const row = { ...toSearchRow(caller, sent, services.clock.now()), id };
   return inTransaction(services, async ({ db }) => {
     await lockRow(db, 'users', caller.id);
     const kept = await db
@@ -99,6 +101,10 @@ export async function saveSearch(
       .execute();
     const same = kept.find(({ filters }) => filters === row.filters);
     if (same) return editSearch(db, same.id, { name: row.name, frequency: row.frequency });
+    if (kept.some((search) => search.id === id)) {
+      await db.updateTable('savedSearches').set(row).where('id', '=', id).execute();
+      return toSavedSearch(row);
+    }
     if (kept.length >= MAX_SAVED_SEARCHES) {
       throw new Refusal(
         'conflict',

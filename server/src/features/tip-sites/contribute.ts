@@ -45,13 +45,18 @@ function withinAllowance<Result>(
 }
 
 /** Returns the new site's id. */
-export async function addSite(services: Needs, userId: string, fields: TipSiteFields): Promise<string> {
+export async function addSite(
+  services: Needs,
+  userId: string,
+  fields: TipSiteFields,
+  id?: string,
+): Promise<string> {
   await requireDecent(fields, ...WORDED);
   const facts = await toFacts(services.postcodes, fields);
-  const id = await withinAllowance(services, userId, 'changes', (inside) =>
-    insertSite(inside, { source: 'member', editorId: userId }, facts),
+  const addedId = await withinAllowance(services, userId, 'changes', (inside) =>
+    insertSite(inside, { source: 'member', editorId: userId }, facts, { id }),
   );
-  if (id) return id;
+  if (addedId) return addedId;
   const twin = await services.db
     .selectFrom('tipSites')
     .select('isTakenDown')

@@ -35,14 +35,14 @@ export async function insertSite(
   inside: Needs,
   editor: Editor,
   given: Partial<Facts>,
-  importIdentity: string | null = null,
+  { id = randomUUID(), importIdentity = null }: { id?: string; importIdentity?: string | null },
 ): Promise<string | undefined> {
   const facts = { ...NO_FACTS, ...given };
   const site = { ...facts, ...(await placeColumns(inside.postcodes, facts.postcode)) };
   const origins = { addedBy: editor.editorId, importIdentity, createdAt: inside.clock.now() };
   const added = await inside.db
     .insertInto('tipSites')
-    .values({ id: randomUUID(), verified: 0, ...site, ...wordColumns(site), ...origins })
+    .values({ id, verified: 0, ...site, ...wordColumns(site), ...origins })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

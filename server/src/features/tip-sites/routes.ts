@@ -1,4 +1,5 @@
 import type { tipSiteContract } from '@treejobs/domain/tip-sites/contract';
+import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { nearbyPage, originOf, requireOrigin } from '../../platform/nearby/query';
 import { countByPin } from '../../platform/nearby/search';
@@ -23,8 +24,14 @@ export function tipSiteHandlers(services: Services): Handlers<typeof tipSiteCont
 
     'GET /tip-sites/similar': async ({ query }) => ({ items: await findSimilar(services, query) }),
 
-    'POST /tip-sites': async ({ caller, body }) =>
-      viewSite(db, await addSite(services, caller.id, body), caller.home),
+    async 'POST /tip-sites'({ caller, body: { id: chosenId, ...fields } }) {
+      const id = await createOnce(db, 'tipSites', chosenId, {
+        owner: { addedBy: caller.id },
+        create: (id) => addSite(services, caller.id, fields, id),
+        revise: (id) => correctSite(services, caller.id, id, fields).then(() => id),
+      });
+      return viewSite(db, id, caller.home);
+    },
 
     'GET /tip-sites/{id}': ({ caller, params, query }) => viewSite(db, params.id, originOf(query, caller)),
 

@@ -33,7 +33,7 @@ const withoutBlanks = (facts: Partial<Facts>) =>
 
 /** Applies only what the list has changed since it was last imported, so members' corrections stand. */
 async function importSite(inside: Needs, { identity, facts, isVerified }: ListedSite): Promise<Outcome> {
-  const addedId = await insertSite(inside, OPERATOR, facts, identity);
+  const addedId = await insertSite(inside, OPERATOR, facts, { importIdentity: identity });
   const site = await lockSite(inside.db, addedId ?? (await findListed(inside.db, identity)));
   const last: Partial<Facts> | null = JSON.parse(site.importedFacts ?? 'null');
   const news = last ? changedFacts(last, facts) : withoutBlanks(facts);
