@@ -11,6 +11,7 @@ import { Column, Row } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 import { space, TARGET, useColours, useIsWide } from './theme';
+import { useSystemBack } from './use-system-back';
 
 export const READING_WIDTH = 720;
 
@@ -58,6 +59,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
   const heading = useRef<View>(null);
   useFocusOnArrival(heading);
+  useSystemBack(onBack);
 
   const back = parent ? () => goBack(parent) : onBack;
   const ink = isWide ? 'ink' : 'onCanopy';
