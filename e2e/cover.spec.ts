@@ -45,6 +45,7 @@ test('by keyboard alone, a hirer goes from the list of jobs to cover for a climb
 
   await choose(booking);
   await expect(title('Applicant')).toBeFocused();
+  await keyboard.press('Shift+Tab');
   await choose(button(page, 'Back'));
   await expect(booking).toBeFocused();
   await keyboard.press('Enter');
