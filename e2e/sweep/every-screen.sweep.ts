@@ -24,10 +24,16 @@ const test = journey.extend({
   site: ({ demo }, use) => use(demo.site),
 });
 
+/** A screen comes in stages, with blanks between them, so it must look finished and stay as it is. */
 async function settle(page: Page) {
-  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  let before = '';
+  async function isSettled() {
+    const now = await page.locator('body').ariaSnapshot();
+    const isSame = now === before;
+    before = now;
+    return isSame && now.includes('[level=1]') && !now.includes('- progressbar');
+  }
+  await expect.poll(isSettled, { intervals: [400] }).toBe(true);
 }
 
 async function findViolations(page: Page) {

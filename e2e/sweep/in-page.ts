@@ -16,13 +16,18 @@ export function findMisfits(): string[] {
   const misfits = new Set<string>();
   const isOffSide = ({ left, right }: DOMRect) => left < -1 || right > innerWidth + 1;
 
-  /** Hidden, cut short with an ellipsis on purpose, or in something made to scroll sideways. */
+  /** Hidden, cut to one line with an ellipsis on purpose, or in something made to scroll sideways. */
   function isExcused(element: Element | null): boolean {
     if (!element) return false;
-    const { overflowX, textOverflow, display } = getComputedStyle(element);
+    const { overflowX, textOverflow, whiteSpace, display } = getComputedStyle(element);
     const scrolls = /auto|scroll/.test(overflowX) && element !== document.documentElement;
     const isHidden = display === 'none' || element.ariaHidden === 'true';
-    return scrolls || isHidden || textOverflow === 'ellipsis' || isExcused(element.parentElement);
+    return (
+      scrolls ||
+      isHidden ||
+      (whiteSpace === 'nowrap' && textOverflow === 'ellipsis') ||
+      isExcused(element.parentElement)
+    );
   }
 
   for (const control of document.querySelectorAll('a, button, input, textarea, [role][tabindex]')) {

@@ -37,7 +37,9 @@ async function signIn(site: Site, email: string) {
 async function findRecords({ owner, climber, free, teamMember, administrator }) {
   const business = { params: { id: owner.businessId } };
   const jobs = await owner.list('GET /businesses/{id}/jobs', business);
-  const job = jobs.find(({ status, applicantCount }) => status === 'published' && applicantCount > 1).id;
+  const job = jobs.find(
+    ({ status, isFull, applicantCount }) => status === 'published' && !isFull && applicantCount > 1,
+  ).id;
   const bookings = await climber.list('GET /applications');
   const { challengeId } = await free.api('POST /auth/register', {
     body: { email: 'newcomer@example.com', password: DEMO_PASSWORD, acceptTerms: true },
