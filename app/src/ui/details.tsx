@@ -9,7 +9,7 @@ export function Details({ entries }: { entries: Record<string, string | false | 
         {Object.entries(entries).map(
           ([name, value]) =>
             !!value && (
-              <Column key={name} style={{ flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 110 }}>
+              <Column key={name} style={{ minWidth: '45%', maxWidth: '100%' }}>
                 <Text variant="detail">{name}</Text>
                 <Text variant="strong" selectable>
                   {value}

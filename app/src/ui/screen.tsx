@@ -66,27 +66,31 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
   const paint = isWide
     ? { backgroundColor: colours.surface, borderBottomWidth: 1, borderColor: colours.line }
     : { backgroundColor: colours.canopy };
+  // One word has nowhere to wrap, so in large text the buttons go under it.
+  const titleBasis = subtitle || title.includes(' ') ? 0 : 'auto';
   const page = { backgroundColor: colours.ground, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, page]}>
       <Column gap="sm" style={[styles.header, paint, { paddingTop: top + space.sm }]}>
-        <Row gap="xs" style={styles.titleRow}>
-          {back && <IconButton label="Back" icon="back" colour={ink} onPress={back} style={styles.back} />}
-          <View ref={heading} style={styles.title}>
-            <Text
-              variant={back && !isWide ? 'heading' : 'title'}
-              level={1}
-              colour={ink}
-              numberOfLines={subtitle ? 1 : 2}
-            >
-              {title}
-            </Text>
-            {!!subtitle && (
-              <Text variant="detail" colour={isWide ? 'inkSoft' : 'onCanopySoft'} numberOfLines={1}>
-                {subtitle}
+        <Row wrap gap="xs">
+          <Row gap="xs" style={[styles.titleRow, { flexBasis: titleBasis }]}>
+            {back && <IconButton label="Back" icon="back" colour={ink} onPress={back} style={styles.back} />}
+            <View ref={heading} style={styles.title}>
+              <Text
+                variant={back && !isWide ? 'heading' : 'title'}
+                level={1}
+                colour={ink}
+                numberOfLines={subtitle ? 1 : 2}
+              >
+                {title}
               </Text>
-            )}
-          </View>
+              {!!subtitle && (
+                <Text variant="detail" colour={isWide ? 'inkSoft' : 'onCanopySoft'} numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+          </Row>
           {action}
         </Row>
         {toolbar}
@@ -130,8 +134,8 @@ export function Footer({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  titleRow: { minHeight: TARGET },
-  title: { flex: 1, minWidth: 0 },
+  titleRow: { minHeight: TARGET, minWidth: 0, flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1 },
   back: { marginLeft: -space.md },
   banner: { justifyContent: 'center', paddingVertical: space.sm, paddingHorizontal: space.lg },
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },

@@ -3,13 +3,12 @@ import { useApiQuery } from '@/platform/api';
 import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { Loaded } from '@/ui/loaded';
-import { Body, Screen, useHeaderButtonKind } from '@/ui/screen';
+import { Body, Screen } from '@/ui/screen';
 import { CardView } from './card-view';
 
 /** What a QR code opens. Members go on to the same card inside the app, where they can send a message. */
 export function PublicCardScreen() {
   const { slug } = useLocalSearchParams<{ slug: string }>();
-  const kind = useHeaderButtonKind();
   const query = useApiQuery('GET /cards/{slug}', { params: { slug } });
   const id = query.data?.id ?? '';
 
@@ -23,7 +22,7 @@ export function PublicCardScreen() {
   if (hasSession && inside.isSuccess) return <Redirect href={`/businesses/${id}`} />;
 
   return (
-    <Screen title="Business card" action={<Button kind={kind} label="Tree Jobs" href="/" />}>
+    <Screen title="Business card" subtitle="On Tree Jobs" parent="/">
       <Body onRefresh={query.refetch}>
         <Loaded query={query}>
           {(card) => (
