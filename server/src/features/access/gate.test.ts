@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../platform/clock';
 import { addMember, addOwner, addSubscriber, addTeamMember, lapse } from '../../testing/members';
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
+import { SESSION_LIFE_MS } from '../accounts/sessions';
 import { identifyCaller } from './caller';
 
 const server = serverForFile();
@@ -25,6 +26,19 @@ test('a session ends after 30 idle days, and use keeps it alive', async () => {
   server.setTime(TEST_START + 31 * DAY_MS);
   expect(await identify(idle)).toBeUndefined();
   expect(await identify(active)).toMatchObject({ tier: 'subscriber' });
+});
+
+test('a token that has been checked before still ends with its session, and at its own expiry', async () => {
+  const [leaving, staying] = [await addMember(server), await addMember(server)];
+  expect(await identify(leaving)).toMatchObject({ id: leaving.id });
+  await leaving.api('POST /auth/sign-out');
+  expect(await identify(leaving)).toBeUndefined();
+
+  const { clock, sessions } = server.services;
+  const startedAt = clock.now();
+  expect(await sessions.verify(staying.token)).toBeDefined();
+  server.setTime(startedAt + SESSION_LIFE_MS);
+  expect(await sessions.verify(staying.token)).toBeUndefined();
 });
 
 test('the gate answers before validation does', async () => {

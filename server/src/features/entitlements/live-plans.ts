@@ -31,7 +31,9 @@ export function bestPlan(services: Needs, userId: Expression<string>, businessId
 
 /** A condition that each query reads afresh, so that a lapse takes effect at once. */
 export function businessHasPlan(services: Needs, businessId: Expression<string>) {
-  return query.exists(
-    livePlans(services).select('entitlements.businessId').where('entitlements.businessId', '=', businessId),
-  );
+  const plans = livePlans(services)
+    .select('entitlements.businessId')
+    .where('entitlements.businessId', '=', businessId);
+  // The offset keeps PostgreSQL from hashing every plan there is, to check the few rows of a page.
+  return query.exists(plans.limit(query.lit(1)).offset(query.lit(0)));
 }

@@ -9,11 +9,11 @@ type Needs = Pick<Services, 'clock' | 'config'>;
 export const IS_PUBLISHED = sql<SqlBool>`status = 'published' and "isFull" = 0`;
 
 /** What else a published job needs to be on the lists. Both are read afresh, so nothing has to expire it. */
-export const isCurrent = template((needs) => {
-  const hasPlan = businessHasPlan(needs, sql.ref('jobs.businessId'));
-  // Left bare, both planners turn the test into a join, and may then start from the plans and not the index.
-  return sql<SqlBool>`("endDate" is null or "endDate" >= ${needs.clock.today()}) and (${hasPlan}) is true`;
-});
+export const isCurrent = template(
+  // Written with an `or`, the first test would have PostgreSQL scan the index twice and then read every row.
+  (needs) => sql<SqlBool>`coalesce("endDate", '9999') >= ${needs.clock.today()}
+    and ${businessHasPlan(needs, sql.ref('jobs.businessId'))}`,
+);
 
 export async function isListed(services: Needs & Pick<Services, 'db'>, jobId: string): Promise<boolean> {
   const job = await services.db

@@ -100,6 +100,8 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('foreign_keys = ON');
   // Otherwise a deleted row stays readable in the file until its space is next used.
   sqlite.pragma('secure_delete = ON');
+  // Otherwise a statement that changes several rows in a transaction keeps its journal in a file.
+  sqlite.pragma('temp_store = MEMORY');
   // Reads come straight from the system's file cache, with no call or copy for each page.
   sqlite.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
   return new TransactionalDialect(withStatementCache(sqlite));

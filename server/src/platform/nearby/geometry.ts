@@ -17,8 +17,16 @@ export const closenessAt = (miles: number) => Math.cos(miles / EARTH_RADIUS_MILE
 export const milesAt = (closeness: number) =>
   Math.acos(Math.max(-1, Math.min(1, closeness))) * EARTH_RADIUS_MILES;
 
-/** A box around a circle, as one short stretch of the position index for each band. */
-export function inBoxAround({ lat, lng }: Point, miles: number) {
+const LARGEST_WHOLE_MILES = 20;
+const BANDS_A_STRIP = 4;
+
+interface Box {
+  bands: number[];
+  west: number;
+  east: number;
+}
+
+function boxAround({ lat, lng }: Point, miles: number): Box {
   // The margin keeps rounding from leaving out a row that the circle holds.
   const angle = (miles + 0.001) / EARTH_RADIUS_MILES;
   const south = bandOf(lat - angle / RADIANS);
@@ -27,8 +35,23 @@ export function inBoxAround({ lat, lng }: Point, miles: number) {
   const halfWidth = Math.asin(Math.sin(angle) / Math.cos(lat * RADIANS)) / RADIANS;
   // False for a circle that crosses the date line, and for one that holds a pole, where the width is NaN.
   const fits = Math.abs(lng) + halfWidth <= 180;
-  const [west, east] = fits ? [lng - halfWidth, lng + halfWidth] : [-180, 180];
+  return fits ? { bands, west: lng - halfWidth, east: lng + halfWidth } : { bands, west: -180, east: 180 };
+}
+
+/** One short stretch of the position index for each band. */
+function inBox({ bands, west, east }: Box) {
   return sql<SqlBool>`band in (${sql.join(bands)}) and lng between ${west} and ${east}`;
+}
+
+export const inBoxAround = (centre: Point, miles: number) => inBox(boxAround(centre, miles));
+
+/** The box around a circle, cut across into strips if it is a large one. */
+export function stripsAround(centre: Point, miles: number) {
+  const box = boxAround(centre, miles);
+  if (miles <= LARGEST_WHOLE_MILES) return [inBox(box)];
+  return Array.from({ length: Math.ceil(box.bands.length / BANDS_A_STRIP) }, (_, strip) =>
+    inBox({ ...box, bands: box.bands.slice(strip * BANDS_A_STRIP, (strip + 1) * BANDS_A_STRIP) }),
+  );
 }
 
 export function atPin({ lat, lng }: Point) {

@@ -3,11 +3,13 @@
  * listed rows, one leading on (band, lng) and one on (date, id). Both go on to hold the position, the id
  * and every column that is filtered, so that a search reads no rows until it has chosen its page.
  */
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Pin } from '@treejobs/domain/geo/contract';
 import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
 import type { Keyset } from '../http/cursor';
-import { atPin, closenessAt, closenessTo, inBoxAround, milesAt } from './geometry';
+import { atPin, closenessAt, closenessTo, inBoxAround, milesAt, stripsAround } from './geometry';
 import { toPosition } from './position';
 import { firstSpread, nextSpread, rememberSpread } from './spread';
 
@@ -57,11 +59,29 @@ function matchesWithin(search: Search, miles: number): Condition[] {
 }
 
 /** The `from` and `where` of a query that reads the position index. */
-function fromArea(search: Search, miles: number, narrowing: Condition[]) {
-  const area = search.pin ? atPin(search.pin) : inBoxAround(search.origin, miles);
-  const conditions = [search.isIndexed, area, ...narrowing, ...matchesWithin(search, miles)];
-  return sql`from ${sql.table(search.table)} where ${allOf(conditions)}`;
+function fromArea({ table, isIndexed }: Search, area: Condition, conditions: Condition[]) {
+  return sql`from ${sql.table(table)} where ${allOf([isIndexed, area, ...conditions])}`;
 }
+
+/** Runs a query on each strip of an area in turn, so that a wide one does not keep SQLite from other requests. */
+async function readStrips<Row>(
+  search: Search,
+  miles: number,
+  narrowing: Condition[],
+  readStrip: (from: Expression<unknown>) => Promise<Row[]>,
+): Promise<Row[]> {
+  const conditions = [...narrowing, ...matchesWithin(search, miles)];
+  const found: Row[] = [];
+  const strips = search.pin ? [atPin(search.pin)] : stripsAround(search.origin, miles);
+  for (const strip of strips) {
+    found.push(...(await readStrip(fromArea(search, strip, conditions))));
+    if (strips.length > 1) await letOthersRun();
+  }
+  return found;
+}
+
+/** The order of every query here. Ids are UUIDs, which each collation sorts as JavaScript does. */
+const highestFirst = (a: Keyset, b: Keyset) => b.value - a.value || (a.id < b.id ? 1 : -1);
 
 /** Adds the wanted columns to the few rows that were chosen, in the same trip to the database. */
 async function read<Found>(db: Db, { table }: Search, { columns }: Paging, chosen: RawBuilder<unknown>) {
@@ -83,9 +103,16 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
   let beyond: Condition[] = after ? [sql`(${closeness}, id) < (${after.value}, ${after.id})`] : [];
   for (;;) {
     const miles = Math.min(Math.hypot(start, spread), reach);
-    const ring = sql`select id, ${closeness} as value ${fromArea(search, miles, beyond)}
-      order by value desc, id desc limit ${count - found.length}`;
-    found.push(...(await read<Found>(db, search, paging, ring)));
+    const ring = await readStrips(search, miles, beyond, (from) =>
+      read<Found>(
+        db,
+        search,
+        paging,
+        sql`select id, ${closeness} as value ${from}
+        order by value desc, id desc limit ${count - found.length}`,
+      ),
+    );
+    found.push(...ring.sort(highestFirst).slice(0, count - found.length));
     if (found.length === count || miles === reach) break;
     beyond = [sql`${closeness} <= ${closenessAt(miles)}`];
     spread = nextSpread(spread, found.length / count);
@@ -106,18 +133,26 @@ async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: 
     // In an empty part of the country the walk would read every row, so it gives up after about as many
     // as the area holds on a busy marketplace: one to the square mile.
     const patience = Math.min((2 * search.maxMiles) ** 2, LONGEST_WALK_ROWS);
+    // With the limits as parameters, PostgreSQL would plan this afresh each time.
     const walk = sql`select id, ${date} as value from (
         select * from ${table} where ${allOf([search.isIndexed, ...older])}
-        order by ${date} desc, id desc limit ${patience}
+        order by ${date} desc, id desc limit ${sql.lit(patience)}
       ) as ${table} where ${allOf(matchesWithin(search, reach))}
-      order by ${date} desc, id desc limit ${count}`;
+      order by ${date} desc, id desc limit ${sql.lit(count)}`;
     const rows = await read<Found>(db, search, paging, walk);
     if (rows.length === count) return rows;
   }
   // Adding zero keeps the planners off the date index.
-  const area = sql`select id, ${date} + 0 as value ${fromArea(search, reach, older)}
-    order by value desc, id desc limit ${count}`;
-  return read(db, search, paging, area);
+  const area = await readStrips(search, reach, older, (from) =>
+    read<Found>(
+      db,
+      search,
+      paging,
+      sql`select id, ${date} + 0 as value ${from}
+      order by value desc, id desc limit ${count}`,
+    ),
+  );
+  return area.sort(highestFirst).slice(0, count);
 }
 
 /** The next rows in order, each with its id and the value that a cursor needs to carry on after it. */
@@ -131,11 +166,15 @@ export function findNearby<Columns = unknown>(
 }
 
 /** The `from` and `where` of everything that a search finds. */
-export const fromAllFound = (search: Search) => fromArea(search, reachOf(search), []);
+export function fromAllFound(search: Search) {
+  const reach = reachOf(search);
+  return fromArea(search, inBoxAround(search.origin, reach), matchesWithin(search, reach));
+}
 
 /** Everything that a search finds, counted by position. */
-export async function countByPin(db: Db, search: Search) {
-  const { rows } = await sql<Point & { count: number }>`select lat, lng, count(*) as count
-    ${fromAllFound(search)} group by band, lng, lat`.execute(db);
-  return rows;
+export function countByPin(db: Db, search: Search): Promise<Pin[]> {
+  return readStrips(search, reachOf(search), [], async (from) => {
+    const pins = sql<Pin>`select lat, lng, count(*) as count ${from} group by band, lng, lat`;
+    return (await pins.execute(db)).rows;
+  });
 }
