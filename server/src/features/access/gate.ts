@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/database';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { isAdministrator } from '../admin/administrators';
-import { findTakeDown } from '../moderation/standing';
+import { businessSuspension } from '../moderation/standing';
 import { type Caller, identifyCaller } from './caller';
 
 /** Whether the caller stands in a relation to the record with this id. False when there is no such record. */
@@ -34,12 +34,8 @@ function unmet({ permission, feature }: AccessRule, caller: Caller): Refusal | u
 }
 
 /** A rule that names a permission is for acting as a business, which a suspended one may not. */
-async function suspensionOf(db: Db, { permission }: AccessRule, { business }: Caller) {
-  if (!permission || !business) return undefined;
-  const suspension = await findTakeDown(db, { kind: 'business', targetId: business.id });
-  return (
-    suspension && new Refusal('suspended', `Your business is suspended.\n\nReason: ${suspension.reason}`)
-  );
+function suspensionOf(db: Db, { permission }: AccessRule, { business }: Caller) {
+  return permission && business ? businessSuspension(db, business.id) : undefined;
 }
 
 /** The one check of session, ownership, role, permission and tier. Whatever no rule allows is refused. */

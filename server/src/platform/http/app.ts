@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { MINUTE_MS } from '../clock';
 import { isProduction } from '../config';
 import { mountDemoMailbox } from '../mail/demo-page';
+import { acceptJsonOrNothing } from './json-body';
 import { mountMetrics } from './metrics';
 import { openApiDocument } from './openapi';
 import { refuseUnreadable, sendProblem } from './problems';
@@ -14,15 +15,6 @@ import { limitRates } from './rate-limits';
 import { notFound } from './refusal';
 import { logRequests, PatternsOnly } from './request-log';
 import { mountWebApp } from './web-app';
-
-/** Many clients label every request as JSON, even one with nothing in it. */
-function acceptJsonOrNothing(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
-  );
-}
 
 /** Everything that the server answers apart from the contract's routes. */
 export async function createApp(services: Services): Promise<FastifyInstance> {
