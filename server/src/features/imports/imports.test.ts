@@ -55,6 +55,12 @@ test('a workbook that unpacks too far is refused, whether or not it owns up to i
   expect((await refusalOf(read(bomb))).detail).toContain('damaged');
 });
 
+test('a tiny workbook whose one cell is in the far corner runs out of memory on its own', async () => {
+  const cell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  const file = await withWorksheet(strToU8(`<worksheet><sheetData>${cell}</sheetData></worksheet>`));
+  expect((await refusalOf(read(file))).detail).toContain('too large to read');
+});
+
 test.each([
   ['an old .xls', Buffer.from('d0cf11e0a1b11ae1'.padEnd(2000, '0'), 'hex'), 'old Excel file (.xls)'],
   ['a PDF', PDF, "isn't a spreadsheet"],

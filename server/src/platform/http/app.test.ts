@@ -20,6 +20,20 @@ test.each([
   ['huge headers', '/healthz', { headers: { cookie: 'a'.repeat(20_000) } }, 413, 'too_large'],
   ['bad JSON', '/api/v1/auth/sign-in', posting('{"email":'), 400, 'malformed_request'],
   ['a prototype in JSON', '/api/v1/auth/sign-in', posting('{"__proto__":{}}'), 400, 'malformed_request'],
+  [
+    'deep JSON',
+    '/api/v1/auth/sign-in',
+    posting(`{"email":${'['.repeat(20_000)}${']'.repeat(20_000)}}`),
+    400,
+    'malformed_request',
+  ],
+  [
+    'brackets in text',
+    '/api/v1/auth/sign-in',
+    posting(`{"email":"\\"${'['.repeat(99)}"}`),
+    422,
+    'invalid_input',
+  ],
   ['JSON that is no object', '/api/v1/auth/sign-in', posting('7'), 422, 'invalid_input'],
   ['a missing body', '/api/v1/auth/sign-in', posting(''), 422, 'invalid_input'],
   [

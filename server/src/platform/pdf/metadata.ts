@@ -1,7 +1,7 @@
 import type { PDFObject } from '@cantoo/pdf-lib';
 import { type Library, withLibrary } from './with-library';
 
-/** A file with none of these has nowhere to keep metadata, and is spared a thread. */
+/** A file with none of these has nowhere to keep metadata, and is spared a process. */
 const SIGNS = ['/Info', '/Metadata', '/PieceInfo', '/Annots', '/DCTDecode', '/ObjStm'];
 
 async function rewrite(lib: Library, file: Uint8Array): Promise<Uint8Array | undefined> {

@@ -1,9 +1,9 @@
 import type * as PdfLib from '@cantoo/pdf-lib';
-import { inThread } from '../in-thread';
+import { inChild } from '../in-child';
 
 export type Library = typeof PdfLib;
 
-/** The library unpacks a stream of any size, into memory that a thread's limit doesn't count. */
+/** The library unpacks a stream of any size, into memory that the heap's limit doesn't count. */
 function limitStreams({ PDFContext, PDFRawStream, decodePDFRawStream }: Library): void {
   const largestBytes = 16 * 1024 * 1024;
   const packed = PDFRawStream.of(PDFContext.create().obj({ Filter: 'ASCIIHexDecode' }), new Uint8Array());
@@ -16,8 +16,8 @@ function limitStreams({ PDFContext, PDFRawStream, decodePDFRawStream }: Library)
   });
 }
 
-/** Works on somebody's PDF. `work` has the same limits as for `inThread`. */
+/** Works on somebody's PDF. `work` has the same limits as for `inChild`. */
 export const withLibrary = <Input, Output>(
   input: Input,
   work: (lib: Library, input: Input) => Promise<Output>,
-) => inThread('@cantoo/pdf-lib', input, work, limitStreams);
+) => inChild('@cantoo/pdf-lib', input, work, limitStreams);

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type readExcelFile from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
-import { inThread } from '../in-thread';
+import { inChild } from '../in-child';
 import { MEGABYTE, type Sheet, type SheetRules, tooManyRows, UnreadableSheet } from './sheet';
 
 const MOST_PARTS = 2000;
@@ -46,7 +46,7 @@ export async function readWorkbook(file: Buffer, rules: SheetRules): Promise<She
   const { maxRows, maxMegabytes } = rules;
   try {
     await requireModest(file, maxMegabytes.workbook);
-    const sheets = await inThread('read-excel-file/universal', { file, maxRows }, readCells);
+    const sheets = await inChild('read-excel-file/universal', { file, maxRows }, readCells);
     if (sheets === 'tooManyRows') throw tooManyRows(rules);
     return sheets;
   } catch (cause) {
