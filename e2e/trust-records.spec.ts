@@ -140,3 +140,39 @@ test('CPD is logged, totalled, charted, edited, exported and deleted', async ({ 
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(shown(page, '2 hours')).toHaveCount(2);
 });
+
+test('an entry whose reply is lost is saved once, with its corrections, even after a restart', async ({
+  site,
+  open,
+}) => {
+  const worker = await subscriber(site);
+  const page = await open(worker, '/cpd/new');
+  const logged = async () =>
+    (await worker.api('GET /cpd')).items.map(({ topic, hours }) => `${topic} ${hours}`).sort();
+  async function saveAndLoseTheReply(topic: string) {
+    await page.route('**/api/v1/cpd', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await field(page, 'Topic').fill(topic);
+    await field(page, 'Hours').fill('1');
+    await button(page, 'Save').click();
+    await expect(shown(page, /Can't reach the server/)).toBeVisible();
+  }
+  async function reopenAndChange(answer: string) {
+    await page.reload();
+    await expect(shown(page, /It may have been saved already/)).toBeVisible();
+    await field(page, 'Hours').fill('2');
+    await button(page, 'Save').click();
+    await button(page.getByRole('dialog'), answer).click();
+    await expect(shown(page, 'CPD saved')).toBeVisible();
+  }
+
+  await saveAndLoseTheReply('Riging');
+  await saveAndLoseTheReply('Rigging');
+  await expect.poll(logged).toEqual(['Rigging 1']);
+  await reopenAndChange('Replace it');
+  expect(await logged()).toEqual(['Rigging 2']);
+
+  await page.goto(new URL('/cpd/new', page.url()).href);
+  await saveAndLoseTheReply('Felling');
+  await reopenAndChange('Save as new');
+  expect(await logged()).toEqual(['Felling 1', 'Felling 2', 'Rigging 2']);
+});
