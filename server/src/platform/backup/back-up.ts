@@ -5,8 +5,10 @@ import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import { cantOpen, type DataPlace, requireServerData } from '../data-folder';
 import { sqliteFile } from '../database/database';
+import { migrate } from '../database/migrate';
 import { postgresDialect } from '../database/postgres';
 import { sqliteDialect } from '../database/sqlite';
+import { isDemoFolder } from '../demo-folder';
 import { syncFolder, unlessGone } from '../disk';
 import { type Entry, writeArchive } from './archive';
 import { FILES, FORMAT, jsonEntry, KEPT_FILES, MANIFEST, ROWS, type Totals } from './format';
@@ -48,12 +50,20 @@ async function requireUploads(db: AnyDb, dataDir: string): Promise<void> {
   );
 }
 
+/** The product's own, and not whatever else shares the database. */
+async function tablesAfter(migration: string): Promise<string[]> {
+  const scratch: AnyDb = new Kysely({ dialect: sqliteDialect(':memory:') });
+  await migrate(scratch, migration);
+  return tableNames(scratch).finally(() => scratch.destroy());
+}
+
 async function* contents(db: AnyDb, where: DataPlace, totals: Totals) {
   const { dataDir, databaseUrl } = where;
-  const tables = await tableNames(db).catch(cantOpen(where));
-  if (tables.length === 0) throw new Error("The database holds no server's data. Check DATABASE_URL.");
+  if ((await tableNames(db).catch(cantOpen(where))).length === 0)
+    throw new Error("The database holds no server's data. Check DATABASE_URL.");
   await requireUploads(db, dataDir);
   const migration = await lastMigration(db);
+  const tables = await tablesAfter(migration);
   yield jsonEntry(MANIFEST, { format: FORMAT, migration });
 
   // Files go before the snapshot and again after it, so that one deleted or added meanwhile is kept too.
@@ -85,6 +95,8 @@ async function* contents(db: AnyDb, where: DataPlace, totals: Totals) {
 export async function backUp(where: DataPlace, file: string, log: Logger): Promise<Totals> {
   const { dataDir, databaseUrl } = where;
   requireServerData(where);
+  if (isDemoFolder(dataDir))
+    throw new Error(`${dataDir} is a demo's folder. To keep it, stop the demo and copy it.`);
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder at ${dirname(file)}.`);
 

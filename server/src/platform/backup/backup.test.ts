@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, serverForTest } from '../../testing/fixtures';
 import { addMember, addSubscriber } from '../../testing/members';
@@ -124,6 +125,17 @@ test('nothing is overwritten: not a backup, a folder in use or a database in use
   expect(await readdir(config.dataDir)).toContain('signing-key');
 });
 
+test("a table that isn't the product's is left out, and a demo is refused", async () => {
+  const source = await serverForTest();
+  await sql`create table visitors as select 1 as id`.execute(source.services.db);
+  const place = await emptyPlace();
+  await restore(place, await backupOf(source), log());
+  expect(await rowsAt(place)).not.toHaveProperty('visitors');
+
+  await writeFile(join(source.services.config.dataDir, 'DEMO'), '');
+  await expect(backupOf(source)).rejects.toThrow("is a demo's folder");
+});
+
 test('a mistyped data folder is not saved as an empty backup', async () => {
   const folder = await scratchFolder();
   const mistyped = { ...server.services.config, dataDir: join(folder, 'dtaa') };
@@ -147,8 +159,8 @@ test('a folder that lacks the uploads is not saved as a whole backup', async () 
 });
 
 test.each([
-  [{ format: 2, migration: '0001-tasks' }, 'files/DEMO', 'A newer version'],
-  [{ format: 1, migration: '9999-later' }, 'files/DEMO', 'A newer version'],
+  [{ format: 2, migration: '0001-tasks' }, 'files/signing-key', 'A newer version'],
+  [{ format: 1, migration: '9999-later' }, 'files/signing-key', 'A newer version'],
   [{ format: 1, migration: '0001-tasks' }, 'files/media/../../outside', 'which no backup should'],
 ])('a backup of %j holding %s is refused', async (manifest, name, message) => {
   const file = join(await scratchFolder(), randomUUID());

@@ -20,7 +20,7 @@ export interface Batch {
 /** Each entry under this is a file of the data folder. */
 export const FILES = 'files/';
 /** All that the data folder holds, besides SQLite and local mode's mail. */
-export const KEPT_FILES = ['media', 'pages', 'postcodes', 'postcode-additions.csv', 'signing-key', 'DEMO'];
+export const KEPT_FILES = ['media', 'pages', 'postcodes', 'postcode-additions.csv', 'signing-key'];
 
 export interface Totals {
   rows: number;
