@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
+import { contract } from '@treejobs/domain/api/contract';
+import { API_PREFIX, splitRouteKey } from '@treejobs/domain/api/route';
+import { expect, onTestFinished, test } from 'vitest';
 import { DAY_MS } from '../platform/clock';
+import { isPaged, startQueryCounter } from '../testing/query-counter';
 import { serverForFile, TEST_START } from '../testing/test-server';
 import { DEMO_ACCOUNTS } from './accounts';
 import { prepareDemo } from './prepare';
@@ -106,4 +109,52 @@ test('a start two years later looks the same, and keeps what people added as the
   const held = await wallet(later);
   expect(held).toContainEqual(expect.objectContaining({ type: 'efaw_f', expiresOn: '2029-07-11' }));
   expect(held).toContainEqual(expect.objectContaining({ id: own.id, expiresOn: '2027-12-01' }));
+});
+
+test('a long page takes no more queries than a short one', async () => {
+  const counter = await startQueryCounter(server.services);
+  onTestFinished(counter.stop);
+  // A search by distance widens until its page is full, so it has a bound and not a constant.
+  const searches = ['GET /jobs', 'GET /workers', 'GET /businesses', 'GET /listings', 'GET /tip-sites'];
+  const lists = Object.keys(contract).filter(
+    (key) => key.startsWith('GET') && isPaged(key) && !searches.includes(key),
+  );
+  const { db, sessions } = server.services;
+  const compared = new Set();
+
+  for (const { email } of DEMO_ACCOUNTS) {
+    const user = await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirstOrThrow();
+    const token = await sessions.start(db, user.id);
+    const api = server.client(token);
+    const firm = await db
+      .selectFrom('businesses')
+      .select('id')
+      .where('ownerId', '=', user.id)
+      .executeTakeFirst();
+    const jobs = firm ? (await api('GET /businesses/{id}/jobs', { params: firm })).items : [];
+    const ids = {
+      users: [user],
+      businesses: firm ? [firm] : [],
+      jobs,
+      threads: (await api('GET /threads')).items,
+    };
+
+    for (const key of lists) {
+      const { path } = splitRouteKey(key);
+      for (const { id } of path.includes('{id}') ? (ids[path.split('/')[1]] ?? []) : [{}]) {
+        const url = API_PREFIX + path.replace('{id}', id);
+        const long = await counter.ask(`${url}?limit=100`, token);
+        if (long.items < 3) continue;
+        const short = await counter.ask(`${url}?limit=1`, token);
+        // A lone message that replies to nothing needs no query for what it quotes.
+        expect(long.queries, key).toBeLessThanOrEqual(short.queries + 1);
+        compared.add(key);
+      }
+    }
+  }
+  expect(compared.size).toBeGreaterThan(12);
 });

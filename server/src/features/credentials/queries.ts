@@ -27,10 +27,31 @@ export function toCredentials(
   today: CalendarDay,
 ): (Credential & { createdAt: number })[] {
   const replaced = replacedIds(rows);
-  return rows.map(({ scanId, ...row }) => {
+  return rows.map((row) => {
+    const { scanId } = row;
     const type = credentialType(row.type);
+    // Named one by one, because spreading so wide a row was a third of the crew matrix's time.
     return {
-      ...row,
+      id: row.id,
+      ownerId: row.ownerId,
+      ownerKind: row.ownerKind,
+      category: row.category,
+      type: row.type,
+      writtenAs: row.writtenAs,
+      reference: row.reference,
+      issuer: row.issuer,
+      route: row.route,
+      issuedOn: row.issuedOn,
+      expiresOn: row.expiresOn,
+      refreshedOn: row.refreshedOn,
+      sumInsuredPence: row.sumInsuredPence,
+      serialNumber: row.serialNumber,
+      examiner: row.examiner,
+      examinedOn: row.examinedOn,
+      lolerDueOn: row.lolerDueOn,
+      fileKind: row.fileKind,
+      revision: row.revision,
+      createdAt: row.createdAt,
       label: type ? fullName(type) : (row.writtenAs ?? row.type),
       status: credentialStatus(row, today),
       refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),

@@ -1,6 +1,6 @@
 import type { Page } from '@treejobs/domain/api/paging';
-import type { Credential } from '@treejobs/domain/credentials/contract';
 import { QUALIFICATIONS } from '@treejobs/domain/credentials/names';
+import { credentialStatus } from '@treejobs/domain/credentials/status';
 import type { ListedWorker, WorkerSearch } from '@treejobs/domain/directory/contract';
 import { distanceMiles, type Point } from '@treejobs/domain/geo/distance';
 import { type SqlBool, sql } from 'kysely';
@@ -10,7 +10,6 @@ import { hasEveryWord } from '../../platform/nearby/words';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
-import { credentialsOf } from '../credentials/queries';
 import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 import { isRatedAtLeast, ratingSummaries, UNRATED } from '../ratings/summaries';
 import { toRoleBits } from './entries';
@@ -20,19 +19,34 @@ import { holdsEveryTicket } from './tickets';
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
 
 /** In the catalogue's order, which puts the chainsaw tickets first. */
-function heldTypes(credentials: Credential[]): string[] {
-  const inDate = new Set(credentials.flatMap(({ type, status }) => (status === 'expired' ? [] : type)));
-  return QUALIFICATIONS.flatMap(({ id }) => (inDate.has(id) ? id : []));
+const PLACES = new Map(QUALIFICATIONS.map(({ id }, place) => [id, place]));
+const placeOf = (type: string) => PLACES.get(type) ?? 0;
+
+/** The types that each person holds in date. */
+async function heldTypes({ db, clock }: Needs, ids: string[]): Promise<Map<string, string[]>> {
+  const today = clock.today();
+  const rows = await db
+    .selectFrom('credentials')
+    .select(['ownerId', 'type', 'expiresOn', 'lolerDueOn'])
+    .where('ownerId', 'in', ids)
+    .execute();
+  const held = new Map(ids.map((id) => [id, new Set<string>()]));
+  for (const row of rows.sort((a, b) => placeOf(a.type) - placeOf(b.type))) {
+    if (PLACES.has(row.type) && credentialStatus(row, today) !== 'expired')
+      held.get(row.ownerId)?.add(row.type);
+  }
+  return new Map([...held].map(([id, types]) => [id, [...types]]));
 }
 
-async function workersById({ db, clock }: Needs, ids: string[], origin: Point) {
+async function workersById(services: Needs, ids: string[], origin: Point) {
+  const { db } = services;
   const workers = new Map<string, ListedWorker>();
   if (ids.length === 0) return workers;
-  const [entries, people, ratings, credentials] = await Promise.all([
+  const [entries, people, ratings, held] = await Promise.all([
     db.selectFrom('directoryEntries').select(['id', 'lat', 'lng']).where('id', 'in', ids).execute(),
     peopleById(db, ids),
     ratingSummaries(db, ids),
-    credentialsOf(db, ids, clock.today()),
+    heldTypes(services, ids),
   ]);
   for (const { id, ...centre } of entries) {
     const person = people.get(id);
@@ -41,13 +55,13 @@ async function workersById({ db, clock }: Needs, ids: string[], origin: Point) {
       ...person,
       distanceMiles: distanceMiles(origin, centre),
       rating: ratings.get(id) ?? UNRATED,
-      heldTypes: heldTypes(credentials.get(id) ?? []),
+      heldTypes: held.get(id) ?? [],
     });
   }
   return workers;
 }
 
-export function searchWorkers(
+export async function searchWorkers(
   services: Needs,
   caller: Caller,
   query: WorkerSearch,
@@ -63,7 +77,7 @@ export function searchWorkers(
     filters: [
       ...(tradeRoles.length > 0 ? [sql<SqlBool>`("roleBits" & ${toRoleBits(tradeRoles)}) > 0`] : []),
       ...hasEveryWord('directoryEntries', 'words', q),
-      ...holdsEveryTicket(tickets, services.clock.today()),
+      ...(await holdsEveryTicket(services.db, tickets, services.clock.today())),
       ...(minRating ? [isRatedAtLeast(id, minRating)] : []),
       isNotBlockedWith(caller.id, id),
       ...(caller.business ? [isNotBlockedWithBusiness(caller.business.id, id)] : []),

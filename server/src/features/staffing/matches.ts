@@ -13,7 +13,7 @@ import { findNearby } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
 import { type Availability, availabilityOn } from '../calendar/availability';
-import { holds } from '../credentials/holds';
+import { holds, holdsAll } from '../credentials/holds';
 import { canApply } from '../entitlements/can-apply';
 import { requirementsOf } from '../jobs/columns';
 import { isListed } from '../jobs/listing';
@@ -39,13 +39,17 @@ interface Candidate {
 const ENTRY_ID = sql.ref<string>('directoryEntries.id');
 const USER_ID = sql.ref<string>('users.id');
 
-/** All that makes someone a match, but for where they are and their calendar. */
+function ticketsFor(job: Row<'jobs'>, today: string) {
+  // A post with no end needs its tickets on the first day, or today if that has passed.
+  const day = job.endDate ?? (daysBetween(today, job.startDate) < 0 ? today : job.startDate);
+  const leastSum = (id: string) => (id === PUBLIC_LIABILITY && job.minPublicLiabilityPence) || 0;
+  return requirementsOf(job).map((id) => ({ id, day, minSumPence: leastSum(id) }));
+}
+
+/** All that makes someone a match, but for their tickets, where they are and their calendar. */
 function suits(services: Needs, { job, hirerId }: Hiring, userId: Expression<string>) {
   const { id: jobId, businessId } = job;
-  const [today, dayAgo] = [services.clock.today(), services.clock.now() - DAY_MS];
-  // A post with no end needs its tickets on the first day, or today if that has passed.
-  const lastDay = job.endDate ?? (daysBetween(today, job.startDate) < 0 ? today : job.startDate);
-  const leastSum = (id: string) => (id === PUBLIC_LIABILITY && job.minPublicLiabilityPence) || 0;
+  const dayAgo = services.clock.now() - DAY_MS;
   return [
     sql<SqlBool>`${userId} not in (
       select "userId" from "teamMembers" where "businessId" = ${businessId}
@@ -53,7 +57,6 @@ function suits(services: Needs, { job, hirerId }: Hiring, userId: Expression<str
       union all select "workerId" from "jobInvitations" where "jobId" = ${jobId}
       union all select "workerId" from "jobInvitations" where "businessId" = ${businessId} and "createdAt" > ${dayAgo}
         group by "workerId" having count(*) >= ${INVITATION_LIMITS.perWorkerPerDay})`,
-    ...requirementsOf(job).map((id) => holds(userId, id, lastDay, leastSum(id))),
     canApply(services, userId),
     isReachableBy({ userId: hirerId, businessId }, userId),
   ];
@@ -65,10 +68,11 @@ const regularsOf = ({ businessId }: Row<'jobs'>) =>
 /** The matches among a few people. A regular need not be listed, so positions come from the postcode data. */
 async function matchesWhere(services: Needs, hiring: Hiring, who: Expression<SqlBool>, maxMiles: number) {
   const { job } = hiring;
+  const tickets = ticketsFor(job, services.clock.today()).map((ticket) => holds(USER_ID, ticket));
   const rows = await services.db
     .selectFrom('users')
     .select(['users.id', 'users.postcode', availabilityOn(services, USER_ID, job).as('availability')])
-    .where(({ and }) => and([who, ...suits(services, hiring, USER_ID)]))
+    .where(({ and }) => and([who, ...tickets, ...suits(services, hiring, USER_ID)]))
     .execute();
   const found: Omit<Candidate, 'isRegular'>[] = [];
   for (const { id, postcode, availability } of rows) {
@@ -98,12 +102,16 @@ async function findListed(
   const { db } = services;
   const { job } = hiring;
   const { availability, maxMiles, count } = wanted;
-  const [firstDay = ''] = daysLeft(job, services.clock.today());
-  // Few people mark any one day, so this spares the rest of the area every other test.
-  const markedFirstDay = sql<SqlBool>`(${ENTRY_ID} in (
-    select "userId" from "markedDays" where day = ${firstDay} and mark = 'free')) is true`;
+  const freeOnLastDay = db
+    .selectFrom('markedDays')
+    .select('userId')
+    .where('day', '=', daysLeft(job, services.clock.today()).at(-1) ?? '')
+    .where('mark', '=', 'free');
+  // Few people mark so far ahead, and often nobody, which spares the rest of the area every other test.
+  if (availability === 'free' && !(await freeOnLastDay.limit(1).executeTakeFirst())) return [];
   const filters = [
-    ...(availability === 'free' ? [markedFirstDay] : []),
+    ...(availability === 'free' ? [sql<SqlBool>`(${ENTRY_ID} in ${freeOnLastDay}) is true`] : []),
+    ...(await holdsAll(db, ENTRY_ID, ticketsFor(job, services.clock.today()))),
     sql<SqlBool>`${ENTRY_ID} not in ${regularsOf(job)}`,
     ...suits(services, hiring, ENTRY_ID),
     sql<SqlBool>`${availabilityOn(services, ENTRY_ID, job)} = ${availability}`,

@@ -22,6 +22,7 @@ import * as staffing from './migrations/0020-staffing';
 import * as crew from './migrations/0021-crew';
 import * as packs from './migrations/0022-packs';
 import * as instances from './migrations/0023-instances';
+import * as indexes from './migrations/0024-indexes';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -48,6 +49,7 @@ const MIGRATIONS = {
   '0021-crew': crew,
   '0022-packs': packs,
   '0023-instances': instances,
+  '0024-indexes': indexes,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';
