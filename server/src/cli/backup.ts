@@ -15,7 +15,7 @@ async function run(file: string): Promise<void> {
 
 export const backupCommand = () =>
   new Command('backup')
-    .description('Save the database, uploads and keys in one file')
+    .description('save the database, uploads and keys in one file')
     .argument('<file>', 'a new file, such as treejobs-2027-01-31.tar.gz')
     .addHelpText('after', HELP)
     .action(run);

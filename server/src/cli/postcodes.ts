@@ -37,10 +37,10 @@ async function runImport(file: string, { allowSmaller = false }): Promise<void> 
 }
 
 export function postcodesCommand(): Command {
-  const postcodes = new Command('postcodes').description('Manage the postcode data');
+  const postcodes = new Command('postcodes').description('manage the postcode data');
   postcodes
     .command('import')
-    .description('Import Code-Point Open or the ONS Postcode Directory, replacing the data in use')
+    .description('import Code-Point Open or the ONS Postcode Directory, replacing the data in use')
     .argument('<file>', 'the zip as downloaded, its unpacked folder, or one .csv or .csv.gz file')
     .option('--allow-smaller', 'go ahead even if it covers less than the data already imported')
     .action(runImport);

@@ -18,7 +18,7 @@ async function run(file: string): Promise<void> {
 
 export const restoreCommand = () =>
   new Command('restore')
-    .description('Fill a new server from a backup')
+    .description('fill a new server from a backup')
     .argument('<file>', 'a file made by treejobs backup')
     .addHelpText('after', HELP)
     .action(run);
