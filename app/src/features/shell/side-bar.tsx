@@ -25,6 +25,7 @@ const BUSINESS: Destination[] = [
   { href: '/crew', label: 'Crew', icon: 'table' },
   { href: '/business', label: 'Business hub', icon: 'business' },
 ];
+const ADMIN: Destination[] = [{ href: '/admin', label: 'Admin', icon: 'admin' }];
 
 function SideLink({ href, label, icon, unread = 0 }: Destination & { unread?: number }) {
   const isCurrent = `${usePathname()}/`.startsWith(`${href}/`);
@@ -70,9 +71,11 @@ export function SideBar({ me }: { me: Me }) {
           <SideLink key={tab.href} {...tab} unread={unread[tab.href]} />
         ))}
         <View style={{ height: 1, margin: space.md, backgroundColor: canopyRaised }} />
-        {[...(me.business ? BUSINESS : []), ...PERSONAL].map((shortcut) => (
-          <SideLink key={shortcut.href} {...shortcut} unread={unread[shortcut.href]} />
-        ))}
+        {[...(me.business ? BUSINESS : []), ...PERSONAL, ...(me.isAdministrator ? ADMIN : [])].map(
+          (shortcut) => (
+            <SideLink key={shortcut.href} {...shortcut} unread={unread[shortcut.href]} />
+          ),
+        )}
       </ScrollView>
       <DemoStrip />
     </View>
