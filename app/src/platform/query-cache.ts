@@ -5,7 +5,7 @@ import { isServerSilentAtom } from './online';
 import type { Store } from './storage';
 
 /** Change it with any change to a response's shape, so that a new build never draws an old one. */
-const CACHE_KEY = 'queries-1';
+const CACHE_KEY = 'queries-2';
 const KEEP_MS = 14 * 86_400_000;
 const SAVE_DELAY_MS = 250;
 const MAX_SAVED_QUERIES = 80;
