@@ -1,5 +1,5 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
@@ -15,14 +15,6 @@ async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-}
-
-/** The router would ask for each of these only once the one above it had run: four round trips in a row. */
-async function preloadFirstScreen(folder: string): Promise<void> {
-  const chunks = await glob('_expo/static/js/web/{_layout,jobs}-*.js', { cwd: folder });
-  const links = chunks.sort().map((chunk) => `<link rel="preload" as="script" href="/${chunk}">`);
-  const page = join(folder, 'index.html');
-  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`));
 }
 
 export const webStep: BuildStep = {
@@ -43,7 +35,6 @@ export const webStep: BuildStep = {
     try {
       // The web app always calls the server that served it, whichever one a phone build is set to.
       expoExport(draft, ['--platform', 'web'], { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' });
-      await preloadFirstScreen(draft);
       await writeWebIcons(draft);
       await writeServiceWorker(draft);
       await Promise.all((await glob(COMPRESSIBLE, { cwd: draft, absolute: true })).map(precompress));

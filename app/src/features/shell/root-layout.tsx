@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { watchConnectivity } from '@/platform/connectivity';
 import { createQueryClient } from '@/platform/query-cache';
+import { useHasFirstScreenCode } from '@/platform/screen-code';
 import { ConfirmHost } from '@/ui/confirm';
 import { HEADING_FONT, useColours, useIsWide } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -18,9 +19,11 @@ export function RootLayout() {
   const [hasFont, fontError] = useFonts({ [HEADING_FONT]: { uri: headingFont, display: FontDisplay.SWAP } });
   const background = useColours().ground;
   const isWide = useIsWide();
+  const hasCode = useHasFirstScreenCode();
 
   // A phone reads the font from its own bundle in a moment. A browser shouldn't wait for a download.
   if (Platform.OS !== 'web' && !hasFont && !fontError) return null;
+  if (!hasCode) return null;
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <QueryClientProvider client={signedOutQueries}>

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { lazy, Suspense, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { MeContext } from '@/features/accounts/me';
 import { useRefreshOnPlanChange } from '@/features/entitlements/queries';
@@ -10,6 +10,7 @@ import { usePush } from '@/features/notifications/use-push';
 import { useOfflineReadiness } from '@/features/offline/use-offline-readiness';
 import { useApiQuery } from '@/platform/api';
 import { createQueryClient, saveQueries } from '@/platform/query-cache';
+import { useCodeAhead } from '@/platform/screen-code';
 import { useSession, wasSessionEndedAtom } from '@/platform/session';
 import type { Store } from '@/platform/storage';
 import { Awaiting } from '@/ui/loaded';
@@ -20,13 +21,19 @@ import { SideBar } from './side-bar';
 
 const SetupScreen = lazy(() => import('@/features/accounts/setup-screen'));
 
-function Shell() {
-  const query = useApiQuery('GET /me', {}, { isSaved: true });
-  const isWide = useIsWide();
+/** Apart from the shell, so that what these listen to never redraws the navigator. */
+function Upkeep() {
   useRefreshOnPlanChange();
   useLiveConnection();
   usePush();
   useOfflineReadiness();
+  useCodeAhead('/me');
+  return null;
+}
+
+function Shell() {
+  const query = useApiQuery('GET /me', {}, { isSaved: true });
+  const isWide = useIsWide();
 
   const me = query.data;
   if (!me) {
@@ -59,9 +66,11 @@ function Account({ store }: { store: Store }) {
   const [queries] = useState(() => createQueryClient(store));
   useEffect(() => saveQueries(queries, store), [queries, store]);
   useEffect(() => returnPath.forget(), []);
+  const hasDrawn = useDeferredValue(true, false);
   return (
     <QueryClientProvider client={queries}>
       <Shell />
+      {hasDrawn && <Upkeep />}
     </QueryClientProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import { View } from 'react-native';
+import { useCodeAhead } from '@/platform/screen-code';
 import { useSession } from '@/platform/session';
 import { useIsWide } from '@/ui/theme';
 import { Hero } from './hero';
@@ -7,6 +8,7 @@ import { returnPath } from './return-path';
 
 export function SignedOutLayout() {
   const isWide = useIsWide();
+  useCodeAhead('/sign-in');
   if (useSession()) return <Redirect href={returnPath.get()} />;
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
