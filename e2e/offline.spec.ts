@@ -117,6 +117,11 @@ test('the app can be installed, and an open tab outlives a new build and a full 
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
   const other = await page.context().newPage();
   expect(await (await other.goto(`${relay.url}/healthz`)).json()).toEqual({ status: 'ok' });
+  await other.goto(`${relay.url}/terms`);
+  expect(relay.asked, 'opening the app waits for no server').not.toContain('/terms');
+  await other.reload();
+  expect(relay.asked, 'a reload looks for a new build').toContain('/terms');
+  await other.close();
 
   relay.isRedeployed = true;
   await devtools.send('Network.clearBrowserCache');

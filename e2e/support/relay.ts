@@ -7,6 +7,7 @@ export async function startRelay(site: Site) {
   const relay = {
     url: '',
     isCut: false,
+    asked: [] as string[],
     /** Acts as if another build had been deployed: the worker differs, and the old screens' code is gone. */
     isRedeployed: false,
     stop() {
@@ -16,6 +17,7 @@ export async function startRelay(site: Site) {
   };
   const server = createServer(async (incoming, reply) => {
     const { url, method, headers } = incoming;
+    relay.asked.push(url);
     if (relay.isCut) return reply.destroy();
     if (relay.isRedeployed && url.startsWith('/_expo/')) return reply.writeHead(404).end();
     if (relay.isRedeployed && url === '/sw.js') {

@@ -3,7 +3,7 @@
  * the build that it started with, and those are deleted when a new worker takes over.
  */
 import { API_PREFIX } from '@treejobs/domain/api/route';
-import { clientsClaim } from 'workbox-core';
+import { clientsClaim, type RouteHandlerCallbackOptions } from 'workbox-core';
 import { ExpirationPlugin } from 'workbox-expiration';
 import { matchPrecache, type PrecacheEntry, precache } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
@@ -25,9 +25,9 @@ importScripts('/push-worker.js');
 clientsClaim();
 precache(self.__WB_MANIFEST);
 
-/** The server's page comes first, so a reload brings a new build without waiting for its worker. */
-function pages(networkTimeoutSeconds?: number) {
-  const savedApp = () => matchPrecache('/index.html');
+const savedApp = () => matchPrecache('/index.html');
+
+function serverFirst(networkTimeoutSeconds?: number) {
   return new NetworkOnly({
     networkTimeoutSeconds,
     plugins: [
@@ -39,8 +39,14 @@ function pages(networkTimeoutSeconds?: number) {
     ],
   });
 }
-registerRoute(new NavigationRoute(pages(), { allowlist: [BUSINESS_CARD], denylist: [NOT_A_SCREEN] }));
-registerRoute(new NavigationRoute(pages(PATIENCE_SECONDS), { denylist: [NOT_A_SCREEN] }));
+registerRoute(new NavigationRoute(serverFirst(), { allowlist: [BUSINESS_CARD], denylist: [NOT_A_SCREEN] }));
+
+/** Opening the app waits for no signal. A reload asks the server, and so brings a new build before its worker does. */
+async function openScreen(options: RouteHandlerCallbackOptions): Promise<Response> {
+  const isReload = ['no-cache', 'reload'].includes(options.request.cache);
+  return (!isReload && (await savedApp())) || serverFirst(PATIENCE_SECONDS).handle(options);
+}
+registerRoute(new NavigationRoute(openScreen, { denylist: [NOT_A_SCREEN] }));
 
 // Not only this worker's own list: the page may be of a newer build, whose worker has saved it and is waiting.
 registerRoute(
