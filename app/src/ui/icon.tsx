@@ -91,6 +91,7 @@ import power from 'lucide-react-native/icons/utility-pole';
 import offline from 'lucide-react-native/icons/wifi-off';
 import kit from 'lucide-react-native/icons/wrench';
 import close from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { type Colour, useColours } from './theme';
 
 // One import each: the package's index would bring all 1,500 icons into the bundle.
@@ -199,10 +200,10 @@ interface Props {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 20, colour = 'ink', isFilled }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, colour = 'ink', isFilled }: Props) {
   const color = useColours()[colour];
   const Glyph = ICONS[name];
   return (
     <Glyph size={size} color={color} fill={isFilled ? color : 'none'} style={{ flexShrink: 0 }} aria-hidden />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space, useColours } from './theme';
 
 interface Props extends ViewProps {
@@ -8,12 +8,11 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...rest }: Props) {
-  return <View {...rest} style={[gap && { gap: space[gap] }, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  const row = { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Column gap={gap} {...rest} style={[row, style]} />;
+  return <Column gap={gap} {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 export function useCardStyle(isSelected = false) {
@@ -35,3 +34,13 @@ export function Card({ gap = 'md', style, ...rest }: Props) {
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useColours().line }} />;
 }
+
+// In a browser these become classes, where a plain object is worked out afresh for every view.
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([size, gap]) => [size, { gap }])),
+);

@@ -2,5 +2,7 @@ export const pluralOf = (noun: string) => (noun.endsWith('s') ? `${noun}es` : `$
 
 /** "1 day", "2 days". */
 export function plural(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? noun : pluralOf(noun)}`;
+  // The first use of a locale costs a phone a tenth of a second, which the first screen needn't pay.
+  const isPlain = Number.isInteger(count) && count < 1000;
+  return `${isPlain ? count : count.toLocaleString('en-GB')} ${count === 1 ? noun : pluralOf(noun)}`;
 }

@@ -2,7 +2,7 @@ import type { JobCard as Job } from '@treejobs/domain/jobs/card';
 import type { FoundJob } from '@treejobs/domain/jobs/contract';
 import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { IconTile } from '@/ui/icon-tile';
 import { Column, Row, useCardStyle } from '@/ui/layout';
 import { Fact } from '@/ui/section';
@@ -66,10 +66,13 @@ function QualifyMark({ unmet }: { unmet: string[] }) {
 }
 
 /** A search result, which says whether its reader qualifies if they may see that. */
-export function FoundJobCard({ job, ...selection }: SelectableProps & { job: FoundJob }) {
+export const FoundJobCard = memo(function FoundJobCard({
+  job,
+  ...selection
+}: SelectableProps & { job: FoundJob }) {
   return (
     <JobCard job={job} {...selection}>
       {job.unmet && <QualifyMark unmet={job.unmet} />}
     </JobCard>
   );
-}
+});
