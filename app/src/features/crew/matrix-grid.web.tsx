@@ -1,15 +1,13 @@
 import type { CrewMatrix } from '@treejobs/domain/crew/contract';
 import { router } from 'expo-router';
-import { type MouseEvent, memo, useDeferredValue } from 'react';
+import { type MouseEvent, memo, startTransition, type UIEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { type Colours, radius, space, TARGET, useColours, useIsWide } from '@/ui/theme';
 import { TONES } from '@/ui/tone';
 import { type CrewMember, cellOf, describeCell, GRID, type GridProps, standingOf } from './matrix-view';
 
 /** What React Native for Web sets the rest of the app in. */
 const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
-
-/** These fill a screen, and are drawn before the rest. */
-const FIRST_ROWS = 20;
 
 /** One sheet for thousands of cells, which would be slow to style one by one. */
 function styleSheet(colours: Colours, nameWidth: number, columns: number): string {
@@ -72,15 +70,27 @@ const PersonRow = memo(function PersonRow({ person, tickets, today }: RowProps) 
   );
 });
 
+/** A browser takes seconds to lay out thousands of cells, so rows are added a screen ahead of the scrolling. */
+function useRowsInReach(people: CrewMember[]) {
+  const rowsPerScreen = Math.ceil(useWindowDimensions().height / GRID.rowHeight);
+  const [screens, setScreens] = useState(1);
+  return {
+    rows: people.slice(0, screens * rowsPerScreen),
+    onScroll({ currentTarget: { scrollTop, clientHeight, scrollHeight } }: UIEvent) {
+      if (scrollTop + 2 * clientHeight > scrollHeight) startTransition(() => setScreens(screens + 1));
+    },
+  };
+}
+
 /** A real table, so that names and headings stay in view and a screen reader can walk it. */
 export function MatrixGrid({ matrix: { people, tickets, today }, sortedBy, onSort }: GridProps) {
-  const rows = useDeferredValue(people, people.slice(0, FIRST_ROWS));
+  const { rows, onScroll } = useRowsInReach(people);
   const nameWidth = useIsWide() ? GRID.nameWidth : GRID.narrowNameWidth;
   return (
     // biome-ignore lint/a11y/noNoninteractiveTabindex: so that the arrow keys can scroll it
-    <section className="matrix" aria-label="People against tickets" tabIndex={0}>
+    <section className="matrix" aria-label="People against tickets" tabIndex={0} onScroll={onScroll}>
       <style>{styleSheet(useColours(), nameWidth, tickets.length)}</style>
-      <table>
+      <table aria-rowcount={people.length + 1}>
         <thead>
           <tr>
             <th scope="col">Name</th>
