@@ -1,10 +1,11 @@
-import { type Kysely, sql } from 'kysely';
+import { CompiledQuery, type Kysely, sql } from 'kysely';
 import type { Batch } from './format';
 
 /** A database whose tables are those of whichever version wrote it. */
 export type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
 
 const BATCH_ROWS = 2000;
+const FILLING_CACHE_KB = 200_000;
 
 /** SQLite's limit, which is the lower. */
 const MAX_PARAMETERS = 32_766;
@@ -30,21 +31,34 @@ export async function* postgresBatches(snapshot: AnyDb, table: string) {
   await sql`close batches`.execute(snapshot);
 }
 
+/** The placeholders are written out here, because Kysely took longer to place the values than to store them. */
 export async function insertBatch(db: AnyDb, { table, columns, rows }: Batch): Promise<void> {
+  const into =
+    sql`insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.id(name)))})`.compile(db).sql;
+  const isNumbered = sql`${0}`.compile(db).sql !== '?';
   const size = Math.floor(MAX_PARAMETERS / columns.length);
   for (let start = 0; start < rows.length; start += size) {
-    const values = rows.slice(start, start + size).map((row) => sql`(${sql.join(row)})`);
-    await sql`insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.id(name)))}) values ${sql.join(values)}`.execute(
-      db,
-    );
+    const values: unknown[] = [];
+    function place(value: unknown): string {
+      values.push(value);
+      return isNumbered ? `$${values.length}` : '?';
+    }
+    const tuples = rows.slice(start, start + size).map((row) => `(${row.map(place)})`);
+    await db.executeQuery(CompiledQuery.raw(`${into} values ${tuples}`, values));
   }
 }
 
 /** Foreign keys form loops, so no order of tables suits them. These check them all once `fill` is done. */
 export async function fillSqlite(db: AnyDb, fill: (trx: AnyDb) => Promise<void>): Promise<void> {
   await sql`pragma foreign_keys = off`.execute(db);
+  await sql`pragma cache_size = ${sql.lit(-FILLING_CACHE_KB)}`.execute(db);
   await db.transaction().execute(async (trx) => {
+    // An index is far quicker to sort once than to keep up row by row.
+    const { rows: indexes } = await sql<{ name: string; sql: string }>`
+      select name, sql from sqlite_master where type = 'index' and sql is not null`.execute(trx);
+    for (const { name } of indexes) await trx.schema.dropIndex(name).execute();
     await fill(trx);
+    for (const index of indexes) await sql.raw(index.sql).execute(trx);
     const [orphan] = (await sql<{ table: string }>`pragma foreign_key_check`.execute(trx)).rows;
     if (orphan) throw new Error(`The backup's ${orphan.table} refer to rows that it lacks.`);
   });
