@@ -1,5 +1,6 @@
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import type { Db } from '../../platform/database/database';
+import { padded } from '../../platform/database/group-commit';
 import { Refusal } from '../../platform/http/refusal';
 import { hasBlocked } from '../moderation/block-list';
 import { type Members, membersOf, type Sides } from './membership';
@@ -10,7 +11,7 @@ async function suspendedIn(db: Db, threads: Sides[]): Promise<Set<string | null>
     .selectFrom('takeDowns')
     .select('targetId')
     .where('kind', 'in', ['person', 'business'])
-    .where('targetId', 'in', ids)
+    .where('targetId', 'in', padded(ids))
     .execute();
   return new Set(rows.map(({ targetId }) => targetId));
 }

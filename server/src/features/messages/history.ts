@@ -4,8 +4,8 @@ import { MAX_SEQ } from '@treejobs/domain/messages/limits';
 import { quoteOf } from '@treejobs/domain/messages/quote';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
+import { padded } from '../../platform/database/group-commit';
 import { readCursor, toPage } from '../../platform/http/cursor';
-import { peopleById } from '../accounts/people';
 import { urlOfMedia } from '../media/attach';
 
 type MessageRow = Row<'messages'>;
@@ -17,10 +17,20 @@ async function photosOf(db: Db, messageIds: string[]) {
   if (messageIds.length === 0) return [];
   return db
     .selectFrom('messagePhotos')
-    .selectAll()
-    .where('messageId', 'in', messageIds)
+    .select(['messageId', 'photoId'])
+    .where('messageId', 'in', padded(messageIds))
     .orderBy('position')
     .execute();
+}
+
+async function namesOf(db: Db, userIds: string[]): Promise<Map<string, string | null>> {
+  if (userIds.length === 0) return new Map();
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('id', 'in', padded([...new Set(userIds)]))
+    .execute();
+  return new Map(users.map(({ id, displayName }) => [id, displayName]));
 }
 
 /** Gives a way to show each of these rows, with its sender's name and whatever it replies to. */
@@ -31,7 +41,7 @@ export async function messageViews(db: Db, rows: MessageRow[]): Promise<(row: Me
       ? []
       : await db.selectFrom('messages').selectAll().where('id', 'in', repliedIds).execute();
   const all = [...rows, ...replied];
-  const people = await peopleById(
+  const names = await namesOf(
     db,
     all.map(({ senderId }) => senderId),
   );
@@ -42,7 +52,7 @@ export async function messageViews(db: Db, rows: MessageRow[]): Promise<(row: Me
 
   const contentOf = ({ id, senderId, text, isTakenDown }: MessageRow) => ({
     senderId,
-    senderName: people.get(senderId)?.displayName || NAMELESS,
+    senderName: names.get(senderId) || NAMELESS,
     text: isTakenDown ? TAKEN_DOWN : text,
     photoUrls: photos
       .filter(({ messageId }) => messageId === id && !isTakenDown)

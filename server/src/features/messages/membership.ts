@@ -1,5 +1,6 @@
 import { type Expression, expressionBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/database/database';
+import { padded } from '../../platform/database/group-commit';
 import type { Caller } from '../access/caller';
 import { blocksAround } from '../moderation/blocks';
 
@@ -51,8 +52,11 @@ async function seatsAt(db: Db, businessIds: string[]) {
  * member hears nothing more, even on a socket that is still open. A block between the two sides leaves nobody.
  */
 export async function membersOf(db: Db, threads: Sides[]): Promise<Members> {
-  const seats = await seatsAt(db, [...new Set(threads.flatMap(({ businessId }) => businessId ?? []))]);
-  const areApart = await blocksAround(db, [...new Set(threads.map(({ personId }) => personId))]);
+  const seats = await seatsAt(
+    db,
+    padded([...new Set(threads.flatMap(({ businessId }) => businessId ?? []))]),
+  );
+  const areApart = await blocksAround(db, padded([...new Set(threads.map(({ personId }) => personId))]));
   return ({ personId, otherPersonId, businessId }) => {
     if (otherPersonId) return areApart(personId, otherPersonId) ? [] : [personId, otherPersonId];
     const team = seats.filter((seat) => seat.businessId === businessId);

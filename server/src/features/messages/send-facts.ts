@@ -2,6 +2,7 @@
 import type { NewMessage } from '@treejobs/domain/messages/contract';
 import { MINUTE_MS } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { padded } from '../../platform/database/group-commit';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { closuresOf } from './closure';
@@ -14,6 +15,19 @@ export interface Sending {
 }
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
+
+/** By name, because PostgreSQL is not asked to prepare a statement with `*`. */
+const MESSAGE_COLUMNS = [
+  'id',
+  'threadId',
+  'seq',
+  'senderId',
+  'text',
+  'replyToId',
+  'topic',
+  'sentAt',
+  'isTakenDown',
+] as const;
 
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
@@ -55,16 +69,16 @@ async function nextTopics(db: Db, threadIds: string[]) {
 
 export async function readFacts(inside: Needs, group: Sending[]) {
   const { db } = inside;
-  const ids = group.map(({ message }) => message.id);
-  const threadIds = group.map(({ threadId }) => threadId);
-  const senderIds = group.map(({ caller }) => caller.id);
+  const ids = padded(group.map(({ message }) => message.id));
+  const threadIds = padded(group.map(({ threadId }) => threadId));
+  const senderIds = padded(group.map(({ caller }) => caller.id));
   const threads = await lockThreads(inside, threadIds);
   const members = await membersOf(db, threads);
   return {
     threads: byId(threads),
     members,
     closedBecause: await closuresOf(db, threads, members),
-    saved: byId(await db.selectFrom('messages').selectAll().where('id', 'in', ids).execute()),
+    saved: byId(await db.selectFrom('messages').select(MESSAGE_COLUMNS).where('id', 'in', ids).execute()),
     recentCounts: await countRecent(inside, senderIds),
     topics: await nextTopics(db, threadIds),
   };

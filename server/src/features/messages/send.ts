@@ -1,6 +1,6 @@
 import type { Message, NewMessage } from '@treejobs/domain/messages/contract';
 import type { Db } from '../../platform/database/database';
-import { groupCommit } from '../../platform/database/group-commit';
+import { groupCommit, padded } from '../../platform/database/group-commit';
 import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -11,6 +11,9 @@ import { oppositeMembers } from './membership';
 import { type Missed, pushMessages } from './push';
 import { readFacts, type Sending } from './send-facts';
 import { type Accepted, accept, idTaken } from './send-rules';
+
+/** PostgreSQL can work on one group while this process works on another. */
+const POSTGRES_GROUPS_AT_ONCE = 2;
 
 interface Queued extends Omit<Sending, 'caller'> {
   /** Someone who has just passed the gate, or the id of a socket's session. */
@@ -51,11 +54,7 @@ async function save(db: Db, accepted: Accepted[]): Promise<void> {
         .whereRef('threadId', '=', 'threads.id'),
       lastMessageAt: rows.at(-1)?.sentAt,
     }))
-    .where(
-      'id',
-      'in',
-      rows.map(({ threadId }) => threadId),
-    )
+    .where('id', 'in', padded(rows.map(({ threadId }) => threadId)))
     .execute();
   for (const { threadId, senderId, topic } of rows)
     if (topic) await setNextTopic(db, threadId, senderId, null);
@@ -102,7 +101,7 @@ async function sendGroup(inside: Services, group: (Sending | Refusal)[]): Promis
 /** A socket has passed no gate, so its session, seat and plan are read here, once for the whole group. */
 async function identify(services: Services, group: Queued[]): Promise<(Sending | Refusal)[]> {
   const sessionIds = group.flatMap(({ from }) => (typeof from === 'string' ? from : []));
-  const callers = await callersOfSessions(services, sessionIds);
+  const callers = await callersOfSessions(services, padded(sessionIds));
   return group.map(({ from, threadId, message }) => {
     const caller = typeof from === 'string' ? callers.get(from) : from;
     return caller ? { caller, threadId, message } : new Refusal('signed_out', 'Sign in to carry on.');
@@ -115,7 +114,7 @@ const queues = new WeakMap<Services, (queued: Queued) => Promise<Sent>>();
 export function sendMessage(services: Services, from: Queued['from'], threadId: string, message: NewMessage) {
   const queue =
     queues.get(services) ??
-    groupCommit<Queued, Sent>(async (group) => {
+    groupCommit<Queued, Sent>(services.config.databaseUrl ? POSTGRES_GROUPS_AT_ONCE : 1, async (group) => {
       const sendings = await identify(services, group);
       return inTransaction(services, (inside) => sendGroup(inside, sendings));
     });

@@ -14,10 +14,14 @@ const isOutage = (error: NodeJS.ErrnoException) =>
  * Lets writes share a transaction, and so a wait for the disk. A group is whatever came while the last was
  * being written, so a lone write waits for nobody. `write` gives each item its result, or an error.
  */
-export function groupCommit<Item, Result>(write: (items: Item[]) => Promise<(Result | Error)[]>) {
+export function groupCommit<Item, Result>(
+  groupsAtOnce: number,
+  write: (items: Item[]) => Promise<(Result | Error)[]>,
+) {
   type Entry = { item: Item; resolve(result: Result): void; reject(error: unknown): void };
   const waiting: Entry[] = [];
-  let isBusy = false;
+  let underWay = 0;
+  let isScheduled = false;
 
   async function settle(group: Entry[]): Promise<void> {
     try {
@@ -36,21 +40,40 @@ export function groupCommit<Item, Result>(write: (items: Item[]) => Promise<(Res
   }
 
   async function writeNext(): Promise<void> {
+    isScheduled = false;
+    underWay++;
     await new Promise<void>((moveOn) => {
       const patience = setTimeout(moveOn, PATIENCE_MS);
       void settle(waiting.splice(0, MAX_GROUP)).then(() => {
         clearTimeout(patience);
         moveOn();
       });
+      schedule();
     });
-    isBusy = waiting.length > 0;
-    if (isBusy) setImmediate(writeNext);
+    underWay--;
+    schedule();
+  }
+
+  /** At the end of this turn of the event loop, so that all that it reads joins the group. */
+  function schedule(): void {
+    if (isScheduled || waiting.length === 0 || underWay >= groupsAtOnce) return;
+    isScheduled = true;
+    setImmediate(writeNext);
   }
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!isBusy) setImmediate(writeNext);
-      isBusy = true;
+      schedule();
     });
+}
+
+/**
+ * Repeats a list's last value up to a power of two. Each length of `in (…)` is a statement of its own, and
+ * groups of every size would crowd the rest out of the cache of prepared ones.
+ */
+export function padded<Value>(values: Value[]): Value[] {
+  const last = values.at(-1);
+  if (last === undefined || values.length > 2 * MAX_GROUP) return values;
+  return values.concat(Array(2 ** Math.ceil(Math.log2(values.length)) - values.length).fill(last));
 }

@@ -18,6 +18,14 @@ function readFrame(data: RawData): ClientFrame | undefined {
   }
 }
 
+let latest: { event: LiveEvent; frame: Buffer } | undefined;
+
+/** An event goes to all its sockets in a row, so it is encoded once for them all. */
+function toFrame(event: LiveEvent): Buffer {
+  if (latest?.event !== event) latest = { event, frame: Buffer.from(JSON.stringify(event)) };
+  return latest.frame;
+}
+
 export interface Exchange {
   log: Logger;
   /** Gets each line's valid frames one at a time, in order. */
@@ -64,7 +72,7 @@ export class Line extends WebSocket {
 
   tell(event: LiveEvent): void {
     if (this.bufferedAmount > MAX_UNSENT_BYTES) this.terminate();
-    else this.send(JSON.stringify(event));
+    else this.send(toFrame(event), { binary: false });
   }
 
   signOut(): void {

@@ -16,10 +16,17 @@ export interface Live {
 }
 
 export function createLive(peers: Peers): Live {
-  const devices = new Map<string, Set<Listener>>();
+  // Most people have one device, and a set of one takes several times the memory of an array.
+  const devices = new Map<string, Listener[]>();
 
   function deliver(userIds: Iterable<string>, event: LiveEvent): void {
     for (const userId of userIds) for (const listener of devices.get(userId) ?? []) listener(event);
+  }
+
+  function setDevices(userId: string, listeners: Listener[]): void {
+    if (listeners.length > 0) devices.set(userId, listeners);
+    else devices.delete(userId);
+    peers.setOwnDevices(userId, listeners.length);
   }
 
   peers.on('event', deliver);
@@ -37,14 +44,8 @@ export function createLive(peers: Peers): Live {
       });
     },
     listen(userId, listener) {
-      const listeners = devices.get(userId) ?? new Set();
-      devices.set(userId, listeners.add(listener));
-      peers.setOwnDevices(userId, listeners.size);
-      return () => {
-        if (!listeners.delete(listener)) return;
-        if (listeners.size === 0) devices.delete(userId);
-        peers.setOwnDevices(userId, listeners.size);
-      };
+      setDevices(userId, (devices.get(userId) ?? []).concat(listener));
+      return () => setDevices(userId, devices.get(userId)?.filter((other) => other !== listener) ?? []);
     },
     isOnline: (userId) => peers.deviceCount(userId) > 0,
     deviceCount: peers.deviceCount,
