@@ -68,7 +68,7 @@ export function ChangePasswordScreen() {
     },
   });
   return (
-    <Screen title="Change password" parent="/me">
+    <Screen title="Change password" parent="/account">
       <Body>
         <PasswordField
           control={form.control}
