@@ -109,12 +109,13 @@ test('a worker starts a business, and posting leads through the paywall', async 
   await field(page, 'Business name').fill('Wyn & Sons');
   await button(page, 'Start business').click();
   await link(page, 'Post a job').click();
+  await expect(shown(page, 'You need the Business plan to post jobs.')).toBeVisible();
   await page.getByRole('radio', { name: 'Yearly' }).click();
   await button(page, 'Choose Business').click();
 
-  await expect(shown(page, 'Business plan')).toBeVisible();
-  await link(page, 'Post a job').click();
   await expect(field(page, 'Title')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Business plan')).toBeVisible();
 });
 
 test.describe('where the operator has made looking for work free', () => {

@@ -96,5 +96,8 @@ test('an expired ticket is renewed with a PDF, edited and deleted', async ({ sit
 
 test('adding a credential is locked for a free member', async ({ site, open }) => {
   const page = await open(await freeMember(site), '/credentials');
-  await expect(link(page, 'Add')).toHaveAttribute('href', '/plans');
+  await expect(link(page, 'Add')).toHaveAttribute(
+    'href',
+    '/plans?then=%2Fcredentials%2Fnew&for=trackCredentials',
+  );
 });

@@ -94,7 +94,7 @@ test('a buyer filters, finds kit on the map and messages the seller; a free memb
   const desk = await open(await freeMember(site, { postcode: 'SY24' }), '/market', DESK);
   await expect(shown(desk, 'Well kept.')).toBeVisible();
   await expect(desk.locator('body')).not.toContainText('1AA');
-  await expect(link(desk, 'List kit')).toHaveAttribute('href', '/plans');
+  await expect(link(desk, 'List kit')).toHaveAttribute('href', '/plans?then=%2Flistings%2Fnew&for=sellKit');
   await expectAccessible(desk);
 });
 

@@ -13,5 +13,11 @@ export function CredentialAlerts({ ownerKind = 'user' }: HolderProps) {
     const count = statuses.filter((other) => other === status).length;
     return count > 0 ? [<Tag key={status} tone={STATUS_TONES[status]} label={`${count} ${status}`} />] : [];
   });
-  return tags.length > 0 && <Row wrap>{tags}</Row>;
+  return (
+    tags.length > 0 && (
+      <Row wrap style={{ flexShrink: 1 }}>
+        {tags}
+      </Row>
+    )
+  );
 }

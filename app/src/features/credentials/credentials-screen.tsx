@@ -15,7 +15,7 @@ import { useCredentials } from './queries';
 
 export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
   const query = useCredentials(ownerKind);
-  const { home, packs, parent, title, pitch, privacy, mayEdit, isLocked, formHref } = useHolder(ownerKind);
+  const { home, packs, parent, title, pitch, privacy, mayEdit, gate, formHref } = useHolder(ownerKind);
   const { selectedId, itemProps } = useSelection(
     groupCredentials(shownData(query) ?? []).flatMap(({ items }) => items),
   );
@@ -25,7 +25,7 @@ export function CredentialsScreen({ ownerKind = 'user' }: HolderProps) {
 
   const add = (label: string) =>
     mayEdit && <Button kind="primary" icon="plus" label={label} href={formHref('new')} />;
-  const importHref = isLocked ? '/plans' : `/credentials/import?ownerKind=${ownerKind}`;
+  const importHref = gate(`/credentials/import?ownerKind=${ownerKind}`);
   const empty = (
     <EmptyState icon="ticket" title="No credentials yet" message={pitch}>
       {add('Add a credential')}

@@ -1,7 +1,7 @@
 import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
-import { useIsLocked } from '@/features/entitlements/queries';
+import { useGate, useIsLocked } from '@/features/entitlements/queries';
 
 /** The same screens serve a person and their business. */
 export interface HolderProps {
@@ -40,12 +40,14 @@ export function useHolder(ownerKind: OwnerKind) {
   const holder = HOLDERS[ownerKind];
   const { business } = useMe();
   const isLocked = useIsLocked(holder.feature);
+  const gate = useGate(holder.feature);
   return {
     ...holder,
     isLocked,
+    gate,
     mayEdit: ownerKind === 'user' || business?.permissions.editCredentials === true,
     /** A form under `home`, or Plans if that is locked. */
-    formHref: (path: string) => (isLocked ? '/plans' : `${holder.home}/${path}`),
+    formHref: (path: string) => gate(`${holder.home}/${path}`),
   };
 }
 

@@ -1,8 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { PAID_TIERS, PERIODS, type Period, TIERS } from '@treejobs/domain/entitlements/tiers';
+import {
+  explainGate,
+  FEATURE_IDS,
+  FEATURES,
+  type Feature,
+  PAID_TIERS,
+  PERIODS,
+  type Period,
+  TIERS,
+} from '@treejobs/domain/entitlements/tiers';
 import type { Subscription } from '@treejobs/domain/payments/contract';
 import { idsOf, optionsOf } from '@treejobs/domain/text/labels';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useMe } from '@/features/accounts/me';
 import { pathAfterPlans } from '@/features/shell/return-path';
@@ -22,21 +31,26 @@ import { WriteButton } from '@/ui/write-button';
 import type { Offers } from './entitlements';
 import { PaymentReturn } from './payment-return';
 import { actionFor } from './plan-action';
-import { PlanCard } from './plan-card';
+import { AlwaysFree, PlanCard } from './plan-card';
 import { ENTITLEMENT_KEY, useEntitlement, useEntitlements, useSubscriptions } from './queries';
 import { SubscriptionCard } from './subscription-card';
+import { dayOf } from './subscription-words';
 
 const CHECKOUT_NOTES = {
   test: 'Test purchases: no money is taken on this server.',
-  unavailable: "Plans can't be bought on this server yet.",
+  unavailable: "Plans can't be bought here yet. Contact us to pay by invoice.",
 };
 
 interface PlansProps extends Offers {
   subscriptions: Subscription[];
   nextPath: string;
+  /** The locked action that led here. */
+  wanted?: Feature;
+  /** Whether `nextPath` is the way to that action, and not just somewhere to go. */
+  leadsOn: boolean;
 }
 
-function Plans({ offers, checkout, subscriptions, nextPath }: PlansProps) {
+function Plans({ offers, checkout, subscriptions, nextPath, wanted, leadsOn }: PlansProps) {
   const entitlements = useEntitlements(checkout);
   const entitlement = useEntitlement();
   const queries = useQueryClient();
@@ -51,7 +65,8 @@ function Plans({ offers, checkout, subscriptions, nextPath }: PlansProps) {
     queries.setQueryData(ENTITLEMENT_KEY, result);
     if (result.tier !== tier) return `You move to ${TIERS[tier]} when the store next takes a payment.`;
     toast(`You're on the ${TIERS[tier]} plan`);
-    goBack(nextPath);
+    if (wanted && leadsOn && result.features.includes(wanted)) router.replace(nextPath);
+    else goBack(nextPath);
     return undefined;
   });
   async function choose(offer: Offer, warning?: string) {
@@ -67,16 +82,33 @@ function Plans({ offers, checkout, subscriptions, nextPath }: PlansProps) {
     provider: checkout === 'live' ? billing.provider : undefined,
     isTeamMember: me.business !== null && me.business.ownerId !== me.id,
   };
+  const isBusinessFirst = wanted ? FEATURES[wanted].tier === 'business' : me.business !== null;
   const monthly = ({ tier }: Offer) =>
     offers.find((offer) => offer.tier === tier && offer.period === 'monthly');
 
   return (
     <>
-      {checkout !== 'live' && <Notice tone="info" message={CHECKOUT_NOTES[checkout]} />}
+      {wanted && entitlement?.features.includes(wanted) === false && (
+        <Text variant="heading" level={2}>
+          {explainGate(wanted)}
+        </Text>
+      )}
+      {/* A plan that was granted has no subscription to say so. */}
+      {checkout !== 'test' && subscriptions.length === 0 && entitlement?.tierExpiresAt && (
+        <Notice
+          tone="good"
+          message={`Your ${TIERS[entitlement.tier]} plan runs until ${dayOf(entitlement.tierExpiresAt)}.`}
+        />
+      )}
+      {checkout !== 'live' && (
+        <Notice tone="info" message={CHECKOUT_NOTES[checkout]}>
+          {checkout === 'unavailable' && <Button label="Contact us" href="/contact" />}
+        </Notice>
+      )}
       <Segmented label="Billing period" options={optionsOf(PERIODS)} value={period} onChange={setPeriod} />
       {offered.length === 0 && <Notice tone="info" message={`No ${period} plan is on sale here just now.`} />}
       <Row wrap gap="lg" style={{ alignItems: 'stretch' }}>
-        {(me.business ? [...offered].reverse() : offered).map((offer, index) => {
+        {(isBusinessFirst ? [...offered].reverse() : offered).map((offer, index) => {
           const action = actionFor(offer, situation);
           const isChosen = purchase.variables?.tier === offer.tier && purchase.variables.period === period;
           return (
@@ -101,6 +133,7 @@ function Plans({ offers, checkout, subscriptions, nextPath }: PlansProps) {
           );
         })}
       </Row>
+      {entitlement?.tier === 'free' && <AlwaysFree features={entitlement.freeFeatures} />}
       {checkout === 'live' && (
         <Text variant="detail">
           {`A plan is charged when you confirm it, and renews each ${period === 'monthly' ? 'month' : 'year'} until you cancel. Cancel ${billing.howToCancel}, and keep it to the end of what you've paid for.`}
@@ -147,6 +180,7 @@ export function PaywallScreen() {
   const params = useLocalSearchParams();
   const nextPath = pathAfterPlans(params.then);
   const paid = idsOf(PAID_TIERS).find((tier) => tier === params.paid);
+  const wanted = FEATURE_IDS.find((feature) => feature === params.for);
   const subscriptions = useSubscriptions();
   const query = useQuery({
     queryKey: ['offers'],
@@ -164,7 +198,15 @@ export function PaywallScreen() {
               <SubscriptionCard key={subscription.id} subscription={subscription} />
             ))}
             <Loaded query={query}>
-              {(offers) => <Plans {...offers} subscriptions={subscriptions} nextPath={nextPath} />}
+              {(offers) => (
+                <Plans
+                  {...offers}
+                  subscriptions={subscriptions}
+                  nextPath={nextPath}
+                  wanted={wanted}
+                  leadsOn={nextPath === params.then}
+                />
+              )}
             </Loaded>
             <RestoreAndTerms />
           </>

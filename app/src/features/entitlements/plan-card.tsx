@@ -9,9 +9,9 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
 const BENEFITS: Record<Feature, string> = {
-  jobDetails: 'Every job in full, marked against your tickets',
+  jobDetails: 'Every job in full, and which ones you qualify for',
   apply: 'Apply for as many jobs as you like',
-  trackCredentials: 'Tickets, insurance, kit and CPD, with reminders',
+  trackCredentials: 'Tickets, insurance, kit and CPD, with reminders and a pack for the gate',
   messageHirers: 'Talk to hirers directly',
   messaging: 'Chat that holds up on one bar of signal',
   connections: 'Swap contacts with a QR code',
@@ -26,6 +26,41 @@ const AUDIENCE = {
   subscriber: 'For climbers, groundies, surveyors and operators',
   business: 'For firms, contractors and councils',
 };
+
+const FREE_BENEFITS = [
+  'Jobs near you, with the pay and dates',
+  'Saved searches, with alerts',
+  'Your calendar',
+  'Browsing kit, tip sites and the feed',
+];
+
+function Benefits({ benefits }: { benefits: string[] }) {
+  return (
+    <Column gap="sm" style={{ flexGrow: 1 }}>
+      {benefits.map((benefit) => (
+        <Row key={benefit} style={{ alignItems: 'flex-start' }}>
+          <Icon name="check" colour="brand" />
+          <Text>{benefit}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** What someone keeps if they don't pay, or stop. */
+export function AlwaysFree({ features }: { features: Feature[] }) {
+  return (
+    <Card role="group" aria-label="Free plan">
+      <Text variant="heading" level={2}>
+        Free, with no plan
+      </Text>
+      <Benefits benefits={[...FREE_BENEFITS, ...features.map((id) => BENEFITS[id])]} />
+      <Text variant="detail">
+        If a plan ends, nothing is deleted. You can still read and export your records.
+      </Text>
+    </Card>
+  );
+}
 
 interface Props {
   offer: Offer;
@@ -73,14 +108,7 @@ export function PlanCard({
         </Text>
         {saving > 0 && <Tag tone="good" icon="plan" label={`Save ${formatPence(saving)}`} />}
       </Row>
-      <Column gap="sm" style={{ flexGrow: 1 }}>
-        {benefits.map((benefit) => (
-          <Row key={benefit} style={{ alignItems: 'flex-start' }}>
-            <Icon name="check" colour="brand" />
-            <Text>{benefit}</Text>
-          </Row>
-        ))}
-      </Column>
+      <Benefits benefits={benefits} />
       {children}
     </Card>
   );

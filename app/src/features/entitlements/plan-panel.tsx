@@ -6,7 +6,7 @@ import { CanopyPanel } from '@/ui/canopy-panel';
 import { ListRow, RowGroup } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { useEntitlement, useSubscriptions } from './queries';
+import { useEntitlement, useIsLocked, useSubscriptions } from './queries';
 import { dayOf, STATE_TONES, whatHappensNext } from './subscription-words';
 
 function PlanRow({ tier, detail, state }: { tier: Tier; detail: string; state?: SubscriptionState }) {
@@ -23,6 +23,9 @@ function PlanRow({ tier, detail, state }: { tier: Tier; detail: string; state?: 
 export function PlanPanel() {
   const me = useMe();
   const { tier, tierExpiresAt } = useEntitlement() ?? me;
+  const pitch = useIsLocked('apply')
+    ? 'Subscribe to read jobs in full, apply, and keep your tickets in date.'
+    : 'Subscribe to chat with contacts, and to hire out or sell your kit.';
   const current = useSubscriptions().find(
     (paid) =>
       !paid.handedOver &&
@@ -36,7 +39,7 @@ export function PlanPanel() {
           Free plan
         </Text>
         <Text colour="onCanopySoft">
-          {me.business ? 'Go Business to post jobs and check who complies.' : 'See what the paid plans add.'}
+          {me.business ? 'Go Business to post jobs and check who complies.' : pitch}
         </Text>
         <Button kind="primary" label="See plans" href="/plans" />
       </CanopyPanel>

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Entitlement, Paywall } from '@treejobs/domain/entitlements/contract';
 import type { Feature } from '@treejobs/domain/entitlements/tiers';
 import { useEffect, useRef } from 'react';
+import { plansThen } from '@/features/shell/return-path';
 import { useApiQuery } from '@/platform/api';
 import { billing } from '@/platform/billing';
 import { useApi } from '@/platform/session';
@@ -39,10 +40,13 @@ export function useIsLocked(feature: Feature): boolean {
   return useEntitlement()?.features.includes(feature) === false;
 }
 
-/** Where an action leads: to Plans, if it is locked. */
-export function useGatedHref(feature: Feature, href: string): string {
-  return useIsLocked(feature) ? '/plans' : href;
+/** Where an action leads. If it is locked that is Plans, which says why, and carries on once one is bought. */
+export function useGate(feature: Feature): (href: string) => string {
+  const isLocked = useIsLocked(feature);
+  return (href) => (isLocked ? `${plansThen(href)}&for=${feature}` : href);
 }
+
+export const useGatedHref = (feature: Feature, href: string) => useGate(feature)(href);
 
 /** Refreshes the entitlement at launch, and what is on screen whenever it turns out to have changed. */
 export function useRefreshOnPlanChange(): void {

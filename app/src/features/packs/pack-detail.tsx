@@ -5,6 +5,7 @@ import { lazy, Suspense } from 'react';
 import { CredentialRow } from '@/features/credentials/credential-row';
 import { HOLDERS, useHolder } from '@/features/credentials/holder';
 import { useCredentials } from '@/features/credentials/queries';
+import { useListed } from '@/features/nearby/use-listed';
 import { useApiQuery } from '@/platform/api';
 import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
@@ -68,7 +69,7 @@ function Contents({ pack }: { pack: Pack }) {
 export function PackDetail({ pack, onDeleted }: { pack: Pack; onDeleted?: () => void }) {
   const params = { id: pack.id };
   const path = stateToday(pack) === 'open' && pack.path;
-  const formHref = useHolder(pack.ownerKind).isLocked ? '/plans' : `/packs/choose?from=${pack.id}`;
+  const formHref = useHolder(pack.ownerKind).gate(`/packs/choose?from=${pack.id}`);
   async function remove(api: ApiClient) {
     await api('DELETE /packs/{id}', { params });
     toast('Pack deleted');
@@ -116,8 +117,10 @@ export function PackDetail({ pack, onDeleted }: { pack: Pack; onDeleted?: () => 
 
 export function PackScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  // The row in the list holds the link, so its QR code shows at a gate with no signal.
+  const listed = useListed('GET /packs', id);
   const query = useApiQuery('GET /packs/{id}', { params: { id } }, { isSaved: true });
-  const pack = shownData(query);
+  const pack = shownData({ ...query, data: query.data ?? listed });
   const { packs } = HOLDERS[pack?.ownerKind ?? 'user'];
   return (
     <Screen title="Compliance pack" parent={packs}>

@@ -9,16 +9,17 @@ import { Screen } from '@/ui/screen';
 import { ListRow, RowGroup } from '@/ui/section';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { PackDetail } from './pack-detail';
+import { packsRequest } from './request';
 import { describeLife, describeOpening, PackTag } from './status';
 
 export function PacksScreen({ ownerKind = 'user' }: HolderProps) {
-  const query = usePagedQuery('GET /packs', { query: { ownerKind } }, { isSaved: true });
-  const { home, mayEdit, isLocked } = useHolder(ownerKind);
+  const query = usePagedQuery('GET /packs', packsRequest(ownerKind), { isSaved: true });
+  const { home, mayEdit, gate } = useHolder(ownerKind);
   const packs = shownData(query);
   const { selectedId, itemProps } = useSelection(packs);
   const selected = packs?.find(({ id }) => id === selectedId);
 
-  const href = isLocked ? '/plans' : `/packs/choose?ownerKind=${ownerKind}`;
+  const href = gate(`/packs/choose?ownerKind=${ownerKind}`);
   const make = (label: string) => mayEdit && <Button kind="primary" icon="plus" label={label} href={href} />;
   const empty = (
     <EmptyState
