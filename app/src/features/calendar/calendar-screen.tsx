@@ -73,7 +73,7 @@ export function CalendarScreen() {
     </>
   );
   return (
-    <Screen title="Calendar" parent="/me">
+    <Screen title="Calendar" parent={isWide ? undefined : '/me'}>
       <SplitView detail={isWide && <Body>{aside}</Body>}>
         <Body onRefresh={query.refetch}>
           <Card gap="xs" aria-busy={isSaving} style={MONTH_CARD}>

@@ -5,7 +5,9 @@ import { addMonths } from '@treejobs/domain/dates/months';
 /** A month goes by its first day. */
 export const monthOf = (day: CalendarDay): CalendarDay => `${day.slice(0, 8)}01`;
 
-export const lastDayOf = (month: CalendarDay) => addDays(addMonths(month, 1), -1);
+const lastDayOf = (month: CalendarDay) => addDays(addMonths(month, 1), -1);
+
+export const monthRequest = (month: CalendarDay) => ({ query: { from: month, to: lastDayOf(month) } });
 
 /** Whole weeks from Monday, so the first and last may hold days of other months. */
 export function weeksOf(month: CalendarDay): CalendarDay[][] {

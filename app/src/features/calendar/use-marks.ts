@@ -3,15 +3,11 @@ import type { Mark } from '@treejobs/domain/calendar/days';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { useRef, useState } from 'react';
 import { useApiQuery, useWrite } from '@/platform/api';
-import { lastDayOf } from './month';
+import { monthRequest } from './month';
 
 /** One month's calendar. A tap shows at once, and taps reach the server in the order that they were made. */
 export function useMarks(month: CalendarDay) {
-  const query = useApiQuery(
-    'GET /calendar',
-    { query: { from: month, to: lastDayOf(month) } },
-    { isSaved: true },
-  );
+  const query = useApiQuery('GET /calendar', monthRequest(month), { isSaved: true });
   const write = useWrite((api, body: Marking) => api('PUT /calendar/days', { body }));
   const [unconfirmed, setUnconfirmed] = useState<Marking[]>([]);
   const [failure, setFailure] = useState<Error>();

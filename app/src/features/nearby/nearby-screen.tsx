@@ -18,7 +18,7 @@ import { space, useIsWide } from '@/ui/theme';
 import { NothingNearby } from './nothing-nearby';
 import { OriginControl } from './origin-control';
 import { ResultsMap } from './results-map';
-import type { Search, Subject } from './subject';
+import { FIRST_SORT, type Search, type Subject } from './subject';
 import { useOrigin } from './use-origin';
 
 interface Filtering<Filters> {
@@ -91,7 +91,7 @@ export function NearbyScreen<Key extends ListKey, Filters extends { maxMiles: nu
   const origin = useOrigin();
   const isWide = useIsWide();
   const kind = useHeaderButtonKind();
-  const [sort, setSort] = usePreference<NearbySort>(`sort/${subject.noun}`, 'nearest');
+  const [sort, setSort] = usePreference<NearbySort>(`sort/${subject.noun}`, FIRST_SORT);
   const [view, setView] = useState<'list' | 'map' | 'mapFailed'>('list');
   const [isFiltering, setFiltering] = useState(false);
   const ownWords = useState('');

@@ -1,5 +1,5 @@
 import type { RouteKey } from '@treejobs/domain/api/contract';
-import type { Point } from '@treejobs/domain/geo/distance';
+import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
 import type { ReactElement } from 'react';
 import type { ItemOf, ListKey } from '@/platform/api';
 import type { IconName } from '@/ui/icon';
@@ -21,3 +21,5 @@ export interface Subject<Key extends ListKey> {
 }
 
 export type Search = Point & { maxMiles: number; q: string };
+
+export const FIRST_SORT: NearbySort = 'nearest';

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useCredentials } from '@/features/credentials/queries';
+import { useUnreadNotifications } from '@/features/notifications/unread';
 import { useMyBriefs } from '@/features/staffing/queries';
 import { files } from '@/platform/files';
 import { useIsShowingSavedData } from '@/platform/online';
@@ -47,12 +48,15 @@ function useKeptScans(isOnline: boolean): void {
 function useWarmLists(isOnline: boolean): void {
   const queries = useQueryClient();
   const api = useApi();
+  // A booking, a change to one and a cancellation each arrive with a notification.
+  const news = useUnreadNotifications();
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the change itself is the reason to look again
   useEffect(() => {
     if (!isOnline) return;
     const warm = () => import('./warm-lists').then(({ warmLists }) => warmLists(queries, api)).catch(ignore);
     const timer = setTimeout(warm, WARMING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [queries, api, isOnline]);
+  }, [queries, api, isOnline, news]);
 }
 
 /** Fetches, while there is a signal, what someone will want when there is none. */

@@ -18,3 +18,24 @@ test('lists are fetched from the latest origin, with the filters that were last 
     query: { lat: 54, lng: -1, maxMiles: 10, accepts: 'logs', q: '' },
   });
 });
+
+test('a new booking is saved with its job, though the lists were fetched a moment ago', async () => {
+  const queries = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  queries.setQueryData(['GET /me', {}], { lat: 52, lng: -4 });
+  const bookings = [{ job: { id: 'done', endDate: '2020-01-01' } }];
+  const api = jest.fn(async () => ({ items: [], nextCursor: null, bookings: [...bookings] }));
+  await warmLists(queries, api);
+
+  api.mockClear();
+  bookings.push({ job: { id: 'booked', endDate: '2999-01-01' } });
+  await queries.invalidateQueries();
+  await warmLists(queries, api);
+  expect(api.mock.calls.map(([key, { params }]) => params?.id ?? key)).toEqual([
+    'GET /calendar',
+    'GET /calendar',
+    'booked',
+    'GET /applications',
+    'GET /notifications',
+    'GET /packs',
+  ]);
+});

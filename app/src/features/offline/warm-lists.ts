@@ -1,16 +1,33 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Me } from '@treejobs/domain/accounts/contract';
 import type { ApiClient, RequestOf } from '@treejobs/domain/api/client';
-import type { Page } from '@treejobs/domain/api/paging';
-import { type Point, TRAVEL_MILES } from '@treejobs/domain/geo/distance';
+import type { RouteKey } from '@treejobs/domain/api/contract';
+import type { Calendar } from '@treejobs/domain/calendar/contract';
+import { addMonths } from '@treejobs/domain/dates/months';
+import type { Point } from '@treejobs/domain/geo/distance';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { monthOf, monthRequest } from '@/features/calendar/month';
 import { CONTACTS_REQUEST } from '@/features/connections/queries';
-import { NO_FILTERS as ANY_JOB, toQuery as toJobQuery } from '@/features/jobs/filters';
-import { NO_FILTERS as ANY_KIT, toQuery as toKitQuery } from '@/features/listings/filters';
+import * as jobs from '@/features/jobs/filters';
+import { jobRequest } from '@/features/jobs/queries';
+import * as kit from '@/features/listings/filters';
+import { FIRST_SORT } from '@/features/nearby/subject';
+import { packsRequest } from '@/features/packs/request';
+import * as tipSites from '@/features/tip-sites/filters';
 import type { ListKey } from '@/platform/api';
+import { today } from '@/platform/today';
+
+type Read<Keys extends RouteKey> = { [Key in Keys]: [Key, RequestOf<Key>] }[Keys];
+type Reader = (key: string, request: unknown) => Promise<unknown>;
 
 const FRESH_ENOUGH_MS = 3_600_000;
-
-type List = { [Key in ListKey]: [Key, RequestOf<Key>] }[ListKey];
+const MAX_BOOKED_JOBS = 10;
+const SAVED = { isSaved: true };
+const WORK_LISTS: Read<ListKey>[] = [
+  ['GET /applications', {}],
+  ['GET /notifications', {}],
+  ['GET /packs', packsRequest('user')],
+];
 
 /** The search that a list's screen last made, with the filters and order that it remembers. */
 function lastSearch(queries: QueryClient, key: ListKey): Point | undefined {
@@ -21,44 +38,73 @@ function lastSearch(queries: QueryClient, key: ListKey): Point | undefined {
   return (latest?.queryKey[1] as { query: Point } | undefined)?.query;
 }
 
-/** Each request is the one that its screen will next make, or the screen would not find it. */
-function mainLists(queries: QueryClient, point: Point): List[] {
-  const search = <Query>(key: ListKey, first: Query) => ({
-    query: { ...first, ...lastSearch(queries, key), ...point, q: '' },
-  });
-  const sort = 'nearest' as const;
-  return [
-    ['GET /jobs', search('GET /jobs', { ...toJobQuery(ANY_JOB), sort })],
-    ['GET /threads', {}],
-    ['GET /posts', {}],
-    ['GET /listings', search('GET /listings', { ...toKitQuery(ANY_KIT), sort })],
-    ['GET /tip-sites', search('GET /tip-sites', { maxMiles: TRAVEL_MILES.usual, accepts: '' })],
-    ['GET /applications', {}],
-    ['GET /connections', CONTACTS_REQUEST],
-  ];
-}
-
 /** Where the job list was last measured from, which may be the device's position, and otherwise home. */
 function originOf(queries: QueryClient): Point | undefined {
   const { lat, lng } = lastSearch(queries, 'GET /jobs') ?? queries.getQueryData<Me>(['GET /me', {}]) ?? {};
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
 }
 
-/** Saves the first page of each main list, so that a tab that was never opened isn't empty with no signal. */
-export async function warmLists(queries: QueryClient, api: ApiClient): Promise<void> {
+/** Each request is the one that its screen will next make, or the screen would not find it. */
+function listsToBrowse(queries: QueryClient, point: Point): Read<ListKey>[] {
+  const search = <Query>(key: ListKey, first: Query) => ({
+    query: { ...first, ...lastSearch(queries, key), ...point, q: '' },
+  });
+  return [
+    ['GET /jobs', search('GET /jobs', { ...jobs.toQuery(jobs.NO_FILTERS), sort: FIRST_SORT })],
+    ['GET /threads', {}],
+    ['GET /posts', {}],
+    ['GET /listings', search('GET /listings', { ...kit.toQuery(kit.NO_FILTERS), sort: FIRST_SORT })],
+    ['GET /tip-sites', search('GET /tip-sites', tipSites.toQuery(tipSites.NO_FILTERS))],
+    ['GET /connections', CONTACTS_REQUEST],
+  ];
+}
+
+/** A record that is on screen is that screen's to refresh. */
+function isDue(queries: QueryClient, queryKey: Read<RouteKey>, { afterAnyChange = false } = {}): boolean {
+  const saved = queries.getQueryCache().find({ queryKey });
+  if (!saved) return true;
+  const { dataUpdatedAt, isInvalidated } = saved.state;
+  return (
+    !saved.isActive() && (Date.now() - dataUpdatedAt > FRESH_ENOUGH_MS || (afterAnyChange && isInvalidated))
+  );
+}
+
+function saveFirstPage(queries: QueryClient, api: Reader, list: Read<ListKey>): Promise<void> {
+  return queries.prefetchInfiniteQuery({
+    queryKey: list,
+    queryFn: () => api(list[0], list[1]),
+    initialPageParam: '',
+    getNextPageParam: () => undefined,
+    meta: SAVED,
+  });
+}
+
+/** The way to a booked job, and the pack for its gate, must work on the day, so none of it is left out of date. */
+async function saveWork(queries: QueryClient, api: Reader, origin: Point): Promise<void> {
+  const isOutOfDate = (read: Read<RouteKey>) => isDue(queries, read, { afterAnyChange: true });
+  async function save(read: Read<RouteKey>) {
+    if (isOutOfDate(read))
+      await queries.prefetchQuery({ queryKey: read, queryFn: () => api(read[0], read[1]), meta: SAVED });
+  }
+
+  const booked = new Set<string>();
+  for (const ahead of [0, 1]) {
+    const month: Read<RouteKey> = ['GET /calendar', monthRequest(addMonths(monthOf(today()), ahead))];
+    await save(month);
+    for (const { job } of queries.getQueryData<Calendar>(month)?.bookings ?? [])
+      if (!hasEnded(job, today())) booked.add(job.id);
+  }
+  for (const id of [...booked].slice(0, MAX_BOOKED_JOBS))
+    await save(['GET /jobs/{id}', jobRequest(id, origin)]);
+  for (const list of WORK_LISTS) if (isOutOfDate(list)) await saveFirstPage(queries, api, list);
+}
+
+/** Saves bookings and the first page of each main list, so that a screen that was never opened isn't empty with no signal. */
+export async function warmLists(queries: QueryClient, client: ApiClient): Promise<void> {
   const origin = originOf(queries);
   if (!origin) return;
-  const read = api as (...list: List) => Promise<Page<unknown>>;
-  for (const list of mainLists(queries, origin)) {
-    // A list that is on screen is that screen's to refresh.
-    const saved = queries.getQueryCache().find({ queryKey: list });
-    if (saved?.isActive() || Date.now() - (saved?.state.dataUpdatedAt ?? 0) < FRESH_ENOUGH_MS) continue;
-    await queries.prefetchInfiniteQuery({
-      queryKey: list,
-      queryFn: () => read(...list),
-      initialPageParam: '',
-      getNextPageParam: () => undefined,
-      meta: { isSaved: true },
-    });
-  }
+  const api = client as Reader;
+  await saveWork(queries, api, origin);
+  for (const list of listsToBrowse(queries, origin))
+    if (isDue(queries, list)) await saveFirstPage(queries, api, list);
 }

@@ -1,11 +1,11 @@
-import { TRAVEL_MILES } from '@treejobs/domain/geo/distance';
-import { TIP_MATERIALS, type TipMaterial } from '@treejobs/domain/tip-sites/materials';
+import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { type ReactNode, useState } from 'react';
 import { AnyOf, FilterSheet } from '@/features/nearby/filter-parts';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
 import type { Subject } from '@/features/nearby/subject';
 import { usePreference } from '@/platform/use-preference';
 import { Text } from '@/ui/text';
+import { type Filters, NO_FILTERS, toQuery } from './filters';
 import { SiteCard } from './site-card';
 import { SiteDetail } from './site-detail';
 
@@ -17,12 +17,6 @@ const TIP_SITES: Subject<'GET /tip-sites'> = {
   renderCard: (site, selection) => <SiteCard site={site} {...selection} />,
   renderDetail: (id) => <SiteDetail key={id} id={id} />,
 };
-
-interface Filters {
-  maxMiles: number;
-  accepts: TipMaterial[];
-}
-const NO_FILTERS: Filters = { maxMiles: TRAVEL_MILES.usual, accepts: [] };
 
 interface SheetProps {
   filters: Filters;
@@ -54,7 +48,6 @@ function SiteFilterSheet({ filters: applied, onApply, onClose }: SheetProps) {
 
 export function TipSiteSearch(screen: { title: string; parent?: string; switcher?: ReactNode }) {
   const [filters, setFilters] = usePreference('tip-site-filters', NO_FILTERS);
-  const { accepts } = filters;
   return (
     <NearbyScreen
       {...screen}
@@ -64,8 +57,8 @@ export function TipSiteSearch(screen: { title: string; parent?: string; switcher
         filters,
         none: NO_FILTERS,
         onChange: setFilters,
-        query: { accepts: accepts.join() },
-        count: accepts.length,
+        query: toQuery(filters),
+        count: filters.accepts.length,
         renderSheet: (close) => <SiteFilterSheet filters={filters} onApply={setFilters} onClose={close} />,
       }}
     />
