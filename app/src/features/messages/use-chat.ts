@@ -1,5 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { LIVE_PATH } from '@treejobs/domain/messages/frames';
+import { CLOSE_CODES, LIVE_PATH } from '@treejobs/domain/messages/frames';
 import { type Chat, createChat } from '@treejobs/domain/messages/sync/chat';
 import type { HistoryCache } from '@treejobs/domain/messages/sync/histories';
 import { useSyncExternalStore } from 'react';
@@ -45,6 +45,15 @@ function refetcher(queries: QueryClient) {
   return (what: keyof typeof refetch) => void refetch[what]();
 }
 
+function openSocket(queries: QueryClient): WebSocket {
+  const socket = new WebSocket(publicLink(LIVE_PATH).replace(/^http/, 'ws'));
+  // A form reads nothing, and so wouldn't learn that the session had ended until it was saved.
+  socket.addEventListener('close', ({ code }) => {
+    if (code === CLOSE_CODES.signedOut) void queries.invalidateQueries({ queryKey: ['GET /me'] });
+  });
+  return socket;
+}
+
 const chats = new WeakMap<QueryClient, { token: string; chat: Chat }>();
 
 /** The signed-in account's one chat. Making it does nothing: `useLiveConnection` runs it. */
@@ -61,7 +70,7 @@ export function useChat(): Chat {
     token,
     store,
     cache: historyCache(queries),
-    openSocket: () => new WebSocket(publicLink(LIVE_PATH).replace(/^http/, 'ws')),
+    openSocket: () => openSocket(queries),
     onStale: refetcher(queries),
   });
   chats.set(queries, { token, chat });
