@@ -8,6 +8,7 @@ import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
+import { useIsWide } from '@/ui/theme';
 import { ApplicationTag } from './status-tag';
 
 const EMPTY = (
@@ -24,7 +25,7 @@ export function MyApplicationsScreen() {
   const query = usePagedQuery('GET /applications', {}, { isSaved: true });
   const { selectedId, itemProps } = useSelection(query.data?.map(({ job }) => job));
   return (
-    <Screen title="My applications" parent="/me">
+    <Screen title="My applications" parent={useIsWide() ? undefined : '/me'}>
       <SplitView detail={selectedId && <JobDetail key={selectedId} id={selectedId} />}>
         <PagedList
           query={query}

@@ -91,7 +91,7 @@ export function ConnectionsScreen() {
     </EmptyState>
   );
   return (
-    <Screen title="Connections" parent="/me" toolbar={search}>
+    <Screen title="Connections" parent="/me" toolbar={query.data?.length !== 0 && search}>
       <SplitView detail={selectedId && <ContactDetail key={selectedId} id={selectedId} />}>
         <PagedList
           query={{ ...query, data: found }}

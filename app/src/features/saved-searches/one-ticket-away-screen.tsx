@@ -11,7 +11,7 @@ import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery, usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Loaded } from '@/ui/loaded';
 import { PagedList } from '@/ui/paged-list';
 import { Body, Footer, Screen } from '@/ui/screen';
@@ -85,7 +85,9 @@ export function OneTicketAwayScreen() {
       title={titleOf(opening)}
       details={[STATES[opening.state].note]}
       status={
-        <Tag tone={index === 0 ? 'good' : 'neutral'} icon="plus" label={plural(opening.jobCount, 'job')} />
+        <Row style={{ width: '100%' }}>
+          <Tag tone={index === 0 ? 'good' : 'neutral'} icon="plus" label={plural(opening.jobCount, 'job')} />
+        </Row>
       }
       isSelected={opening === open}
       onPress={() => setChosen(opening.type)}
