@@ -1,22 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { radius, space, useColours } from '@/ui/theme';
 import { Photo } from './photo';
 import { PhotoPager, photoLabel } from './photo-pager';
-
-function Zoomable({ url, label }: { url: string; label: string }) {
-  const photo = <Photo url={url} size="full" label={label} isWhole style={styles.fill} />;
-  // A browser zooms its own page, and Android's scroll view can't zoom.
-  if (Platform.OS !== 'ios') return photo;
-  return (
-    <ScrollView maximumZoomScale={4} centerContent contentContainerStyle={styles.fill}>
-      {photo}
-    </ScrollView>
-  );
-}
+import { Zoomable } from './zoomable';
 
 /** Full screen. Escape and Android's back close it. Render it only while it is open. */
 export function PhotoViewer({ urls, first, onClose }: { urls: string[]; first: number; onClose(): void }) {
@@ -46,7 +36,17 @@ export function PhotoViewer({ urls, first, onClose }: { urls: string[]; first: n
           style={[styles.close, { top: top + space.sm, right: right + space.sm }]}
         />
         <PhotoPager urls={urls} first={first} ownsKeys>
-          {(url, index) => <Zoomable url={url} label={photoLabel(index, urls.length)} />}
+          {(url, index) => (
+            <Zoomable>
+              <Photo
+                url={url}
+                size="full"
+                label={photoLabel(index, urls.length)}
+                isWhole
+                style={styles.fill}
+              />
+            </Zoomable>
+          )}
         </PhotoPager>
       </View>
     </Modal>
