@@ -226,6 +226,9 @@ test('with 5,000 posts and their photos, the feed mounts only a few screens of t
     }
     return most;
   });
+  // Reused rows keep the order of the screen, for Tab and screen readers.
+  const numbers = (await posts.allTextContents()).map((text) => Number(/Job (\d+)/.exec(text)[1]));
+  expect(numbers).toEqual(numbers.toSorted((a, b) => a - b));
   // Two posts fill this screen.
   expect(mostWhileFlinging).toBeLessThanOrEqual(14);
   await expect.poll(() => posts.count()).toBeLessThanOrEqual(14);

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { OrderedCell } from './ordered-cell';
 
 const SPARE_ROWS = 6;
 
@@ -15,6 +16,7 @@ export function RecyclingList<Item>({ ref, ...list }: VirtualListProps<Item>) {
       maxItemsInRecyclePool={SPARE_ROWS}
       // New items belong at the top, in view, not scrolled away above what was first before.
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={OrderedCell}
       {...list}
     />
   );
