@@ -104,7 +104,10 @@ test('business credentials follow the permission and the seat', async ({ site, o
 
   await member.api('POST /businesses', { body: { name: 'No Plan Trees' } });
   await page.reload();
-  await expect(link(page, 'Add')).toHaveAttribute('href', '/plans');
+  await expect(link(page, 'Add')).toHaveAttribute(
+    'href',
+    '/plans?then=%2Fbusiness%2Fcredentials%2Fnew&for=businessCredentials',
+  );
 });
 
 test('CPD is logged, totalled, charted, edited, exported and deleted', async ({ site, open }) => {
@@ -134,7 +137,7 @@ test('CPD is logged, totalled, charted, edited, exported and deleted', async ({ 
   await button(page, 'Save').click();
   await expect(shown(page, '8 hours')).toBeVisible();
   const [csv] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
-  expect(await readFile(await csv.path(), 'utf8')).toContain(',2,"Drop zones",Yes');
+  expect(await readFile(await csv.path(), 'utf8')).toContain(',2,"Drop zones","Yes"');
   await link(page, /^Rescue day/).click();
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
