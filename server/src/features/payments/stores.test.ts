@@ -130,3 +130,12 @@ test('one account can make only so many calls to the providers', async () => {
   await Promise.all(Array.from({ length: 60 }, () => api('POST /payments/restore')));
   expect(await refusalOf(api('POST /payments/restore'))).toMatchObject({ status: 429 });
 });
+
+test("a push from Google that isn't a Pub/Sub message is refused", async () => {
+  const { outbox } = await providers.buy('google', await addMember(server), SUBSCRIBER);
+  const { headers, body } = await outbox[0]();
+  const { message } = JSON.parse(body);
+  for (const sent of [null, { message: {} }, { message: { ...message, messageId: '\0' } }]) {
+    expect(await providers.post('google', { headers, body: JSON.stringify(sent) })).toBe(400);
+  }
+});

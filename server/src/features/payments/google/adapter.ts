@@ -1,8 +1,11 @@
 import { planOfProduct, type SubscriptionState, unlocksPlan } from '@treejobs/domain/payments/subscriptions';
+import { type } from 'arktype';
 import { type Adapter, type AdapterNeeds, NotGenuine } from '../provider';
 import type { GoogleSettings } from '../settings';
 import { askStore, readJson, StoreError } from '../store-http';
 import { accessToken, requireOurPush } from './auth';
+
+const Push = type({ message: { messageId: /^[\w-]{1,100}$/, data: 'string' } });
 
 /** Any other, such as a payment that is still pending, counts as ended. */
 const STATES: Record<string, SubscriptionState> = {
@@ -81,7 +84,9 @@ export function googleAdapter({ db, clock }: AdapterNeeds, settings: GoogleSetti
 
     async readNotification(body, headers) {
       await requireOurPush(clock, settings, headers.authorization);
-      const { message } = readJson<{ message: { messageId: string; data: string } }>(body);
+      const push = readJson<unknown>(body);
+      if (!Push.allows(push)) throw new NotGenuine('That is not a Pub/Sub message');
+      const { message } = push;
       const notification = readJson<Notification>(Buffer.from(message.data, 'base64'));
       // One topic may serve several apps, and Pub/Sub would repeat a refused message for days.
       if (notification.packageName !== settings.packageName) return { id: message.messageId, references: [] };
