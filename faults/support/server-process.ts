@@ -6,7 +6,7 @@ import { packageFile } from '../../server/src/platform/package-files';
 /** The built `treejobs serve`, which takes a new port at each start. `logFile` is an open file's number. */
 export function serverProcess(settings: NodeJS.ProcessEnv, logFile?: number) {
   let child: ChildProcess | undefined;
-  const server = { url: undefined as string | undefined, log: '', start, signal };
+  const server = { url: undefined as string | undefined, log: '', pid: () => child?.pid, start, signal };
 
   function start(): Promise<void> {
     const started = spawn(process.execPath, [packageFile('dist/cli.js'), 'serve'], {

@@ -4,8 +4,13 @@ import type { TestServer } from '../../test-server';
 import type { AccessCases } from '../cases';
 import { type Cast, type Role, SIGNED_IN, WORKER } from '../cast';
 
-let connected: Promise<Providers> | undefined;
-const providers = (server: TestServer) => (connected ??= connectProviders(server));
+const connected = new Map<TestServer, Promise<Providers>>();
+
+export function providers(server: TestServer): Promise<Providers> {
+  const mocks = connected.get(server) ?? connectProviders(server);
+  connected.set(server, mocks);
+  return mocks;
+}
 
 const mayBuyBusiness = {
   allowed: ['free', 'stranger', 'otherBusiness', ...WORKER, 'owner', 'lapsedOwner'] as Role[],
