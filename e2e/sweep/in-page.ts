@@ -37,13 +37,13 @@ export function findMisfits(): string[] {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     if (isExcused(text.parentElement)) continue;
-    for (const { 0: word, index } of text.textContent.matchAll(/[^\s\-–/]+/g)) {
+    for (const { 0: word, index } of text.textContent.matchAll(/\S+/g)) {
       const range = new Range();
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       if (isOffSide(range.getBoundingClientRect())) misfits.add(`off the side: ${text.textContent}`);
       const lines = new Set([...range.getClientRects()].map(({ top }) => top));
-      if (lines.size > 1 && word.length <= 12) misfits.add(`split word: ${word}`);
+      if (lines.size > 1 && /^\p{L}{1,12}[.,]?$/u.test(word)) misfits.add(`split word: ${word}`);
     }
   }
   return [...misfits];
