@@ -6,6 +6,7 @@ import { hasBlocked } from '../moderation/block-list';
 import { type Members, membersOf, type Sides } from './membership';
 
 async function suspendedIn(db: Db, threads: Sides[]): Promise<Set<string | null>> {
+  if (threads.length === 0) return new Set();
   const ids = threads.flatMap((thread) => [thread.personId, thread.otherPersonId ?? thread.businessId ?? '']);
   const rows = await db
     .selectFrom('takeDowns')

@@ -99,6 +99,10 @@ test('a refused message, a copy and a failed query each leave the rest of their 
   expect(broken).toMatch(/NOTNULL|23502/);
 });
 
+test('a group in which no thread exists is refused, and is not a fault', async () => {
+  expect(await sendTogether([await addSubscriber(server), { id: 'missing' }])).toEqual(['not_found']);
+});
+
 test('the limit on messages holds inside a group', async () => {
   const { ann, thread } = await addPair(server);
   const outcomes = await sendTogether(...Array(MAX_MESSAGES_A_MINUTE + 1).fill([ann, thread]));

@@ -25,6 +25,7 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
   const reportLeaving = (err: unknown) => log.error({ err }, 'Leaving failed');
   const unlessRefusal = (err: unknown) =>
     void (err instanceof Refusal || log.error({ err }, 'Sending failed'));
+  const leavings = new Set<Promise<unknown>>();
   let isStopping = false;
 
   async function leave(asAdmitted: Caller, doubtfulMs: number, hasLostSignal: boolean): Promise<void> {
@@ -47,7 +48,10 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
       if (isStopping) return;
       stopListening();
       if (live.isOnline(caller.id)) return;
-      leave(caller, line.doubtfulMs(), code === CLOSED_WITHOUT_GOODBYE).catch(reportLeaving);
+      const leaving: Promise<unknown> = leave(caller, line.doubtfulMs(), code === CLOSED_WITHOUT_GOODBYE)
+        .catch(reportLeaving)
+        .finally(() => leavings.delete(leaving));
+      leavings.add(leaving);
     });
     line.tell({ type: 'ready' });
     if (others === 0) await announcePresence(services, caller);
@@ -91,5 +95,9 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
   app.addHook('preClose', async () => {
     isStopping = true;
     sessions.stop();
+  });
+  // Their pushes must be queued before the database closes.
+  app.addHook('onClose', async () => {
+    await Promise.all(leavings);
   });
 }
