@@ -18,6 +18,10 @@ it.each(['', 'm', 'five million', '2,5m', '5.000.000', '-5m', '5bn', '5mm'])(
   },
 );
 
+it('refuses a megabyte of spaces without hanging', () => {
+  expect(parseCover(`5${' '.repeat(1_000_000)}x`)).toBeUndefined();
+});
+
 it('shortens a sum only where nothing is lost', () => {
   expect([500_000_000, 125_000_000, 50_000_000, 199_999_900].map(formatCover)).toEqual([
     '£5m',

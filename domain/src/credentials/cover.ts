@@ -2,7 +2,8 @@ import { formatPence, parsePounds } from '../money/pence';
 
 const MILLION = 100_000_000;
 const THOUSAND = 100_000;
-const SHORTHAND = /^(?<figure>.+?)\s*(?:(?<millions>m|mn|mil|mill|million)|k|thousand)$/i;
+/** The figure ends on a digit, or a run of spaces would be scanned once for each of them. */
+const SHORTHAND = /^(?<figure>.*\d)\s*(?:(?<millions>m|mn|mil|mill|million)|k|thousand)$/i;
 
 const MIN_COVER_PENCE = 100 * 100;
 export const MAX_COVER_PENCE = 1000 * MILLION;

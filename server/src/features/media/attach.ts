@@ -11,7 +11,7 @@ export function urlOfMedia(purpose: MediaPurpose, id: string): string {
 export const photoUrl = (id: string | null) => id && urlOfMedia('photo', id);
 export const scanUrl = (id: string | null) => id && urlOfMedia('scan', id);
 
-export const mediaIdOf = (url: string) => /[\w-]*$/.exec(url)?.[0] ?? '';
+export const mediaIdOf = (url: string) => /(?<![\w-])[\w-]*$/.exec(url)?.[0] ?? '';
 
 export function notOwnMedia(purpose: MediaPurpose, field: string): Refusal {
   const what =
