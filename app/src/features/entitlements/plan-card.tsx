@@ -16,8 +16,8 @@ const BENEFITS: Record<Feature, string> = {
   messaging: 'Chat that holds up on one bar of signal',
   connections: 'Swap contacts with a QR code',
   sellKit: 'Hire out or sell your kit',
-  postJobs: 'Unlimited job posts',
-  manageApplicants: 'See who complies, open their scans, and take them on',
+  postJobs: 'Unlimited job posts, each matched to workers who are free and qualified',
+  manageApplicants: "See who complies, watch your crew's expiry dates, and export each job's audit",
   manageTeam: 'Team accounts, with permissions for each member',
   businessCredentials: 'Your insurance and accreditations, shown on every job',
 };
