@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Each file has its own server and database, so files can share the cost of loading the modules.
@@ -13,6 +14,8 @@ const NEVER_ON_POSTGRES = ['server/src/demo/**', 'server/src/features/postcodes/
 
 export default defineConfig({
   test: {
+    // The tests spend much of their time waiting on sockets and disks.
+    maxWorkers: availableParallelism(),
     projects: [
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { name: 'scripts', include: ['scripts/**/*.test.ts'], testTimeout: 60_000 } },

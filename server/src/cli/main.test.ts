@@ -9,7 +9,7 @@ import { scratchFolder, serverForTest } from '../testing/fixtures';
 import { freshDatabaseUrl } from '../testing/test-server';
 
 function treejobs(args, settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', ...args], {
+  const child = spawn(process.execPath, ['dist/cli.js', ...args], {
     cwd: packageFile('.'),
     env: { PORT: '0', ...settings },
   });

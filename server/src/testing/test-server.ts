@@ -12,6 +12,7 @@ import { createLog } from '../platform/log';
 import { readLocalMail } from '../platform/mail/local-mailbox';
 import { startServer } from '../server';
 import { startExpoMock } from './expo-mock';
+import { MIGRATED } from './postgres-setup';
 
 /** Expo's SDK reads its address once, so every test in a process shares one mock. */
 export const sharedExpo = startExpoMock();
@@ -19,14 +20,14 @@ export const sharedExpo = startExpoMock();
 /** A Thursday in British Summer Time. */
 export const TEST_START = Date.parse('2027-07-01T09:00:00Z');
 
-/** An empty database on the run's PostgreSQL, or nothing when this run is on SQLite. */
-export async function freshDatabaseUrl(): Promise<string | undefined> {
+/** A new database on the run's PostgreSQL, empty by default, or nothing when this run is on SQLite. */
+export async function freshDatabaseUrl(template = 'template1'): Promise<string | undefined> {
   const clusterUrl = inject('postgresUrl');
   if (!clusterUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(clusterUrl);
   await admin.connect();
-  await admin.query(`create database ${name}`);
+  await admin.query(`create database ${name} template ${template}`);
   await admin.end();
   return new URL(`/${name}`, clusterUrl).href;
 }
@@ -38,7 +39,7 @@ export async function startTestServer(overrides: Partial<Config> = {}) {
   const expo = await sharedExpo;
   const config = {
     ...readConfig({ PORT: '0', TREEJOBS_DATA: dataDir }),
-    databaseUrl: await freshDatabaseUrl(),
+    databaseUrl: await freshDatabaseUrl(MIGRATED),
     expoPushUrl: expo.url,
     webPushHosts: [],
     ...overrides,

@@ -53,7 +53,7 @@ async function addPeople(dataDir: string) {
 function serverProcess(env: object) {
   const server = { url: '', child: undefined, start, kill };
   async function start() {
-    server.child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'serve'], {
+    server.child = spawn(process.execPath, ['dist/cli.js', 'serve'], {
       cwd: packageFile('.'),
       env: { PORT: '0', ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
