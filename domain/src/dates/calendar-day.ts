@@ -4,13 +4,20 @@ export type CalendarDay = string;
 const DAY_MS = 86_400_000;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+const padded = (number: number, digits: number) => String(number).padStart(digits, '0');
+
+/** Several times quicker than cutting it from `toISOString`. */
+export function utcDay(instant: number): CalendarDay {
+  const date = new Date(instant);
+  return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1, 2)}-${padded(date.getUTCDate(), 2)}`;
+}
+
 let london: Intl.DateTimeFormat | undefined;
 
 /** The day that it is in Britain at this instant, whatever zone the machine is in. */
 export function londonDay(instant: number): CalendarDay {
   // Britain is on UTC or an hour ahead, so only the last hour needs Intl, which is slow to start and to ask.
-  const utc = new Date(instant);
-  if (utc.getUTCHours() < 23) return utc.toISOString().slice(0, 10);
+  if (new Date(instant).getUTCHours() < 23) return utcDay(instant);
   london ??= new Intl.DateTimeFormat('en-GB', {
     timeZone: 'Europe/London',
     year: 'numeric',
@@ -21,7 +28,7 @@ export function londonDay(instant: number): CalendarDay {
 }
 
 export function addDays(day: CalendarDay, days: number): CalendarDay {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return utcDay(Date.parse(day) + days * DAY_MS);
 }
 
 /** Negative when `to` comes first. */

@@ -11,11 +11,11 @@ import type { Services } from '../../services';
 import { digest, isSameSecret } from '../accounts/digest';
 import { isStanding } from '../moderation/standing';
 import { acceptedJobs, SCHEDULE_COLUMNS } from './bookings';
+import { toICalendar } from './icalendar';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'keys'>;
 
 const PAST_DAYS_SHOWN = 365;
-const REFRESH_SECONDS = 3600;
 
 const secretOf = ({ keys }: Needs, feedId: string) => `${feedId}.${digest(keys, 'calendarFeed', feedId)}`;
 
@@ -67,27 +67,17 @@ export async function readFeed(services: Needs, secret: string): Promise<Downloa
   const events = jobs.flatMap((job) =>
     toRuns(daysLeft(job, since)).map(({ first, last }) => ({
       id: `${job.id}-${first}`,
-      stamp: new Date(clock.now()),
-      allDay: true,
-      start: new Date(first),
-      // iCalendar's end is the first day that is not included.
-      end: new Date(addDays(last, 1)),
+      first,
+      last,
       summary: job.title,
       location: `${job.postcode}, ${job.district}`,
       description: `${job.hirer}. ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}.`,
       url: siteUrl(config, `/jobs/${job.id}`),
     })),
   );
-  const { default: ical } = await import('ical-generator');
-  const calendar = ical({
-    name: 'Tree Jobs',
-    prodId: '//Tree Jobs//Bookings//EN',
-    ttl: REFRESH_SECONDS,
-    events,
-  });
   return {
     contentType: 'text/calendar; charset=utf-8',
     headers: { 'x-robots-tag': 'noindex' },
-    body: Buffer.from(calendar.toString()),
+    body: Buffer.from(toICalendar(events, clock.now())),
   };
 }

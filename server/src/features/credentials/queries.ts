@@ -7,7 +7,7 @@ import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
 import { scanUrl } from '../media/attach';
 
-/** Oldest first. */
+/** Each owner's together, oldest first. */
 export function credentialRows(db: Db, ownerIds: string[]) {
   return db
     .selectFrom('credentials')
@@ -15,22 +15,53 @@ export function credentialRows(db: Db, ownerIds: string[]) {
     .selectAll('credentials')
     .select('media.kind as fileKind')
     .where('credentials.ownerId', 'in', ownerIds)
+    .orderBy('credentials.ownerId')
     .orderBy('credentials.createdAt')
     .orderBy('credentials.id')
     .execute();
 }
 type CredentialRow = Awaited<ReturnType<typeof credentialRows>>[number];
 
-/** Takes all of one owner's rows, because whether a record is replaced depends on the others. */
+/** What a record's standing is worked out from. */
+export const STANDING_COLUMNS = [
+  'id',
+  'category',
+  'type',
+  'writtenAs',
+  'issuer',
+  'route',
+  'issuedOn',
+  'expiresOn',
+  'refreshedOn',
+  'lolerDueOn',
+] as const;
+export type StandingRow = Pick<CredentialRow, (typeof STANDING_COLUMNS)[number]>;
+
+export function labelOf({ type, writtenAs }: StandingRow): string {
+  const entry = credentialType(type);
+  return entry ? fullName(entry) : (writtenAs ?? type);
+}
+
+/** Takes all of one owner's rows, oldest first, because how each stands depends on the others. */
+export function standingAmong(rows: StandingRow[], today: CalendarDay) {
+  const replaced = replacedIds(rows);
+  return (row: StandingRow) => ({
+    status: credentialStatus(row, today),
+    refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),
+    isReplaced: replaced.has(row.id),
+  });
+}
+
+/** Takes all of one owner's rows. */
 export function toCredentials(
   rows: CredentialRow[],
   today: CalendarDay,
 ): (Credential & { createdAt: number })[] {
-  const replaced = replacedIds(rows);
+  const standingOf = standingAmong(rows, today);
   return rows.map((row) => {
     const { scanId } = row;
-    const type = credentialType(row.type);
-    // Named one by one, because spreading so wide a row was a third of the crew matrix's time.
+    const standing = standingOf(row);
+    // Named one by one, because spreading so wide a row is slow.
     return {
       id: row.id,
       ownerId: row.ownerId,
@@ -52,10 +83,10 @@ export function toCredentials(
       fileKind: row.fileKind,
       revision: row.revision,
       createdAt: row.createdAt,
-      label: type ? fullName(type) : (row.writtenAs ?? row.type),
-      status: credentialStatus(row, today),
-      refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),
-      isReplaced: replaced.has(row.id),
+      label: labelOf(row),
+      status: standing.status,
+      refresherDueOn: standing.refresherDueOn,
+      isReplaced: standing.isReplaced,
       hasScan: scanId !== null,
       fileUrl: scanUrl(scanId),
     };

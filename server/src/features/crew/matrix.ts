@@ -1,46 +1,84 @@
 import { credentialType, fullName, OTHER_TYPE, shortName } from '@treejobs/domain/credentials/catalogue';
 import { meets } from '@treejobs/domain/credentials/compliance';
-import type { Credential } from '@treejobs/domain/credentials/contract';
 import { keyOf } from '@treejobs/domain/credentials/name-index';
 import { byExpiry } from '@treejobs/domain/credentials/status';
 import type { CrewMatrix, MatrixCell } from '@treejobs/domain/crew/contract';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
-import { credentialsOf } from '../credentials/queries';
+import { labelOf, STANDING_COLUMNS, type StandingRow, standingAmong } from '../credentials/queries';
 import { isNotBlockedWithBusiness } from '../moderation/blocks';
 
 type Ticket = CrewMatrix['tickets'][number];
 
 const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
 
+interface Held extends ReturnType<ReturnType<typeof standingAmong>> {
+  record: StandingRow;
+}
+
 /** The columns that a credential calls for. One certificate for two tickets has both of theirs. */
-function ticketsOf({ type, label }: Credential): Ticket[] {
-  const entry = credentialType(type);
-  if (!entry) return [{ id: `${OTHER_TYPE} ${keyOf(label)}`, name: label, label }];
+function ticketsOf(record: StandingRow): Ticket[] {
+  const entry = credentialType(record.type);
+  if (!entry) {
+    const label = labelOf(record);
+    return [{ id: `${OTHER_TYPE} ${keyOf(label)}`, name: label, label }];
+  }
   const entries = entry.isCombined ? (entry.covers ?? []).flatMap((id) => credentialType(id) ?? []) : [entry];
   return entries.map((one) => ({ id: one.id, name: shortName(one), label: fullName(one) }));
 }
 
-/** The columns that it counts in, by the same rules as for a job. */
-function countsIn(credential: Credential): string[] {
-  const entry = credentialType(credential.type);
-  if (!entry) return ticketsOf(credential).map(({ id }) => id);
-  return [entry.id, ...(entry.covers ?? [])].filter((id) => meets(credential, id));
-}
-
-function cellsOf(held: Credential[], tickets: Map<string, Ticket>, checkedIds: Set<string>): MatrixCell[] {
-  const cells = new Map<string, MatrixCell>();
-  const bestLast = [...held].sort(
-    (a, b) => byExpiry(a.expiresOn, b.expiresOn) || Number(b.isReplaced) - Number(a.isReplaced),
-  );
-  for (const credential of bestLast) {
-    const { id, status, expiresOn, refresherDueOn } = credential;
-    for (const ticket of countsIn(credential).filter((one) => tickets.has(one))) {
-      cells.set(ticket, { ticket, status, expiresOn, refresherDueOn, isChecked: checkedIds.has(id) });
+function columnsFor(everyones: Held[][]): Map<string, Ticket> {
+  // A crew holds the same few kinds many times over.
+  const kinds = new Map<string, StandingRow>();
+  for (const held of everyones) {
+    for (const { record, isReplaced } of held) {
+      if (!isReplaced) kinds.set(credentialType(record.type) ? record.type : record.id, record);
     }
   }
-  return [...cells.values()].sort((a, b) => byExpiry(a.expiresOn, b.expiresOn) || byName(a.ticket, b.ticket));
+  return new Map([...kinds.values()].flatMap(ticketsOf).map((ticket) => [ticket.id, ticket]));
+}
+
+/** The columns that it counts in, by the same rules as for a job. */
+function countsIn(record: StandingRow): string[] {
+  const entry = credentialType(record.type);
+  if (!entry) return ticketsOf(record).map(({ id }) => id);
+  return [entry.id, ...(entry.covers ?? [])].filter((id) => meets(record, id));
+}
+
+function cellsOf(held: Held[], placeOf: Map<string, number>, checkedIds: Set<string>): MatrixCell[] {
+  const cells = new Map<string, MatrixCell>();
+  const bestLast = held.toSorted(
+    (a, b) => byExpiry(a.record.expiresOn, b.record.expiresOn) || Number(b.isReplaced) - Number(a.isReplaced),
+  );
+  for (const { record, status, refresherDueOn } of bestLast) {
+    const [expiresOn, isChecked] = [record.expiresOn, checkedIds.has(record.id)];
+    for (const ticket of countsIn(record)) {
+      if (placeOf.has(ticket)) cells.set(ticket, { ticket, status, expiresOn, refresherDueOn, isChecked });
+    }
+  }
+  const place = ({ ticket }: MatrixCell) => placeOf.get(ticket) ?? 0;
+  return [...cells.values()].sort((a, b) => byExpiry(a.expiresOn, b.expiresOn) || place(a) - place(b));
+}
+
+/** What each of these people holds, apart from kit, in the same order. */
+async function heldBy(db: Db, ids: string[], today: CalendarDay): Promise<Held[][]> {
+  const rows = await db
+    .selectFrom('credentials')
+    .select(['ownerId', ...STANDING_COLUMNS])
+    .where('ownerId', 'in', ids)
+    .where('category', '!=', 'equipment')
+    .orderBy('ownerId')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const byOwner = new Map(ids.map((id): [string, StandingRow[]] => [id, []]));
+  for (const row of rows) byOwner.get(row.ownerId)?.push(row);
+  return [...byOwner.values()].map((records) => {
+    const standingOf = standingAmong(records, today);
+    return records.map((record) => Object.assign(standingOf(record), { record }));
+  });
 }
 
 async function crewOf(db: Db, businessId: string) {
@@ -80,20 +118,15 @@ export async function readMatrix(
   const today = clock.today();
   const { crew, notSharingCount } = await crewOf(db, businessId);
   const crewIds = crew.map(({ id }) => id);
-  const [credentials, checks] = await Promise.all([
-    credentialsOf(db, crewIds, today),
+  const [held, checks] = await Promise.all([
+    heldBy(db, crewIds, today),
     db.selectFrom('credentialChecks').select('credentialId').where('businessId', '=', businessId).execute(),
   ]);
   const checkedIds = new Set(checks.map(({ credentialId }) => credentialId));
-  const heldBy = (id: string) =>
-    (credentials.get(id) ?? []).filter(({ category }) => category !== 'equipment');
-  const current = crewIds.flatMap(heldBy).filter(({ isReplaced }) => !isReplaced);
-  const tickets = new Map(current.flatMap(ticketsOf).map((ticket) => [ticket.id, ticket]));
+  const tickets = columnsFor(held);
+  const placeOf = new Map([...tickets.keys()].sort(byName).map((id, place) => [id, place]));
 
-  const people = crew.map((person) => ({
-    ...person,
-    cells: cellsOf(heldBy(person.id), tickets, checkedIds),
-  }));
+  const people = crew.map((person, at) => ({ ...person, cells: cellsOf(held[at] ?? [], placeOf, checkedIds) }));
   const soonest = new Map<string, string | null>();
   for (const { ticket, expiresOn } of people.flatMap(({ cells }) => cells)) {
     const known = soonest.get(ticket);

@@ -69,6 +69,8 @@ export async function drawPdf(document: PdfDocument): Promise<Buffer> {
     size: 'A4',
     margins: { top: margin, left: margin, right: margin, bottom: height - bottom },
     bufferPages: true,
+    // Or it would load Helvetica, which nothing here uses.
+    font: '',
     lang: 'en-GB',
     displayTitle: true,
     info: { Title: document.title, Creator: 'Tree Jobs' },

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { type Font, openSync } from 'fontkit';
 
 export const PAGE = { width: 595.28, height: 841.89, margin: 42, bottom: 780 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -19,14 +20,16 @@ export const COLOURS = {
   bad: '#A92318',
 };
 
-/** A PDF's built-in fonts have no ŵ, ł or ș. */
-const fontFile = (name: string) =>
-  createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/DejaVuSansCondensed${name}.ttf`);
-const REGULAR = fontFile('');
-const BOLD = fontFile('-Bold');
+/** A PDF's built-in fonts have no ŵ, ł or ș. Given a file's name, PDFKit would parse it for every document. */
+const openFont = (name: string) =>
+  openSync(
+    createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/DejaVuSansCondensed${name}.ttf`),
+  ) as Font & PDFKit.Mixins.PDFFontSource;
+const REGULAR = openFont('');
+const BOLD = openFont('-Bold');
 
 export interface TextStyle {
-  font: string;
+  font: typeof REGULAR;
   size: number;
   colour: string;
 }
@@ -41,5 +44,6 @@ export const TEXT = {
   note: { font: REGULAR, size: 8.5, colour: COLOURS.inkSoft },
 } satisfies Record<string, TextStyle>;
 
-export const inStyle = (pdf: PDFKit.PDFDocument, { font, size, colour }: TextStyle) =>
-  pdf.font(font).fontSize(size).fillColor(colour);
+export const inFont = (pdf: PDFKit.PDFDocument, { font, size }: TextStyle) => pdf.font(font).fontSize(size);
+
+export const inStyle = (pdf: PDFKit.PDFDocument, style: TextStyle) => inFont(pdf, style).fillColor(style.colour);

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Cell, Table } from './document';
-import { COLOURS, CONTENT_WIDTH, inStyle, PAGE, TEXT, type TextStyle } from './style';
+import { COLOURS, CONTENT_WIDTH, inFont, inStyle, PAGE, TEXT, type TextStyle } from './style';
 
 const PADDING = 6;
 /** So that a row always fits on a page. Longer text ends in an ellipsis. */
@@ -15,6 +15,25 @@ function runsOf(cell: Cell): Run[] {
   return [{ text, style }, ...(note ? [{ text: note, style: TEXT.note }] : [])];
 }
 
+/** An audit repeats the same few labels for every worker. */
+const wrappedHeights = new WeakMap<PDFKit.PDFDocument, Map<string, number>>();
+
+function wrappedHeight(pdf: PDFKit.PDFDocument, { text, style }: Run, width: number): number {
+  const known = wrappedHeights.get(pdf) ?? new Map<string, number>();
+  const key = `${style.font.postscriptName} ${style.size} ${width} ${text}`;
+  const height = known.get(key) ?? Math.min(pdf.heightOfString(text, { width }), TALLEST_TEXT);
+  wrappedHeights.set(pdf, known.set(key, height));
+  return height;
+}
+
+/** Text with no `width` is drawn as it is, which takes PDFKit half the time that wrapping does. */
+function fit(pdf: PDFKit.PDFDocument, run: Run, width: number) {
+  inFont(pdf, run.style);
+  return /^[ -~]+$/.test(run.text) && pdf.widthOfString(run.text) < width - 1
+    ? { height: pdf.currentLineHeight(true), options: { lineBreak: false } }
+    : { height: wrappedHeight(pdf, run, width), options: { width, height: TALLEST_TEXT, ellipsis: true } };
+}
+
 /** Where each run of a row's text goes, measured from the top of the row. */
 function layOut(pdf: PDFKit.PDFDocument, widths: number[], cells: Run[][]) {
   let left = PAGE.margin + PADDING;
@@ -24,8 +43,9 @@ function layOut(pdf: PDFKit.PDFDocument, widths: number[], cells: Run[][]) {
     let bottom = PADDING;
     return (cells[column] ?? []).map((run) => {
       const y = bottom;
-      bottom += Math.min(inStyle(pdf, run.style).heightOfString(run.text, { width }), TALLEST_TEXT) + 1;
-      return { ...run, x, y, width, bottom };
+      const { height, options } = fit(pdf, run, width);
+      bottom += height + 1;
+      return { run, x, y, options, bottom };
     });
   });
   return { runs, height: Math.max(0, ...runs.map(({ bottom }) => bottom)) + PADDING };
@@ -33,9 +53,7 @@ function layOut(pdf: PDFKit.PDFDocument, widths: number[], cells: Run[][]) {
 
 function drawRow(pdf: PDFKit.PDFDocument, { runs, height }: ReturnType<typeof layOut>): void {
   const top = pdf.y;
-  for (const { text, style, x, y, width } of runs) {
-    inStyle(pdf, style).text(text, x, top + y, { width, height: TALLEST_TEXT, ellipsis: true });
-  }
+  for (const { run, x, y, options } of runs) inStyle(pdf, run.style).text(run.text, x, top + y, options);
   pdf.rect(PAGE.margin, top + height, CONTENT_WIDTH, 0.5).fill(COLOURS.line);
   pdf.y = top + height;
 }
