@@ -103,12 +103,10 @@ export const typedPounds = type('string').pipe(
   pence,
 );
 
+export const uuid = type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).describe('a UUID');
+
 /** Lets the sender of a create choose the record's id, so that sending it again can't add a second. */
-export const ChosenId = type({
-  'id?': type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/)
-    .describe('a UUID')
-    .pipe((id) => id.toLowerCase()),
-});
+export const ChosenId = type({ 'id?': uuid.pipe((id) => id.toLowerCase()) });
 
 /** For outputs: one of a closed set of ids. */
 export function oneOf<Id extends string>(labels: Labels<Id>) {

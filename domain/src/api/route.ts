@@ -1,11 +1,15 @@
 import type { Type } from 'arktype';
+import type { ApplicationRelation } from '../applications/contract';
+import type { BusinessRelation } from '../businesses/contract';
 import type { Permission } from '../businesses/permissions';
 import type { ConnectionRelation } from '../connections/contract';
 import type { CpdRelation } from '../cpd/contract';
-import type { TeamCredentialRelation } from '../credentials/contract';
+import type { CredentialRelation } from '../credentials/contract';
 import type { CrewRelation } from '../crew/contract';
 import type { Feature } from '../entitlements/tiers';
+import type { JobRelation } from '../jobs/contract';
 import type { ListingRelation } from '../listings/contract';
+import type { MediaRelation } from '../media/contract';
 import type { MessageRelation } from '../messages/contract';
 import type { ModerationRelation } from '../moderation/contract';
 import type { PackRelation } from '../packs/contract';
@@ -17,17 +21,11 @@ import type { TeamRelation } from '../teams/contract';
 
 /** How the caller stands to the record that a route's `{id}` names. */
 export type Relation =
-  | 'businessMember'
-  | 'businessOwner'
-  | 'jobHirer'
-  | 'jobViewer'
-  | 'jobApplicant'
-  | 'applicant'
-  | 'applicationHirer'
-  | 'credentialOwner'
-  | 'scanOwner'
-  | 'scanReviewer'
-  | TeamCredentialRelation
+  | BusinessRelation
+  | JobRelation
+  | ApplicationRelation
+  | CredentialRelation
+  | MediaRelation
   | CpdRelation
   | TeamRelation
   | ConnectionRelation

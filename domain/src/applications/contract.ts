@@ -9,6 +9,8 @@ import { RatingSummary } from '../ratings/contract';
 import { Application } from './application';
 import { APPLICATION_STATUSES, MAX_MESSAGE_CHARACTERS, REASON_NEEDED } from './transitions';
 
+export type ApplicationRelation = 'jobApplicant' | 'applicant' | 'applicationHirer' | 'scanReviewer';
+
 export const ApplicationMessage = type({
   message: text({
     max: MAX_MESSAGE_CHARACTERS,

@@ -8,6 +8,8 @@ import { postcode } from '../postcodes/contract';
 import { RatingSummary } from '../ratings/contract';
 import { phone, services, website } from './fields';
 
+export type BusinessRelation = 'businessMember' | 'businessOwner';
+
 export const BusinessName = type({ name: text({ max: 80, required: "Enter your business's name." }) });
 
 export const CardFields = BusinessName.merge({

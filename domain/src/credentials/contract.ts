@@ -7,8 +7,8 @@ import { readCover } from './cover';
 import { ASSESSMENT_ROUTES, CREDENTIAL_CATEGORIES, CREDENTIAL_STATUSES, REQUIREMENT_STATES } from './kinds';
 import { LONGEST_DETAIL, LONGEST_NAME } from './rules';
 
-/** The caller works for the business that holds this credential, or the credential with this scan. */
-export type TeamCredentialRelation = 'credentialTeam' | 'scanTeam';
+/** The caller holds this credential, or works for the business that does. */
+export type CredentialRelation = 'credentialOwner' | 'credentialTeam';
 
 /** A sum insured, or null for none. Text always means pounds, as people write them. */
 export const cover = type('number | string | null')

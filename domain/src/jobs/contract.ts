@@ -10,6 +10,8 @@ import { postcode } from '../postcodes/contract';
 import { JobCard } from './card';
 import { BUDGET_UNITS, EMPLOYMENT_TYPES, EXPERIENCE_LEVELS, JOB_STATUSES, JOB_TYPES, SECTORS } from './kinds';
 
+export type JobRelation = 'jobHirer' | 'jobViewer';
+
 export const JobFields = type({
   title: text({ max: 100, required: 'Give the job a title.' }),
   'description?': text({ max: 4000, multiline: true }),

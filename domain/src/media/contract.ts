@@ -3,6 +3,8 @@ import { choice } from '../api/fields';
 import type { Routes } from '../api/route';
 import { MEDIA_PURPOSES } from './limits';
 
+export type MediaRelation = 'scanOwner' | 'scanTeam';
+
 /** A `url` from `POST /media`. A record takes only what its author uploaded for that purpose. */
 export const mediaUrl = type('string <= 300');
 

@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { shorten } from '../text/characters';
 import { plural } from '../text/plural';
 import type { Message, Quote } from './contract';
 
@@ -7,9 +7,7 @@ const QUOTED_CHARACTERS = 140;
 /** A message in one line, for a reply, the list of threads or a push. */
 export function quoteOf(message: Pick<Message, 'senderId' | 'senderName' | 'text' | 'photoUrls'>): Quote {
   const { senderId, senderName, text, photoUrls } = message;
-  const characters = [...splitGraphemes(text.replace(/\s+/g, ' '))];
-  const opening = characters.slice(0, QUOTED_CHARACTERS).join('');
-  const line = characters.length > QUOTED_CHARACTERS ? `${opening}…` : opening;
+
   const photos = photoUrls.length === 1 ? 'Photo' : plural(photoUrls.length, 'photo');
-  return { senderId, senderName, text: line || photos };
+  return { senderId, senderName, text: shorten(text, QUOTED_CHARACTERS) || photos };
 }

@@ -31,3 +31,6 @@ export function formatPostcode({ outward, inward }: Postcode): string {
 export function areaOf(outward: string): string {
   return outward.slice(0, outward.search(/\d/));
 }
+
+/** SY23 for "SY23 1AA" or for "SY23", each in its standard form. */
+export const outwardOf = (postcode: string) => postcode.replace(/ .*/, '');

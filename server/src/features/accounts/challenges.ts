@@ -5,7 +5,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
-import { Refusal } from '../../platform/http/refusal';
+import { Refusal, refusalBeside } from '../../platform/http/refusal';
 import { enqueueSealedMail } from '../../platform/mail/tasks';
 import type { Services } from '../../services';
 import { digest } from './digest';
@@ -36,8 +36,7 @@ const PURPOSES = {
   changeEmail: { needsAccount: false, withCode: emailChangeCode, otherwise: ADDRESS_TAKEN },
 };
 
-const wrongCode = (message: string) =>
-  new Refusal('wrong_code', message, { errors: [{ field: 'code', message }] });
+const wrongCode = (message: string) => refusalBeside('code', 'wrong_code', message);
 export const spent = () => wrongCode('That code has been used or has run out. Go back and start again.');
 
 /** Queues the email and returns the columns that describe its code. */

@@ -1,4 +1,6 @@
 import type { Verification } from '@treejobs/domain/accounts/contract';
+import { lockedRow } from '../../platform/database/database';
+import { isDuplicate } from '../../platform/database/failures';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import { enqueueSealedMail } from '../../platform/mail/tasks';
@@ -13,9 +15,6 @@ export async function startEmailChange(services: Services, confirmation: Confirm
   if (email === current) throw invalidInput({ field: 'email', message: 'That is your address already.' });
   return startChallenge(services, 'changeEmail', { email, userId: confirmation.userId }, confirmation.ip);
 }
-
-/** SQLite's code for it, then PostgreSQL's. */
-const isDuplicate = ({ code }: { code?: string }) => code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
 
 export async function finishEmailChange(
   services: Services,
@@ -33,13 +32,7 @@ export async function finishEmailChange(
 
   await inTransaction(services, async (inside) => {
     const { db, config, live } = inside;
-    // A write, so that it holds the row and two changes take turns.
-    const { email: old } = await db
-      .updateTable('users')
-      .set((user) => ({ createdAt: user.ref('createdAt') }))
-      .where('id', '=', userId)
-      .returning('email')
-      .executeTakeFirstOrThrow(spent);
+    const { email: old } = await lockedRow(db, 'users', userId);
     await requireNotBarred(inside, db, challenge.email);
     await spendChallenge(db, challenge);
     await db

@@ -1,6 +1,6 @@
 import type { Me, Profile } from '@treejobs/domain/accounts/contract';
 import { toIso } from '../../platform/clock';
-import { lockRow } from '../../platform/database/database';
+import { lockedRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
@@ -56,12 +56,7 @@ export async function updateProfile(
   };
   const oldPhotoId = await inTransaction(services, async (inside) => {
     const { db } = inside;
-    await lockRow(db, 'users', userId);
-    const before = await db
-      .selectFrom('users')
-      .select('photoId')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    const before = await lockedRow(db, 'users', userId);
     if (Object.keys(changes).length > 0) {
       await db.updateTable('users').set(changes).where('id', '=', userId).execute();
     }

@@ -1,9 +1,9 @@
 /** Who is told what about an application, in the change's own transaction. */
 import type { Side } from '@treejobs/domain/applications/transitions';
 import { type CalendarDay, formatDayRange } from '@treejobs/domain/dates/calendar-day';
-import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
-import { formatPence } from '@treejobs/domain/money/pence';
+import { describePay } from '@treejobs/domain/jobs/pay';
 import type { Row } from '../../platform/database/database';
+import { nameOf } from '../accounts/people';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 
@@ -51,7 +51,7 @@ export function describeTerms(job: Row<'jobs'>, today: CalendarDay): string {
   return [
     `When: ${formatDayRange(job.startDate, job.endDate, today)}`,
     `Where: ${job.postcode}, ${job.district}`,
-    `Pay: ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`,
+    `Pay: ${describePay(job)}`,
   ].join('\n');
 }
 
@@ -88,14 +88,10 @@ export async function announce(
       aboutId: job.businessId,
     });
   }
-  const { displayName } = await db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', first.applicantId)
-    .executeTakeFirstOrThrow();
+
   return notify(services, await membersWith(db, job.businessId, 'manageApplicants'), {
     topic: 'applicants',
-    ...wording(displayName ?? ''),
+    ...wording(await nameOf(db, first.applicantId)),
     href: `/my-jobs/applicant/${first.id}`,
     aboutId: first.applicantId,
   });

@@ -1,11 +1,10 @@
+import type { ApplicationRelation } from '@treejobs/domain/applications/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 import { findApplication } from './records';
 import { businessSeesScans } from './scan-access';
 
-export function applicationRelations(
-  services: Services,
-): Relations<'jobApplicant' | 'applicant' | 'applicationHirer' | 'scanReviewer'> {
+export function applicationRelations(services: Services): Relations<ApplicationRelation> {
   const { db } = services;
   const partiesTo = (id: string) =>
     db

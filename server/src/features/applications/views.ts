@@ -3,8 +3,7 @@ import type { Applicant, ApplicantFile, MyApplication } from '@treejobs/domain/a
 import type { ApplicationStatus } from '@treejobs/domain/applications/transitions';
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import type { Db, Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
@@ -18,8 +17,6 @@ import { toApplication } from './records';
 import { businessSeesScans } from './scan-access';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
-
-const byCreation = ({ createdAt }: { createdAt: number }) => createdAt;
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -60,14 +57,12 @@ export async function listApplicants(
   { status, ...paging }: PageQuery & { status?: ApplicationStatus[] },
 ): Promise<Page<Applicant>> {
   const job = await jobById(services.db, which.jobId);
-  const rows = await services.db
+  const { items, nextCursor } = await services.db
     .selectFrom('applications')
     .selectAll()
     .where((application) => application.and(which))
     .$call((query) => (status?.length ? query.where('applications.status', 'in', status) : query))
-    .$call(pagedByCreation('applications', 'asc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, byCreation);
+    .$call(fetchPage('applications', 'asc', paging));
   const applicants = await toApplicants(services, items, job);
   return { items: applicants.map(({ credentials: _private, ...applicant }) => applicant), nextCursor };
 }
@@ -78,13 +73,11 @@ export async function listMyApplications(
   paging: PageQuery,
 ): Promise<Page<MyApplication>> {
   const { db } = services;
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('applications')
     .selectAll()
     .where('applicantId', '=', caller.id)
-    .$call(pagedByCreation('applications', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, byCreation);
+    .$call(fetchPage('applications', 'desc', paging));
 
   const jobIds = items.map(({ jobId }) => jobId);
   const cards = await cardsById(db, jobIds, caller.home);

@@ -1,16 +1,14 @@
 import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
+import { outwardOf } from '@treejobs/domain/postcodes/shape';
 import { lockRow } from '../../platform/database/database';
 import { toPosition } from '../../platform/nearby/position';
 import type { Services } from '../../services';
-import { locate } from '../postcodes/locate';
+import { locateOutward } from '../postcodes/locate';
 import { searchColumns } from './columns';
-
-const outwardOf = (postcode: string) => postcode.replace(/ .*/, '');
 
 /** Where a business is based. Whatever is typed, only its outward code is kept. */
 export async function baseColumns(postcodes: PostcodeLookup, typed: string) {
-  const outwardCode = outwardOf((await locate(postcodes, typed)).postcode);
-  const { district, lat, lng } = await locate(postcodes, outwardCode);
+  const { postcode: outwardCode, district, lat, lng } = await locateOutward(postcodes, typed);
   return { outwardCode, district, ...toPosition({ lat, lng }) };
 }
 

@@ -1,14 +1,15 @@
 import type { Business, CardFields } from '@treejobs/domain/businesses/contract';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { sql } from 'kysely';
-import { type Db, lockRow } from '../../platform/database/database';
+import { type Db, lockedRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
+import { credentialsHeldBy } from '../credentials/holder';
+import { withoutPrivateFields } from '../credentials/queries';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
 import { isStanding } from '../moderation/standing';
-import { ratingSummaries, UNRATED } from '../ratings/summaries';
+import { ratingOf } from '../ratings/summaries';
 import { baseColumns } from './base';
 import { searchColumns } from './columns';
 import { toSummary } from './summaries';
@@ -36,14 +37,14 @@ export async function readBusiness(
   const row = await findBusiness(db, which);
   if (!row || isStandIn(row.id)) throw notFound();
   const { id, ownerId, phone, email, website } = row;
-  const held = (await credentialsOf(db, [id], clock.today())).get(id) ?? [];
+  const held = await credentialsHeldBy(db, id, clock.today());
   return {
     ...toSummary(row),
     ownerId,
     phone,
     email,
     website,
-    rating: (await ratingSummaries(db, [id])).get(id) ?? UNRATED,
+    rating: await ratingOf(db, id),
     credentials: held.filter(({ category }) => category !== 'equipment').map(withoutPrivateFields),
     postcode: readerId === ownerId ? row.outwardCode : null,
   };
@@ -57,9 +58,7 @@ export async function editCard(
 ): Promise<void> {
   const base = postcode && (await baseColumns(services.postcodes, postcode));
   const oldLogos = await inTransaction(services, async ({ db }) => {
-    await lockRow(db, 'businesses', id);
-    const before = await findBusiness(db, { id });
-    if (!before) throw notFound();
+    const before = await lockedRow(db, 'businesses', id);
 
     const attached = before.logoId ? [before.logoId] : [];
     const [logoId = null] =

@@ -7,9 +7,10 @@ import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from '../accounts/digest';
+import { requireName } from '../accounts/people';
 import { canReach } from '../moderation/blocks';
 import { areContacts, connectPair, findConnection, lockPair } from './contacts';
-import { refusePastDailyLimit, requireName } from './guards';
+import { refusePastDailyLimit } from './daily-limit';
 import { announce } from './notices';
 import { requirePerson, viewConnection } from './views';
 
@@ -39,7 +40,7 @@ export function createInvite(services: Needs, inviterId: string) {
   return inTransaction(services, async ({ db, clock }) => {
     const now = clock.now();
     await lockRow(db, 'users', inviterId);
-    await requireName(db, inviterId);
+    await requireName(db, inviterId, 'connect');
     const recent = await db
       .selectFrom('connectionInvites')
       .select('createdAt')
@@ -100,7 +101,7 @@ export async function acceptInvite(services: Services, userId: string, code: str
   return inTransaction(services, async (inside) => {
     const { db } = inside;
     await lockPair(db, inviterId, userId);
-    await requireName(db, userId);
+    await requireName(db, userId, 'connect');
     if (!(await canReach(db, { userId }, inviterId))) throw new Refusal('not_found', INVITE_PROBLEMS.unknown);
     // Read again under the inviter's lock, in case someone else got there first.
     const invite = await findInvite(inside, code);

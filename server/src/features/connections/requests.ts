@@ -4,17 +4,16 @@ import type { ConnectionRequest, Standing } from '@treejobs/domain/connections/c
 import { sql } from 'kysely';
 import { DAY_MS, toIso } from '../../platform/clock';
 import { toFlag } from '../../platform/database/columns';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { peopleById } from '../accounts/people';
+import { peopleById, requireName } from '../accounts/people';
 import { hasBlocked } from '../moderation/block-list';
 import { canReach } from '../moderation/blocks';
 import { isStanding } from '../moderation/standing';
 import { areContacts, connectPair, lockPair } from './contacts';
-import { refusePastDailyLimit, requireName } from './guards';
+import { refusePastDailyLimit } from './daily-limit';
 import { announce } from './notices';
 import { requirePerson } from './views';
 
@@ -95,7 +94,7 @@ export async function askOrAccept(services: Services, myId: string, theirId: str
   return inTransaction(services, async (inside) => {
     const { db } = inside;
     await lockPair(db, myId, theirId);
-    await requireName(db, myId);
+    await requireName(db, myId, 'connect');
     await requirePerson(db, theirId);
     if (await hasBlocked(db, myId, theirId)) {
       throw new Refusal('conflict', 'You have blocked this person. Unblock them first.');
@@ -123,13 +122,11 @@ export async function listRequests(
   toId: string,
   query: PageQuery,
 ): Promise<Page<ConnectionRequest>> {
-  const rows = await openRequests(services)
+  const { items, nextCursor } = await openRequests(services)
     .where('toId', '=', toId)
     .where('isDeclined', '=', 0)
     .where(isStanding('person', sql.ref('connectionRequests.fromId')))
-    .$call(pagedByCreation('connectionRequests', 'desc', query))
-    .execute();
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => row.createdAt);
+    .$call(fetchPage('connectionRequests', 'desc', query));
   const people = await peopleById(
     services.db,
     items.map((row) => row.fromId),

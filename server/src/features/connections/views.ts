@@ -4,13 +4,12 @@ import type { Connection } from '@treejobs/domain/connections/contract';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
-import { peopleById } from '../accounts/people';
+import { findPerson, peopleById } from '../accounts/people';
 
 export async function requirePerson(db: Db, id: string): Promise<Person> {
-  const person = (await peopleById(db, [id])).get(id);
+  const person = await findPerson(db, id);
   if (!person || isStandIn(id)) throw notFound();
   return person;
 }
@@ -24,13 +23,11 @@ export async function viewConnection(db: Db, row: Row<'connections'>): Promise<C
 }
 
 export async function listConnections(db: Db, ownerId: string, query: PageQuery): Promise<Page<Connection>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('connections')
     .selectAll()
     .where('ownerId', '=', ownerId)
-    .$call(pagedByCreation('connections', 'desc', query))
-    .execute();
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => row.createdAt);
+    .$call(fetchPage('connections', 'desc', query));
   const people = await peopleById(
     db,
     items.map((row) => row.contactId),

@@ -4,10 +4,11 @@ import type { CpdEntry, CpdFields } from '@treejobs/domain/cpd/contract';
 import { toHours, toMinutes } from '@treejobs/domain/cpd/hours';
 import { cpdProblems, MAX_CPD_ENTRIES } from '@treejobs/domain/cpd/rules';
 import { toFlag } from '../../platform/database/columns';
+import { countRows } from '../../platform/database/count';
 import { type Db, lockRow, type Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { readCursor, toPage } from '../../platform/http/cursor';
-import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import { notFound, Refusal, requireNoProblems } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
@@ -42,27 +43,18 @@ export async function listEntries(
   return toPage((await unread.execute()).map(toEntry), limit, toCursorValue);
 }
 
-function check({ clock }: Needs, fields: Partial<CpdFields>): void {
-  const problems = cpdProblems(fields, clock.today());
-  if (problems.length > 0) throw invalidInput(...problems);
-}
-
 export function addEntry(
   services: Needs,
   userId: string,
   fields: CpdFields,
   id: string = randomUUID(),
 ): Promise<CpdEntry> {
-  check(services, fields);
+  requireNoProblems(cpdProblems(fields, services.clock.today()));
   const { hours, toolboxTalk = false, ...plain } = fields;
   return inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'users', userId);
-    const { count } = await db
-      .selectFrom('cpdEntries')
-      .select(({ fn }) => fn.countAll().as('count'))
-      .where('userId', '=', userId)
-      .executeTakeFirstOrThrow();
-    if (Number(count) >= MAX_CPD_ENTRIES) {
+    const count = await countRows(db.selectFrom('cpdEntries').where('userId', '=', userId));
+    if (count >= MAX_CPD_ENTRIES) {
       const most = MAX_CPD_ENTRIES.toLocaleString('en-GB');
       throw new Refusal('conflict', `Your log holds ${most} entries. Export it, then delete some old ones.`);
     }
@@ -81,7 +73,7 @@ export function addEntry(
 }
 
 export async function editEntry(services: Needs, id: string, fields: Partial<CpdFields>): Promise<CpdEntry> {
-  check(services, fields);
+  requireNoProblems(cpdProblems(fields, services.clock.today()));
   const { hours, toolboxTalk, ...plain } = fields;
   const row = await services.db
     .updateTable('cpdEntries')

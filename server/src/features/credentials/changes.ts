@@ -6,7 +6,7 @@ import { resolveType } from '@treejobs/domain/credentials/resolve-type';
 import { credentialProblems, MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
 import type { Db, Row } from '../../platform/database/database';
 import { afterCommit, inTransaction } from '../../platform/database/transaction';
-import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import { invalidInput, notFound, Refusal, requireNoProblems } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { withHirersInformed } from '../crew/credential-changes';
 import { mediaIdOf, notOwnMedia, requireOwnMedia, scanHolderId, scanUrl } from '../media/attach';
@@ -67,8 +67,7 @@ async function applyEdit(
   { fileUrl, ...edit }: Edit,
 ): Promise<Stored> {
   const after = { ...before, ...edit, ...nameAfter(before, edit) };
-  const problems = credentialProblems(after, clock.today());
-  if (problems.length > 0) throw invalidInput(...problems);
+  requireNoProblems(credentialProblems(after, clock.today()));
   return { ...after, scanId: await scanAfter(db, holder, before, fileUrl) };
 }
 

@@ -1,13 +1,13 @@
+import type { CredentialRelation } from '@treejobs/domain/credentials/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
+import { ownedBy } from '../access/owned-by';
 import { findOwnRow } from './queries';
 
-export function credentialRelations({
-  db,
-}: Pick<Services, 'db'>): Relations<'credentialOwner' | 'credentialTeam'> {
-  const isHeldBy = async (ownerId: string, id: string) => (await findOwnRow(db, ownerId, id)) !== undefined;
+export function credentialRelations({ db }: Pick<Services, 'db'>): Relations<CredentialRelation> {
   return {
-    credentialOwner: (caller, id) => isHeldBy(caller.id, id),
-    credentialTeam: ({ business }, id) => business !== null && isHeldBy(business.id, id),
+    credentialOwner: ownedBy(db, 'credentials', 'ownerId'),
+    credentialTeam: async ({ business }, id) =>
+      business !== null && (await findOwnRow(db, business.id, id)) !== undefined,
   };
 }

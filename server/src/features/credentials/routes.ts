@@ -7,8 +7,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { addOnce, splitListed } from './add-once';
 import { deleteCredential, editCredential } from './changes';
-import { type Holder, holderFor } from './holder';
-import { credentialRows, toCredentials } from './queries';
+import { credentialsHeldBy, type Holder, holderFor } from './holder';
 
 const holderBy = (caller: Caller, relation: Relation | undefined) =>
   holderFor(caller, relation === 'credentialTeam' ? 'business' : 'user');
@@ -18,7 +17,7 @@ export function credentialHandlers(services: Services): Handlers<typeof credenti
 
   /** An owner's records are few, and all are needed to tell which are replaced. */
   async function readAll(caller: Caller, { ownerId, ownerKind }: Holder) {
-    const held = toCredentials(await credentialRows(db, [ownerId]), clock.today());
+    const held = await credentialsHeldBy(db, ownerId, clock.today());
     const opensScans = ownerKind === 'user' || caller.business?.permissions.editCredentials;
     return opensScans ? held : held.map((credential) => ({ ...credential, fileUrl: null, fileKind: null }));
   }

@@ -2,6 +2,7 @@
 import type { Credential, Requirement } from '@treejobs/domain/credentials/contract';
 import { type CalendarDay, formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
+import { nameOf } from '../accounts/people';
 import type { Booking } from '../audits/bookings';
 import { jobCompliance } from '../jobs/compliance';
 import { membersWith } from '../notifications/members-with';
@@ -51,16 +52,12 @@ async function tell(
   body: (name: string) => string,
 ) {
   const { db } = services;
-  const { displayName } = await db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', booking.workerId)
-    .executeTakeFirstOrThrow();
+
   await notify(services, await membersWith(db, booking.businessId, 'manageApplicants'), {
     topic: 'crew',
     aboutId: booking.workerId,
     title: `${heading}: ${booking.title}`,
-    body: body(displayName ?? ''),
+    body: body(await nameOf(db, booking.workerId)),
     href: `/my-jobs/applicant/${booking.applicationId}`,
   });
 }

@@ -1,6 +1,6 @@
 import { bookingsRunningOn } from '../audits/bookings';
 import { improveTodaysRecords, takeFirstDayRecords } from '../audits/first-day';
-import { credentialsOf } from '../credentials/queries';
+import { credentialsHeldBy } from '../credentials/holder';
 import type { NotifyNeeds } from '../notifications/notify';
 import { alertOfChange } from './alerts';
 
@@ -14,7 +14,7 @@ export async function withHirersInformed(
   write: () => Promise<unknown>,
 ): Promise<void> {
   const { db, clock } = services;
-  const readHeld = async () => (await credentialsOf(db, [ownerId], clock.today())).get(ownerId) ?? [];
+  const readHeld = () => credentialsHeldBy(db, ownerId, clock.today());
   await takeFirstDayRecords(services, { workerId: ownerId });
   const checks = await db
     .deleteFrom('credentialChecks')

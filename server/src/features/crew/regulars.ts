@@ -3,13 +3,13 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Regular } from '@treejobs/domain/crew/contract';
 import { MAX_REGULARS } from '@treejobs/domain/crew/rules';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
+import { countRows } from '../../platform/database/count';
 import { type Db, lockRow } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { peopleById } from '../accounts/people';
+import { findPerson, peopleById } from '../accounts/people';
 
 /** A business and a person that it deals with. */
 export interface Pair {
@@ -26,13 +26,11 @@ export function findPair(db: Db, table: 'regulars' | 'teamMembers', pair: Pair) 
 }
 
 export async function listRegulars(db: Db, businessId: string, paging: PageQuery): Promise<Page<Regular>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('regulars')
     .selectAll()
     .where('businessId', '=', businessId)
-    .$call(pagedByCreation('regulars', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('regulars', 'desc', paging));
   const userIds = items.map(({ userId }) => userId);
   const people = await peopleById(db, userIds);
   return {
@@ -48,16 +46,12 @@ export function markRegular(services: Pick<Services, 'db' | 'clock'>, pair: Pair
   return inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'businesses', pair.businessId);
     if (await findPair(db, 'regulars', pair)) return;
-    const person = (await peopleById(db, [pair.userId])).get(pair.userId);
+    const person = await findPerson(db, pair.userId);
     if (!person?.displayName || isStandIn(person.id)) throw notFound();
     if (await findPair(db, 'teamMembers', pair)) {
       throw new Refusal('conflict', 'They are in your team, so they are on your crew matrix already.');
     }
-    const { count } = await db
-      .selectFrom('regulars')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('businessId', '=', pair.businessId)
-      .executeTakeFirstOrThrow();
+    const count = await countRows(db.selectFrom('regulars').where('businessId', '=', pair.businessId));
     if (count >= MAX_REGULARS) {
       throw new Refusal('conflict', `You can keep ${MAX_REGULARS} regulars. Remove one first.`);
     }

@@ -2,10 +2,10 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { CrewShare } from '@treejobs/domain/crew/contract';
 import { SHARING_EXPLAINED } from '@treejobs/domain/crew/rules';
 import { type Db, lockRow } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
+import { nameOf } from '../accounts/people';
 import { canReach } from '../moderation/blocks';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
@@ -22,11 +22,8 @@ const withBusiness = (db: Db) =>
 export const sharesOf = (db: Db, userId: string) =>
   withBusiness(db).where('regulars.userId', '=', userId).where('regulars.sharing', '!=', 'unasked');
 
-export async function listShares(db: Db, userId: string, paging: PageQuery): Promise<Page<CrewShare>> {
-  const rows = await sharesOf(db, userId)
-    .$call(pagedByCreation('regulars', 'desc', paging))
-    .execute();
-  return toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+export function listShares(db: Db, userId: string, paging: PageQuery): Promise<Page<CrewShare>> {
+  return sharesOf(db, userId).$call(fetchPage('regulars', 'desc', paging));
 }
 
 export function askToShare(services: NotifyNeeds, pair: Pair, askerId: string): Promise<void> {
@@ -74,14 +71,9 @@ export function answerShare(
     const hirers = await membersWith(db, regular.businessId, 'manageApplicants');
     if (sharing === 'declined') return live.publish(db, hirers, { type: 'refresh' });
 
-    const { displayName } = await db
-      .selectFrom('users')
-      .select('displayName')
-      .where('id', '=', regular.userId)
-      .executeTakeFirstOrThrow();
     await notify(inside, hirers, {
       topic: 'crew',
-      title: `${displayName} now shares their tickets`,
+      title: `${await nameOf(db, regular.userId)} now shares their tickets`,
       body: 'They are on your crew matrix.',
       href: '/crew',
       aboutId: regular.userId,

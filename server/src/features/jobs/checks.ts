@@ -5,7 +5,7 @@ import { hasEnded, scheduleProblem, TERMS_ARE_FIXED } from '@treejobs/domain/job
 import { isRatable } from '@treejobs/domain/ratings/rules';
 import { plural } from '@treejobs/domain/text/plural';
 import type { Db } from '../../platform/database/database';
-import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { invalidInput, Refusal, refusalBeside } from '../../platform/http/refusal';
 import { countApplicants } from '../applications/counts';
 import { type JobFacts, requirementsOf } from './columns';
 
@@ -14,8 +14,7 @@ const DATES = ['startDate', 'endDate'] as const;
 /** What an accepted worker agreed to. */
 export const TERMS = ['budgetPence', 'budgetUnit', 'postcode', ...DATES] as const;
 
-const conflictOver = (field: keyof JobFields, message: string) =>
-  new Refusal('conflict', message, { errors: [{ field, message }] });
+const conflictOver = (field: keyof JobFields, message: string) => refusalBeside(field, 'conflict', message);
 
 export function checkDates(before: JobFacts | undefined, job: JobFacts, today: CalendarDay): void {
   const problem = scheduleProblem(job);

@@ -3,8 +3,7 @@ import type { Point } from '@treejobs/domain/geo/distance';
 import type { OwnJob } from '@treejobs/domain/jobs/contract';
 import type { JobStatus } from '@treejobs/domain/jobs/kinds';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { APPLICANT_COUNTS } from '../applications/counts';
 import { CARD_COLUMNS, toCard } from './cards';
 
@@ -14,12 +13,11 @@ export async function listOwnJobs(
   origin: Point | null,
   { status, ...paging }: PageQuery & { status?: JobStatus },
 ): Promise<Page<OwnJob>> {
-  const page = db
+  const { items, nextCursor } = await db
     .selectFrom('jobs')
     .select([...CARD_COLUMNS, 'places', 'createdAt'])
     .where((job) => job.and({ businessId, status }))
-    .$call(pagedByCreation('jobs', 'desc', paging));
-  const { items, nextCursor } = toPage(await page.execute(), paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('jobs', 'desc', paging));
   if (items.length === 0) return { items: [], nextCursor };
 
   const ids = items.map(({ id }) => id);

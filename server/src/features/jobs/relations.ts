@@ -1,10 +1,11 @@
+import type { JobRelation } from '@treejobs/domain/jobs/contract';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import type { Relations } from '../access/gate';
 import { findApplication } from '../applications/records';
 import { isListed } from './listing';
 
-export function jobRelations(services: Services): Relations<'jobHirer' | 'jobViewer'> {
+export function jobRelations(services: Services): Relations<JobRelation> {
   const { db } = services;
 
   async function jobHirer({ business }: Caller, id: string) {

@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { countApplicants } from '../applications/counts';
 import { findApplication, toApplication } from '../applications/records';
-import { credentialsOf } from '../credentials/queries';
+import { credentialsHeldBy } from '../credentials/holder';
 import { findInvitation } from '../staffing/invitation-records';
 import { toCard } from './cards';
 import { requirementsOf } from './columns';
@@ -43,7 +43,7 @@ async function toFullJob(
   { job, summary, isOwn }: Awaited<ReturnType<typeof readJob>>,
 ): Promise<FullJob> {
   const today = clock.today();
-  const held = (await credentialsOf(db, [caller.id], today)).get(caller.id) ?? [];
+  const held = await credentialsHeldBy(db, caller.id, today);
   const counts = isOwn ? await countApplicants(db, job.id) : undefined;
   return {
     ...summary,

@@ -4,7 +4,7 @@ import type { PostcodeLookup } from '@treejobs/domain/postcodes/lookup';
 import type { Row } from '../../platform/database/database';
 import { toPosition } from '../../platform/nearby/position';
 import { toSearchText, toSignature } from '../../platform/nearby/words';
-import { locate } from '../postcodes/locate';
+import { locate, locateOutward } from '../postcodes/locate';
 
 /**
  * Kit is stolen from yards, so the yard's own coordinates are never stored. Everything that a search
@@ -12,7 +12,7 @@ import { locate } from '../postcodes/locate';
  */
 export async function placeColumns(postcodes: PostcodeLookup, typed: string) {
   const { postcode } = await locate(postcodes, typed);
-  const centre = await locate(postcodes, postcode.replace(/ .*/, ''));
+  const centre = await locateOutward(postcodes, postcode);
   return { postcode, district: centre.district, ...toPosition(toPin(centre)) };
 }
 

@@ -3,9 +3,10 @@ import type { ListingChanges, ListingFields } from '@treejobs/domain/listings/co
 import { LISTING_LIMITS } from '@treejobs/domain/listings/kinds';
 import { priceUnitProblem } from '@treejobs/domain/listings/price';
 import { DAY_MS } from '../../platform/clock';
-import { type Db, lockRow, type Row } from '../../platform/database/database';
+import { countRows } from '../../platform/database/count';
+import { type Db, lockedRow, lockRow, type Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
 import { refuseRepost } from '../moderation/reposts';
@@ -26,11 +27,9 @@ function checkPrice(listing: Pick<Row<'listings'>, 'mode' | 'priceUnit'>): void 
 
 /** The caller holds the owner's row. */
 async function requireRoom(trx: Db, ownerId: string): Promise<void> {
-  const { count } = await trx
-    .selectFrom('listings')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where((listing) => listing.and({ ownerId, status: 'active' }))
-    .executeTakeFirstOrThrow();
+  const count = await countRows(
+    trx.selectFrom('listings').where((listing) => listing.and({ ownerId, status: 'active' })),
+  );
   if (count < LISTING_LIMITS.activeEach) return;
   throw new Refusal(
     'conflict',
@@ -80,15 +79,11 @@ export async function editListing(services: Needs, ownerId: string, id: string, 
   const dropped = await inTransaction(services, async ({ db, clock }) => {
     await lockRow(db, 'users', ownerId);
     // A take-down writes to this row, so one of the two waits for the other.
-    await lockRow(db, 'listings', id);
+    const before = await lockedRow(db, 'listings', id);
     if (await isTakenDown(db, 'listing', id)) {
       throw new Refusal('conflict', "This listing was taken down, so it can't be changed or relisted.");
     }
-    const before = await db
-      .selectFrom('listings')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(notFound);
+
     const listing = { ...before, ...plain, ...place };
     checkPrice(listing);
     if (listing.status === 'active') {

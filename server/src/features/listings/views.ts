@@ -4,14 +4,13 @@ import type { Listing, ListingCard } from '@treejobs/domain/listings/contract';
 import type { ListingStatus } from '@treejobs/domain/listings/kinds';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
 import type { Caller } from '../access/caller';
-import { peopleById } from '../accounts/people';
+import { findPerson } from '../accounts/people';
 import { urlOfMedia } from '../media/attach';
 import { findTakeDown } from '../moderation/standing';
-import { ratingSummaries, UNRATED } from '../ratings/summaries';
+import { ratingOf } from '../ratings/summaries';
 import { photosByListing } from './photos';
 
 export async function cardsById(
@@ -48,9 +47,9 @@ export async function viewListing(
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   const card = (await cardsById(db, [id], origin)).get(id);
-  const seller = (await peopleById(db, [ownerId])).get(ownerId);
+  const seller = await findPerson(db, ownerId);
   if (!card || !seller) throw notFound();
-  const rating = (await ratingSummaries(db, [ownerId])).get(ownerId) ?? UNRATED;
+  const rating = await ratingOf(db, ownerId);
   const takeDown = card.status === 'withdrawn' && (await findTakeDown(db, { kind: 'listing', targetId: id }));
   return {
     ...card,
@@ -66,13 +65,11 @@ export async function listOwnListings(
   caller: Caller,
   { status, ...paging }: PageQuery & { status?: ListingStatus },
 ): Promise<Page<ListingCard>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('listings')
     .select(['id', 'createdAt'])
     .where((listing) => listing.and({ ownerId: caller.id, status }))
-    .$call(pagedByCreation('listings', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('listings', 'desc', paging));
   const ids = items.map(({ id }) => id);
   const cards = await cardsById(db, ids, caller.home);
   return { items: ids.flatMap((id) => cards.get(id) ?? []), nextCursor };

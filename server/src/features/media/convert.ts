@@ -1,9 +1,8 @@
-import type { ProblemCode } from '@treejobs/domain/api/problem';
 import type { MediaKind } from '@treejobs/domain/media/contract';
 import { isPaper, MAX_MEGAPIXELS, type MediaPurpose } from '@treejobs/domain/media/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
-import { Refusal } from '../../platform/http/refusal';
+import { refusalBeside } from '../../platform/http/refusal';
 import { withoutMetadata } from '../../platform/pdf/metadata';
 import type { MediaFiles } from './files';
 import { decodeHeic } from './heic';
@@ -32,10 +31,6 @@ const PAPER = {
 };
 
 export const PICTURE_FORMATS = { photo: PHOTO, attachment: PHOTO, scan: PAPER, document: PAPER };
-
-function refuseFile(code: ProblemCode, message: string): Refusal {
-  return new Refusal(code, message, { errors: [{ field: 'file', message }] });
-}
 
 /** Nothing when the picture has too many pixels, which its header tells before any are decoded. */
 async function openPicture(bytes: Buffer, isHeic: boolean): Promise<Sharp | undefined> {
@@ -66,7 +61,8 @@ export async function convertUpload(
   const format = (await fileTypeFromBuffer(bytes))?.ext ?? '';
   if (format === 'pdf' && isPaper(purpose)) return { kind: 'pdf', full: await withoutMetadata(bytes) };
   if (!PICTURES.includes(format)) {
-    throw refuseFile(
+    throw refusalBeside(
+      'file',
       'unsupported_media_type',
       `That kind of file can't be used here. ${PICTURE_FORMATS[purpose].advice}`,
     );
@@ -75,10 +71,18 @@ export async function convertUpload(
   const files = await openPicture(bytes, format === 'heic')
     .then((image) => image && renderSizes(image, purpose))
     .catch(() => {
-      throw refuseFile('invalid_input', "That picture can't be read. Take it again, or choose another.");
+      throw refusalBeside(
+        'file',
+        'invalid_input',
+        "That picture can't be read. Take it again, or choose another.",
+      );
     });
   if (!files) {
-    throw refuseFile('too_large', `That picture is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+    throw refusalBeside(
+      'file',
+      'too_large',
+      `That picture is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`,
+    );
   }
   return { kind: 'image', ...files };
 }

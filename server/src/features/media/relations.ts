@@ -1,8 +1,9 @@
+import type { MediaRelation } from '@treejobs/domain/media/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 import { isOwnMedia, scanHolderId } from './attach';
 
-export function mediaRelations({ db }: Pick<Services, 'db'>): Relations<'scanOwner' | 'scanTeam'> {
+export function mediaRelations({ db }: Pick<Services, 'db'>): Relations<MediaRelation> {
   return {
     // Once it is on a business's record, a scan is the business's and no longer its uploader's.
     async scanOwner(caller, id) {

@@ -5,10 +5,10 @@ import { MODERATION_LIMITS } from '@treejobs/domain/moderation/kinds';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { expressionBuilder } from 'kysely';
 import { toIso } from '../../platform/clock';
+import { countRows } from '../../platform/database/count';
 import { type Db, lockRow, type Tables } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
@@ -27,11 +27,7 @@ export async function hasBlocked(db: Db, blockerId: string, id: string): Promise
 }
 
 async function requireRoom(trx: Db, blockerId: string): Promise<void> {
-  const { count } = await trx
-    .selectFrom('blocks')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('blockerId', '=', blockerId)
-    .executeTakeFirstOrThrow();
+  const count = await countRows(trx.selectFrom('blocks').where('blockerId', '=', blockerId));
   if (count < MODERATION_LIMITS.blocksEach) return;
   const limit = MODERATION_LIMITS.blocksEach.toLocaleString('en-GB');
   throw new Refusal('conflict', `You can block ${limit} people and businesses. Unblock one first.`);
@@ -62,13 +58,11 @@ export async function unblock(db: Db, blockerId: string, id: string): Promise<vo
 }
 
 export async function listBlocks(db: Db, blockerId: string, paging: PageQuery): Promise<Page<Block>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('blocks')
     .selectAll()
     .where('blockerId', '=', blockerId)
-    .$call(pagedByCreation('blocks', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('blocks', 'desc', paging));
   const named = await partiesOf(
     db,
     items.map(({ blockedId, businessId }) => blockedId ?? businessId),

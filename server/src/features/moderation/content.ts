@@ -1,10 +1,9 @@
 /** Reads each kind of thing that can be reported, whether or not it is still on show. */
 import { TRADE_ROLES, type TradeRole } from '@treejobs/domain/accounts/roles';
 import type { Snapshot } from '@treejobs/domain/admin/contract';
-import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
+import { describePay } from '@treejobs/domain/jobs/pay';
 import { describePrice } from '@treejobs/domain/listings/price';
 import type { Target, TargetKind } from '@treejobs/domain/moderation/kinds';
-import { formatPence } from '@treejobs/domain/money/pence';
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { plural } from '@treejobs/domain/text/plural';
 import type { Db, Row } from '../../platform/database/database';
@@ -76,7 +75,7 @@ const READERS: { [Kind in TargetKind]: (row: Row<(typeof TABLES)[Kind]>, db: Db)
       authorId: job.postedBy,
       businessId: job.businessId,
       title: job.title,
-      detail: line(`${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`, job.district),
+      detail: line(describePay(job), job.district),
       text: job.description,
     }),
 

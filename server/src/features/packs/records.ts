@@ -3,11 +3,11 @@ import type { PageQuery } from '@treejobs/domain/api/paging';
 import type { Pack, PackFields } from '@treejobs/domain/packs/contract';
 import { MAX_PACKS, packPath, packProblems, packState } from '@treejobs/domain/packs/rules';
 import { toIso } from '../../platform/clock';
-import { type Db, lockRow, type Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { countRows } from '../../platform/database/count';
+import { type Db, lockedRow, type Row } from '../../platform/database/database';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
-import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
+import { invalidInput, notFound, Refusal, requireNoProblems } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { type Holder, lockHolder } from '../credentials/holder';
 import { secretOf } from './link';
@@ -48,11 +48,9 @@ export async function viewPack(services: Needs, id: string): Promise<Pack> {
 }
 
 export async function listPacks(services: Needs, holder: Holder, query: PageQuery) {
-  const rows = await packsOf(services.db, holder)
+  const { items, nextCursor } = await packsOf(services.db, holder)
     .selectAll()
-    .$call(pagedByCreation('packs', 'desc', query))
-    .execute();
-  const { items, nextCursor } = toPage(rows, query.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('packs', 'desc', query));
   const ids = items.map(({ id }) => id);
   return { items: items.map(await viewerOf(services, ids)), nextCursor };
 }
@@ -76,21 +74,16 @@ async function fill(trx: Db, { ownerId }: Holder, packId: string, credentialIds:
     .execute();
 }
 
-function requireSound({ clock }: Needs, fields: Partial<PackFields>): void {
-  const problems = packProblems(fields, clock.today());
-  if (problems.length > 0) throw invalidInput(...problems);
-}
-
 export function addPack(
   services: Needs,
   holder: Holder,
   { credentialIds, ...fields }: PackFields,
   id: string = randomUUID(),
 ) {
-  requireSound(services, fields);
+  requireNoProblems(packProblems(fields, services.clock.today()));
   return inTransaction(services, async ({ db, clock }) => {
     await lockHolder(db, holder);
-    if ((await packsOf(db, holder).select('id').execute()).length >= MAX_PACKS) {
+    if ((await countRows(packsOf(db, holder))) >= MAX_PACKS) {
       throw new Refusal('conflict', `You can keep ${MAX_PACKS} packs. Delete an old one first.`);
     }
     await db
@@ -103,11 +96,10 @@ export function addPack(
 }
 
 export function editPack(services: Needs, holder: Holder, id: string, edit: Partial<PackFields>) {
-  requireSound(services, edit);
+  requireNoProblems(packProblems(edit, services.clock.today()));
   return inTransaction(services, async ({ db, clock }) => {
     await lockHolder(db, holder);
-    await lockRow(db, 'packs', id);
-    const before = await requirePack(db, id);
+    const before = await lockedRow(db, 'packs', id);
     if (packState(before, clock.today()) !== 'open') {
       throw new Refusal('conflict', "This pack's link has ended. Make a new pack.");
     }

@@ -2,33 +2,23 @@ import { randomUUID } from 'node:crypto';
 import type { NewPost, Post } from '@treejobs/domain/posts/contract';
 import { checkPost, POSTS_PER_HOUR } from '@treejobs/domain/posts/rules';
 import { HOUR_MS } from '../../platform/clock';
-import { type Db, lockRow } from '../../platform/database/database';
+import { lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { Refusal, requireNoProblems } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { requireName } from '../accounts/people';
 import { countUse } from '../accounts/throttle';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
 import { refuseRepost } from '../moderation/reposts';
 import { requireDecent } from '../moderation/wording';
 import { toPosts } from './views';
 
-async function requireName(db: Db, id: string): Promise<void> {
-  const { displayName } = await db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (!displayName)
-    throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you post.' });
-}
-
 export async function publishPost(
   services: Pick<Services, 'db' | 'clock' | 'keys'>,
   authorId: string,
   sent: NewPost,
 ): Promise<Post> {
-  const problems = checkPost(sent);
-  if (problems.length > 0) throw invalidInput(...problems);
+  requireNoProblems(checkPost(sent));
   await requireDecent(sent, 'text');
   const { text, photoUrls } = sent;
   const id = sent.id?.toLowerCase() ?? randomUUID();
@@ -36,7 +26,7 @@ export async function publishPost(
   return inTransaction(services, async (inside) => {
     const { db, clock } = inside;
     await lockRow(db, 'users', authorId);
-    await requireName(db, authorId);
+    await requireName(db, authorId, 'post');
     await refuseRepost(db, 'post', authorId, { text });
     const photoIds = await ownPhotoIds(db, authorId, photoUrls, [], 'photoUrls');
 

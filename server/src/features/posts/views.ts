@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Post } from '@treejobs/domain/posts/contract';
+import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { peopleById } from '../accounts/people';
 import { urlOfMedia } from '../media/attach';
 import { likesOf, NO_LIKES } from './likes';
@@ -34,18 +34,16 @@ export async function toPosts(db: Db, readerId: string, rows: Row<'posts'>[]): P
       photoUrls: photos
         .filter(({ postId }) => postId === row.id)
         .map(({ photoId }) => urlOfMedia('photo', photoId)),
-      createdAt: new Date(row.createdAt).toISOString(),
+      createdAt: toIso(row.createdAt),
     };
   });
 }
 
 export async function listPosts(db: Db, readerId: string, paging: PageQuery): Promise<Page<Post>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('posts')
     .selectAll()
     .where(isShownTo(readerId))
-    .$call(pagedByCreation('posts', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('posts', 'desc', paging));
   return { items: await toPosts(db, readerId, items), nextCursor };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { JOB_TYPES } from '@treejobs/domain/jobs/kinds';
+import { outwardOf } from '@treejobs/domain/postcodes/shape';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
@@ -70,7 +71,7 @@ async function keepBookings(trx: Db, businessId: string, standIn: { id: string; 
       postedBy: standIn.ownerId,
       title: JOB_TYPES[job.jobType],
       description: '',
-      postcode: job.postcode.replace(/ .*/, ''),
+      postcode: outwardOf(job.postcode),
     });
     await trx.insertInto('jobs').values(copy).execute();
     await trx

@@ -4,10 +4,9 @@ import type { Side } from '@treejobs/domain/applications/transitions';
 import type { Review } from '@treejobs/domain/ratings/contract';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
-import { ratingSummaries, UNRATED } from './summaries';
+import { ratingOf } from './summaries';
 
 function tradeOf(tradeRoles: string): string {
   const [first]: TradeRole[] = JSON.parse(tradeRoles);
@@ -22,7 +21,7 @@ export async function listReviews(db: Db, by: Side, rateeId: string, paging: Pag
     .select('id')
     .where('id', '=', rateeId)
     .executeTakeFirstOrThrow(notFound);
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('ratings')
     .innerJoin('applications', 'applications.id', 'ratings.applicationId')
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
@@ -32,9 +31,7 @@ export async function listReviews(db: Db, by: Side, rateeId: string, paging: Pag
     .select(['jobs.jobType', 'businesses.name', 'users.tradeRoles'])
     .where('ratings.rateeId', '=', rateeId)
     .where('ratings.isTakenDown', '=', 0)
-    .$call(pagedByCreation('ratings', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('ratings', 'desc', paging));
   return {
     items: items.map(
       ({ name, tradeRoles, createdAt, ...rating }): Review => ({
@@ -44,6 +41,6 @@ export async function listReviews(db: Db, by: Side, rateeId: string, paging: Pag
       }),
     ),
     nextCursor,
-    summary: (await ratingSummaries(db, [rateeId])).get(rateeId) ?? UNRATED,
+    summary: await ratingOf(db, rateeId),
   };
 }

@@ -25,6 +25,10 @@ export async function ratingSummaries(
   return summaries;
 }
 
+export async function ratingOf(db: Db, rateeId: string): Promise<RatingSummary> {
+  return (await ratingSummaries(db, [rateeId])).get(rateeId) ?? UNRATED;
+}
+
 /** Compares the figure on a card: at 4 stars, 3.95 is in. Someone with no rating is out. */
 export function isRatedAtLeast(rateeId: Expression<string>, stars: number) {
   return sql<SqlBool>`(select ${AVERAGE_TENTHS} from ratings

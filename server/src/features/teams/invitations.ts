@@ -4,7 +4,7 @@ import { INVITATION_LIFE_DAYS, MAX_TEAM_SIZE } from '@treejobs/domain/teams/rule
 import { DAY_MS } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { notFound, Refusal } from '../../platform/http/refusal';
+import { notFound, Refusal, refusalBeside } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { digest } from '../accounts/digest';
 import { countUse } from '../accounts/throttle';
@@ -19,9 +19,7 @@ export const SENDS_A_DAY = { toOneAddress: 3, inAll: 100 };
 
 const LIFE_MS = INVITATION_LIFE_DAYS * DAY_MS;
 
-function refuseAddress(message: string): Refusal {
-  return new Refusal('conflict', message, { errors: [{ field: 'email', message }] });
-}
+const refuseAddress = (message: string) => refusalBeside('email', 'conflict', message);
 
 async function send(
   inside: Needs,

@@ -3,7 +3,7 @@ import { byPermission, describePermissions, type Permissions } from '@treejobs/d
 import type { Db } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
-import { peopleById } from '../accounts/people';
+import { nameOf } from '../accounts/people';
 import { attachWaitingPlan } from '../entitlements/waiting-plan';
 import type { NotifyNeeds } from '../notifications/notify';
 import { tell } from './notices';
@@ -80,7 +80,7 @@ export function leave(services: NotifyNeeds, seat: Seat) {
     const { db, live } = inside;
     const { ownerId } = await lockTeam(db, seat.businessId);
     await vacate(db, ownerId, seat);
-    const who = (await peopleById(db, [seat.userId])).get(seat.userId)?.displayName || 'A member';
+    const who = (await nameOf(db, seat.userId)) || 'A member';
     await tell(
       inside,
       ownerId,

@@ -1,6 +1,6 @@
 import { byPermission, type Permission, type Permissions } from '@treejobs/domain/businesses/permissions';
 import { type Flag, toFlag } from '../../platform/database/columns';
-import { type Db, lockRow } from '../../platform/database/database';
+import { type Db, lockedRow } from '../../platform/database/database';
 import { notFound, Refusal } from '../../platform/http/refusal';
 
 type Flags = Record<Permission, Flag>;
@@ -25,14 +25,7 @@ export async function takeSeat(
 }
 
 /** Every change to a team takes this lock, so that no two of them can leave a business without its owner. */
-export async function lockTeam(trx: Db, businessId: string) {
-  await lockRow(trx, 'businesses', businessId);
-  return trx
-    .selectFrom('businesses')
-    .select(['id', 'name', 'ownerId'])
-    .where('id', '=', businessId)
-    .executeTakeFirstOrThrow(notFound);
-}
+export const lockTeam = (trx: Db, businessId: string) => lockedRow(trx, 'businesses', businessId);
 
 /** The gate has checked this once, but a handover may have committed since. */
 export async function lockOwnTeam(trx: Db, businessId: string, callerId: string) {

@@ -4,7 +4,7 @@ import { SITE_LIMITS, type SiteState } from '@treejobs/domain/tip-sites/kinds';
 import { DAY_MS } from '../../platform/clock';
 import { lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { Refusal } from '../../platform/http/refusal';
+import { Refusal, refusalBeside } from '../../platform/http/refusal';
 import { requireDecent } from '../moderation/wording';
 import { changedFacts, identityOf, NO_FACTS, toFacts } from './facts';
 import { alreadyListed, insertSite, lockShownSite, type Needs, reviseSite } from './records';
@@ -64,7 +64,7 @@ export async function addSite(
     .executeTakeFirst();
   if (!twin?.isTakenDown) throw alreadyListed();
   const message = "This site was taken down, so it can't be added again. Contact us if it has reopened.";
-  throw new Refusal('conflict', message, { errors: [{ field: 'name', message }] });
+  throw refusalBeside('name', 'conflict', message);
 }
 
 export async function correctSite(

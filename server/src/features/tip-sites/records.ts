@@ -1,7 +1,8 @@
 /** Every write to a site, by a member or an import. Each runs in a transaction and leaves an edit behind. */
 import { randomUUID } from 'node:crypto';
-import { type Db, lockRow, type Row } from '../../platform/database/database';
-import { notFound, Refusal } from '../../platform/http/refusal';
+import { type Db, lockedRow, type Row } from '../../platform/database/database';
+import { isDuplicate } from '../../platform/database/failures';
+import { notFound, type Refusal, refusalBeside } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { changedFacts, type Facts, NO_FACTS, placeColumns, wordColumns } from './facts';
 import { type Editor, recordEdit } from './history';
@@ -10,19 +11,10 @@ export type Needs = Pick<Services, 'db' | 'clock' | 'postcodes'>;
 
 export function alreadyListed(): Refusal {
   const message = 'A site with this name is already listed at this postcode. Correct that one instead.';
-  return new Refusal('conflict', message, { errors: [{ field: 'name', message }] });
+  return refusalBeside('name', 'conflict', message);
 }
 
-const UNIQUE_VIOLATIONS = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
-
-function explainClash(error: { code?: string }): never {
-  throw UNIQUE_VIOLATIONS.includes(error.code ?? '') ? alreadyListed() : error;
-}
-
-export async function lockSite(trx: Db, id: string): Promise<Row<'tipSites'>> {
-  await lockRow(trx, 'tipSites', id);
-  return trx.selectFrom('tipSites').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
-}
+export const lockSite = (trx: Db, id: string) => lockedRow(trx, 'tipSites', id);
 
 export async function lockShownSite(trx: Db, id: string): Promise<Row<'tipSites'>> {
   const site = await lockSite(trx, id);
@@ -63,6 +55,6 @@ export async function reviseSite(
     .set({ ...changes, ...moved, ...wordColumns({ ...before, ...changes, ...moved }), verified: 0 })
     .where('id', '=', before.id)
     .execute()
-    .catch(explainClash);
+    .catch((error) => Promise.reject(isDuplicate(error) ? alreadyListed() : error));
   await recordEdit(inside, before.id, editor, before, changes);
 }

@@ -1,7 +1,7 @@
 /** A create whose reply was lost is sent again. The id that its sender chose makes the second an edit. */
 import { randomUUID } from 'node:crypto';
 import { digest } from '../../features/accounts/digest';
-import { Refusal } from '../http/refusal';
+import { type Refusal, refusalBeside } from '../http/refusal';
 import type { Keys } from '../keys';
 import type { Db, Row } from './database';
 
@@ -18,7 +18,7 @@ interface Creation<Table extends Creatable, Result> {
 
 function idTaken(): Refusal {
   const message = 'That id belongs to another record. Save again to add this under a new one.';
-  return new Refusal('conflict', message, { errors: [{ field: 'id', message }] });
+  return refusalBeside('id', 'conflict', message);
 }
 
 export async function createOnce<Table extends Creatable, Result>(

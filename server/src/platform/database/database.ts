@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Dialect, Kysely, type Selectable } from 'kysely';
 import type { Logger } from 'pino';
+import { notFound } from '../http/refusal';
 import { isContention } from './failures';
 import { migrate } from './migrate';
 import { migrationDialect, postgresDialect } from './postgres';
@@ -97,11 +98,19 @@ type LockableTable = {
   [Table in keyof Tables]: Tables[Table] extends { id: string; createdAt: number } ? Table : never;
 }[keyof Tables];
 
-/** Holds a row until the transaction ends. It is a write because SQLite has no FOR UPDATE. */
-export async function lockRow(trx: Db, table: LockableTable, id: string): Promise<void> {
-  await trx
+/** It is a write because SQLite has no FOR UPDATE. */
+const locking = (trx: Db, table: LockableTable, id: string) =>
+  trx
     .updateTable(table)
     .set((row) => ({ createdAt: row.ref('createdAt') }))
-    .where('id', '=', id)
-    .execute();
+    .where('id', '=', id);
+
+/** Holds a row until the transaction ends. */
+export async function lockRow(trx: Db, table: LockableTable, id: string): Promise<void> {
+  await locking(trx, table, id).execute();
+}
+
+/** Holds a row and gives it as it stands once the lock is had. One that is missing is refused. */
+export function lockedRow<Table extends LockableTable>(trx: Db, table: Table, id: string) {
+  return locking(trx, table, id).returningAll().executeTakeFirstOrThrow(notFound) as Promise<Row<Table>>;
 }

@@ -1,5 +1,6 @@
 import type Stripe from 'stripe';
 import type { Db } from '../../../platform/database/database';
+import { emailOf } from '../../accounts/people';
 import { unlessMissing } from './client';
 
 /** A customer is always a person, because the portal shows their card, address and invoices. */
@@ -14,11 +15,7 @@ export async function findCustomer(db: Db, userId: string): Promise<string | und
 
 /** Stripe sends receipts to the address that it has, so that is brought up to date too. */
 export async function ensureCustomer(db: Db, stripe: Stripe, userId: string): Promise<string> {
-  const { email } = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const email = await emailOf(db, userId);
   const known = await findCustomer(db, userId);
   if (known) return (await stripe.customers.update(known, { email })).id;
 
