@@ -1,5 +1,4 @@
-import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
-import { formatPence } from '@treejobs/domain/money/pence';
+import { describePay } from '@treejobs/domain/jobs/pay';
 import { describeDates, describePlace } from '@/features/jobs/wording';
 import { Button } from '@/ui/button';
 import { shownData } from '@/ui/loaded';
@@ -19,11 +18,7 @@ export function MyInvitations() {
             key={id}
             icon="mail"
             title={job.title}
-            details={[
-              businessName,
-              `${describeDates(job)} · ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`,
-              describePlace(job),
-            ]}
+            details={[businessName, `${describeDates(job)} · ${describePay(job)}`, describePlace(job)]}
             href={`/jobs/${job.id}`}
           />
         ))}
