@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { numeric, text } from '../api/fields';
+import { numeric, text, uuid } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
 import { MAX_MESSAGE_PHOTOS, MAX_SEQ, MAX_TEXT_CHARACTERS, TYPING_MS } from './limits';
@@ -86,7 +86,7 @@ const Recipient = type({
 export type Recipient = typeof Recipient.infer;
 
 export const NewMessage = type({
-  id: type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).describe('a UUID'),
+  id: uuid,
   text: text({ max: MAX_TEXT_CHARACTERS, multiline: true }).default(''),
   'replyToId?': Id.or('null'),
   /** Uploaded with the purpose `attachment`. */
