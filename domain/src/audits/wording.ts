@@ -22,16 +22,18 @@ export const GAPS = {
   accountDeleted: 'No record was taken. The account had been deleted.',
 } as const;
 
-const londonTime = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/London',
-  hour: '2-digit',
-  minute: '2-digit',
-  hourCycle: 'h23',
-});
+/** Made on first use: Intl is slow to start, and the Jobs screen imports this file. */
+let londonTime: Intl.DateTimeFormat | undefined;
 
 /** "7 Jan 2027 at 07:45", in Britain. */
 export function formatInstant(iso: string): string {
   const instant = Date.parse(iso);
+  londonTime ??= new Intl.DateTimeFormat('en-GB', {
+    timeZone: 'Europe/London',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
   return `${formatDay(londonDay(instant))} at ${londonTime.format(instant)}`;
 }
 
