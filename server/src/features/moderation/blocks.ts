@@ -25,7 +25,7 @@ export const isNotBlockedWith = (userId: Id, otherId: Id) =>
   sql<SqlBool>`${otherId} not in ${blockedWith(userId)}`;
 
 /** A condition: no block stands between this person and the business, or the owner who speaks for it. */
-export function isNotBlockedWithBusiness(businessId: string, personId: Id) {
+export function isNotBlockedWithBusiness(businessId: Id, personId: Id) {
   const ownerId = sql<string>`(select firm."ownerId" from businesses as firm where firm.id = ${businessId})`;
   return sql<SqlBool>`(${isNotBlockedWith(ownerId, personId)}
     and ${personId} not in (select "blockerId" from blocks where blocks."businessId" = ${businessId}))`;
