@@ -126,7 +126,10 @@ export async function readMatrix(
   const tickets = columnsFor(held);
   const placeOf = new Map([...tickets.keys()].sort(byName).map((id, place) => [id, place]));
 
-  const people = crew.map((person, at) => ({ ...person, cells: cellsOf(held[at] ?? [], placeOf, checkedIds) }));
+  const people = crew.map((person, at) => ({
+    ...person,
+    cells: cellsOf(held[at] ?? [], placeOf, checkedIds),
+  }));
   const soonest = new Map<string, string | null>();
   for (const { ticket, expiresOn } of people.flatMap(({ cells }) => cells)) {
     const known = soonest.get(ticket);

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export const PAGE = { width: 595.28, height: 841.89, margin: 42, bottom: 780 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -21,10 +22,11 @@ export const COLOURS = {
 };
 
 /** A PDF's built-in fonts have no ŵ, ł or ș. Given a file's name, PDFKit would parse it for every document. */
-const openFont = (name: string) =>
-  openSync(
-    createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/DejaVuSansCondensed${name}.ttf`),
-  ) as Font & PDFKit.Mixins.PDFFontSource;
+function openFont(name: string) {
+  const file = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/DejaVuSansCondensed${name}.ttf`);
+  // PDFKit takes a parsed font, though its types don't say so.
+  return create(readFileSync(file)) as Font & PDFKit.Mixins.PDFFontSource;
+}
 const REGULAR = openFont('');
 const BOLD = openFont('-Bold');
 
@@ -46,4 +48,5 @@ export const TEXT = {
 
 export const inFont = (pdf: PDFKit.PDFDocument, { font, size }: TextStyle) => pdf.font(font).fontSize(size);
 
-export const inStyle = (pdf: PDFKit.PDFDocument, style: TextStyle) => inFont(pdf, style).fillColor(style.colour);
+export const inStyle = (pdf: PDFKit.PDFDocument, style: TextStyle) =>
+  inFont(pdf, style).fillColor(style.colour);
