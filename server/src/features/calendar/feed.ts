@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import { daysLeft, toRuns } from '@treejobs/domain/calendar/days';
 import { addDays } from '@treejobs/domain/dates/calendar-day';
-import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
-import { formatPence } from '@treejobs/domain/money/pence';
+import { describePay } from '@treejobs/domain/jobs/pay';
 import { siteUrl } from '../../platform/config';
 import type { Download } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
@@ -71,7 +70,7 @@ export async function readFeed(services: Needs, secret: string): Promise<Downloa
       last,
       summary: job.title,
       location: `${job.postcode}, ${job.district}`,
-      description: `${job.hirer}. ${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}.`,
+      description: `${job.hirer}. ${describePay(job)}.`,
       url: siteUrl(config, `/jobs/${job.id}`),
     })),
   );

@@ -3,7 +3,7 @@ import { addDays } from '@treejobs/domain/dates/calendar-day';
 import { inTransaction } from '../../platform/database/transaction';
 import { bookingsRunningOn } from '../audits/bookings';
 import { takeFirstDayRecords } from '../audits/first-day';
-import { credentialsOf } from '../credentials/queries';
+import { credentialsHeldBy } from '../credentials/holder';
 import type { NotifyNeeds } from '../notifications/notify';
 import { alertOfLapses } from './alerts';
 
@@ -26,8 +26,7 @@ export async function reviewBookings(services: NotifyNeeds): Promise<void> {
     .execute();
   for (const booking of withSomethingExpired) {
     await inTransaction(services, async (inside) => {
-      const held = await credentialsOf(inside.db, [booking.workerId], today);
-      await alertOfLapses(inside, booking, held.get(booking.workerId) ?? []);
+      await alertOfLapses(inside, booking, await credentialsHeldBy(inside.db, booking.workerId, today));
     });
     // SQLite answers without yielding, so requests would otherwise wait for the whole run.
     await setImmediate();

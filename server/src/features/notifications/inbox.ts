@@ -1,22 +1,20 @@
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Notification } from '@treejobs/domain/notifications/contract';
 import { DAY_MS, toIso } from '../../platform/clock';
+import { countRows } from '../../platform/database/count';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import type { Services } from '../../services';
 
 const KEPT_MS = 180 * DAY_MS;
 const MAX_UNREAD_HREFS = 100;
 
 export async function listInbox(db: Db, userId: string, query: PageQuery): Promise<Page<Notification>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('notifications')
     .selectAll()
     .where('userId', '=', userId)
-    .$call(pagedByCreation('notifications', 'desc', query))
-    .execute();
-  const { items, nextCursor } = toPage(rows, query.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('notifications', 'desc', query));
   return {
     items: items.map((row) => ({ ...row, isRead: row.readAt !== null, createdAt: toIso(row.createdAt) })),
     nextCursor,
@@ -25,9 +23,7 @@ export async function listInbox(db: Db, userId: string, query: PageQuery): Promi
 
 export async function summariseUnread(db: Db, userId: string) {
   const unread = db.selectFrom('notifications').where('userId', '=', userId).where('readAt', 'is', null);
-  const { count } = await unread
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+  const count = await countRows(unread);
   const latest =
     count > 0
       ? await unread.select('href').orderBy('createdAt', 'desc').limit(MAX_UNREAD_HREFS).execute()

@@ -1,20 +1,15 @@
 import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
 import type { ClosurePreview, DeletionPreview } from '@treejobs/domain/privacy/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
+import { countRows } from '../../platform/database/count';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { emailOf } from '../accounts/people';
 import { storesStillBilling } from '../payments/end-billing';
 import { applicationsInHand, isNotOver } from './in-hand';
 import { threadsWith } from './threads';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
-
-async function count<Db, Table extends keyof Db>(
-  rows: SelectQueryBuilder<Db, Table, object>,
-): Promise<number> {
-  const counted = await rows.select(sql<number>`count(*)`.as('count')).$castTo<{ count: number }>().execute();
-  return counted[0]?.count ?? 0;
-}
 
 export async function previewClosure(services: Needs, businessId: string): Promise<ClosurePreview> {
   const { db, clock } = services;
@@ -37,9 +32,9 @@ export async function previewClosure(services: Needs, businessId: string): Promi
     name,
     colleagues,
     stores: await storesStillBilling(db, { businessId }),
-    liveJobs: await count(published.where(isNotOver(clock))),
-    waitingApplicants: await count(applications.where('applications.status', 'in', OPEN_STATUSES)),
-    bookedWorkers: await count(applications.where('applications.status', '=', 'accepted')),
+    liveJobs: await countRows(published.where(isNotOver(clock))),
+    waitingApplicants: await countRows(applications.where('applications.status', 'in', OPEN_STATUSES)),
+    bookedWorkers: await countRows(applications.where('applications.status', '=', 'accepted')),
   };
 }
 
@@ -48,12 +43,12 @@ export async function previewDeletion(services: Needs, id: string): Promise<Dele
   const owned = await db.selectFrom('businesses').select('id').where('ownerId', '=', id).executeTakeFirst();
   const applications = applicationsInHand(services).where('applicantId', '=', id);
   return {
-    ...(await db.selectFrom('users').select('email').where('id', '=', id).executeTakeFirstOrThrow(notFound)),
+    email: await emailOf(db, id),
     ownedBusiness: owned ? await previewClosure(services, owned.id) : null,
     stores: await storesStillBilling(db, { userId: id }),
-    bookings: await count(applications.where('applications.status', '=', 'accepted')),
-    threads: await count(threadsWith(db, id).where('lastSeq', '>', 0)),
-    ratingsGiven: await count(db.selectFrom('ratings').where('raterId', '=', id)),
-    tipSites: await count(db.selectFrom('tipSites').where('addedBy', '=', id)),
+    bookings: await countRows(applications.where('applications.status', '=', 'accepted')),
+    threads: await countRows(threadsWith(db, id).where('lastSeq', '>', 0)),
+    ratingsGiven: await countRows(db.selectFrom('ratings').where('raterId', '=', id)),
+    tipSites: await countRows(db.selectFrom('tipSites').where('addedBy', '=', id)),
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '@treejobs/domain/reminders/due';
 import type { Db } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { credentialsOf } from '../credentials/queries';
+import { credentialsHeldBy } from '../credentials/holder';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 import { reminderNotice } from './wording';
@@ -71,10 +71,10 @@ async function send(services: NotifyNeeds, field: RemindedDate, warning: Warning
   const { db } = services;
   const { ownerId, dueOn, credentialIds } = warning;
   // Read again, since a long run leaves time for an edit or a renewal.
-  const current = (await credentialsOf(db, [ownerId], today))
-    .get(ownerId)
-    ?.filter((one) => credentialIds.includes(one.id) && one[field] === dueOn && !one.isReplaced);
-  const [first, ...others] = await claim(db, current ?? [], field, warning);
+  const current = (await credentialsHeldBy(db, ownerId, today)).filter(
+    (one) => credentialIds.includes(one.id) && one[field] === dueOn && !one.isReplaced,
+  );
+  const [first, ...others] = await claim(db, current, field, warning);
   if (!first) return;
   const readers =
     first.ownerKind === 'business' ? await membersWith(db, ownerId, 'editCredentials') : [ownerId];
