@@ -32,7 +32,7 @@ export type TipSiteFields = typeof TipSiteFields.infer;
 export const TipSiteFilters = NearbyFilters.merge(type({ 'accepts?': choices('materials', TIP_MATERIALS) }));
 export type TipSiteFilters = typeof TipSiteFilters.infer;
 
-export const TipSiteSearch = TipSiteFilters.merge(NearbyPaging);
+const TipSiteSearch = TipSiteFilters.merge(NearbyPaging);
 export type TipSiteSearch = typeof TipSiteSearch.infer;
 
 export const TipSite = type({

@@ -11,6 +11,11 @@ export interface Format<Value> {
 
 export const anyText: Format<string> = { expected: 'text', read: (text) => text };
 
+export const matching = (pattern: RegExp, expected: string): Format<string> => ({
+  expected,
+  read: (text) => (pattern.test(text) ? text : undefined),
+});
+
 export const port: Format<number> = {
   expected: 'a port number from 0 to 65535',
   read: (text) => (/^\d+$/.test(text) && Number(text) <= 65_535 ? Number(text) : undefined),
@@ -24,20 +29,24 @@ export const origin: Format<string> = {
   },
 };
 
-export const postgresUrl: Format<string> = {
-  expected: 'a PostgreSQL address, like postgres://user:password@host/treejobs (leave it unset for SQLite)',
-  read: (text) => (/^postgres(ql)?:\/\//.test(text) ? text : undefined),
-};
+export const postgresUrl = matching(
+  /^postgres(ql)?:\/\//,
+  'a PostgreSQL address, like postgres://user:password@host/treejobs (leave it unset for SQLite)',
+);
 
 export const smtpUrl: Format<string> = {
   expected: 'a mail server address, like smtps://user:password@host:465',
   read: (text) => (/^smtps?:\/\/[^/?]/.test(text) && URL.canParse(text) ? text : undefined),
 };
 
-export const sender: Format<string> = {
-  expected: 'an email address, like "Tree Jobs <hello@example.com>"',
-  read: (text) => (/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/.test(text) ? text : undefined),
-};
+const ADDRESS = '[^\\s<>@]+@[^\\s<>@]+';
+
+export const emailAddress = matching(new RegExp(`^${ADDRESS}$`), 'an email address, like help@example.com');
+
+export const sender = matching(
+  new RegExp(`^(${ADDRESS}|[^<>\\r\\n]*<${ADDRESS}>)$`),
+  'an email address, like "Tree Jobs <hello@example.com>"',
+);
 
 export const key: Format<string> = {
   expected: `at least ${MIN_KEY_LENGTH} random characters, such as the output of "openssl rand -hex 32"`,
@@ -63,6 +72,7 @@ const isProxy = (name: string) =>
   ipaddr.IPv4.isValidFourPartDecimal(name) ||
   ipaddr.IPv6.isValid(name);
 
+/** The names come back in lower case. */
 export const listOf = (expected: string, isValid: (name: string) => boolean): Format<string[]> => ({
   expected,
   read(text) {
@@ -82,6 +92,11 @@ export const proxies = listOf(
 export const hosts = listOf(
   'host names separated by commas, like fcm.googleapis.com,*.push.apple.com',
   (name) => /^(\*\.)?[\w.-]+(:\d+)?$/.test(name),
+);
+
+export const emailAddresses = listOf(
+  'email addresses separated by commas',
+  (name) => emailAddress.read(name) !== undefined,
 );
 
 /** Reads one setting, which is undefined when it is unset or bad. */

@@ -5,10 +5,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { digest } from '../../platform/digest';
 import { Refusal, refusalBeside } from '../../platform/http/refusal';
 import { enqueueSealedMail } from '../../platform/mail/tasks';
 import type { Services } from '../../services';
-import { digest } from './digest';
 import {
   ADDRESS_TAKEN,
   ALREADY_REGISTERED,
@@ -61,9 +62,9 @@ export async function startChallenge(
   await countAttempt(services, { action: 'codeEmail', email, ip });
   const passwordHash = password === undefined ? null : await hashPassword(password);
   const challenge = { id: randomUUID(), purpose, email, passwordHash, userId, sends: 1 };
-  await services.db.transaction().execute(async (trx) => {
-    const code = await sendCode(services, trx, challenge);
-    await trx
+  await inTransaction(services, async ({ db }) => {
+    const code = await sendCode(services, db, challenge);
+    await db
       .insertInto('challenges')
       .values({ ...challenge, ...code })
       .execute();
@@ -83,9 +84,9 @@ async function liveChallenge({ db, clock }: Needs, id: string): Promise<Challeng
 export async function resendCode(services: Needs, challengeId: string, ip: string): Promise<void> {
   const challenge = await liveChallenge(services, challengeId);
   await countAttempt(services, { action: 'codeEmail', email: challenge.email, ip });
-  await services.db.transaction().execute(async (trx) => {
-    const code = await sendCode(services, trx, challenge);
-    await trx
+  await inTransaction(services, async ({ db }) => {
+    const code = await sendCode(services, db, challenge);
+    await db
       .updateTable('challenges')
       .set((row) => ({ ...code, sends: row('sends', '+', 1) }))
       .where('id', '=', challengeId)

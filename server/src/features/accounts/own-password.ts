@@ -1,6 +1,6 @@
-import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { emailOf } from './people';
 import { withPassword } from './sign-in';
 
 /** A signed-in person's answer to "Your password". */
@@ -17,20 +17,10 @@ export async function withOwnPassword<Result>(
   act: (inside: Services, email: string) => Promise<Result>,
 ): Promise<Result> {
   const ifWrong = invalidInput({ field: 'password', message: "That isn't your password." });
-  const { email } = await services.db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => ifWrong);
-  // The check's own transaction can't hold back live events, so the work gets another.
-  await withPassword(services, { ...attempt, email }, ifWrong, async () => undefined);
-  return inTransaction(services, async (inside) => {
-    await inside.db
-      .updateTable('users')
-      .set({ email })
-      .where((user) => user.and({ id: userId, email }))
-      .returning('id')
-      .executeTakeFirstOrThrow(() => ifWrong);
+  const email = await emailOf(services.db, userId);
+  return withPassword(services, { ...attempt, email }, ifWrong, (inside, matchedId) => {
+    // The address may have passed to another account since it was read.
+    if (matchedId !== userId) throw ifWrong;
     return act(inside, email);
   });
 }

@@ -1,5 +1,6 @@
 import type { PasswordChange, PasswordReset } from '@treejobs/domain/accounts/contract';
 import type { Db } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound } from '../../platform/http/refusal';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
@@ -8,6 +9,7 @@ import { checkCode, spendChallenge } from './challenges';
 import { endOtherSessions } from './devices';
 import { PASSWORD_CHANGED } from './emails';
 import { hashPassword, requireUncommon } from './passwords';
+import { emailOf } from './people';
 import { withPassword } from './sign-in';
 import { forgiveAddress } from './throttle';
 
@@ -36,13 +38,13 @@ export async function resetPassword(services: Needs, given: typeof PasswordReset
   const { email } = challenge;
   const passwordHash = await hashPassword(given.password);
 
-  const token = await services.db.transaction().execute(async (trx) => {
+  const token = await inTransaction(services, async ({ db }) => {
     // The user's row is locked first, as it is when a password is changed.
-    const user = await storeHash(trx, email, passwordHash);
-    await spendChallenge(trx, challenge);
-    await voidCodesAndTell(services, trx, user.id, email);
-    await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
-    return services.sessions.start(trx, user.id);
+    const user = await storeHash(db, email, passwordHash);
+    await spendChallenge(db, challenge);
+    await voidCodesAndTell(services, db, user.id, email);
+    await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    return services.sessions.start(db, user.id);
   });
   await forgiveAddress(services, { action: 'passwordGuess', email, ip });
   return { token };
@@ -55,17 +57,13 @@ export async function changePassword(
   ip: string,
 ): Promise<void> {
   requireUncommon(password);
-  const { email } = await services.db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', caller.id)
-    .executeTakeFirstOrThrow();
+  const email = await emailOf(services.db, caller.id);
   const passwordHash = await hashPassword(password);
 
   const ifWrong = invalidInput({ field: 'currentPassword', message: "That isn't your current password." });
-  await withPassword(services, { email, password: currentPassword, ip }, ifWrong, async (trx) => {
-    await storeHash(trx, email, passwordHash);
-    await voidCodesAndTell(services, trx, caller.id, email);
-    if (isEndingOthers) await endOtherSessions(trx, caller);
+  await withPassword(services, { email, password: currentPassword, ip }, ifWrong, async ({ db }) => {
+    await storeHash(db, email, passwordHash);
+    await voidCodesAndTell(services, db, caller.id, email);
+    if (isEndingOthers) await endOtherSessions(db, caller);
   });
 }

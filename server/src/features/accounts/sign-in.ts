@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SignIn, Verification } from '@treejobs/domain/accounts/contract';
 import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { requireNotBarred } from '../moderation/barred-addresses';
@@ -16,10 +17,10 @@ export async function finishRegistering(services: Needs, given: typeof Verificat
   if (passwordHash === null) throw new Error('A registration has no password');
 
   const user = { id: randomUUID(), email, passwordHash, tradeRoles: '[]', termsAcceptedAt: sentAt };
-  return services.db.transaction().execute(async (trx) => {
-    await requireNotBarred(services, trx, email);
-    await spendChallenge(trx, challenge);
-    await trx
+  return inTransaction(services, async ({ db }) => {
+    await requireNotBarred(services, db, email);
+    await spendChallenge(db, challenge);
+    await db
       .insertInto('users')
       .values({ ...user, createdAt: services.clock.now() })
       .onConflict((conflict) => conflict.column('email').doNothing())
@@ -28,7 +29,7 @@ export async function finishRegistering(services: Needs, given: typeof Verificat
       .executeTakeFirstOrThrow(
         () => new Refusal('conflict', 'You have already registered. Sign in instead.'),
       );
-    return { token: await services.sessions.start(trx, user.id) };
+    return { token: await services.sessions.start(db, user.id) };
   });
 }
 
@@ -36,11 +37,11 @@ const findUser = (db: Db, email: string) =>
   db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
 
 /** Checks a password under the throttle, then does `act` while it is certain to be the password still. */
-export async function withPassword<Result>(
-  services: Needs,
+export async function withPassword<Given extends Needs, Result>(
+  services: Given,
   { email, password, ip }: typeof SignIn.infer & { ip: string },
   ifWrong: Refusal,
-  act: (trx: Db, userId: string) => Promise<Result>,
+  act: (inside: Given, userId: string) => Promise<Result>,
 ): Promise<Result> {
   const attempt = { action: 'passwordGuess', email, ip } as const;
   // The counting waits its turn too, or a rush would make all its writes at once.
@@ -52,11 +53,11 @@ export async function withPassword<Result>(
   if (!user) throw ifWrong;
   await uncountAttempt(services, attempt);
 
-  return services.db.transaction().execute(async (trx) => {
-    await lockRow(trx, 'users', user.id);
+  return inTransaction(services, async (inside) => {
+    await lockRow(inside.db, 'users', user.id);
     // A reset may have landed while the hash was being worked out.
-    if ((await findUser(trx, email))?.passwordHash !== user.passwordHash) throw ifWrong;
-    return act(trx, user.id);
+    if ((await findUser(inside.db, email))?.passwordHash !== user.passwordHash) throw ifWrong;
+    return act(inside, user.id);
   });
 }
 
@@ -64,7 +65,7 @@ export const wrongCredentials = () =>
   new Refusal('wrong_credentials', "That email address or password isn't right.");
 
 export function signIn(services: Needs, given: typeof SignIn.infer, ip: string) {
-  return withPassword(services, { ...given, ip }, wrongCredentials(), async (trx, userId) => ({
-    token: await services.sessions.start(trx, userId),
+  return withPassword(services, { ...given, ip }, wrongCredentials(), async ({ db, sessions }, userId) => ({
+    token: await sessions.start(db, userId),
   }));
 }

@@ -1,9 +1,8 @@
-import { plural } from '@treejobs/domain/text/plural';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import { digest } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import { networkOf } from '../../platform/http/network';
-import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from './digest';
 
 /**
  * `pair` is one email address from one network. It is the tightest limit and is checked first, so one
@@ -30,38 +29,7 @@ function countersOf({ keys }: Needs, { action, email, ip }: Attempt) {
   return SCOPES.map((scope) => ({ scope, id: digest(keys, action, scope, ...parts[scope]) }));
 }
 
-function tooMany(waitMs: number): Refusal {
-  const wait =
-    waitMs > HOUR_MS
-      ? plural(Math.ceil(waitMs / HOUR_MS), 'hour')
-      : plural(Math.ceil(waitMs / MINUTE_MS), 'minute');
-  return new Refusal('too_many_attempts', `Too many attempts. Try again in ${wait}.`, {
-    retryAfterSeconds: Math.ceil(waitMs / 1000),
-  });
-}
-
-/** Adds one to a counter, and refuses once it is over its limit for the window. */
-export async function countUse(services: Needs, id: string, limit: number, windowMs: number) {
-  const now = services.clock.now();
-  const { count, endsAt } = await services.db
-    .insertInto('throttles')
-    .values({ id, count: 1, endsAt: now + windowMs })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((row) => {
-        const ifOver = row.case().when('throttles.endsAt', '<=', now);
-        return {
-          count: ifOver
-            .then(1)
-            .else(row('throttles.count', '+', 1))
-            .end(),
-          endsAt: ifOver.then(row.ref('excluded.endsAt')).else(row.ref('throttles.endsAt')).end(),
-        };
-      }),
-    )
-    .returning(['count', 'endsAt'])
-    .executeTakeFirstOrThrow();
-  if (count > limit) throw tooMany(endsAt - now);
-}
+export { countUse };
 
 /** Counts an attempt before it is judged, so that guesses sent in parallel can't all slip under a limit. */
 export async function countAttempt(services: Needs, attempt: Attempt): Promise<void> {

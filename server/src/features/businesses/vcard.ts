@@ -2,6 +2,7 @@ import { cardPath, describeBusiness, toDialled } from '@treejobs/domain/business
 import sharp from 'sharp';
 import VCard from 'vcard-creator';
 import { siteUrl } from '../../platform/config';
+import { attachment } from '../../platform/http/download';
 import type { Download } from '../../platform/http/handlers';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -40,9 +41,5 @@ export async function downloadVCard(
   card.addUrl({ url: siteUrl(config, cardPath(cardSlug)) });
   if (logoId) card.addPhoto({ image: await asContactPhoto(mediaPath(config.dataDir, logoId, 'thumb')) });
 
-  return {
-    contentType: 'text/vcard; charset=utf-8',
-    headers: { 'content-disposition': `attachment; filename="${cardSlug}.vcf"` },
-    body: Buffer.from(card.toString()),
-  };
+  return attachment(`${cardSlug}.vcf`, 'text/vcard; charset=utf-8', Buffer.from(card.toString()));
 }

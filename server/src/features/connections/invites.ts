@@ -4,9 +4,9 @@ import { INVITE_DAYS, INVITE_PROBLEMS } from '@treejobs/domain/connections/invit
 import { DAY_MS, toIso } from '../../platform/clock';
 import { lockRow, type Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
+import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
 import { requireName } from '../accounts/people';
 import { canReach } from '../moderation/blocks';
 import { areContacts, connectPair, findConnection, lockPair } from './contacts';

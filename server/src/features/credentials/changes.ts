@@ -11,7 +11,7 @@ import type { Services } from '../../services';
 import { withHirersInformed } from '../crew/credential-changes';
 import { mediaIdOf, notOwnMedia, requireOwnMedia, scanHolderId, scanUrl } from '../media/attach';
 import { removeMediaFiles } from '../media/files';
-import { deleteUnusedScans } from '../media/unused-scans';
+import { deleteUnused } from '../media/unused';
 import { type Holder, lockHolder } from './holder';
 import { findOwnRow } from './queries';
 
@@ -126,7 +126,7 @@ async function changeCredential(
     const before = await findOwnRow(inside.db, holder.ownerId, id);
     if (!before) throw notFound();
     await change(inside, before);
-    return before.scanId ? deleteUnusedScans(inside.db, { id: before.scanId }) : [];
+    return before.scanId ? deleteUnused(inside.db, (media) => media('id', '=', before.scanId)) : [];
   });
   // A rollback of the caller's own transaction would bring the scan's row back, but not its files.
   if (services.db.isTransaction) afterCommit(services.db, () => void removeMediaFiles(services, unused));

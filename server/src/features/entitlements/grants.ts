@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, type CalendarDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { PaidTier } from '@treejobs/domain/entitlements/tiers';
 import { HOUR_MS } from '../../platform/clock';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { heldBy, keeperOf, lockHolder } from './holder';
+import { heldBy, keeperOf, lockPlanHolder, replacePlan } from './holder';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
 
@@ -33,24 +32,14 @@ export function grantPlan(
   return inTransaction(services, async ({ db, clock, live }) => {
     if (until < clock.today())
       throw invalidInput({ field: 'until', message: 'Choose today or a later day.' });
-    const holder = await lockHolder(db, userId, tier);
+    const holder = await lockPlanHolder(db, userId, tier);
     if (!holder) throw notFound();
     if (holder.isForAnothersBusiness) {
       throw invalidInput({ field: 'tier', message: "Grant the Business plan to their business's owner." });
     }
 
-    const id = randomUUID();
-    const grant = { tier, source: 'grant' } as const;
-    await db
-      .deleteFrom('entitlements')
-      .where((row) => row.and(grant))
-      .where(heldBy(holder))
-      .execute();
     const term = { period: 'yearly', createdAt: clock.now(), expiresAt: lastInstantOf(until) } as const;
-    await db
-      .insertInto('entitlements')
-      .values({ id, userId, businessId: holder.businessId, ...grant, ...term })
-      .execute();
+    const id = await replacePlan(db, holder, { tier, source: 'grant', ...term });
     live.publish(db, [userId], { type: 'refresh' });
     return { id, tier, until };
   });

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import type { MediaPurpose } from '@treejobs/domain/media/limits';
+import { unlessGone } from '../../platform/disk';
 import type { Download } from '../../platform/http/handlers';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -33,10 +34,9 @@ export async function downloadMedia(
   const isPdf = row.kind === 'pdf';
   if (isPdf && size === 'thumb') throw new Refusal('not_found', 'A PDF has no thumbnail.');
 
-  const file = await open(mediaPath(config.dataDir, id, size)).catch((error: NodeJS.ErrnoException) => {
-    // It was deleted since its row was read.
-    throw error.code === 'ENOENT' ? notFound() : error;
-  });
+  const file = await open(mediaPath(config.dataDir, id, size)).catch(unlessGone);
+  // It may have been deleted since its row was read.
+  if (!file) throw notFound();
   const { extension, contentType } = isPdf ? PDF : PICTURE_FORMATS[purpose];
   return {
     contentType,

@@ -1,9 +1,9 @@
 import type { PhotoPurpose } from '@treejobs/domain/media/limits';
-import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { mediaIdOf, notOwnMedia, urlOfMedia } from './attach';
 import { removeMediaFiles } from './files';
+import { deleteUnused } from './unused';
 
 /**
  * The ids behind a record's photo URLs, in order and each once, in one query. Each must be this person's own
@@ -32,37 +32,14 @@ export async function ownPhotoIds(
   return ids;
 }
 
-/** Every column that holds a public photo. One upload may be on several records at once. */
-export const PHOTO_COLUMNS = [
-  ['users', 'photoId'],
-  ['businesses', 'logoId'],
-  ['listingPhotos', 'photoId'],
-  ['postPhotos', 'photoId'],
-  ['reportPhotos', 'photoId'],
-] as const;
-
 /** Deletes those of these photos that nothing shows. Call it once the change that let them go has committed. */
 export async function deletePhotos(
   services: Pick<Services, 'db' | 'config' | 'log'>,
   ids: readonly string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  const deleted = await services.db
-    .deleteFrom('media')
-    .where('purpose', '=', 'photo')
-    .where('id', 'in', ids)
-    .where((eb) =>
-      eb.and(
-        PHOTO_COLUMNS.map(
-          ([table, column]) =>
-            sql<boolean>`not exists (select 1 from ${sql.table(table)} where ${sql.ref(column)} = media.id)`,
-        ),
-      ),
-    )
-    .returning('id')
-    .execute();
-  await removeMediaFiles(
-    services,
-    deleted.map(({ id }) => id),
+  const deleted = await deleteUnused(services.db, (media) =>
+    media('purpose', '=', 'photo').and('id', 'in', ids),
   );
+  await removeMediaFiles(services, deleted);
 }

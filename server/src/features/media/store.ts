@@ -9,7 +9,7 @@ import type { Services } from '../../services';
 import { urlOfMedia } from './attach';
 import { convertUpload } from './convert';
 import { removeMediaFiles, writeMediaFiles } from './files';
-import { deleteUnusedScans } from './unused-scans';
+import { deleteUnused } from './unused';
 
 /** How long a scan waits for the form that it was uploaded from to be saved. */
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
@@ -17,11 +17,11 @@ const ABANDONED_AFTER_MS = 7 * DAY_MS;
 async function requireRoom(trx: Db, uploaderId: string, bytes: number): Promise<void> {
   const used = await trx
     .selectFrom('media')
-    .select(({ fn }) => [fn.countAll().as('files'), fn.sum('bytes').as('bytes')])
+    .select(({ fn }) => [fn.countAll<number>().as('files'), fn.sum<number | null>('bytes').as('bytes')])
     .where('uploaderId', '=', uploaderId)
     .executeTakeFirstOrThrow();
   const { megabytes, files } = STORAGE_LIMIT;
-  if (Number(used.files) < files && Number(used.bytes) + bytes <= megabytes * 1024 * 1024) return;
+  if (used.files < files && (used.bytes ?? 0) + bytes <= megabytes * 1024 * 1024) return;
   throw new Refusal(
     'too_large',
     `Your uploads are at the limit of ${megabytes} MB or ${files} files. Delete scans that you no longer need.`,
@@ -43,11 +43,11 @@ export async function storeMedia(
   try {
     await writeMediaFiles(services.config.dataDir, id, files);
     const abandoned = await inTransaction(services, async ({ db }) => {
+      // Held so that none of their scans is attached meanwhile.
       await lockRow(db, 'users', uploaderId);
-      const deleted = await deleteUnusedScans(db, {
-        uploaderId,
-        uploadedBefore: createdAt - ABANDONED_AFTER_MS,
-      });
+      const deleted = await deleteUnused(db, (media) =>
+        media.and({ uploaderId, purpose: 'scan' }).and('createdAt', '<', createdAt - ABANDONED_AFTER_MS),
+      );
       await requireRoom(db, uploaderId, bytes);
       await db.insertInto('media').values({ id, uploaderId, purpose, kind, bytes, createdAt }).execute();
       return deleted;

@@ -9,11 +9,11 @@ import {
 } from '@treejobs/domain/moderation/kinds';
 import { DAY_MS } from '../../platform/clock';
 import { inTransaction } from '../../platform/database/transaction';
+import { countUse } from '../../platform/http/allowance';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import type { RelationCheck } from '../access/gate';
-import { countUse } from '../accounts/throttle';
 import { administratorIds } from '../admin/administrators';
 import { jobRelations } from '../jobs/relations';
 import { isReadableBy } from '../messages/membership';

@@ -1,5 +1,5 @@
+import { digest, isSameSecret } from '../../platform/digest';
 import type { Keys } from '../../platform/keys';
-import { digest, isSameSecret } from '../accounts/digest';
 
 const PROOF_LENGTH = 32;
 

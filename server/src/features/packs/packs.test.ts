@@ -1,11 +1,11 @@
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { policyDocument } from '../../demo/scans';
+import { digest } from '../../platform/digest';
 import { addOwner, addSubscriber, addTeamMember, lapse } from '../../testing/members';
 import { addPack } from '../../testing/packs';
 import { refusalOf, serverForFile } from '../../testing/test-server';
 import { download, PDF, picture, upload } from '../../testing/uploads';
-import { digest } from '../accounts/digest';
 import { PDFS_AN_HOUR } from './pdf';
 
 const server = serverForFile();

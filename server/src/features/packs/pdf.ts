@@ -4,12 +4,12 @@ import { ownWording } from '@treejobs/domain/credentials/own-wording';
 import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
 import { HOUR_MS } from '../../platform/clock';
 import type { Row } from '../../platform/database/database';
+import { digest } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import type { Download } from '../../platform/http/handlers';
 import type { Block, Cell, PdfDocument } from '../../platform/pdf/document';
 import { pdfDownload } from '../../platform/pdf/download';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
-import { countUse } from '../accounts/throttle';
 import { createTurns } from '../media/turns';
 import {
   byCategory,
@@ -35,7 +35,7 @@ const COLUMNS = [
   { heading: 'Status', share: 15 },
 ];
 
-const takeTurn = createTurns();
+const takeTurn = createTurns('PDFs');
 
 const lines = (facts: Facts) => facts.map(([name, value]) => `${name}: ${value}`).join('\n');
 const namesOn = ({ credentials }: Scan) => credentials.map(({ label }) => label).join('; ');

@@ -5,7 +5,7 @@ import { DAY_MS } from '../../platform/clock';
 import { isProduction } from '../../platform/config';
 import { type Db, lockRow } from '../../platform/database/database';
 import type { Services } from '../../services';
-import { type Holder, heldBy, lockHolder } from '../entitlements/holder';
+import { heldBy, lockPlanHolder, type PlanHolder } from '../entitlements/holder';
 import { isTakenDown } from '../moderation/standing';
 import { tellOfChange, tellOfDouble } from './notices';
 import type { Standing } from './provider';
@@ -64,7 +64,7 @@ async function holderOf(db: Db, { tier }: Standing, buyerId?: string, earlier?: 
   if (tier === 'business' && earlier?.businessId && (earlier.state !== 'ended' || !buyerId)) {
     return { userId: buyerId ?? earlier.userId, businessId: earlier.businessId };
   }
-  const holder = buyerId ? await lockHolder(db, buyerId, tier) : undefined;
+  const holder = buyerId ? await lockPlanHolder(db, buyerId, tier) : undefined;
   return holder && { userId: holder.userId, businessId: holder.businessId };
 }
 
@@ -72,7 +72,7 @@ async function holderOf(db: Db, { tier }: Standing, buyerId?: string, earlier?: 
 async function retireOthers(
   services: Needs,
   subscriptionId: string,
-  plan: Holder & { tier: PaidTier },
+  plan: PlanHolder & { tier: PaidTier },
 ): Promise<void> {
   const others = await subscriptionsWithPlans(services.db)
     .where(heldBy(plan))

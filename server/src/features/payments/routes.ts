@@ -1,11 +1,11 @@
 import type { paymentContract } from '@treejobs/domain/payments/contract';
 import { MINUTE_MS } from '../../platform/clock';
+import { digest } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import type { Handlers } from '../../platform/http/handlers';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { digest } from '../accounts/digest';
-import { countUse } from '../accounts/throttle';
 import { readEntitlement } from '../entitlements/entitlement';
 import { listSubscriptions } from './list';
 import { checkPurchase } from './purchase-check';

@@ -1,10 +1,12 @@
 import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
-import { anyText, type Format, listOf, origin, type ReadSetting } from '../../platform/setting-formats';
-
-const startingWith = (prefix: RegExp, expected: string): Format<string> => ({
-  expected,
-  read: (text) => (prefix.test(text) ? text : undefined),
-});
+import {
+  anyText,
+  emailAddresses,
+  type Format,
+  matching,
+  origin,
+  type ReadSetting,
+} from '../../platform/setting-formats';
 
 const parsed = <Value>(expected: string, parse: (text: string) => Value | undefined): Format<Value> => ({
   expected,
@@ -20,7 +22,7 @@ const parsed = <Value>(expected: string, parse: (text: string) => Value | undefi
 /** Many hosts can only keep a setting on one line. */
 const withLineBreaks = (text: string) => text.replaceAll('\\n', '\n');
 
-const stripeProduct = startingWith(/^prod_/, 'the id of a Stripe product, which starts with prod_');
+const stripeProduct = matching(/^prod_/, 'the id of a Stripe product, which starts with prod_');
 
 const appleKey = parsed("the text of the In-App Purchase key's .p8 file", (text) => {
   const key = createPrivateKey(withLineBreaks(text));
@@ -41,8 +43,6 @@ const serviceAccount = parsed("the text of a service account's JSON key file", (
   return typeof email === 'string' ? account : undefined;
 });
 
-const emails = listOf('email addresses separated by commas', (name) => /^[^@]+@[^@]+$/.test(name));
-
 /** A provider is off with none of its settings, and is a mistake with only some. */
 function allOrNone<Values extends object>(
   setting: ReadSetting,
@@ -60,8 +60,8 @@ function allOrNone<Values extends object>(
 
 export function readPaymentSettings(setting: ReadSetting) {
   const stripe = allOrNone(setting, {
-    secretKey: ['STRIPE_SECRET_KEY', startingWith(/^[sr]k_/, 'a secret key, which starts with sk_ or rk_')],
-    webhookSecret: ['STRIPE_WEBHOOK_SECRET', startingWith(/^whsec_/, 'a secret that starts with whsec_')],
+    secretKey: ['STRIPE_SECRET_KEY', matching(/^[sr]k_/, 'a secret key, which starts with sk_ or rk_')],
+    webhookSecret: ['STRIPE_WEBHOOK_SECRET', matching(/^whsec_/, 'a secret that starts with whsec_')],
     subscriber: ['STRIPE_PRODUCT_SUBSCRIBER', stripeProduct],
     business: ['STRIPE_PRODUCT_BUSINESS', stripeProduct],
   });
@@ -93,7 +93,7 @@ export function readPaymentSettings(setting: ReadSetting) {
       keysUrl: setting('GOOGLE_PLAY_KEYS_URL', origin) ?? 'https://www.googleapis.com',
     },
     /** In production, the only accounts for which a sandbox purchase counts. */
-    testers: setting('TREEJOBS_PAYMENT_TESTERS', emails) ?? [],
+    testers: setting('TREEJOBS_PAYMENT_TESTERS', emailAddresses) ?? [],
   };
 }
 

@@ -3,9 +3,9 @@ import { LIKES_PER_HOUR } from '@treejobs/domain/posts/rules';
 import { HOUR_MS } from '../../platform/clock';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
+import { countUse } from '../../platform/http/allowance';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { countUse } from '../accounts/throttle';
 import { isShownTo } from './shown';
 
 export const NO_LIKES: Likes = { likeCount: 0, isLiked: false };
@@ -28,7 +28,7 @@ export async function likesOf(db: Db, readerId: string, postIds: string[]): Prom
 }
 
 export function setLike(
-  services: Pick<Services, 'db' | 'clock' | 'keys'>,
+  services: Pick<Services, 'db' | 'clock'>,
   userId: string,
   postId: string,
   isLiked: boolean,

@@ -4,17 +4,17 @@ import { checkPost, POSTS_PER_HOUR } from '@treejobs/domain/posts/rules';
 import { HOUR_MS } from '../../platform/clock';
 import { lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
+import { countUse } from '../../platform/http/allowance';
 import { Refusal, requireNoProblems } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { requireName } from '../accounts/people';
-import { countUse } from '../accounts/throttle';
 import { deletePhotos, ownPhotoIds } from '../media/photos';
 import { refuseRepost } from '../moderation/reposts';
 import { requireDecent } from '../moderation/wording';
 import { toPosts } from './views';
 
 export async function publishPost(
-  services: Pick<Services, 'db' | 'clock' | 'keys'>,
+  services: Pick<Services, 'db' | 'clock'>,
   authorId: string,
   sent: NewPost,
 ): Promise<Post> {

@@ -1,10 +1,10 @@
 /** A browser can't send the session token with a download, and half a gigabyte won't fit in a page's memory. */
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import { type Clock, DAY_MS, MINUTE_MS } from '../../platform/clock';
+import { digest, isSameSecret } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest, isSameSecret } from '../accounts/digest';
-import { countUse } from '../accounts/throttle';
 
 const LINK_LIFE_MS = 5 * MINUTE_MS;
 export const EXPORTS_A_DAY = 10;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import type { Download } from './holding';
+import type { ExportFile } from './holding';
 import { HOLDINGS } from './holdings';
 
 export interface Part {
@@ -12,7 +12,7 @@ export interface Part {
 /** Hashes, and what is kept only to make searching fast. */
 const INTERNAL = /Hash$|^((sig|needs)\d|[xyz]|band|roleBits|identity)$|[wW]ords$|^comparable/;
 
-function present(row: object, { withheld = [], json = [] }: Download) {
+function present(row: object, { withheld = [], json = [] }: ExportFile) {
   const shown = Object.entries(row).filter(([name]) => !INTERNAL.test(name) && !withheld.includes(name));
   return Object.fromEntries(
     shown.map(([name, value]) => {
@@ -22,18 +22,18 @@ function present(row: object, { withheld = [], json = [] }: Download) {
   );
 }
 
-function partOf(db: Db, table: string, download: Download, folder: string, id: string): Part {
-  const { by, through } = download;
+function partOf(db: Db, table: string, file: ExportFile, folder: string, id: string): Part {
+  const { by, through } = file;
   const condition = through
     ? sql`${sql.ref(by)} in (select id from ${sql.table(through[0])} where ${sql.ref(through[1])} = ${id})`
     : sql`${sql.ref(by)} = ${id}`;
   return {
-    path: `${folder}/${download.as}.json`,
+    path: `${folder}/${file.as}.json`,
     async *json() {
       const { rows } = await sql<object>`select * from ${sql.table(table)} where ${condition}`.execute(db);
       yield '[';
       for (const [index, row] of rows.entries()) {
-        yield `${index === 0 ? '' : ','}\n${JSON.stringify(present(row, download), null, 2)}`;
+        yield `${index === 0 ? '' : ','}\n${JSON.stringify(present(row, file), null, 2)}`;
       }
       yield '\n]\n';
     },
@@ -43,7 +43,7 @@ function partOf(db: Db, table: string, download: Download, folder: string, id: s
 /** A file for each kind of record that is this person's, or their own business's. None is read until it is wanted. */
 export function partsFor(db: Db, userId: string, businessId: string | undefined): Part[] {
   return Object.entries(HOLDINGS).flatMap(([table, { person = [], business = [] }]) => [
-    ...person.map((download) => partOf(db, table, download, 'me', userId)),
-    ...(businessId ? business.map((download) => partOf(db, table, download, 'business', businessId)) : []),
+    ...person.map((file) => partOf(db, table, file, 'me', userId)),
+    ...(businessId ? business.map((file) => partOf(db, table, file, 'business', businessId)) : []),
   ]);
 }

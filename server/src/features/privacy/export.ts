@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { access } from 'node:fs/promises';
 import { type PassThrough, Readable } from 'node:stream';
+import { attachment } from '../../platform/http/download';
 import type { Download } from '../../platform/http/handlers';
 import type { Services } from '../../services';
 import { PICTURE_FORMATS } from '../media/convert';
@@ -59,9 +60,5 @@ export async function downloadExport(services: Services, userId: string): Promis
   for (const { path, source } of files) add(path, false, () => createReadStream(source));
   zip.end();
 
-  return {
-    contentType: 'application/zip',
-    headers: { 'content-disposition': `attachment; filename="${exportName(clock)}"` },
-    body,
-  };
+  return attachment(exportName(clock), 'application/zip', body);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
-import { IS_UNUSED } from '../media/uses';
+import { deleteUnused } from '../media/unused';
 
 /** The uploads that belong to a business, whoever sent them, as `id` and `businessId`. */
 const BUSINESS_FILES = sql<{ id: string; businessId: string }>`(
@@ -40,13 +40,7 @@ export async function deleteFiles(
   ids: string[],
 ): Promise<string[]> {
   if (ids.length === 0) return [];
-  const deleted = await db
-    .deleteFrom('media')
-    .where('id', 'in', ids)
-    .where(IS_UNUSED)
-    .returning('id')
-    .execute();
-  const mediaIds = deleted.map(({ id }) => id);
+  const mediaIds = await deleteUnused(db, (media) => media('id', 'in', ids));
   await enqueue(db, clock.now(), 'removeFiles', { mediaIds });
   return mediaIds;
 }

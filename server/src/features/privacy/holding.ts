@@ -1,7 +1,7 @@
 import type { Row, Tables } from '../../platform/database/database';
 
 /** One file of the export: the rows whose `by` column holds the person's or the business's id. */
-export interface Download<Column extends string = string> {
+export interface ExportFile<Column extends string = string> {
   as: string;
   by: Column;
   /** `by` holds a parent's id instead, and this column of the parent's table holds theirs. */
@@ -13,9 +13,9 @@ export interface Download<Column extends string = string> {
 
 /** What one table holds about people and businesses. */
 export interface Holding<Columns = Record<string, unknown>> {
-  person?: Download<keyof Columns & string>[];
+  person?: ExportFile<keyof Columns & string>[];
   /** For the business's owner alone. */
-  business?: Download<keyof Columns & string>[];
+  business?: ExportFile<keyof Columns & string>[];
   /**
    * Each column that holds the id of a person or a business, and what their leaving does to its rows. A row is
    * `deleted`, or it stays with the changes that are given, and passes to a stand-in unless they empty the column.

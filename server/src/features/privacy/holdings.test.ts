@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readSchema } from '../../testing/privacy';
-import { MEDIA_COLUMNS } from '../media/uses';
+import { MEDIA_COLUMNS } from '../media/unused';
 import { HOLDINGS } from './holdings';
 
 test('export and deletion account for every table, and for every reference to a person or a business', async () => {

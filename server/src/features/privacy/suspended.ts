@@ -6,8 +6,8 @@ import { findTakeDown } from '../moderation/standing';
 
 /** A suspended person has no session, so each thing that they may still do takes their address and password. */
 export function identifySuspended(services: Services, given: typeof SignIn.infer, ip: string) {
-  return withPassword(services, { ...given, ip }, wrongCredentials(), async (trx, userId) => {
-    const suspension = await findTakeDown(trx, { kind: 'person', targetId: userId });
+  return withPassword(services, { ...given, ip }, wrongCredentials(), async ({ db }, userId) => {
+    const suspension = await findTakeDown(db, { kind: 'person', targetId: userId });
     if (!suspension) throw new Refusal('conflict', "Your account isn't suspended. Sign in as usual.");
     return { userId, suspensionId: suspension.id };
   });

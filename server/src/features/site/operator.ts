@@ -1,9 +1,4 @@
-import { anyText, type Format, type ReadSetting } from '../../platform/setting-formats';
-
-const emailAddress: Format<string> = {
-  expected: 'an email address, like help@example.com',
-  read: (text) => (/^[^\s<>@]+@[^\s<>@]+$/.test(text) ? text : undefined),
-};
+import { anyText, emailAddress, type ReadSetting } from '../../platform/setting-formats';
 
 /** Who runs this server, for its terms, privacy and contact pages. */
 export function readOperator(setting: ReadSetting) {

@@ -1,31 +1,24 @@
-import type { Format, ReadSetting } from '../../platform/setting-formats';
+import { listOf, matching, type ReadSetting } from '../../platform/setting-formats';
 
-const appleAppId: Format<string> = {
-  expected: 'the Apple team id, a dot and the bundle id, like ABCDE12345.uk.treejobs.app',
-  read: (text) => (/^[A-Z\d]{10}(\.[\w-]+)+$/.test(text) ? text : undefined),
-};
+const appleAppId = matching(
+  /^[A-Z\d]{10}(\.[\w-]+)+$/,
+  'the Apple team id, a dot and the bundle id, like ABCDE12345.uk.treejobs.app',
+);
 
-const androidPackage: Format<string> = {
-  expected: 'an Android package name, like uk.treejobs.app',
-  read: (text) => (/^\w+(\.\w+)+$/.test(text) ? text : undefined),
-};
+const androidPackage = matching(/^\w+(\.\w+)+$/, 'an Android package name, like uk.treejobs.app');
 
-const fingerprints: Format<string[]> = {
-  expected: 'SHA-256 certificate fingerprints separated by commas, each like 14:6D:E9:… (32 pairs)',
-  read(text) {
-    const all = text
-      .toUpperCase()
-      .split(/[\s,]+/)
-      .filter(Boolean);
-    return all.every((one) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(one)) ? all : undefined;
-  },
-};
+const fingerprints = listOf(
+  'SHA-256 certificate fingerprints separated by commas, each like 14:6D:E9:… (32 pairs)',
+  (one) => /^[\da-f]{2}(:[\da-f]{2}){31}$/.test(one),
+);
 
 /** The store builds that may open this site's links. */
 export function readPhoneApps(setting: ReadSetting) {
   return {
     appleAppId: setting('TREEJOBS_IOS_APP_ID', appleAppId),
     androidPackage: setting('TREEJOBS_ANDROID_PACKAGE', androidPackage) ?? 'uk.treejobs.app',
-    androidFingerprints: setting('TREEJOBS_ANDROID_FINGERPRINTS', fingerprints),
+    androidFingerprints: setting('TREEJOBS_ANDROID_FINGERPRINTS', fingerprints)?.map((one) =>
+      one.toUpperCase(),
+    ),
   };
 }

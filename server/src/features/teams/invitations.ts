@@ -4,10 +4,10 @@ import { INVITATION_LIFE_DAYS, MAX_TEAM_SIZE } from '@treejobs/domain/teams/rule
 import { DAY_MS } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
+import { digest } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import { notFound, Refusal, refusalBeside } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
-import { countUse } from '../accounts/throttle';
 import { sendInvitation, type TeamNeeds } from './notices';
 import { lockOwnTeam, lockTeamOf, toFlags } from './seats';
 import { toInvitation } from './views';

@@ -1,6 +1,7 @@
 /** A create whose reply was lost is sent again. The id that its sender chose makes the second an edit. */
+
 import { randomUUID } from 'node:crypto';
-import { digest } from '../../features/accounts/digest';
+import { digest } from '../digest';
 import { type Refusal, refusalBeside } from '../http/refusal';
 import type { Keys } from '../keys';
 import type { Db, Row } from './database';

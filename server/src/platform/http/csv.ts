@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { attachment } from './download';
 import type { Download } from './handlers';
 
 /** Excel needs the byte order mark to read UTF-8, and would run a cell that starts like a formula. */
@@ -9,9 +10,5 @@ export function csvDownload(fileName: string, rows: (string | number | null)[][]
     quoted_string: true,
     record_delimiter: 'windows',
   });
-  return {
-    contentType: 'text/csv; charset=utf-8',
-    headers: { 'content-disposition': `attachment; filename="${fileName}"` },
-    body: Buffer.from(text),
-  };
+  return attachment(fileName, 'text/csv; charset=utf-8', Buffer.from(text));
 }
