@@ -1,1 +1,1 @@
-export { digest } from '../../platform/digest';
+export { digest, isSameSecret } from '../../platform/digest';

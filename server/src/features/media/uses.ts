@@ -1,0 +1,1 @@
+export { IS_UNUSED } from './unused';
