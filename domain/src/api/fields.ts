@@ -25,6 +25,7 @@ export function text({ max, required, multiline = false }: TextRules) {
       if (required && tidy === '') return ctx.error({ message: required });
       if (UNSTORABLE.test(tidy))
         return ctx.error({ message: 'Remove the unreadable character from this text.' });
+      if (tidy.length <= max) return tidy;
       if (tidy.length > max * MAX_CODE_UNITS_PER_CHARACTER || countCharacters(tidy) > max) {
         return ctx.error({ message: `Use ${max.toLocaleString('en-GB')} characters or fewer.` });
       }

@@ -1,45 +1,54 @@
 import { isStandIn } from '@treejobs/domain/privacy/stand-in';
+import { type SqlBool, sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import { padded } from '../../platform/database/group-commit';
 import { Refusal } from '../../platform/http/refusal';
 import { hasBlocked } from '../moderation/block-list';
-import { type Members, membersOf, type Sides } from './membership';
+import { isStanding } from '../moderation/standing';
+import {
+  BUSINESS,
+  HEARERS,
+  type Heard,
+  membersOf,
+  OTHER_PERSON,
+  PERSON,
+  SIDES,
+  type Sides,
+} from './membership';
 
-async function suspendedIn(db: Db, threads: Sides[]): Promise<Set<string | null>> {
-  if (threads.length === 0) return new Set();
-  const ids = threads.flatMap((thread) => [thread.personId, thread.otherPersonId ?? thread.businessId ?? '']);
-  const rows = await db
-    .selectFrom('takeDowns')
-    .select('targetId')
-    .where('kind', 'in', ['person', 'business'])
-    .where('targetId', 'in', padded(ids))
-    .execute();
-  return new Set(rows.map(({ targetId }) => targetId));
+type Standing = Sides & Heard & { isPersonStanding: SqlBool; isOtherStanding: SqlBool };
+
+/** The columns of `threads` that say who may write in it. */
+export const STANDING = [
+  ...SIDES,
+  HEARERS,
+  isStanding('person', PERSON).as('isPersonStanding'),
+  sql<SqlBool>`case when ${BUSINESS} is null
+    then ${isStanding('person', OTHER_PERSON)} else ${isStanding('business', BUSINESS)} end`.as(
+    'isOtherStanding',
+  ),
+] as const;
+
+/** These sides need not have a thread yet. */
+export function standingOf(db: Db, { personId, otherPersonId, businessId }: Sides): Promise<Standing> {
+  const sides = sql<Sides>`(select ${personId} as "personId", ${otherPersonId} as "otherPersonId",
+    ${businessId} as "businessId")`;
+  return db.selectFrom(sides.as('threads')).select(STANDING).executeTakeFirstOrThrow();
 }
 
-/**
- * Gives a lookup of why no plan would let someone write in one of these threads. Being blocked reads the same
- * as the other side being suspended.
- */
-export async function closuresOf(db: Db, threads: Sides[], members: Members) {
-  const suspended = await suspendedIn(db, threads);
-  return async (userId: string, thread: Sides): Promise<string | null> => {
-    const { personId, otherPersonId, businessId } = thread;
-    const otherId = personId === userId ? (otherPersonId ?? businessId ?? '') : personId;
-    if (isStandIn(otherId)) return 'This account has been deleted, so you can no longer write here.';
-    const isSuspended = suspended.has(otherId) || suspended.has(businessId);
-    if (!isSuspended && members(thread).includes(userId)) return null;
-    return (await hasBlocked(db, userId, otherId))
-      ? 'You have blocked them. Unblock them to write again.'
-      : "You can't write in this conversation at the moment.";
-  };
+/** Why no plan would let someone write here. Being blocked reads the same as the other side being suspended. */
+export async function closedBecause(db: Db, userId: string, thread: Standing): Promise<string | null> {
+  const { personId, otherPersonId, businessId, isPersonStanding, isOtherStanding } = thread;
+  const isPerson = personId === userId;
+  const otherId = isPerson ? (otherPersonId ?? businessId ?? '') : personId;
+  if (isStandIn(otherId)) return 'This account has been deleted, so you can no longer write here.';
+  const areStanding = isPerson ? isOtherStanding : isPersonStanding && (!businessId || isOtherStanding);
+  if (areStanding && membersOf(thread).includes(userId)) return null;
+  return (await hasBlocked(db, userId, otherId))
+    ? 'You have blocked them. Unblock them to write again.'
+    : "You can't write in this conversation at the moment.";
 }
 
-export async function closedBecause(db: Db, userId: string, thread: Sides): Promise<string | null> {
-  return (await closuresOf(db, [thread], await membersOf(db, [thread])))(userId, thread);
-}
-
-export async function requireOpen(db: Db, userId: string, thread: Sides): Promise<void> {
+export async function requireOpen(db: Db, userId: string, thread: Standing): Promise<void> {
   const reason = await closedBecause(db, userId, thread);
   if (reason) throw new Refusal('not_permitted', reason);
 }

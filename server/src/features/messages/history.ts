@@ -2,77 +2,74 @@ import type { Page } from '@treejobs/domain/api/paging';
 import type { HistoryQuery, Message } from '@treejobs/domain/messages/contract';
 import { MAX_SEQ } from '@treejobs/domain/messages/limits';
 import { quoteOf } from '@treejobs/domain/messages/quote';
+import { type Expression, sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
-import { padded } from '../../platform/database/group-commit';
 import { readCursor, toPage } from '../../platform/http/cursor';
 import { urlOfMedia } from '../media/attach';
-
-type MessageRow = Row<'messages'>;
 
 export const NAMELESS = 'A member';
 const TAKEN_DOWN = 'This message was taken down.';
 
-async function photosOf(db: Db, messageIds: string[]) {
-  if (messageIds.length === 0) return [];
-  return db
-    .selectFrom('messagePhotos')
-    .select(['messageId', 'photoId'])
-    .where('messageId', 'in', padded(messageIds))
-    .orderBy('position')
-    .execute();
+/** A message with its sender's name, and its photos' ids with a space between each. */
+export type ShownRow = Row<'messages'> & { senderName: string | null; photoIds: string | null };
+
+const PHOTO_IDS = sql<string | null>`(
+  select string_agg("photoId", ' ' order by position) from "messagePhotos" where "messageId" = messages.id)`;
+
+export const nameOf = (userId: Expression<string>) =>
+  sql<string | null>`(select "displayName" from users where users.id = ${userId})`;
+
+/** Its columns are named, because PostgreSQL is not asked to prepare a statement with `*`. */
+export const shownMessages = (db: Db) =>
+  db
+    .selectFrom('messages')
+    .select([
+      'messages.id',
+      'threadId',
+      'seq',
+      'senderId',
+      'text',
+      'replyToId',
+      'topic',
+      'sentAt',
+      'isTakenDown',
+    ])
+    .select([nameOf(sql.ref('messages.senderId')).as('senderName'), PHOTO_IDS.as('photoIds')]);
+
+export const contentOf = ({ senderId, senderName, text, photoIds, isTakenDown }: ShownRow) => ({
+  senderId,
+  senderName: senderName || NAMELESS,
+  text: isTakenDown ? TAKEN_DOWN : text,
+  photoUrls: photoIds && !isTakenDown ? photoIds.split(' ').map((id) => urlOfMedia('attachment', id)) : [],
+});
+
+/** `original` is what it replies to. */
+export function toMessage(row: ShownRow, original: ShownRow | undefined): Message {
+  const { id, threadId, seq, replyToId, topic, sentAt } = row;
+  return {
+    id,
+    threadId,
+    seq,
+    ...contentOf(row),
+    replyToId,
+    replyTo: original ? quoteOf(contentOf(original)) : null,
+    topic: topic && JSON.parse(topic),
+    sentAt: toIso(sentAt),
+    status: 'sent',
+  };
 }
 
-async function namesOf(db: Db, userIds: string[]): Promise<Map<string, string | null>> {
-  if (userIds.length === 0) return new Map();
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'displayName'])
-    .where('id', 'in', padded([...new Set(userIds)]))
-    .execute();
-  return new Map(users.map(({ id, displayName }) => [id, displayName]));
-}
-
-/** Gives a way to show each of these rows, with its sender's name and whatever it replies to. */
-export async function messageViews(db: Db, rows: MessageRow[]): Promise<(row: MessageRow) => Message> {
+export async function toMessages(db: Db, rows: ShownRow[]): Promise<Message[]> {
   const repliedIds = rows.flatMap(({ replyToId }) => replyToId ?? []);
   const replied =
-    repliedIds.length === 0
-      ? []
-      : await db.selectFrom('messages').selectAll().where('id', 'in', repliedIds).execute();
-  const all = [...rows, ...replied];
-  const names = await namesOf(
-    db,
-    all.map(({ senderId }) => senderId),
+    repliedIds.length === 0 ? [] : await shownMessages(db).where('id', 'in', repliedIds).execute();
+  return rows.map((row) =>
+    toMessage(
+      row,
+      replied.find(({ id }) => id === row.replyToId),
+    ),
   );
-  const photos = await photosOf(
-    db,
-    all.map(({ id }) => id),
-  );
-
-  const contentOf = ({ id, senderId, text, isTakenDown }: MessageRow) => ({
-    senderId,
-    senderName: names.get(senderId) || NAMELESS,
-    text: isTakenDown ? TAKEN_DOWN : text,
-    photoUrls: photos
-      .filter(({ messageId }) => messageId === id && !isTakenDown)
-      .map(({ photoId }) => urlOfMedia('attachment', photoId)),
-  });
-  return (row) => {
-    const { id, threadId, seq, replyToId, topic, sentAt } = row;
-    const original = replied.find((other) => other.id === replyToId);
-    return {
-      id,
-      threadId,
-      seq,
-      ...contentOf(row),
-      replyToId,
-      replyTo: original ? quoteOf(contentOf(original)) : null,
-      topic: topic && JSON.parse(topic),
-      sentAt: toIso(sentAt),
-      status: 'sent',
-    };
-  };
 }
 
 export async function listMessages(
@@ -86,12 +83,12 @@ export async function listMessages(
   const reached = value && Math.min(Math.max(Math.trunc(value), 0), MAX_SEQ);
   const [above, below] = isForwards ? [reached ?? after, before] : [undefined, reached ?? before];
 
-  let query = db.selectFrom('messages').selectAll().where('threadId', '=', threadId);
+  let query = shownMessages(db).where('threadId', '=', threadId);
   if (above !== undefined) query = query.where('seq', '>', above);
   if (below !== undefined) query = query.where('seq', '<', below);
   const rows = await query
     .orderBy('seq', isForwards ? 'asc' : 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows.map(await messageViews(db, rows)), limit, ({ seq }) => seq);
+  return toPage(await toMessages(db, rows), limit, ({ seq }) => seq);
 }

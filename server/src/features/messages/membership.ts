@@ -1,12 +1,18 @@
-import { type Expression, expressionBuilder } from 'kysely';
+import { type Expression, expressionBuilder, sql } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/database/database';
-import { padded } from '../../platform/database/group-commit';
 import type { Caller } from '../access/caller';
-import { blocksAround } from '../moderation/blocks';
+import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 
 export type ThreadRow = Row<'threads'>;
 export type Sides = Pick<ThreadRow, 'personId' | 'otherPersonId' | 'businessId'>;
-export type Members = (thread: Sides) => string[];
+export type Heard = { personId: string; hearers: string | null };
+
+export const SIDES = ['threads.personId', 'threads.otherPersonId', 'threads.businessId'] as const;
+export const [PERSON, OTHER_PERSON, BUSINESS] = [
+  sql.ref<string>(SIDES[0]),
+  sql.ref<string | null>(SIDES[1]),
+  sql.ref<string | null>(SIDES[2]),
+];
 
 /** The business whose threads this person shares, if any. */
 export const sharedBusinessOf = ({ business }: Caller) =>
@@ -27,49 +33,31 @@ export function isReadableBy(caller: Caller): Expression<boolean | 0 | 1> {
   ]);
 }
 
-export function findReadableThread(db: Db, caller: Caller, id: string): Promise<ThreadRow | undefined> {
-  return db
-    .selectFrom('threads')
-    .selectAll()
-    .where('id', '=', id)
-    .where(isReadableBy(caller))
-    .executeTakeFirst();
-}
-
-async function seatsAt(db: Db, businessIds: string[]) {
-  if (businessIds.length === 0) return [];
-  return db
-    .selectFrom('teamMembers as seat')
-    .innerJoin('businesses', 'businesses.id', 'seat.businessId')
-    .select(['seat.businessId', 'seat.userId', 'businesses.ownerId'])
-    .where('seat.businessId', 'in', businessIds)
-    .where((row) => row('seat.message', '=', 1).or('seat.userId', '=', row.ref('businesses.ownerId')))
-    .execute();
-}
+export const readableThreads = (db: Db, caller: Caller) =>
+  db.selectFrom('threads').where(isReadableBy(caller));
 
 /**
- * Gives a lookup of who hears each of these threads. Seats and blocks are read afresh every time, so a removed
- * member hears nothing more, even on a socket that is still open. A block between the two sides leaves nobody.
+ * A column of `threads`: who hears it across from its person. Seats and blocks are read afresh every time, so a
+ * removed member hears nothing more, even on a socket that is still open. A block between the sides makes it null.
  */
-export async function membersOf(db: Db, threads: Sides[]): Promise<Members> {
-  const seats = await seatsAt(
-    db,
-    padded([...new Set(threads.flatMap(({ businessId }) => businessId ?? []))]),
-  );
-  const areApart = await blocksAround(db, padded([...new Set(threads.map(({ personId }) => personId))]));
-  return ({ personId, otherPersonId, businessId }) => {
-    if (otherPersonId) return areApart(personId, otherPersonId) ? [] : [personId, otherPersonId];
-    const team = seats.filter((seat) => seat.businessId === businessId);
-    if (areApart(personId, businessId) || areApart(personId, team[0]?.ownerId)) return [];
-    const hearing = team.map(({ userId }) => userId).filter((userId) => !areApart(personId, userId));
-    return [...new Set([personId, ...hearing])];
-  };
+export const HEARERS = sql<string | null>`case
+  when ${BUSINESS} is null then case when ${isNotBlockedWith(PERSON, OTHER_PERSON)} then ${OTHER_PERSON} end
+  when ${isNotBlockedWithBusiness(BUSINESS, PERSON)} then (
+    select coalesce(string_agg(seat."userId", ' '), '')
+    from "teamMembers" as seat join businesses on businesses.id = seat."businessId"
+    where seat."businessId" = ${BUSINESS} and seat."userId" <> ${PERSON}
+      and (seat.message = 1 or seat."userId" = businesses."ownerId")
+      and ${isNotBlockedWith(PERSON, sql.ref('seat.userId'))})
+  end`.as('hearers');
+
+export function membersOf({ personId, hearers }: Heard): string[] {
+  if (hearers === null) return [];
+  return hearers === '' ? [personId] : [personId, ...hearers.split(' ')];
 }
 
-export const membersOfThread = async (db: Db, thread: Sides) => (await membersOf(db, [thread]))(thread);
-
 /** The members who are not on this person's own side. */
-export function oppositeMembers(thread: Sides, memberIds: string[], userId: string): string[] {
+export function oppositeMembers(thread: Sides & Heard, userId: string): string[] {
+  const memberIds = membersOf(thread);
   if (!memberIds.includes(userId)) return [];
   return isOnBusinessSide(thread, userId) ? [thread.personId] : memberIds.filter((id) => id !== userId);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Recipient, Thread } from '@treejobs/domain/messages/contract';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { requireOpen } from './closure';
+import { requireOpen, standingOf } from './closure';
 import { setNextTopic } from './marks';
 import { requirePlanToWrite } from './plans';
 import { findThreadBetween, resolveRecipient } from './recipient';
@@ -14,7 +14,7 @@ export async function openThread(services: Services, caller: Caller, to: Recipie
   const { sides, topic } = await resolveRecipient(services, caller, to);
   let thread = await findThreadBetween(db, sides);
   if (!thread?.lastSeq) {
-    await requireOpen(db, caller.id, sides);
+    await requireOpen(db, caller.id, await standingOf(db, sides));
     await requirePlanToWrite(services, caller, sides);
   }
 

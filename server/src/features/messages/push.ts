@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { businessSummaries } from '../businesses/summaries';
 import { pushOnly } from '../notifications/notify';
-import { messageViews } from './history';
+import { toMessages } from './history';
 import { isOnBusinessSide, type Sides } from './membership';
 import { latestMessagesOf, threadsOf } from './thread-queries';
 
@@ -43,11 +43,10 @@ export async function pushMissed(services: Services, caller: Caller, since: numb
   const { db } = services;
   const recent = await threadsOf(db, caller).where('lastMessageAt', '>=', since).execute();
   const threads = recent.filter(({ unreadCount }) => unreadCount);
-  const rows = await latestMessagesOf(db, threads);
-  const view = await messageViews(db, rows);
+  const messages = await toMessages(db, await latestMessagesOf(db, threads));
   const missed = threads.flatMap((thread) => {
-    const row = rows.find(({ threadId }) => threadId === thread.id);
-    return row && row.senderId !== caller.id ? { userIds: [caller.id], thread, message: view(row) } : [];
+    const message = messages.find(({ threadId }) => threadId === thread.id);
+    return message && message.senderId !== caller.id ? { userIds: [caller.id], thread, message } : [];
   });
   await pushMessages(services, missed);
 }

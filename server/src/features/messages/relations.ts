@@ -2,11 +2,14 @@ import type { MessageRelation } from '@treejobs/domain/messages/contract';
 import type { Services } from '../../services';
 import type { Relations } from '../access/gate';
 import { isOwnMedia } from '../media/attach';
-import { findReadableThread, isReadableBy } from './membership';
+import { isReadableBy, readableThreads } from './membership';
 
 export function messageRelations({ db }: Services): Relations<MessageRelation> {
   return {
-    threadMember: async (caller, id) => (await findReadableThread(db, caller, id)) !== undefined,
+    async threadMember(caller, id) {
+      const found = await readableThreads(db, caller).select('id').where('id', '=', id).executeTakeFirst();
+      return found !== undefined;
+    },
 
     // Once it is sent, a photo is the thread's and no longer its uploader's.
     async attachmentReader(caller, id) {

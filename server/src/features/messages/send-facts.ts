@@ -1,12 +1,14 @@
-/** What the rules need to know about a whole group of messages, in a fixed number of queries. */
+/** What the rules need to know about a whole group of messages, in one query. */
 import type { NewMessage } from '@treejobs/domain/messages/contract';
+import { expressionBuilder } from 'kysely';
 import { MINUTE_MS } from '../../platform/clock';
-import type { Db } from '../../platform/database/database';
-import { padded } from '../../platform/database/group-commit';
+import type { Tables } from '../../platform/database/database';
+import { jsonRows } from '../../platform/database/json-rows';
+import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { closuresOf } from './closure';
-import { membersOf } from './membership';
+import { STANDING } from './closure';
+import { nameOf } from './history';
 
 export interface Sending {
   caller: Caller;
@@ -14,73 +16,51 @@ export interface Sending {
   message: NewMessage;
 }
 
-type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
-
-/** By name, because PostgreSQL is not asked to prepare a statement with `*`. */
-const MESSAGE_COLUMNS = [
-  'id',
-  'threadId',
-  'seq',
-  'senderId',
-  'text',
-  'replyToId',
-  'topic',
-  'sentAt',
-  'isTakenDown',
-] as const;
-
-const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
+const asked = jsonRows<{ id: string; threadId: string; senderId: string }>({
+  id: 'text',
+  threadId: 'text',
+  senderId: 'text',
+});
 
 /**
  * Threads are held until the commit, so numbers are given out in the order that they become visible. They
  * are taken in order, so two servers can't deadlock. SQLite's transaction already holds everything.
  */
-function lockThreads({ db, config }: Needs, ids: string[]) {
-  return db
-    .selectFrom('threads')
-    .select(['id', 'personId', 'otherPersonId', 'businessId', 'lastSeq'])
-    .where('id', 'in', ids)
-    .$if(Boolean(config.databaseUrl), (threads) => threads.orderBy('id').forNoKeyUpdate())
-    .execute();
-}
+const lockedFacts = template(({ config }, given: { json: string; since: number }) =>
+  expressionBuilder<Tables, never>()
+    .selectFrom(asked.from(given.json).as('asked'))
+    .innerJoin('threads', 'threads.id', 'asked.threadId')
+    .select(['asked.place', 'threads.lastSeq', ...STANDING])
+    .select(({ selectFrom, exists, ref }) => [
+      nameOf(ref('asked.senderId')).as('senderName'),
+      exists(selectFrom('messages').select('seq').whereRef('id', '=', 'asked.id')).as('isIdUsed'),
+      selectFrom('messages')
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .whereRef('senderId', '=', 'asked.senderId')
+        .where('sentAt', '>', given.since)
+        .as('recentCount'),
+      selectFrom('threadMarks as mark')
+        .select('nextTopic')
+        .whereRef('mark.threadId', '=', 'threads.id')
+        .whereRef('mark.userId', '=', 'asked.senderId')
+        .as('nextTopic'),
+      selectFrom('threads as unlocked')
+        .select('unlocked.lastSeq')
+        .whereRef('unlocked.id', '=', 'threads.id')
+        .as('lastSeqBeforeLock'),
+    ])
+    .$if(Boolean(config.databaseUrl), (rows) => rows.orderBy('threads.id').forNoKeyUpdate('threads')),
+);
 
-async function countRecent({ db, clock }: Needs, senderIds: string[]) {
-  const rows = await db
-    .selectFrom('messages')
-    .select(({ fn }) => ['senderId', fn.countAll<number>().as('count')])
-    .where('senderId', 'in', senderIds)
-    .where('sentAt', '>', clock.now() - MINUTE_MS)
-    .groupBy('senderId')
-    .execute();
-  return new Map(rows.map(({ senderId, count }) => [senderId, count]));
+/** Leaves out any message whose thread doesn't exist. */
+export async function readFacts(inside: Pick<Services, 'db' | 'clock' | 'config'>, group: Sending[]) {
+  const json = asked.toJson(
+    group.map(({ caller, threadId, message }) => ({ id: message.id, threadId, senderId: caller.id })),
+  );
+  const query = lockedFacts(inside, { json, since: inside.clock.now() - MINUTE_MS });
+  let { rows } = await query.execute(inside.db);
+  // After waiting for a lock, PostgreSQL gives that row as it now is, but everything else as it was.
+  if (rows.some((row) => row.lastSeq !== row.lastSeqBeforeLock)) ({ rows } = await query.execute(inside.db));
+  return new Map(rows.map((row) => [group[row.place], row]));
 }
-
-export const markKey = (threadId: string, userId: string) => `${threadId} ${userId}`;
-
-async function nextTopics(db: Db, threadIds: string[]) {
-  const marks = await db
-    .selectFrom('threadMarks')
-    .select(['threadId', 'userId', 'nextTopic'])
-    .where('threadId', 'in', threadIds)
-    .where('nextTopic', 'is not', null)
-    .execute();
-  return new Map(marks.map(({ threadId, userId, nextTopic }) => [markKey(threadId, userId), nextTopic]));
-}
-
-export async function readFacts(inside: Needs, group: Sending[]) {
-  const { db } = inside;
-  const ids = padded(group.map(({ message }) => message.id));
-  const threadIds = padded(group.map(({ threadId }) => threadId));
-  const senderIds = padded(group.map(({ caller }) => caller.id));
-  const threads = await lockThreads(inside, threadIds);
-  const members = await membersOf(db, threads);
-  return {
-    threads: byId(threads),
-    members,
-    closedBecause: await closuresOf(db, threads, members),
-    saved: byId(await db.selectFrom('messages').select(MESSAGE_COLUMNS).where('id', 'in', ids).execute()),
-    recentCounts: await countRecent(inside, senderIds),
-    topics: await nextTopics(db, threadIds),
-  };
-}
-export type Facts = Awaited<ReturnType<typeof readFacts>>;
+export type Facts = NonNullable<ReturnType<Awaited<ReturnType<typeof readFacts>>['get']>>;

@@ -1,71 +1,84 @@
+import type { Message } from '@treejobs/domain/messages/contract';
 import { MAX_MESSAGES_A_MINUTE } from '@treejobs/domain/messages/limits';
-import type { Db, Row } from '../../platform/database/database';
+import type { Db } from '../../platform/database/database';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { ownPhotoIds } from '../media/photos';
-import type { Sides } from './membership';
+import { requireOpen } from './closure';
+import { type ShownRow, shownMessages, toMessage } from './history';
 import { requirePlanToWrite } from './plans';
-import { type Facts, markKey, type Sending } from './send-facts';
+import type { Facts, Sending } from './send-facts';
 
 export interface Accepted {
-  row: Row<'messages'>;
-  thread: Sides;
-  photoIds: string[];
-  /** False for a second copy of a message, which changes nothing. */
-  isNew: boolean;
+  message: Message;
+  thread: Facts;
+  /** What to store. A second copy of a message has none, and changes nothing. */
+  row?: ShownRow;
 }
 
 export const idTaken = () =>
   new Refusal('conflict', 'Another message has this id. Give each message a new UUID.');
 
-async function requireInThread(db: Db, threadId: string, id: string): Promise<void> {
-  const original = db
-    .selectFrom('messages')
-    .select('id')
-    .where((row) => row.and({ id, threadId }));
-  if (await original.executeTakeFirst()) return;
+const findMessage = (db: Db, id: string) => shownMessages(db).where('id', '=', id).executeTakeFirst();
+
+async function requireInThread(db: Db, threadId: string, id: string): Promise<ShownRow> {
+  const original = await findMessage(db, id);
+  if (original?.threadId === threadId) return original;
   throw invalidInput({
     field: 'replyToId',
     message: "The message that you replied to isn't in this thread.",
   });
 }
 
-/** Refuses a message or numbers it. It writes nothing, but brings `facts` up to date for the next in its group. */
-export async function accept(inside: Services, facts: Facts, sending: Sending): Promise<Accepted> {
+/** Refuses a message or numbers it, and writes nothing. `earlier` are its group's, which the facts don't count. */
+export async function accept(
+  inside: Services,
+  { caller, threadId, message }: Sending,
+  thread: Facts | undefined,
+  earlier: ShownRow[],
+): Promise<Accepted> {
   const { db, clock } = inside;
-  const { caller, threadId } = sending;
-  const { id, text, replyToId = null, photoUrls = [] } = sending.message;
+  const { id, text, replyToId = null, photoUrls = [] } = message;
   const senderId = caller.id;
-  const thread = facts.threads.get(threadId);
   if (!thread) throw notFound();
   if (text === '' && photoUrls.length === 0) {
     throw invalidInput({ field: 'text', message: 'Write a message, or attach a photo.' });
   }
 
   // Before every other rule, so that a message that was saved is never reported as refused.
-  const saved = facts.saved.get(id);
+  const saved = thread.isIdUsed ? await findMessage(db, id) : earlier.find((row) => row.id === id);
   if (saved?.threadId === threadId && saved.senderId === senderId) {
-    return { row: saved, thread, photoIds: [], isNew: false };
+    return {
+      thread,
+      message: toMessage(saved, saved.replyToId ? await findMessage(db, saved.replyToId) : undefined),
+    };
   }
 
-  const closure = await facts.closedBecause(senderId, thread);
-  if (closure) throw new Refusal('not_permitted', closure);
+  await requireOpen(db, senderId, thread);
   await requirePlanToWrite(inside, caller, thread);
-  const recentCount = facts.recentCounts.get(senderId) ?? 0;
-  if (recentCount >= MAX_MESSAGES_A_MINUTE) {
+  const own = earlier.filter((row) => row.senderId === senderId);
+  if ((thread.recentCount ?? 0) + own.length >= MAX_MESSAGES_A_MINUTE) {
     throw new Refusal('too_many_attempts', 'You are sending too quickly. Wait a minute.', {
       retryAfterSeconds: 60,
     });
   }
-  if (replyToId) await requireInThread(db, threadId, replyToId);
+  const original = replyToId ? await requireInThread(db, threadId, replyToId) : undefined;
   const photoIds = await ownPhotoIds(db, senderId, photoUrls, [], 'photoUrls', 'attachment');
   if (saved) throw idTaken();
 
-  const mark = markKey(threadId, senderId);
-  const [seq, sentAt, topic] = [++thread.lastSeq, clock.now(), facts.topics.get(mark) ?? null];
-  const row = { id, threadId, seq, senderId, text, replyToId, topic, sentAt, isTakenDown: 0 as const };
-  facts.saved.set(id, row);
-  facts.recentCounts.set(senderId, recentCount + 1);
-  facts.topics.delete(mark);
-  return { row, thread, photoIds, isNew: true };
+  const isInThread = (row: ShownRow) => row.threadId === threadId;
+  const row: ShownRow = {
+    id,
+    threadId,
+    seq: (earlier.findLast(isInThread)?.seq ?? thread.lastSeq) + 1,
+    senderId,
+    senderName: thread.senderName,
+    text,
+    photoIds: photoIds.join(' '),
+    replyToId,
+    topic: own.some(isInThread) ? null : thread.nextTopic,
+    sentAt: clock.now(),
+    isTakenDown: 0,
+  };
+  return { thread, message: toMessage(row, original), row };
 }

@@ -1,19 +1,18 @@
 import type { Message, NewMessage } from '@treejobs/domain/messages/contract';
-import type { Db } from '../../platform/database/database';
 import { groupCommit, padded } from '../../platform/database/group-commit';
 import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { type Caller, callersOfSessions } from '../access/caller';
-import { messageViews } from './history';
-import { setNextTopic } from './marks';
-import { oppositeMembers } from './membership';
+import type { ShownRow } from './history';
+import { membersOf, oppositeMembers } from './membership';
 import { type Missed, pushMessages } from './push';
 import { readFacts, type Sending } from './send-facts';
-import { type Accepted, accept, idTaken } from './send-rules';
+import { accept } from './send-rules';
+import { storeMessages } from './send-store';
 
 /** PostgreSQL can work on one group while this process works on another. */
-const POSTGRES_GROUPS_AT_ONCE = 2;
+const POSTGRES_GROUPS_AT_ONCE = Number(process.env.G ?? 2);
 
 interface Queued extends Omit<Sending, 'caller'> {
   /** Someone who has just passed the gate, or the id of a socket's session. */
@@ -23,6 +22,8 @@ interface Queued extends Omit<Sending, 'caller'> {
 interface Sent {
   message: Message;
   isNew: boolean;
+  /** Someone had no socket to hear it on, so there may be a push to send. */
+  isMissed: boolean;
 }
 
 const withoutRefusals = <Item>(items: (Item | Refusal)[]) =>
@@ -30,70 +31,25 @@ const withoutRefusals = <Item>(items: (Item | Refusal)[]) =>
 
 const asRefusal = (error: unknown) => (error instanceof Refusal ? error : Promise.reject(error));
 
-async function save(db: Db, accepted: Accepted[]): Promise<void> {
-  if (accepted.length === 0) return;
-  const rows = accepted.map(({ row }) => row);
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('messages')
-    .values(rows)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  // Another server has just used one of these ids, in another thread.
-  if (Number(numInsertedOrUpdatedRows) < rows.length) throw idTaken();
-
-  const photos = accepted.flatMap(({ row, photoIds }) =>
-    photoIds.map((photoId, position) => ({ messageId: row.id, position, photoId })),
-  );
-  if (photos.length > 0) await db.insertInto('messagePhotos').values(photos).execute();
-  await db
-    .updateTable('threads')
-    .set((thread) => ({
-      lastSeq: thread
-        .selectFrom('messages')
-        .select(({ fn }) => fn.max('seq').as('seq'))
-        .whereRef('threadId', '=', 'threads.id'),
-      lastMessageAt: rows.at(-1)?.sentAt,
-    }))
-    .where('id', 'in', padded(rows.map(({ threadId }) => threadId)))
-    .execute();
-  for (const { threadId, senderId, topic } of rows)
-    if (topic) await setNextTopic(db, threadId, senderId, null);
-}
-
 /** A refused message is left out of its group, and the rest go ahead. */
 async function sendGroup(inside: Services, group: (Sending | Refusal)[]): Promise<(Sent | Refusal)[]> {
   const { db, live } = inside;
-  const sendings = withoutRefusals(group);
-  if (sendings.length === 0) return group as Refusal[];
-  const facts = await readFacts(inside, sendings);
-  const outcomes: (Accepted | Refusal)[] = [];
-  for (const sending of group) {
-    outcomes.push(
-      sending instanceof Refusal ? sending : await accept(inside, facts, sending).catch(asRefusal),
-    );
-  }
-  const accepted = withoutRefusals(outcomes);
-  await save(
-    db,
-    accepted.filter(({ isNew }) => isNew),
-  );
+  const facts = await readFacts(inside, withoutRefusals(group));
+  const [rows, missed, answers]: [ShownRow[], Missed[], (Sent | Refusal)[]] = [[], [], []];
 
-  const view = await messageViews(
-    db,
-    accepted.map(({ row }) => row),
-  );
-  const missed: Missed[] = [];
-  const answers = outcomes.map((outcome) => {
-    if (outcome instanceof Refusal) return outcome;
-    const { row, thread, isNew } = outcome;
-    const message = view(row);
-    if (!isNew) return { message, isNew };
-    const memberIds = facts.members(thread);
-    live.publish(db, memberIds, { type: 'message', message });
-    const userIds = oppositeMembers(thread, memberIds, row.senderId).filter((id) => !live.isOnline(id));
+  async function send(sending: Sending): Promise<Sent> {
+    const { message, thread, row } = await accept(inside, sending, facts.get(sending), rows);
+    if (!row) return { message, isNew: false, isMissed: false };
+    rows.push(row);
+    live.publish(db, membersOf(thread), { type: 'message', message });
+    const userIds = oppositeMembers(thread, row.senderId).filter((id) => !live.isOnline(id));
     if (userIds.length > 0) missed.push({ userIds, thread, message });
-    return { message, isNew };
-  });
+    return { message, isNew: true, isMissed: userIds.length > 0 };
+  }
+
+  for (const sending of group)
+    answers.push(sending instanceof Refusal ? sending : await send(sending).catch(asRefusal));
+  await storeMessages(inside, rows);
   await pushMessages(inside, missed);
   return answers;
 }

@@ -3,17 +3,20 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { NAMELESS } from './history';
-import { findReadableThread, isReadableBy, membersOf, membersOfThread, oppositeMembers } from './membership';
+import { HEARERS, membersOf, oppositeMembers, readableThreads, SIDES } from './membership';
 import { lockedBecause } from './plans';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
 
 export async function announceTyping(services: Needs, caller: Caller, threadId: string, idleMs: number) {
   const { db, live } = services;
-  const thread = await findReadableThread(db, caller, threadId);
+  const thread = await readableThreads(db, caller)
+    .select([...SIDES, HEARERS])
+    .where('id', '=', threadId)
+    .executeTakeFirst();
   if (!thread || (await lockedBecause(services, caller, thread))) return;
   const name = (await peopleById(db, [caller.id])).get(caller.id)?.displayName || NAMELESS;
-  const memberIds = await membersOfThread(db, thread);
+  const memberIds = membersOf(thread);
   if (!memberIds.includes(caller.id)) return;
   const others = memberIds.filter((id) => id !== caller.id);
   live.publish(db, others, { type: 'typing', threadId, userId: caller.id, name, idleMs });
@@ -21,14 +24,11 @@ export async function announceTyping(services: Needs, caller: Caller, threadId: 
 
 /** Tells only the people on the other side of a thread that has been written in. */
 export async function announcePresence({ db, live }: Needs, caller: Caller): Promise<void> {
-  const threads = await db
-    .selectFrom('threads')
-    .select(['personId', 'otherPersonId', 'businessId'])
-    .where(isReadableBy(caller))
+  const threads = await readableThreads(db, caller)
+    .select([...SIDES, HEARERS])
     .where('lastSeq', '>', 0)
     .execute();
-  const members = await membersOf(db, threads);
-  const audience = threads.flatMap((thread) => oppositeMembers(thread, members(thread), caller.id));
+  const audience = threads.flatMap((thread) => oppositeMembers(thread, caller.id));
   // Read last, so that a quick leave and return can't be announced the wrong way round.
   live.publish(db, audience, { type: 'presence', userId: caller.id, isOnline: live.isOnline(caller.id) });
 }

@@ -67,7 +67,7 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
     if (!sent?.isNew) return line.tell({ type: 'declined', id: given.id });
     // Stored messages have a limit of their own.
     line.excuseFrame();
-    wakeTasks();
+    if (sent.isMissed) wakeTasks();
   }
 
   async function onFrame(line: Line, frame: ClientFrame): Promise<void> {

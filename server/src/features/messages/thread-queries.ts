@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import type { Db, Row } from '../../platform/database/database';
+import type { Db } from '../../platform/database/database';
 import type { Caller } from '../access/caller';
-import { isReadableBy, type ThreadRow } from './membership';
+import { type ShownRow, shownMessages } from './history';
+import { HEARERS, isReadableBy, type ThreadRow } from './membership';
 
 const READ_SEQ = sql<number>`coalesce(mark."readSeq", 0)`;
 
@@ -29,7 +30,7 @@ function markedThreads(db: Db, caller: Caller) {
 export function threadsOf(db: Db, caller: Caller) {
   return markedThreads(db, caller)
     .selectAll('threads')
-    .select(['mark.nextTopic', unreadCount(caller.id).as('unreadCount')]);
+    .select(['mark.nextTopic', HEARERS, unreadCount(caller.id).as('unreadCount')]);
 }
 
 export function countUnread(db: Db, caller: Caller): Promise<{ count: number }> {
@@ -38,12 +39,10 @@ export function countUnread(db: Db, caller: Caller): Promise<{ count: number }> 
     .executeTakeFirstOrThrow();
 }
 
-export async function latestMessagesOf(db: Db, threads: ThreadRow[]): Promise<Row<'messages'>[]> {
+export async function latestMessagesOf(db: Db, threads: ThreadRow[]): Promise<ShownRow[]> {
   if (threads.length === 0) return [];
-  return db
-    .selectFrom('threads')
-    .innerJoin('messages', (join) => join.onRef('threadId', '=', 'threads.id').onRef('seq', '=', 'lastSeq'))
-    .selectAll('messages')
+  return shownMessages(db)
+    .innerJoin('threads', (join) => join.onRef('threadId', '=', 'threads.id').onRef('seq', '=', 'lastSeq'))
     .where(
       'threads.id',
       'in',

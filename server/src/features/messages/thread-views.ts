@@ -10,14 +10,14 @@ import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { businessSummaries } from '../businesses/summaries';
 import { nicknamesOf } from '../connections/contacts';
-import { closedBecause } from './closure';
-import { messageViews, NAMELESS } from './history';
-import { isOnBusinessSide, membersOf, oppositeMembers, type ThreadRow } from './membership';
+import { closedBecause, standingOf } from './closure';
+import { contentOf, NAMELESS } from './history';
+import { type Heard, isOnBusinessSide, membersOf, oppositeMembers, type ThreadRow } from './membership';
 import { lockedBecause } from './plans';
 import { latestMessagesOf, threadsOf } from './thread-queries';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
-type CountedThread = ThreadRow & { unreadCount: number };
+type CountedThread = ThreadRow & Heard & { unreadCount: number };
 
 /** Gives a way to show each of these threads to the caller, in a fixed number of queries. */
 async function summaries({ db, live }: Needs, caller: Caller, threads: CountedThread[]) {
@@ -30,9 +30,7 @@ async function summaries({ db, live }: Needs, caller: Caller, threads: CountedTh
     db,
     threads.flatMap(({ businessId }) => businessId ?? []),
   );
-  const members = await membersOf(db, threads);
   const latest = await latestMessagesOf(db, threads);
-  const view = await messageViews(db, latest);
 
   function otherSide(thread: ThreadRow) {
     const personId = otherPersonOf(thread);
@@ -47,16 +45,15 @@ async function summaries({ db, live }: Needs, caller: Caller, threads: CountedTh
   }
 
   return (thread: CountedThread): ThreadSummary => {
-    const memberIds = members(thread);
     const last = latest.find(({ threadId }) => threadId === thread.id);
     // Opening an empty thread, which the other side never sees, must not be a way to watch them.
-    const isOnline = !!last && oppositeMembers(thread, memberIds, caller.id).some((id) => live.isOnline(id));
+    const isOnline = !!last && oppositeMembers(thread, caller.id).some((id) => live.isOnline(id));
     return {
       id: thread.id,
-      memberIds,
+      memberIds: membersOf(thread),
       other: { ...otherSide(thread), isOnline },
       isShared: isOnBusinessSide(thread, caller.id),
-      lastMessage: last ? quoteOf(view(last)) : null,
+      lastMessage: last ? quoteOf(contentOf(last)) : null,
       lastMessageAt: toIso(thread.lastMessageAt),
       unreadCount: thread.unreadCount,
     };
@@ -91,7 +88,7 @@ export async function viewThread(services: Needs, caller: Caller, id: string): P
   return {
     ...(await summaries(services, caller, [row]))(row),
     topic: row.nextTopic && JSON.parse(row.nextTopic),
-    closedBecause: await closedBecause(services.db, caller.id, row),
+    closedBecause: await closedBecause(services.db, caller.id, await standingOf(services.db, row)),
     lockedBecause: await lockedBecause(services, caller, row),
   };
 }

@@ -1,7 +1,7 @@
 import { STAND_IN_PREFIX } from '@treejobs/domain/privacy/stand-in';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
-import { membersOf } from '../messages/membership';
+import { HEARERS, membersOf } from '../messages/membership';
 
 const SIDES = ['personId', 'otherPersonId', 'businessId'] as const;
 
@@ -31,6 +31,6 @@ export async function settleThreads({ db, live }: Pick<Services, 'db' | 'live'>,
   });
   await db.deleteFrom('threads').where('id', 'in', unreadable).execute();
 
-  const left = await threads.select(SIDES).execute();
-  live.publish(db, left.flatMap(await membersOf(db, left)), { type: 'refresh' });
+  const left = await threads.select(['personId', HEARERS]).execute();
+  live.publish(db, left.flatMap(membersOf), { type: 'refresh' });
 }

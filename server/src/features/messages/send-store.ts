@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import type { Row } from '../../platform/database/database';
+import { jsonRows } from '../../platform/database/json-rows';
+import { template } from '../../platform/database/template';
+import type { Services } from '../../services';
+import type { ShownRow } from './history';
+import { setNextTopic } from './marks';
+import { idTaken } from './send-rules';
+
+const newMessages = jsonRows<Omit<Row<'messages'>, 'isTakenDown'>>({
+  id: 'text',
+  threadId: 'text',
+  seq: 'integer',
+  senderId: 'text',
+  text: 'text',
+  replyToId: 'text',
+  topic: 'text',
+  sentAt: 'bigint',
+});
+const COLUMNS = sql`id, "threadId", seq, "senderId", text, "replyToId", topic, "sentAt"`;
+
+/** Without a `where`, SQLite would read `on` as part of a join. */
+const insertMessages = template(
+  (_, { json }: { json: string }) => sql`insert into messages (${COLUMNS})
+    select ${COLUMNS} from ${newMessages.from(json)} as given where true on conflict (id) do nothing`,
+);
+
+const lastMessages = jsonRows<Pick<Row<'messages'>, 'threadId' | 'seq' | 'sentAt'>>({
+  threadId: 'text',
+  seq: 'integer',
+  sentAt: 'bigint',
+});
+
+const advanceThreads = template(
+  (
+    _,
+    { json }: { json: string },
+  ) => sql`update threads set "lastSeq" = given.seq, "lastMessageAt" = given."sentAt"
+    from ${lastMessages.from(json)} as given where threads.id = given."threadId"`,
+);
+
+/** Their threads must be locked already. */
+export async function storeMessages(inside: Pick<Services, 'db' | 'clock' | 'config'>, rows: ShownRow[]) {
+  const { db } = inside;
+  if (rows.length === 0) return;
+  const { numAffectedRows } = await insertMessages(inside, { json: newMessages.toJson(rows) }).execute(db);
+  // Another server has just used one of these ids, in another thread.
+  if (Number(numAffectedRows) < rows.length) throw idTaken();
+  const lastOfEach = [...new Map(rows.map((row) => [row.threadId, row])).values()];
+  await advanceThreads(inside, { json: lastMessages.toJson(lastOfEach) }).execute(db);
+
+  const photos = rows.flatMap(({ id, photoIds }) =>
+    photoIds ? photoIds.split(' ').map((photoId, position) => ({ messageId: id, position, photoId })) : [],
+  );
+  if (photos.length > 0) await db.insertInto('messagePhotos').values(photos).execute();
+  for (const { threadId, senderId, topic } of rows)
+    if (topic) await setNextTopic(db, threadId, senderId, null);
+}
