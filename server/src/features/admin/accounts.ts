@@ -6,6 +6,7 @@ import { type InferResult, type SqlBool, sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
 import { pagedByCreation } from '../../platform/database/keyset';
+import { stretchesOf } from '../../platform/database/stretches';
 import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -18,6 +19,8 @@ import { isAdministrator } from './administrators';
 import { toTakeDown } from './take-downs';
 
 type Kind = Party['kind'];
+
+const SEARCHED_AT_A_TIME = 10_000;
 
 /** People or businesses in one shape, without the stand-ins for those that have left. */
 function accounts(db: Db, kind: Kind) {
@@ -55,18 +58,31 @@ function toSummary(kind: Kind, row: InferResult<ReturnType<typeof accounts>>[num
 
 function mentions(word: string) {
   const pattern = `%${word.replace(/[%_\\]/g, '\\$&')}%`;
-  return sql<SqlBool>`(lower(coalesce(account.name, '') || ' ' || account.email) like lower(${pattern}) escape '\\'
-    or account.id = ${word})`;
+  // Addresses are stored in lower case.
+  return sql<SqlBool>`(lower(account.name) like lower(${pattern}) escape '\\'
+    or account.email like lower(${pattern}) escape '\\' or account.id = ${word})`;
+}
+
+/** Any part of a name or an address matches, so no index can find it. */
+async function lookThrough(db: Db, kind: Kind, page: ReturnType<typeof accounts>, limit: number) {
+  const table = kind === 'person' ? 'users' : 'businesses';
+  const rows = [];
+  for await (const within of stretchesOf(db, table, 'createdAt', SEARCHED_AT_A_TIME, 'desc')) {
+    rows.push(...(await page.where(within('account.createdAt')).execute()));
+    if (rows.length > limit) break;
+  }
+  return rows;
 }
 
 export async function findAccounts(
   db: Db,
   { kind, q, ...paging }: PageQuery & { kind: Kind; q: string },
 ): Promise<Page<AccountSummary>> {
-  const rows = await accounts(db, kind)
-    .where((row) => row.and(q.split(' ').filter(Boolean).map(mentions)))
-    .$call(pagedByCreation('account', 'desc', paging))
-    .execute();
+  const words = q.split(' ').filter(Boolean);
+  const page = accounts(db, kind)
+    .where((row) => row.and(words.map(mentions)))
+    .$call(pagedByCreation('account', 'desc', paging));
+  const rows = await (words.length === 0 ? page.execute() : lookThrough(db, kind, page, paging.limit));
   const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
   return { items: items.map((row) => toSummary(kind, row)), nextCursor };
 }

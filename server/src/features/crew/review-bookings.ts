@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { addDays } from '@treejobs/domain/dates/calendar-day';
+import { addDays, type CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import { stretchesOf, type Within } from '../../platform/database/stretches';
 import { inTransaction } from '../../platform/database/transaction';
 import { bookingsRunningOn } from '../audits/bookings';
 import { takeFirstDayRecords } from '../audits/first-day';
@@ -9,12 +10,12 @@ import { alertOfLapses } from './alerts';
 
 /** A lapse that fell while the server was down is still told this long after the job. */
 const LATEST_DAYS_AFTER_JOB = 7;
+const BOOKINGS_AT_A_TIME = 500;
 
 /** Each alert commits with the row that records it, so a crash or a second server repeats none. */
-export async function reviewBookings(services: NotifyNeeds): Promise<void> {
-  const today = services.clock.today();
-  await takeFirstDayRecords(services);
+async function reviewSome(services: NotifyNeeds, today: CalendarDay, within: Within): Promise<void> {
   const withSomethingExpired = await bookingsRunningOn(services.db, addDays(today, -LATEST_DAYS_AFTER_JOB))
+    .where(within('entry.id'))
     .where(({ exists, selectFrom }) =>
       exists(
         selectFrom('credentials')
@@ -30,5 +31,13 @@ export async function reviewBookings(services: NotifyNeeds): Promise<void> {
     });
     // SQLite answers without yielding, so requests would otherwise wait for the whole run.
     await setImmediate();
+  }
+}
+
+export async function reviewBookings(services: NotifyNeeds): Promise<void> {
+  const today = services.clock.today();
+  await takeFirstDayRecords(services);
+  for await (const within of stretchesOf(services.db, 'auditEntries', 'id', BOOKINGS_AT_A_TIME)) {
+    await reviewSome(services, today, within);
   }
 }

@@ -1,5 +1,7 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import { TIERS } from '@treejobs/domain/entitlements/tiers';
+import { sql } from 'kysely';
 import { DAY_MS } from '../../platform/clock';
 import { administratorIds } from '../admin/administrators';
 import { type NotifyNeeds, notify } from '../notifications/notify';
@@ -14,7 +16,8 @@ export async function remindOfEndingGrants(services: NotifyNeeds): Promise<void>
   const ending = await db
     .selectFrom('entitlements')
     .selectAll()
-    .where('source', '=', 'grant')
+    // A literal, so that the planners can match the partial index.
+    .where('source', '=', sql.lit('grant'))
     .where('expiresAt', '>', clock.now())
     .where('expiresAt', '<=', clock.now() + NOTICE_MS)
     // One that was this short from the start has only just been announced.
@@ -38,5 +41,6 @@ export async function remindOfEndingGrants(services: NotifyNeeds): Promise<void>
       aboutId: keeperId,
       key: `grantToRenew/${grant.id}`,
     });
+    await letOthersRun();
   }
 }

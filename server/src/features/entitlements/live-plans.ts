@@ -8,7 +8,7 @@ type Needs = Pick<Services, 'clock' | 'config'>;
 const query = expressionBuilder<Tables, never>();
 
 /** The entitlements that count right now. A test purchase never counts in production. */
-function livePlans({ clock, config }: Needs) {
+export function livePlans({ clock, config }: Needs) {
   return query
     .selectFrom('entitlements')
     .where('entitlements.expiresAt', '>', clock.now())

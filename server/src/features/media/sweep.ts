@@ -2,34 +2,38 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { DAY_MS } from '../../platform/clock';
+import { stretchesOf, type Within } from '../../platform/database/stretches';
 import { unlessGone } from '../../platform/disk';
 import type { Services } from '../../services';
 import { removeMediaFiles } from './files';
 import { IS_UNUSED } from './uses';
 
 const UNUSED_LIFE_MS = 30 * DAY_MS;
+const SWEPT_AT_A_TIME = 1000;
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'log'>;
 
 const UPLOAD_FILE = /^([\da-f-]{36})\.\w+$/;
 
-async function sweepRows(services: Needs): Promise<void> {
+async function sweepRows(services: Needs, within: Within): Promise<void> {
   const { db, clock } = services;
   const unused = db.selectFrom('media').where(IS_UNUSED);
   await db
     .deleteFrom('unusedUploads')
+    .where(within('mediaId'))
     .where(({ not, exists }) => not(exists(unused.select('id').where('id', '=', sql.ref<string>('mediaId')))))
     .execute();
   await db
     .insertInto('unusedUploads')
     .columns(['mediaId', 'since'])
-    .expression(unused.select(['id', sql.lit(clock.now()).as('since')]))
+    .expression(unused.where(within('id')).select(['id', sql.lit(clock.now()).as('since')]))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
   const due = db
     .selectFrom('unusedUploads')
     .select('mediaId')
+    .where(within('mediaId'))
     .where('since', '<=', clock.now() - UNUSED_LIFE_MS);
   const deleted = await db
     .deleteFrom('media')
@@ -77,6 +81,8 @@ async function sweepStrayFiles(services: Needs): Promise<void> {
 
 /** Removes the uploads that nothing has used for 30 days, counted from the first sweep that found them unused. */
 export async function sweepUploads(services: Needs): Promise<void> {
-  await sweepRows(services);
+  for await (const within of stretchesOf(services.db, 'media', 'id', SWEPT_AT_A_TIME)) {
+    await sweepRows(services, within);
+  }
   await sweepStrayFiles(services);
 }

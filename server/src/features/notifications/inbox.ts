@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Notification } from '@treejobs/domain/notifications/contract';
 import { DAY_MS, toIso } from '../../platform/clock';
@@ -7,6 +8,7 @@ import { fetchPage } from '../../platform/database/keyset';
 import type { Services } from '../../services';
 
 const KEPT_MS = 180 * DAY_MS;
+const SWEPT_AT_A_TIME = 100;
 const MAX_UNREAD_HREFS = 100;
 
 export async function listInbox(db: Db, userId: string, query: PageQuery): Promise<Page<Notification>> {
@@ -47,8 +49,11 @@ export async function markRead(
 }
 
 export async function sweepInbox({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
-  await db
-    .deleteFrom('notifications')
+  const old = db
+    .selectFrom('notifications')
+    .select('id')
     .where('createdAt', '<', clock.now() - KEPT_MS)
-    .execute();
+    .limit(SWEPT_AT_A_TIME);
+  const sweepSome = () => db.deleteFrom('notifications').where('id', 'in', old).executeTakeFirstOrThrow();
+  while ((await sweepSome()).numDeletedRows > 0n) await letOthersRun();
 }

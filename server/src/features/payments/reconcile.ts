@@ -1,5 +1,8 @@
 import type { Provider } from '@treejobs/domain/payments/subscriptions';
+import { sql } from 'kysely';
 import { DAY_MS } from '../../platform/clock';
+import { stretchesOf } from '../../platform/database/stretches';
+import { inTransaction } from '../../platform/database/transaction';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
 import { adapterFor, providersOf } from './adapters';
@@ -14,20 +17,42 @@ const KEEP_VOIDED_MS = 400 * DAY_MS;
 /** A few each second, which keeps inside the providers' rate limits and leaves room for other tasks. */
 const BATCH_SIZE = 5;
 const BATCH_GAP_MS = 1000;
+const QUEUED_AT_A_TIME = 200;
 
-async function queueRefreshes(
-  { db, clock }: Services,
-  provider: Provider,
-  references: string[],
-): Promise<void> {
-  for (let start = 0; start < references.length; start += BATCH_SIZE) {
-    const keys = references.slice(start, start + BATCH_SIZE).map((reference) => ({ provider, reference }));
-    await enqueue(db, clock.now() + (start / BATCH_SIZE) * BATCH_GAP_MS, 'refreshSubscription', ...keys);
+/** Commits once, and answers when the next would be due. */
+function queueRefreshes(services: Services, provider: Provider, references: string[], firstAt: number) {
+  return inTransaction(services, async ({ db }) => {
+    let runAt = firstAt;
+    for (let start = 0; start < references.length; start += BATCH_SIZE, runAt += BATCH_GAP_MS) {
+      const keys = references.slice(start, start + BATCH_SIZE).map((reference) => ({ provider, reference }));
+      await enqueue(db, runAt, 'refreshSubscription', ...keys);
+    }
+    return runAt;
+  });
+}
+
+async function refreshWatched(services: Services, provider: Provider): Promise<void> {
+  const { db, clock } = services;
+  const now = clock.now();
+  let nextAt = now;
+  for await (const within of stretchesOf(db, 'subscriptions', 'until', QUEUED_AT_A_TIME)) {
+    const watched = await db
+      .selectFrom('subscriptions')
+      .select('reference')
+      .where(within('until'))
+      // As an expression, or SQLite would read all of this provider's for every stretch.
+      .where(sql`provider || ''`, '=', provider)
+      .where((row) => row.or([row('state', '!=', 'ended'), row('changedAt', '>', now - WATCH_ENDED_MS)]))
+      .orderBy('until')
+      .execute();
+    const references = watched.map(({ reference }) => reference);
+    nextAt = await queueRefreshes(services, provider, references, nextAt);
   }
 }
 
 export async function findMissedPayments(services: Services, provider: Provider): Promise<void> {
-  await queueRefreshes(services, provider, (await adapterFor(services, provider).findMissed?.()) ?? []);
+  const missed = (await adapterFor(services, provider).findMissed?.()) ?? [];
+  await queueRefreshes(services, provider, missed, services.clock.now());
 }
 
 /** Each provider and each subscription gets a task of its own, so that one failure holds up no other. */
@@ -35,18 +60,7 @@ export async function reconcileSubscriptions(services: Services): Promise<void> 
   const { db, clock, config } = services;
   const now = clock.now();
   for (const provider of providersOf(config)) {
-    const watched = await db
-      .selectFrom('subscriptions')
-      .select('reference')
-      .where('provider', '=', provider)
-      .where((row) => row.or([row('state', '!=', 'ended'), row('changedAt', '>', now - WATCH_ENDED_MS)]))
-      .orderBy('until')
-      .execute();
-    await queueRefreshes(
-      services,
-      provider,
-      watched.map(({ reference }) => reference),
-    );
+    await refreshWatched(services, provider);
     await enqueue(db, now, 'findMissedPayments', { provider });
   }
 

@@ -13,7 +13,11 @@ const emptyLog = ({ db }: Services) => sql`pragma wal_checkpoint(truncate)`.exec
 /** `secure_delete` zeroes a deleted row, but not the copies left behind when its page was once split. */
 export async function rewriteSqlite(services: Services): Promise<void> {
   if (services.config.databaseUrl) return;
-  await sql`vacuum`.execute(services.db);
+  await services.db.connection().execute(async (db) => {
+    // The working copy is as large as the database, so it can't be kept in memory as journals are.
+    await sql`pragma temp_store = FILE`.execute(db);
+    await sql`vacuum`.execute(db).finally(() => sql`pragma temp_store = MEMORY`.execute(db));
+  });
   await emptyLog(services);
 }
 

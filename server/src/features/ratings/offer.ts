@@ -1,9 +1,13 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Side } from '@treejobs/domain/applications/transitions';
 import { type SqlBool, sql } from 'kysely';
+import { stretchesOf, type Within } from '../../platform/database/stretches';
 import { inTransaction } from '../../platform/database/transaction';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 import { canBeRated, readBooking } from './bookings';
+
+const JOBS_AT_A_TIME = 5000;
 
 /** Written with literals, so that the planners can match it to its index. */
 const AWAITS_OFFER = sql<SqlBool>`applications.status = 'accepted' and "ratingOfferedAt" is null`;
@@ -21,15 +25,13 @@ async function ask(services: NotifyNeeds, id: string, side: Side, userIds: strin
   });
 }
 
-/**
- * Asks both sides of each finished job for a rating. It looks at what has not been offered, and not at the
- * date, so an outage misses nothing. Marking the row is what stops two servers from both asking.
- */
-export async function offerDueRatings(services: NotifyNeeds): Promise<void> {
+/** Marking the row is what stops two servers from both asking. */
+async function offerSome(services: NotifyNeeds, within: Within): Promise<void> {
   const due = await services.db
     .selectFrom('applications')
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
     .select(['applications.id', 'applications.applicantId', 'jobs.businessId'])
+    .where(within('applications.jobId'))
     .where(AWAITS_OFFER)
     .where(canBeRated(services.clock.today()))
     .execute();
@@ -52,5 +54,16 @@ export async function offerDueRatings(services: NotifyNeeds): Promise<void> {
         hirers.filter((hirerId) => hirerId !== applicantId),
       );
     });
+    await letOthersRun();
+  }
+}
+
+/**
+ * Asks both sides of each finished job for a rating. It looks at what has not been offered, and not at the
+ * date, so an outage misses nothing.
+ */
+export async function offerDueRatings(services: NotifyNeeds): Promise<void> {
+  for await (const within of stretchesOf(services.db, 'jobs', 'id', JOBS_AT_A_TIME)) {
+    await offerSome(services, within);
   }
 }

@@ -24,14 +24,29 @@ interface Warning {
   credentialIds: string[];
 }
 
-async function unsentWarnings(db: Db, field: RemindedDate, today: CalendarDay): Promise<Warning[]> {
+/** The first day after this one, and near enough to warn of, on which anything falls due. */
+async function nextDueDay(db: Db, field: RemindedDate, after: CalendarDay, today: CalendarDay) {
+  const { day } = await db
+    .selectFrom('credentials')
+    .select(({ fn }) => fn.min<CalendarDay | null>(field).as('day'))
+    .where(field, '>', after)
+    .where(field, '<=', addDays(today, FIRST_WARNING_DAYS))
+    .executeTakeFirstOrThrow();
+  return day;
+}
+
+async function unsentWarnings(
+  db: Db,
+  field: RemindedDate,
+  dueOn: CalendarDay,
+  today: CalendarDay,
+): Promise<Warning[]> {
   const near = await db
     .selectFrom('credentials')
-    .select(({ ref, selectFrom }) => [
+    .select(({ selectFrom }) => [
       'id',
       'ownerId',
       'createdAt',
-      ref(field).$notNull().as('dueOn'),
       selectFrom('reminders')
         .select(({ fn }) => fn.min('daysBefore').as('days'))
         .whereRef('credentialId', '=', 'credentials.id')
@@ -39,18 +54,16 @@ async function unsentWarnings(db: Db, field: RemindedDate, today: CalendarDay): 
         .whereRef('reminders.dueOn', '=', `credentials.${field}`)
         .as('lastSent'),
     ])
-    .where(field, '>=', addDays(today, -LATEST_DAYS_AFTER))
-    .where(field, '<=', addDays(today, FIRST_WARNING_DAYS))
+    .where(field, '=', dueOn)
     .execute();
 
   const warnings = new Map<string, Warning>();
-  for (const { id, ownerId, createdAt, dueOn, lastSent } of near) {
+  for (const { id, ownerId, createdAt, lastSent } of near) {
     const daysBefore = warningReached(dueOn, londonDay(createdAt), today);
     if (daysBefore === undefined || daysBefore === lastSent) continue;
-    const key = `${ownerId} ${dueOn}`;
-    const warning = warnings.get(key) ?? { ownerId, dueOn, daysBefore, credentialIds: [] };
+    const warning = warnings.get(ownerId) ?? { ownerId, dueOn, daysBefore, credentialIds: [] };
     warning.credentialIds.push(id);
-    warnings.set(key, warning);
+    warnings.set(ownerId, warning);
   }
   return [...warnings.values()];
 }
@@ -83,12 +96,18 @@ async function send(services: NotifyNeeds, field: RemindedDate, warning: Warning
 
 /** Each reminder commits with the row that records it, so a crash or a second server repeats none. */
 export async function sendDueReminders(services: NotifyNeeds): Promise<void> {
-  const today = services.clock.today();
+  const { db, clock } = services;
+  const today = clock.today();
   for (const field of REMINDED_DATES) {
-    for (const warning of await unsentWarnings(services.db, field, today)) {
-      await inTransaction(services, (inside) => send(inside, field, warning, today));
+    let dueOn = await nextDueDay(db, field, addDays(today, -LATEST_DAYS_AFTER - 1), today);
+    while (dueOn) {
       // SQLite answers without yielding, so requests would otherwise wait for the whole run.
       await setImmediate();
+      for (const warning of await unsentWarnings(db, field, dueOn, today)) {
+        await inTransaction(services, (inside) => send(inside, field, warning, today));
+        await setImmediate();
+      }
+      dueOn = await nextDueDay(db, field, dueOn, today);
     }
   }
 }
