@@ -87,6 +87,21 @@ test('a job ends its open applications and warns the booked, and putting it back
   expect(await statuses()).toEqual(['submitted', 'accepted', 'rejected']);
 });
 
+test("a job's words can't come back by publishing an earlier draft, or by editing one field at a time", async () => {
+  const owner = await addOwner(server);
+  const words = { title: 'Cash job', description: 'No tickets needed' };
+  const draft = await postJob(owner, { ...words, status: 'draft' });
+  const other = await postJob(owner, { ...words, description: 'CS38 needed' });
+  await takeDown(admin, 'job', await postJob(owner, words));
+
+  const refused = { code: 'conflict', detail: expect.stringContaining('was taken down') };
+  expect(await refusalOf(editJob(owner, draft, { status: 'published' }))).toMatchObject(refused);
+  expect(await refusalOf(editJob(owner, other, { description: words.description }))).toMatchObject(refused);
+  expect(await editJob(owner, draft, { status: 'published', description: 'CS30 needed' })).toMatchObject({
+    status: 'published',
+  });
+});
+
 test('a job that its hirer had closed stays closed when it is put back', async () => {
   const owner = await addOwner(server);
   const job = await editJob(owner, await postJob(owner), { status: 'closed' });

@@ -6,7 +6,7 @@ import { stretchesOf, type Within } from '../../platform/database/stretches';
 import { unlessGone } from '../../platform/disk';
 import type { Services } from '../../services';
 import { removeMediaFiles } from './files';
-import { IS_UNUSED } from './uses';
+import { deleteUnused, IS_UNUSED } from './unused';
 
 const UNUSED_LIFE_MS = 30 * DAY_MS;
 const SWEPT_AT_A_TIME = 1000;
@@ -35,16 +35,7 @@ async function sweepRows(services: Needs, within: Within): Promise<void> {
     .select('mediaId')
     .where(within('mediaId'))
     .where('since', '<=', clock.now() - UNUSED_LIFE_MS);
-  const deleted = await db
-    .deleteFrom('media')
-    .where('id', 'in', due)
-    .where(IS_UNUSED)
-    .returning('id')
-    .execute();
-  await removeMediaFiles(
-    services,
-    deleted.map(({ id }) => id),
-  );
+  await removeMediaFiles(services, await deleteUnused(db, (media) => media('id', 'in', due)));
 }
 
 /** A crash between a file and its row leaves one of these. */

@@ -36,7 +36,7 @@ async function load(db: AnyDb, { dataDir, databaseUrl }: DataPlace, file: string
     for await (const { name, bytes } of entries) {
       if (name.startsWith(ROWS)) {
         const batch: Batch = JSON.parse(bytes.toString());
-        await insertBatch(trx, batch);
+        await insertBatch(trx, batch, databaseUrl !== undefined);
         rows += batch.rows.length;
       } else {
         await writeDurably(dataDir, join(dataDir, keptPath(name)), bytes);

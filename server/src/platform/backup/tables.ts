@@ -32,16 +32,20 @@ export async function* postgresBatches(snapshot: AnyDb, table: string) {
 }
 
 /** The placeholders are written out here, because Kysely took longer to place the values than to store them. */
-export async function insertBatch(db: AnyDb, { table, columns, rows }: Batch): Promise<void> {
+export async function insertBatch(
+  db: AnyDb,
+  { table, columns, rows }: Batch,
+  isPostgres: boolean,
+): Promise<void> {
   const into =
     sql`insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.id(name)))})`.compile(db).sql;
-  const isNumbered = sql`${0}`.compile(db).sql !== '?';
+
   const size = Math.floor(MAX_PARAMETERS / columns.length);
   for (let start = 0; start < rows.length; start += size) {
     const values: unknown[] = [];
     function place(value: unknown): string {
       values.push(value);
-      return isNumbered ? `$${values.length}` : '?';
+      return isPostgres ? `$${values.length}` : '?';
     }
     const tuples = rows.slice(start, start + size).map((row) => `(${row.map(place)})`);
     await db.executeQuery(CompiledQuery.raw(`${into} values ${tuples}`, values));
