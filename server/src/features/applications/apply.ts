@@ -7,6 +7,7 @@ import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { isListed } from '../jobs/listing';
 import { lockJob } from '../jobs/lock';
+import { holds, isNotBlockedWithBusiness } from '../moderation/blocks';
 import { announce } from './notices';
 import { findApplication, toApplication } from './records';
 
@@ -19,6 +20,9 @@ async function checkApplicant(db: Db, applicantId: string, hiringBusinessId: str
     .executeTakeFirstOrThrow();
   if (businessId === hiringBusinessId) {
     throw new Refusal('not_permitted', "You can't apply for your own business's job.");
+  }
+  if (!(await holds(db, isNotBlockedWithBusiness(hiringBusinessId, applicantId)))) {
+    throw new Refusal('not_permitted', "You can't apply for this job at the moment.");
   }
   if (!displayName) {
     throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you apply.' });

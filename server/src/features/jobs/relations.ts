@@ -3,6 +3,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import type { Relations } from '../access/gate';
 import { findApplication } from '../applications/records';
+import { businessesBlockedWith } from '../moderation/blocks';
 import { isListed } from './listing';
 
 export function jobRelations(services: Services): Relations<JobRelation> {
@@ -24,13 +25,20 @@ export function jobRelations(services: Services): Relations<JobRelation> {
     return invitation !== undefined;
   }
 
+  async function isBlocked(caller: Caller, id: string) {
+    const job = db.selectFrom('jobs').select('id').where('id', '=', id);
+    return (
+      (await job.where('businessId', 'in', businessesBlockedWith(caller.id)).executeTakeFirst()) !== undefined
+    );
+  }
+
   return {
     jobHirer,
-    /** Off the lists, a job is still open to its own team and to those who applied, and until it closes to those invited. */
-    jobViewer: async (caller, id) =>
-      (await isListed(services, id)) ||
-      (await jobHirer(caller, id)) ||
-      (await findApplication(db, id, caller.id)) !== undefined ||
-      (await isInvited(caller, id)),
+    /** Off the lists, a job is open until it closes to those invited. Its own team and its applicants always see it. */
+    async jobViewer(caller, id) {
+      const isOffered = (await isListed(services, id)) || (await isInvited(caller, id));
+      if (isOffered && !(await isBlocked(caller, id))) return true;
+      return (await jobHirer(caller, id)) || (await findApplication(db, id, caller.id)) !== undefined;
+    },
   };
 }
