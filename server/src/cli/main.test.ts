@@ -4,6 +4,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createClient } from '@treejobs/domain/api/client';
 import { expect, onTestFinished, test } from 'vitest';
+import { version } from '../../../package.json';
 import { packageFile } from '../platform/package-files';
 import { scratchFolder, serverForTest } from '../testing/fixtures';
 import { freshDatabaseUrl } from '../testing/test-server';
@@ -30,6 +31,10 @@ function treejobs(args, settings) {
     stop: () => child.kill('SIGTERM') && ended,
   };
 }
+
+test("--version gives the package's", async () => {
+  expect(await treejobs(['--version'], {}).ended).toEqual({ status: 0, output: `${version}\n` });
+});
 
 test('serve prints its address, has no demo accounts and stops cleanly', async () => {
   const TREEJOBS_DATA = join(await scratchFolder(), 'new/folder');

@@ -2,6 +2,7 @@
 // The commands import what they need only as they run, so that none waits for another's libraries.
 import '../platform/uncompiled-schemas';
 import { Command } from 'commander';
+import { version } from '../../../package.json';
 import { adminCommand } from './admin';
 import { backupCommand } from './backup';
 import { demoCommand } from './demo';
@@ -12,6 +13,7 @@ import { tipSitesCommand } from './tip-sites';
 
 const program = new Command('treejobs')
   .description('The marketplace where UK tree work gets staffed.')
+  .version(version)
   .addCommand(serveCommand())
   .addCommand(demoCommand())
   .addCommand(postcodesCommand())
