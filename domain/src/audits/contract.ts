@@ -1,7 +1,8 @@
 import { type } from 'arktype';
-import { oneOf } from '../api/fields';
+import { day, oneOf } from '../api/fields';
 import type { Routes } from '../api/route';
 import { REQUIREMENT_STATES } from '../credentials/kinds';
+import { VERDICTS } from './wording';
 
 export const AuditedRequirement = type({
   type: 'string',
@@ -36,6 +37,8 @@ export const AuditedWorker = type({
   id: 'string',
   /** Null once they have deleted their account. */
   name: 'string | null',
+  /** One of the business's team. Their acceptance is when they were added. No references or insurance are recorded. */
+  isOwnStaff: 'boolean',
   acceptedAt: 'string | null',
   cancelledAt: 'string | null',
   /** From the acceptance to the first day. */
@@ -54,8 +57,30 @@ export const Audit = type({
 });
 export type Audit = typeof Audit.infer;
 
+const Finding = type({ verdict: oneOf(VERDICTS), sentence: 'string' });
+
+const AuditPeriod = type({ from: day, to: day });
+export type AuditPeriod = typeof AuditPeriod.infer;
+
+const PeriodAudit = Finding.merge({
+  caveats: 'string[]',
+  /** Earliest first. */
+  jobs: Audit.omit('workers').merge(Finding).array(),
+});
+export type PeriodAudit = typeof PeriodAudit.infer;
+
+const StaffMember = type({
+  id: 'string',
+  displayName: 'string',
+  isOnJob: 'boolean',
+  /** The job's tickets that they don't hold today. */
+  lacks: 'string[]',
+});
+export type StaffMember = typeof StaffMember.infer;
+
 /** No plan is needed: an auditor may call years later. */
 const access = [{ relation: 'jobHirer', permission: 'manageApplicants' }] as const;
+const overPeriod = { access: [{ permission: 'manageApplicants' }], query: AuditPeriod } as const;
 
 export const auditContract = {
   'GET /jobs/{id}/audit': {
@@ -65,4 +90,29 @@ export const auditContract = {
   },
   'GET /jobs/{id}/audit.csv': { summary: "Download a job's audit as CSV", access, response: 'file' },
   'GET /jobs/{id}/audit.pdf': { summary: "Download a job's audit as PDF", access, response: 'file' },
+  'GET /audits': {
+    summary: "The finding on each of my business's jobs in a period",
+    ...overPeriod,
+    response: PeriodAudit,
+  },
+  'GET /audits.csv': {
+    summary: 'Download every audit in a period as one CSV',
+    ...overPeriod,
+    response: 'file',
+  },
+  'GET /audits.pdf': { summary: "Download a period's findings as PDF", ...overPeriod, response: 'file' },
+  'GET /jobs/{id}/staff': {
+    summary: "My business's team, and which of them are on this job",
+    access,
+    response: type({ items: StaffMember.array() }),
+  },
+  'PUT /jobs/{id}/staff/{userId}': {
+    summary:
+      'Put one of the team on a job that has not ended, and so on its audit. They take none of its places',
+    access: [{ ...access[0], feature: 'manageApplicants' }],
+  },
+  'DELETE /jobs/{id}/staff/{userId}': {
+    summary: 'Take one of the team off a job. Once their first day has come, the audit keeps them',
+    access,
+  },
 } as const satisfies Routes;

@@ -9,7 +9,7 @@ export const DELETED_ACCOUNT = 'Deleted account';
 export const AUDIT_EXPLAINED =
   'Credentials are self-declared by each worker. "Checked" means that the person named recorded seeing the certificate. Later changes to a credential do not alter this record.';
 
-export const MOMENTS = {
+const MOMENTS = {
   acceptance: 'At acceptance',
   earlierFirstDay: 'First day, before the start moved',
   firstDay: 'First day',
@@ -49,8 +49,10 @@ export function describeAuditedCheck(
   if (!check) return 'Not checked';
   const words = describeCheck(check.by, check.at);
   if (check.undoneAt) return `${words}, then undone on ${formatInstant(check.undoneAt)}`;
-  if (moment === 'acceptance')
-    return check.at > (worker.acceptedAt ?? '') ? `${words}, after acceptance` : words;
+  if (moment === 'acceptance') {
+    const after = worker.isOwnStaff ? 'after they were added' : 'after acceptance';
+    return check.at > (worker.acceptedAt ?? '') ? `${words}, ${after}` : words;
+  }
   return londonDay(Date.parse(check.at)) > (day ?? '') ? `${words}, after the first day` : words;
 }
 
@@ -69,13 +71,17 @@ export function describeHolding(requirement: AuditedRequirement): string[] {
   ].filter((line) => typeof line === 'string');
 }
 
-export function describeBooking({ acceptedAt, cancelledAt }: AuditedWorker): string {
-  const accepted = acceptedAt ? `Accepted ${formatInstant(acceptedAt)}.` : 'Accepted, date not recorded.';
-  return cancelledAt ? `${accepted} Cancelled ${formatInstant(cancelledAt)}.` : accepted;
+export function describeBooking({ isOwnStaff, acceptedAt, cancelledAt }: AuditedWorker): string {
+  const [began, ended] = isOwnStaff ? ['Own staff, added', 'Taken off'] : ['Accepted', 'Cancelled'];
+  const start = acceptedAt ? `${began} ${formatInstant(acceptedAt)}.` : `${began}, date not recorded.`;
+  return cancelledAt ? `${start} ${ended} ${formatInstant(cancelledAt)}.` : start;
 }
 
-export const headingOf = ({ moment, day }: AuditRecord) =>
-  day ? `${MOMENTS[moment]}, ${formatDay(day)}` : MOMENTS[moment];
+export const momentOf = ({ moment }: AuditRecord, { isOwnStaff }: AuditedWorker) =>
+  isOwnStaff && moment === 'acceptance' ? 'When added' : MOMENTS[moment];
+
+export const headingOf = (record: AuditRecord, worker: AuditedWorker) =>
+  record.day ? `${momentOf(record, worker)}, ${formatDay(record.day)}` : momentOf(record, worker);
 
 export const VERDICTS = {
   held: 'All held on the first day',
@@ -99,7 +105,7 @@ export function verdictOn({ records }: AuditedWorker): Verdict {
 }
 
 /** What an auditor would otherwise find only by reading every record. It is about first days that were recorded. */
-export function caveatsOn({ workers }: Audit): string[] {
+export function caveatsOn({ workers }: Pick<Audit, 'workers'>): string[] {
   const started = workers.flatMap(({ cancelledAt, records }) => {
     const requirements = records.find(({ moment }) => moment === 'firstDay')?.requirements ?? [];
     return requirements.length > 0 ? [{ cancelledAt, requirements }] : [];
@@ -112,20 +118,27 @@ export function caveatsOn({ workers }: Audit): string[] {
     held.length > 0 && `Certificates checked: ${checked} of ${held.length}.`,
     lapsing > 0 && `Due to run out before the job's end: ${lapsing}.`,
     cancelled > 0 && `Bookings cancelled on or after the first day: ${cancelled}.`,
+    workers.some(({ isOwnStaff }) => isOwnStaff) && 'Own staff are not asked for insurance of their own.',
   ].filter((line) => typeof line === 'string');
 }
 
-/** The answer to an auditor's question, in one sentence. */
-export function summarise({ workers }: Audit): { verdict: Verdict; sentence: string } {
+/** The answer to an auditor's question, in one sentence. Over several jobs, one worker may be many bookings. */
+export function summarise(
+  { workers }: Pick<Audit, 'workers'>,
+  unit: 'worker' | 'booking' = 'worker',
+): { verdict: Verdict; sentence: string } {
   const booked: Verdict[] = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');
   const among = (verdict: Verdict) =>
-    `${booked.filter((one) => one === verdict).length} of ${plural(booked.length, 'worker')}`;
+    `${booked.filter((one) => one === verdict).length} of ${plural(booked.length, unit)}`;
   const worstFirst: [Verdict, string][] = [
     ['short', `${among('short')} did not hold everything required on their first day.`],
     ['noRecord', `There is no first-day record for ${among('noRecord')}.`],
     ['notYet', `The first day is still to come for ${among('notYet')}.`],
     ['held', `${among('held')} held everything required on their first day.`],
-    ['nothingRequired', 'This job required no tickets.'],
+    [
+      'nothingRequired',
+      unit === 'worker' ? 'This job required no tickets.' : 'These jobs required no tickets.',
+    ],
   ];
   const [verdict, sentence] = worstFirst.find(([one]) => booked.includes(one)) ?? [
     'cancelled',

@@ -19,7 +19,7 @@ export function BusinessLinks({ business }: { business: Membership }) {
         <ListRow
           icon="business"
           title="Business hub"
-          details={['Team, crew, credentials and card']}
+          details={['Team, crew, audits, credentials and card']}
           href="/business"
         />
       </RowGroup>

@@ -10,7 +10,7 @@ export function AuditLink({ job: { id, status } }: { job: FullJob }) {
       <ListRow
         icon="survey"
         title="Audit"
-        details={['Who worked, what they held and who checked it']}
+        details={['Who is on it, own staff too, and what they hold']}
         href={`/my-jobs/${id}/audit`}
       />
     </RowGroup>

@@ -1,17 +1,19 @@
 import type { Audit } from '@treejobs/domain/audits/contract';
 import { AUDIT_EXPLAINED, caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
-import { DownloadButton } from '@/ui/download-button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
-import { Body, Footer, Screen } from '@/ui/screen';
+import { Body, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { ExportFooter } from './export-footer';
+import { OwnStaff } from './own-staff';
 import { VERDICT_TONES, WorkerCard } from './worker-card';
 
 function Record({ audit }: { audit: Audit }) {
@@ -42,6 +44,7 @@ function Record({ audit }: { audit: Audit }) {
           <Button kind="primary" label="See applicants" href={`/my-jobs/${jobId}/applicants`} />
         </EmptyState>
       )}
+      {!hasEnded(audit, today()) && <OwnStaff audit={audit} />}
       {workers.map((worker) => (
         <WorkerCard key={worker.id} worker={worker} />
       ))}
@@ -53,29 +56,14 @@ export function AuditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('GET /jobs/{id}/audit', { params: { id } });
   const audit = shownData(query);
-  const name = `job-audit-${audit?.startDate}`;
   return (
     <Screen title="Audit" parent={`/jobs/${id}`}>
       <Body onRefresh={query.refetch}>{audit ? <Record audit={audit} /> : <Awaiting query={query} />}</Body>
       {!!audit?.workers.length && (
-        <Footer>
-          <Row wrap style={{ alignItems: 'flex-start' }}>
-            <DownloadButton
-              grow
-              label="CSV"
-              aria-label="Export as CSV"
-              path={`/jobs/${id}/audit.csv`}
-              file={{ name: `${name}.csv`, mimeType: 'text/csv' }}
-            />
-            <DownloadButton
-              grow
-              kind="primary"
-              label="Export as PDF"
-              path={`/jobs/${id}/audit.pdf`}
-              file={{ name: `${name}.pdf`, mimeType: 'application/pdf' }}
-            />
-          </Row>
-        </Footer>
+        <ExportFooter
+          name={`job-audit-${audit.startDate}`}
+          pathOf={(format) => `/jobs/${id}/audit.${format}`}
+        />
       )}
     </Screen>
   );

@@ -30,13 +30,13 @@ function Moment({ record, worker }: { record: AuditRecord; worker: AuditedWorker
   return (
     <Column
       role="group"
-      aria-label={headingOf(record)}
+      aria-label={headingOf(record, worker)}
       gap="sm"
       style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}
     >
       <Divider />
       <Text variant="strong" colour="brand">
-        {headingOf(record)}
+        {headingOf(record, worker)}
       </Text>
       {requirements.length === 0 && (
         <Text variant="detail">{gap ? GAPS[gap] : VERDICTS.nothingRequired}</Text>

@@ -92,6 +92,14 @@ function Hub({ business }: { business: Membership }) {
                 href="/crew"
               />
             )}
+            {business.permissions.manageApplicants && (
+              <ListRow
+                icon="survey"
+                title="Audits"
+                details={['Who was on each job, and what they held']}
+                href="/business/audits"
+              />
+            )}
           </RowGroup>
           <Loaded query={team}>{(loaded) => <TeamList team={loaded} itemProps={itemProps} />}</Loaded>
           <WaitingInvitations />

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import { parse } from 'csv-parse/sync';
 import { extractText } from 'unpdf';
@@ -9,9 +10,10 @@ import { addOwner, addSubscriber, addTeamMember, lapse } from '../../testing/mem
 import { givePasswords } from '../../testing/passwords';
 import { PASSWORD } from '../../testing/registration';
 import { remove } from '../../testing/teams';
-import { serverForFile } from '../../testing/test-server';
+import { refusalOf, serverForFile } from '../../testing/test-server';
 import { download } from '../../testing/uploads';
 import { reviewBookings } from '../crew/review-bookings';
+import { MOST_JOBS } from './period';
 
 const server = serverForFile();
 const at = (day: number, time = '09:00') =>
@@ -286,4 +288,59 @@ test('the CSV and the PDF say what the page does', async () => {
   expect(words).toContain('Checked by Test Owner on 2 Jul 2027 at 09:00, after acceptance');
   expect(words).toContain('Expires 10 Jul 2027, before the job ends');
   expect(words).not.toMatch(/verified/i);
+});
+
+test("a period has the business's jobs that ran in it with someone booked, on the page and in both files", async () => {
+  const { owner, worker, job } = await scene('2027-07-13');
+  const post = (title: string, startDate: string, endDate: string) =>
+    postJob(owner, { title, startDate, endDate, requiredCertTypes: ['efaw_f'] });
+  const later = await post('Later', '2027-07-20', '2027-07-21');
+  await post('Nobody booked', '2027-07-15', '2027-07-15');
+  for (const one of [job, later, await post('Too early', '2027-07-05', '2027-07-13')])
+    await book(owner, one, worker);
+  const rival = await addOwner(server);
+  await book(rival, await postJob(rival), worker);
+  at(25);
+
+  const query = { from: '14/07/2027', to: '2027-07-20' };
+  expect(await owner.api('GET /audits', { query })).toMatchObject({
+    sentence: '1 of 2 bookings did not hold everything required on their first day.',
+    jobs: [
+      { jobId: job.id, verdict: 'held' },
+      { jobId: later.id, verdict: 'short' },
+    ],
+  });
+  const file = (kind: string) =>
+    download(server, `/api/v1/audits.${kind}?${new URLSearchParams(query)}`, owner);
+  const rows = parse((await file('csv')).bytes, { columns: true, bom: true });
+  expect(rows.map((row) => [row.Job, row['State (self-declared)']])).toEqual([
+    [job.title, 'Held'],
+    [job.title, 'Held'],
+    ['Later', 'Held'],
+    ['Later', 'Expired'],
+  ]);
+  const { text } = await extractText(new Uint8Array((await file('pdf')).bytes), { mergePages: true });
+  expect(text.replace(/\s+/g, ' ')).toMatch(/Audit of 2 jobs.*Later, 20 Jul 2027.*Siân Tŷ.*Not all held/);
+  const backwards = owner.api('GET /audits', { query: { from: query.to, to: query.from } });
+  expect(await refusalOf(backwards)).toMatchObject({ errors: [{ field: 'to' }] });
+});
+
+test('a period with too many jobs is refused, and never cut short', async () => {
+  const { db } = server.services;
+  const { owner, worker, job } = await scene();
+  await book(owner, job, worker);
+  const row = await db.selectFrom('jobs').selectAll().where('id', '=', job.id).executeTakeFirst();
+  const entry = await db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where('jobId', '=', job.id)
+    .executeTakeFirst();
+  for (let added = 0; added < MOST_JOBS; added += 200) {
+    const jobs = Array.from({ length: 200 }, () => ({ ...row, id: randomUUID() }));
+    await db.insertInto('jobs').values(jobs).execute();
+    const entries = jobs.map(({ id }) => ({ ...entry, id, jobId: id, firstDayRecord: 'none' }));
+    await db.insertInto('auditEntries').values(entries).execute();
+  }
+  const all = owner.api('GET /audits', { query: { from: '2027-01-01', to: '2027-12-31' } });
+  expect((await refusalOf(all)).detail).toBe('That covers over 1,000 jobs. Choose a shorter period.');
 });

@@ -1,7 +1,9 @@
 /** What hiring does to a job's audit. Each runs in the transaction that holds the job's lock, after the change. */
 import { randomUUID } from 'node:crypto';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
-import { type Db, lockRow } from '../../platform/database/database';
+import { toFlag } from '../../platform/database/columns';
+import { type Db, lockRow, type Row } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { bookings } from './bookings';
 import { takeFirstDayRecords } from './first-day';
@@ -19,14 +21,17 @@ export function currentHeading(db: Db, jobId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export async function recordAcceptance(services: Needs, applicationId: string): Promise<void> {
+const firstDayOf = (startDate: CalendarDay, today: CalendarDay) => (startDate < today ? today : startDate);
+
+/** With no application, it is for one of the business's own team. */
+export async function openEntry(
+  services: Needs,
+  jobId: string,
+  workerId: string,
+  applicationId: string | null,
+) {
   const { db, clock } = services;
   const today = clock.today();
-  const { jobId, applicantId: workerId } = await db
-    .selectFrom('applications')
-    .select(['jobId', 'applicantId'])
-    .where('id', '=', applicationId)
-    .executeTakeFirstOrThrow();
   // An edit to a credential then falls either before the record, or after it with an alert.
   await lockRow(db, 'users', workerId);
 
@@ -37,12 +42,12 @@ export async function recordAcceptance(services: Needs, applicationId: string): 
     .onConflict((conflict) => conflict.column('jobId').doNothing())
     .execute();
   const id = randomUUID();
-  const hasStarted = heading.startDate <= today;
-  const firstDay = hasStarted ? today : heading.startDate;
   await db
     .insertInto('auditEntries')
     .values({
-      ...{ id, jobId, applicationId, workerId, firstDay },
+      ...{ id, jobId, applicationId, workerId },
+      isOwnStaff: toFlag(applicationId === null),
+      firstDay: firstDayOf(heading.startDate, today),
       acceptedAt: clock.now(),
       hasAcceptanceRecord: 1,
       firstDayRecord: 'due',
@@ -54,23 +59,28 @@ export async function recordAcceptance(services: Needs, applicationId: string): 
   await takeFirstDayRecords(services, { workerId });
 }
 
-/** For an application that was accepted and no longer is. */
-export async function recordBookingEnd(services: Needs, applicationId: string): Promise<void> {
+export async function recordAcceptance(services: Needs, applicationId: string): Promise<void> {
+  const { jobId, applicantId } = await services.db
+    .selectFrom('applications')
+    .select(['jobId', 'applicantId'])
+    .where('id', '=', applicationId)
+    .executeTakeFirstOrThrow();
+  await openEntry(services, jobId, applicantId, applicationId);
+}
+
+/** What is undone leaves no trace, unless a first day had come. What is cancelled always stays, marked. */
+export async function closeEntry(
+  services: Needs,
+  entry: Pick<Row<'auditEntries'>, 'id' | 'jobId' | 'firstDay'>,
+  how: 'undone' | 'cancelled',
+): Promise<void> {
   const { db, clock } = services;
-  const entry = await db
-    .selectFrom('auditEntries as entry')
-    .innerJoin('applications', 'applications.id', 'entry.applicationId')
-    .select(['entry.id', 'entry.jobId', 'entry.firstDay', 'applications.status'])
-    .where('entry.applicationId', '=', applicationId)
-    .where('entry.cancelledAt', 'is', null)
-    .executeTakeFirst();
-  if (!entry) return;
   await takeFirstDayRecords(services, { jobId: entry.jobId });
 
   const records = db.selectFrom('auditRecords').select('id').where('entryId', '=', entry.id);
   const hasBegun = entry.firstDay <= clock.today();
   const mayHaveWorked = hasBegun || (await records.where('moment', '=', 'firstDay').executeTakeFirst());
-  if (!mayHaveWorked && entry.status !== 'cancelled') {
+  if (!mayHaveWorked && how === 'undone') {
     await db.deleteFrom('auditEntries').where('id', '=', entry.id).execute();
     return;
   }
@@ -81,6 +91,18 @@ export async function recordBookingEnd(services: Needs, applicationId: string): 
     .set({ cancelledAt: clock.now(), ...(!hasBegun && { firstDayRecord: 'none' }) })
     .where('id', '=', entry.id)
     .execute();
+}
+
+/** For an application that was accepted and no longer is. */
+export async function recordBookingEnd(services: Needs, applicationId: string): Promise<void> {
+  const entry = await services.db
+    .selectFrom('auditEntries as entry')
+    .innerJoin('applications', 'applications.id', 'entry.applicationId')
+    .select(['entry.id', 'entry.jobId', 'entry.firstDay', 'applications.status'])
+    .where('entry.applicationId', '=', applicationId)
+    .where('entry.cancelledAt', 'is', null)
+    .executeTakeFirst();
+  if (entry) await closeEntry(services, entry, entry.status === 'cancelled' ? 'cancelled' : 'undone');
 }
 
 /** The heading follows the job's name until it starts, and its place and dates until it ends. */
@@ -102,7 +124,7 @@ export async function recordJobChange(services: Needs, jobId: string): Promise<v
   await takeFirstDayRecords(services, { jobId });
   await db
     .updateTable('auditEntries')
-    .set({ firstDay: terms.startDate, firstDayRecord: 'due' })
+    .set({ firstDay: firstDayOf(terms.startDate, today), firstDayRecord: 'due' })
     .where('jobId', '=', jobId)
     .where('cancelledAt', 'is', null)
     .where('workerId', 'is not', null)

@@ -1,5 +1,5 @@
 import type { Audit, AuditedRequirement } from '@treejobs/domain/audits/contract';
-import { DELETED_ACCOUNT, formatInstant, GAPS, MOMENTS } from '@treejobs/domain/audits/wording';
+import { DELETED_ACCOUNT, formatInstant, GAPS, momentOf } from '@treejobs/domain/audits/wording';
 import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
 import { csvDownload } from '../../platform/http/csv';
 import type { Download } from '../../platform/http/handlers';
@@ -24,17 +24,37 @@ const REQUIREMENT_COLUMNS: Record<string, (requirement: AuditedRequirement) => C
 };
 
 /** A row for each requirement at each moment, which a spreadsheet can filter. A missing record has one row. */
-export function auditCsv({ businessName, title, postcode, workers }: Audit): Download {
+function rowsOf({ businessName, title, postcode, workers }: Audit): Cell[][] {
   const columns = Object.values(REQUIREMENT_COLUMNS);
-  const rows = workers.flatMap(({ name, acceptedAt, cancelledAt, records }) =>
-    records.flatMap(({ moment, day, gap, requirements }) => {
-      const booking = [name ?? DELETED_ACCOUNT, when(acceptedAt), when(cancelledAt), MOMENTS[moment], day];
-      const lead = [businessName, title, postcode, ...booking];
-      return requirements.length > 0
-        ? requirements.map((requirement) => [...lead, ...columns.map((read) => read(requirement)), null])
-        : [[...lead, ...columns.map(() => null), gap ? GAPS[gap] : 'No tickets required.']];
-    }),
-  );
+  return workers.flatMap((worker) => {
+    const { name, acceptedAt, cancelledAt, isOwnStaff } = worker;
+    const booking = [
+      businessName,
+      title,
+      postcode,
+      name ?? DELETED_ACCOUNT,
+      when(acceptedAt),
+      when(cancelledAt),
+    ];
+    return worker.records.flatMap((record) => {
+      const { day, gap, requirements } = record;
+      const found =
+        requirements.length > 0
+          ? requirements.map((requirement) => [...columns.map((read) => read(requirement)), null])
+          : [[...columns.map(() => null), gap ? GAPS[gap] : 'No tickets required.']];
+      return found.map((cells) => [
+        ...booking,
+        momentOf(record, worker),
+        day,
+        ...cells,
+        isOwnStaff ? 'Yes' : 'No',
+      ]);
+    });
+  });
+}
+
+export function auditCsv(fileName: string, audits: Audit[]): Download {
   const lead = ['Business', 'Job', 'Postcode', 'Worker', 'Accepted', 'Cancelled', 'Record', 'Date'];
-  return csvDownload('job-audit.csv', [[...lead, ...Object.keys(REQUIREMENT_COLUMNS), 'Note'], ...rows]);
+  const headings = [...lead, ...Object.keys(REQUIREMENT_COLUMNS), 'Note', 'Own staff'];
+  return csvDownload(fileName, [headings, ...audits.flatMap(rowsOf)]);
 }

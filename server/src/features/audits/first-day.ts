@@ -32,8 +32,11 @@ async function take(trx: Db, booking: Booking): Promise<void> {
   await saveRecords(trx, booking, await readRequirements(trx, booking, 'firstDay', booking.firstDay));
 }
 
-/** Takes the records that are due: a worker's, a job's or everyone's. */
-export async function takeFirstDayRecords(services: Needs, only?: { workerId: string } | { jobId: string }) {
+/** Takes the records that are due: a worker's, a job's, a business's or everyone's. */
+export async function takeFirstDayRecords(
+  services: Needs,
+  only?: { workerId: string } | { jobId: string } | { businessId: string },
+) {
   const due = await bookings(services.db)
     .where('entry.firstDayRecord', '=', 'due')
     .where('entry.firstDay', '<=', services.clock.today())

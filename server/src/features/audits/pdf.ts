@@ -1,4 +1,4 @@
-import type { Audit, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
+import type { Audit, AuditedWorker, AuditPeriod, AuditRecord } from '@treejobs/domain/audits/contract';
 import {
   AUDIT_EXPLAINED,
   caveatsOn,
@@ -14,18 +14,20 @@ import {
 } from '@treejobs/domain/audits/wording';
 import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
 import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { plural } from '@treejobs/domain/text/plural';
 import type { Download } from '../../platform/http/handlers';
 import type { Block, Cell, Tone } from '../../platform/pdf/document';
 import { pdfDownload } from '../../platform/pdf/download';
+import { toPeriodAudit } from './period';
 
 const TONES: Partial<Record<keyof typeof VERDICTS, Tone>> = { held: 'good', short: 'bad', noRecord: 'warn' };
 
 function recordBlock(record: AuditRecord, worker: AuditedWorker): Block {
   const { gap, requirements } = record;
   if (requirements.length === 0)
-    return { paragraph: `${headingOf(record)}: ${gap ? GAPS[gap] : VERDICTS.nothingRequired}` };
+    return { paragraph: `${headingOf(record, worker)}: ${gap ? GAPS[gap] : VERDICTS.nothingRequired}` };
   const columns = [
-    { heading: headingOf(record), share: 4 },
+    { heading: headingOf(record, worker), share: 4 },
     { heading: 'State', share: 3 },
     { heading: 'Check', share: 4 },
   ];
@@ -42,15 +44,17 @@ function recordBlock(record: AuditRecord, worker: AuditedWorker): Block {
 }
 
 /** Always with the year, since the file is kept. */
-function describeDates({ startDate, endDate }: Audit): string {
+function describeDates({ startDate, endDate }: Pick<Audit, 'startDate' | 'endDate'>): string {
   if (!endDate) return `From ${formatDay(startDate)}`;
   return [...new Set([startDate, endDate])].map((day) => formatDay(day)).join(' to ');
 }
 
-export function auditPdf(audit: Audit, today: CalendarDay): Promise<Download> {
-  const { businessName, title, postcode, startDate, workers } = audit;
-  const columns = ['Worker', 'Booking', 'Finding'].map((heading) => ({ heading, share: 1 }));
-  const overview = workers.map((worker): Cell[] => {
+const columnsOf = (...headings: string[]) => headings.map((heading) => ({ heading, share: 1 }));
+const footerOf = (subject: string, today: CalendarDay) =>
+  `${subject}. Exported on ${formatDay(today)}. Times are UK times.`;
+
+function overviewOf({ workers }: Audit): Block {
+  const rows = workers.map((worker): Cell[] => {
     const verdict = verdictOn(worker);
     return [
       worker.name ?? DELETED_ACCOUNT,
@@ -58,17 +62,47 @@ export function auditPdf(audit: Audit, today: CalendarDay): Promise<Download> {
       { text: VERDICTS[verdict], tone: TONES[verdict] },
     ];
   });
+  return { table: { columns: columnsOf('Worker', 'Booking', 'Finding'), rows } };
+}
+
+export function auditPdf(audit: Audit, today: CalendarDay): Promise<Download> {
+  const { businessName, title, postcode, startDate, workers } = audit;
   return pdfDownload(`job-audit-${startDate}.pdf`, {
     title: `Job audit: ${title}`,
     subtitle: `${businessName} · ${postcode} · ${describeDates(audit)}`,
-    footer: `${title}. Exported on ${formatDay(today)}. Times are UK times.`,
+    footer: footerOf(title, today),
     blocks: [
       { heading: summarise(audit).sentence },
       { paragraph: [...caveatsOn(audit), AUDIT_EXPLAINED].join('\n') },
-      { table: { columns, rows: overview } },
+      overviewOf(audit),
       ...workers.flatMap((worker) => [
         { heading: worker.name ?? DELETED_ACCOUNT },
         ...worker.records.map((record) => recordBlock(record, worker)),
+      ]),
+    ],
+  });
+}
+
+/** A finding for each job and each worker. Their tickets are in the CSV, and in each job's own PDF. */
+export function periodPdf(audits: Audit[], { from, to }: AuditPeriod, today: CalendarDay): Promise<Download> {
+  const { sentence, caveats, jobs } = toPeriodAudit(audits);
+  const dates = describeDates({ startDate: from, endDate: to });
+  const rows = jobs.map((job): Cell[] => [
+    { text: job.title, note: job.postcode },
+    describeDates(job),
+    { text: job.sentence, tone: TONES[job.verdict] },
+  ]);
+  return pdfDownload(`job-audits-${from}-to-${to}.pdf`, {
+    title: `Audit of ${plural(jobs.length, 'job')}`,
+    subtitle: [...new Set(jobs.map(({ businessName }) => businessName)), dates].join(' · '),
+    footer: footerOf(dates, today),
+    blocks: [
+      { heading: sentence },
+      { paragraph: [...caveats, AUDIT_EXPLAINED].join('\n') },
+      { table: { columns: columnsOf('Job', 'Dates', 'Finding'), rows } },
+      ...audits.flatMap((audit) => [
+        { heading: `${audit.title}, ${describeDates(audit)}` },
+        overviewOf(audit),
       ]),
     ],
   });

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db, Row } from '../../platform/database/database';
 import { credentialRows, toCredentials } from '../credentials/queries';
-import { jobCompliance } from '../jobs/compliance';
-import type { Booking } from './bookings';
+import { type Booking, requirementsFor } from './bookings';
 
 type AuditRecord = Row<'auditRecords'>;
 type Reading = AuditRecord & { reference: string };
@@ -39,7 +38,7 @@ export async function readRequirements(
     .where('check.businessId', '=', booking.businessId)
     .execute();
 
-  return jobCompliance(booking, held, day).requirements.map((requirement, position) => {
+  return requirementsFor(booking, held, day).map((requirement, position) => {
     const { type, label, state, expiresOn, minSumPence, sumInsuredPence, credentialId } = requirement;
     const credential = held.find(({ id }) => id === credentialId);
     const check = checks.find((one) => one.credentialId === credentialId);
@@ -48,7 +47,8 @@ export async function readRequirements(
       entryId: booking.id,
       ...{ moment, day, position, type, label, state, expiresOn, minSumPence, sumInsuredPence, credentialId },
       heldAs: credential && credential.type !== type ? credential.label : null,
-      reference: credential?.reference ?? '',
+      // Applying shows a business one's references. Joining its team does not.
+      reference: booking.isOwnStaff ? '' : (credential?.reference ?? ''),
       revision: credential?.revision ?? null,
       updatedAt: null,
       checkedBy: check?.checkedBy ?? null,

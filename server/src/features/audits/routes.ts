@@ -1,15 +1,35 @@
-import type { auditContract } from '@treejobs/domain/audits/contract';
+import type { AuditPeriod, auditContract } from '@treejobs/domain/audits/contract';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
+import type { Caller } from '../access/caller';
+import { holderFor } from '../credentials/holder';
 import { auditCsv } from './csv';
-import { auditPdf } from './pdf';
+import { listStaff, putOnJob, takeOffJob } from './own-staff';
+import { auditPdf, periodPdf } from './pdf';
+import { readAudits, toPeriodAudit } from './period';
 import { readAudit } from './view';
 
+const businessOf = (caller: Caller) => holderFor(caller, 'business').ownerId;
+
 export function auditHandlers(services: Services): Handlers<typeof auditContract> {
+  const { clock } = services;
+  const within = (caller: Caller, period: AuditPeriod) => readAudits(services, businessOf(caller), period);
   return {
     'GET /jobs/{id}/audit': ({ params }) => readAudit(services, params.id),
-    'GET /jobs/{id}/audit.csv': async ({ params }) => auditCsv(await readAudit(services, params.id)),
+    'GET /jobs/{id}/audit.csv': async ({ params }) =>
+      auditCsv('job-audit.csv', [await readAudit(services, params.id)]),
     'GET /jobs/{id}/audit.pdf': async ({ params }) =>
-      auditPdf(await readAudit(services, params.id), services.clock.today()),
+      auditPdf(await readAudit(services, params.id), clock.today()),
+
+    'GET /audits': async ({ caller, query }) => toPeriodAudit(await within(caller, query)),
+    'GET /audits.csv': async ({ caller, query }) => auditCsv('job-audits.csv', await within(caller, query)),
+    'GET /audits.pdf': async ({ caller, query }) =>
+      periodPdf(await within(caller, query), query, clock.today()),
+
+    'GET /jobs/{id}/staff': async ({ params }) => ({ items: await listStaff(services, params.id) }),
+    'PUT /jobs/{id}/staff/{userId}': ({ caller, params: { id, userId } }) =>
+      putOnJob(services, id, { businessId: businessOf(caller), userId }),
+    'DELETE /jobs/{id}/staff/{userId}': ({ caller, params: { id, userId } }) =>
+      takeOffJob(services, id, { businessId: businessOf(caller), userId }),
   };
 }

@@ -1,6 +1,7 @@
 import type { Audit, AuditedRequirement, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
 import { dayStatus } from '@treejobs/domain/credentials/status';
 import { londonDay } from '@treejobs/domain/dates/calendar-day';
+import type { Expression } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import type { Services } from '../../services';
@@ -8,9 +9,10 @@ import { currentHeading } from './booking-changes';
 import { takeFirstDayRecords } from './first-day';
 
 type Entry = Row<'auditEntries'> & { name: string | null };
+type JobIds = string[] | Expression<string>;
 type Stored = Awaited<ReturnType<typeof recordsOf>>[number];
 
-function recordsOf(db: Db, jobId: string) {
+function recordsOf(db: Db, jobIds: JobIds) {
   return db
     .selectFrom('auditRecords as record')
     .innerJoin('auditEntries as entry', 'entry.id', 'record.entryId')
@@ -21,13 +23,13 @@ function recordsOf(db: Db, jobId: string) {
     )
     .selectAll('record')
     .select(['auditReferences.reference', 'checker.name as checkerName', 'audits.endDate'])
-    .where('entry.jobId', '=', jobId)
+    .where('entry.jobId', 'in', jobIds)
     .orderBy('record.day')
     .orderBy('record.position')
     .execute();
 }
 
-function entriesOf(db: Db, jobId: string): Promise<Entry[]> {
+function entriesOf(db: Db, jobIds: JobIds): Promise<Entry[]> {
   return db
     .selectFrom('auditEntries as entry')
     .leftJoin('auditNames as worker', (join) =>
@@ -35,20 +37,20 @@ function entriesOf(db: Db, jobId: string): Promise<Entry[]> {
     )
     .selectAll('entry')
     .select('worker.name')
-    .where('entry.jobId', '=', jobId)
+    .where('entry.jobId', 'in', jobIds)
     .orderBy('entry.acceptedAt')
     .orderBy('entry.id')
     .execute();
 }
 
 /** Accepted by a server that had yet to be upgraded. An audit must never leave out someone who was booked. */
-async function unrecordedWorkers(db: Db, jobId: string): Promise<AuditedWorker[]> {
+async function unrecordedWorkers(db: Db, jobIds: JobIds) {
   const accepted = await db
     .selectFrom('applications')
     .innerJoin('users', 'users.id', 'applications.applicantId')
     .leftJoin('auditEntries as entry', 'entry.applicationId', 'applications.id')
-    .select(['applications.id', 'users.displayName as name'])
-    .where('applications.jobId', '=', jobId)
+    .select(['applications.id', 'applications.jobId', 'users.displayName as name'])
+    .where('applications.jobId', 'in', jobIds)
     .where('applications.status', '=', 'accepted')
     .where('entry.id', 'is', null)
     .orderBy('applications.id')
@@ -56,20 +58,28 @@ async function unrecordedWorkers(db: Db, jobId: string): Promise<AuditedWorker[]
   const records = (['acceptance', 'firstDay'] as const).map(
     (moment): AuditRecord => ({ moment, day: null, gap: 'notTaken', requirements: [] }),
   );
-  return accepted.map((worker) => ({ ...worker, acceptedAt: null, cancelledAt: null, records }));
+  return accepted.map((worker) => ({
+    ...worker,
+    isOwnStaff: false,
+    acceptedAt: null,
+    cancelledAt: null,
+    records,
+  }));
 }
 
-function toRequirement({
-  checkerName,
-  checkedAt,
-  checkUndoneAt,
-  endDate,
-  ...stored
-}: Stored): AuditedRequirement {
+function toRequirement(stored: Stored): AuditedRequirement {
+  const { type, label, state, heldAs, reference, expiresOn, minSumPence, sumInsuredPence } = stored;
+  const { checkerName, checkedAt, checkUndoneAt, endDate } = stored;
   return {
-    ...stored,
-    lapsesBeforeJobEnds:
-      stored.state === 'held' && endDate !== null && dayStatus(stored.expiresOn, endDate) === 'expired',
+    type,
+    label,
+    state,
+    heldAs,
+    reference,
+    expiresOn,
+    minSumPence,
+    sumInsuredPence,
+    lapsesBeforeJobEnds: state === 'held' && endDate !== null && dayStatus(expiresOn, endDate) === 'expired',
     updatedAt: toIso(stored.updatedAt),
     check:
       checkedAt === null ? null : { by: checkerName, at: toIso(checkedAt), undoneAt: toIso(checkUndoneAt) },
@@ -92,6 +102,7 @@ function toWorker(entry: Entry, stored: Stored[]): AuditedWorker {
   return {
     id,
     name,
+    isOwnStaff: entry.isOwnStaff === 1,
     acceptedAt: hasAcceptanceRecord ? toIso(entry.acceptedAt) : null,
     cancelledAt: toIso(entry.cancelledAt),
     records: [
@@ -109,19 +120,30 @@ function toWorker(entry: Entry, stored: Stored[]): AuditedWorker {
   };
 }
 
+function lookUpBy<Item>(items: Item[], keyOf: (item: Item) => string): (key: string) => Item[] {
+  const groups = new Map(items.map((item): [string, Item[]] => [keyOf(item), []]));
+  for (const item of items) groups.get(keyOf(item))?.push(item);
+  return (key) => groups.get(key) ?? [];
+}
+
+/** Gives each of these jobs' workers, from three queries in all. */
+export async function readWorkers(db: Db, jobIds: JobIds): Promise<(jobId: string) => AuditedWorker[]> {
+  const [entries, records, unrecorded] = await Promise.all([
+    entriesOf(db, jobIds),
+    recordsOf(db, jobIds),
+    unrecordedWorkers(db, jobIds),
+  ]);
+  const recordsFor = lookUpBy(records, ({ entryId }) => entryId);
+  const recorded = entries.map((entry) => ({ jobId: entry.jobId, ...toWorker(entry, recordsFor(entry.id)) }));
+  return lookUpBy([...unrecorded, ...recorded], ({ jobId }) => jobId);
+}
+
 export async function readAudit(services: Pick<Services, 'db' | 'clock'>, jobId: string): Promise<Audit> {
   const { db } = services;
   await takeFirstDayRecords(services, { jobId });
-  const [heading, entries, records, unrecorded] = await Promise.all([
+  const [heading, workersOn] = await Promise.all([
     db.selectFrom('audits').selectAll().where('jobId', '=', jobId).executeTakeFirst(),
-    entriesOf(db, jobId),
-    recordsOf(db, jobId),
-    unrecordedWorkers(db, jobId),
+    readWorkers(db, [jobId]),
   ]);
-  const recordsFor = ({ id }: Entry) => records.filter(({ entryId }) => entryId === id);
-  return {
-    jobId,
-    ...(heading ?? (await currentHeading(db, jobId))),
-    workers: [...unrecorded, ...entries.map((entry) => toWorker(entry, recordsFor(entry)))],
-  };
+  return { jobId, ...(heading ?? (await currentHeading(db, jobId))), workers: workersOn(jobId) };
 }

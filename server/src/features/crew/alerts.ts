@@ -3,8 +3,7 @@ import type { Credential, Requirement } from '@treejobs/domain/credentials/contr
 import { type CalendarDay, formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
 import { nameOf } from '../accounts/people';
-import type { Booking } from '../audits/bookings';
-import { jobCompliance } from '../jobs/compliance';
+import { type Booking, requirementsFor } from '../audits/bookings';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 
@@ -21,12 +20,12 @@ const lastsTheJob = ({ state, lapsesBeforeJobEnds }: Requirement) => state === '
 
 /** What the job relied on that has run out since the acceptance, with nothing in its place on `day`. */
 function lapsesOf(booking: Booking, held: Credential[], day: CalendarDay) {
-  const unmet = jobCompliance(booking, held, day).requirements.filter(({ state }) => state !== 'held');
+  const unmet = requirementsFor(booking, held, day).filter(({ state }) => state !== 'held');
   if (unmet.length === 0) return [];
   const acceptedOn = londonDay(booking.acceptedAt);
   return held.flatMap(({ id, label, expiresOn }) => {
     if (expiresOn === null || expiresOn < acceptedOn || expiresOn >= day) return [];
-    const wasReliedOn = jobCompliance(booking, held, expiresOn).requirements.some(
+    const wasReliedOn = requirementsFor(booking, held, expiresOn).some(
       ({ type, state, credentialId }) =>
         credentialId === id && state === 'held' && unmet.some((requirement) => requirement.type === type),
     );
@@ -58,7 +57,9 @@ async function tell(
     aboutId: booking.workerId,
     title: `${heading}: ${booking.title}`,
     body: body(await nameOf(db, booking.workerId)),
-    href: `/my-jobs/applicant/${booking.applicationId}`,
+    href: booking.isOwnStaff
+      ? `/my-jobs/${booking.jobId}/audit`
+      : `/my-jobs/applicant/${booking.applicationId}`,
   });
 }
 
@@ -81,7 +82,7 @@ const OUTCOMES = {
 export async function alertOfChange(services: NotifyNeeds, booking: Booking, change: Change) {
   const { db, clock } = services;
   const { credential, before, after, checks } = change;
-  const against = (held: Credential[]) => jobCompliance(booking, held, clock.today()).requirements;
+  const against = (held: Credential[]) => requirementsFor(booking, held, clock.today());
   const isDeleted = !after.some(({ id }) => id === credential.id);
   const [was, now] = [against(before), against(after)];
   const without = against(after.filter(({ id }) => id !== credential.id));

@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { askToReconfirm, endOpenApplications } from '../applications/job-changes';
 import { settlePlaces } from '../applications/places';
 import { recordJobChange } from '../audits/booking-changes';
+import { takeFirstDayRecords } from '../audits/first-day';
 import { lockStandingBusiness } from '../moderation/standing';
 import { queueJobAlerts } from '../saved-searches/tasks';
 import { copyBrief } from '../staffing/briefs';
@@ -95,6 +96,8 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
 
     if (job.status === 'published') job.publishedAt ??= clock.now();
     const saved = withSearchColumns(job);
+    // Own staff don't fix a job's requirements as applicants do, so a first day that has come is recorded first.
+    await takeFirstDayRecords(inside, { jobId: id });
     await db.updateTable('jobs').set(saved).where('id', '=', id).execute();
     await recordJobChange(inside, id);
     if (before.status === 'draft' && job.status === 'published') await queueJobAlerts(inside, id);

@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import { nameOf } from '../accounts/people';
+import { takeOffEveryJob } from '../audits/own-staff';
 import { attachWaitingPlan } from '../entitlements/waiting-plan';
 import type { NotifyNeeds } from '../notifications/notify';
 import { tell } from './notices';
@@ -22,15 +23,16 @@ function findSeat(db: Db, seat: Seat) {
     .executeTakeFirst();
 }
 
-async function vacate(trx: Db, ownerId: string, seat: Seat): Promise<void> {
+async function vacate(inside: NotifyNeeds, ownerId: string, seat: Seat): Promise<void> {
   if (seat.userId === ownerId) {
     throw new Refusal('conflict', 'A business needs an owner. Hand it over to a member before you leave.');
   }
-  await trx
+  await inside.db
     .deleteFrom('teamMembers')
     .where((eb) => eb.and(seat))
     .returning('userId')
     .executeTakeFirstOrThrow(notFound);
+  await takeOffEveryJob(inside, seat);
 }
 
 export function setPermissions(
@@ -63,7 +65,7 @@ export function setPermissions(
 export function removeMember(services: NotifyNeeds, ownerId: string, seat: Seat) {
   return inTransaction(services, async (inside) => {
     const { name } = await lockOwnTeam(inside.db, seat.businessId, ownerId);
-    await vacate(inside.db, ownerId, seat);
+    await vacate(inside, ownerId, seat);
     await tell(
       inside,
       seat.userId,
@@ -79,7 +81,7 @@ export function leave(services: NotifyNeeds, seat: Seat) {
   return inTransaction(services, async (inside) => {
     const { db, live } = inside;
     const { ownerId } = await lockTeam(db, seat.businessId);
-    await vacate(db, ownerId, seat);
+    await vacate(inside, ownerId, seat);
     const who = (await nameOf(db, seat.userId)) || 'A member';
     await tell(
       inside,

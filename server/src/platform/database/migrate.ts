@@ -23,6 +23,7 @@ import * as crew from './migrations/0021-crew';
 import * as packs from './migrations/0022-packs';
 import * as instances from './migrations/0023-instances';
 import * as indexes from './migrations/0024-indexes';
+import * as ownStaff from './migrations/0025-own-staff';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -50,6 +51,7 @@ const MIGRATIONS = {
   '0022-packs': packs,
   '0023-instances': instances,
   '0024-indexes': indexes,
+  '0025-own-staff': ownStaff,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';

@@ -1,6 +1,7 @@
 import type { RequirementState } from '@treejobs/domain/credentials/kinds';
 import type { Sharing } from '@treejobs/domain/crew/rules';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { Generated } from 'kysely';
 import type { Flag, Instant } from '../columns';
 
 export interface CrewTables {
@@ -28,6 +29,8 @@ export interface CrewTables {
     jobId: string;
     applicationId: string | null;
     workerId: string | null;
+    /** One of the business's team, who has no application. They were accepted when they were added. */
+    isOwnStaff: Generated<Flag>;
     acceptedAt: Instant;
     hasAcceptanceRecord: Flag;
     /** The job's start, or the day of acceptance if that came later. */

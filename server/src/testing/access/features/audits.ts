@@ -1,7 +1,7 @@
 import type { auditContract } from '@treejobs/domain/audits/contract';
 import { postJob } from '../../jobs';
 import type { AccessCases } from '../cases';
-import type { Cast, Role } from '../cast';
+import { type Cast, type Role, WORKER } from '../cast';
 
 const reading = {
   request: async ({ owner }: Cast) => ({ params: { id: (await postJob(owner)).id } }),
@@ -9,8 +9,28 @@ const reading = {
   refused: { not_permitted: ['poster'] as Role[] },
 };
 
+const overPeriod = {
+  request: () => ({ query: { from: '2027-01-01', to: '2027-12-31' } }),
+  allowed: ['owner', 'lapsedOwner', 'manager', 'otherBusiness'] as Role[],
+  refused: { not_permitted: ['poster', 'free', 'stranger', ...WORKER] as Role[] },
+};
+
+const staffing = async ({ owner, poster }: Cast) => ({
+  params: { id: (await postJob(owner)).id, userId: poster.id },
+});
+
 export const cases: AccessCases<typeof auditContract> = {
   'GET /jobs/{id}/audit': reading,
   'GET /jobs/{id}/audit.csv': reading,
   'GET /jobs/{id}/audit.pdf': reading,
+  'GET /audits': overPeriod,
+  'GET /audits.csv': overPeriod,
+  'GET /audits.pdf': overPeriod,
+  'GET /jobs/{id}/staff': reading,
+  'PUT /jobs/{id}/staff/{userId}': {
+    request: staffing,
+    allowed: ['owner', 'manager'],
+    refused: { not_permitted: ['poster'], plan_required: ['lapsedOwner'] },
+  },
+  'DELETE /jobs/{id}/staff/{userId}': { ...reading, request: staffing },
 };

@@ -1,0 +1,1 @@
+export { AuditsScreen as default } from '@/features/audits/audits-screen';

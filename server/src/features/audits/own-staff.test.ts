@@ -1,0 +1,95 @@
+import { parse } from 'csv-parse/sync';
+import { expect, test } from 'vitest';
+import { amend, hold } from '../../testing/crew';
+import { editJob, postJob } from '../../testing/jobs';
+import { addOwner, addSubscriber, addTeamMember } from '../../testing/members';
+import { remove } from '../../testing/teams';
+import { refusalOf, serverForFile } from '../../testing/test-server';
+import { download } from '../../testing/uploads';
+import { reviewBookings } from '../crew/review-bookings';
+
+const server = serverForFile();
+const onJuly = (day: number) => server.setTime(`2027-07-${day}T08:00Z`);
+
+/** A job from 12 to 14 July that needs first aid and insurance, and an employee who has the first aid. */
+async function scene(expiresOn = '2028-01-01') {
+  const owner = await addOwner(server);
+  const member = await addTeamMember(server, owner, {});
+  const ticket = await hold(member, 'efaw', { expiresOn, reference: 'FA-123' });
+  const job = await postJob(owner, { requiredCertTypes: ['efaw', 'public_liability'] });
+  const seat = (userId = member.id, id = job.id) => ({ params: { id, userId } });
+  const add = (...who) => owner.api('PUT /jobs/{id}/staff/{userId}', seat(...who));
+  const drop = () => owner.api('DELETE /jobs/{id}/staff/{userId}', seat());
+  const workers = async () => (await owner.api('GET /jobs/{id}/audit', { params: { id: job.id } })).workers;
+  const onFirstDay = async () => (await workers())[0].records.at(-1);
+  const told = async () =>
+    (await owner.api('GET /notifications')).items.filter(({ topic }) => topic === 'crew');
+  return { owner, member, ticket, job, add, drop, workers, onFirstDay, told };
+}
+
+test('own staff are recorded once, by their tickets alone, with no references and no place taken', async () => {
+  const { owner, member, ticket, job, add, workers } = await scene();
+  await Promise.all([add(), add()]);
+  const params = { id: job.id };
+  const { items } = await owner.api('GET /jobs/{id}/staff', { params });
+  expect(items.find(({ id }) => id === member.id)).toMatchObject({ isOnJob: true, lacks: [] });
+  expect(items.find(({ id }) => id === owner.id)).toMatchObject({ isOnJob: false, lacks: [ticket.label] });
+  expect(await owner.api('GET /jobs/{id}', { params })).toMatchObject({ isFull: false });
+
+  onJuly(13);
+  await amend(member, ticket, { expiresOn: '2027-07-01' });
+  const held = { requirements: [{ type: 'efaw', state: 'held', reference: null }] };
+  expect(await workers()).toMatchObject([
+    { isOwnStaff: true, records: [held, { day: '2027-07-12', ...held }] },
+  ]);
+  const csv = await download(server, `/api/v1/jobs/${job.id}/audit.csv`, owner);
+  expect(parse(csv.bytes, { columns: true, bom: true })).toMatchObject([
+    { Record: 'When added', Reference: '', 'Own staff': 'Yes' },
+    { Record: 'First day', Reference: '', 'Own staff': 'Yes' },
+  ]);
+});
+
+test('only the team can be added, and only to a published job that has not ended', async () => {
+  const { owner, member, add, drop } = await scene();
+  expect(await refusalOf(add((await addSubscriber(server)).id))).toMatchObject({ status: 404 });
+  const draft = await postJob(owner, { status: 'draft' });
+  expect((await refusalOf(add(member.id, draft.id))).detail).toMatch(/^Publish this job/);
+  await add();
+  onJuly(15);
+  for (const change of [() => add(owner.id), drop]) {
+    expect((await refusalOf(change())).detail).toMatch(/^This job has ended/);
+  }
+});
+
+test('taking someone off leaves nothing before the first day, and hides nothing after it', async () => {
+  const { add, drop, workers } = await scene('2027-07-10');
+  await add();
+  await drop();
+  expect(await workers()).toEqual([]);
+  await add();
+  onJuly(12);
+  await drop();
+  const [{ cancelledAt, records }] = await workers();
+  expect([cancelledAt, records[1].requirements[0].state]).toEqual(['2027-07-12T08:00:00.000Z', 'expired']);
+});
+
+test("editing the job can't clear a first day's shortfall, or date a record in the past", async () => {
+  const [eased, moved] = [await scene('2027-07-10'), await scene()];
+  await Promise.all([eased.add(), moved.add()]);
+  onJuly(10);
+  await editJob(moved.owner, moved.job, { startDate: '2027-07-05' });
+  expect(await moved.onFirstDay()).toMatchObject({ day: '2027-07-10' });
+  onJuly(13);
+  await editJob(eased.owner, eased.job, { requiredCertTypes: [] });
+  expect(await eased.onFirstDay()).toMatchObject({ requirements: [{ state: 'expired' }] });
+});
+
+test('a lapse during the job is told, unless they have left the team', async () => {
+  const [stays, leaves] = [await scene('2027-07-12'), await scene('2027-07-12')];
+  await Promise.all([stays.add(), leaves.add()]);
+  await remove(leaves.owner, leaves.member);
+  onJuly(13);
+  await reviewBookings(server.services);
+  expect(await stays.told()).toMatchObject([{ href: `/my-jobs/${stays.job.id}/audit` }]);
+  expect([await leaves.told(), await leaves.workers()]).toEqual([[], []]);
+});

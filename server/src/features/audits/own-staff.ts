@@ -1,0 +1,94 @@
+/** A business's own team don't apply for its jobs, so it says which of them are on one. */
+import type { StaffMember } from '@treejobs/domain/audits/contract';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { type Db, lockRow } from '../../platform/database/database';
+import { inTransaction } from '../../platform/database/transaction';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../services';
+import { credentialsOf } from '../credentials/queries';
+import { lockJob } from '../jobs/lock';
+import { closeEntry, openEntry } from './booking-changes';
+import { bookingsRunningOn, requirementsFor } from './bookings';
+
+type Needs = Pick<Services, 'db' | 'clock'>;
+
+interface Seat {
+  businessId: string;
+  userId: string;
+}
+
+const standingOn = (db: Db, jobId: string) =>
+  db
+    .selectFrom('auditEntries')
+    .select(['id', 'jobId', 'workerId', 'firstDay', 'isOwnStaff'])
+    .where('jobId', '=', jobId)
+    .where('cancelledAt', 'is', null);
+
+export async function listStaff({ db, clock }: Needs, jobId: string): Promise<StaffMember[]> {
+  const today = clock.today();
+  const job = await db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', jobId)
+    .executeTakeFirstOrThrow(notFound);
+  const [team, entries] = await Promise.all([
+    db
+      .selectFrom('teamMembers')
+      .innerJoin('users', 'users.id', 'teamMembers.userId')
+      .select(['users.id', 'users.displayName'])
+      .where('teamMembers.businessId', '=', job.businessId)
+      .orderBy('users.displayName')
+      .orderBy('users.id')
+      .execute(),
+    standingOn(db, jobId).execute(),
+  ]);
+  const ids = team.map(({ id }) => id);
+  const held = await credentialsOf(db, ids, today);
+  return team.flatMap(({ id, displayName }) => {
+    const entry = entries.find(({ workerId }) => workerId === id);
+    // Booked before they joined the team, and on the audit as such.
+    if (entry && !entry.isOwnStaff) return [];
+    const lacks = requirementsFor({ ...job, isOwnStaff: 1 }, held.get(id) ?? [], today)
+      .filter(({ state }) => state !== 'held')
+      .map(({ label }) => label);
+    return { id, displayName: displayName ?? '', isOnJob: entry !== undefined, lacks };
+  });
+}
+
+/** Gives this person's entry, if they have one. The team's lock keeps them from leaving it meanwhile. */
+async function lockForChange({ db, clock }: Needs, jobId: string, { businessId, userId }: Seat) {
+  await lockRow(db, 'businesses', businessId);
+  const job = await lockJob(db, jobId);
+  if (job.status === 'draft') throw new Refusal('conflict', 'Publish this job before you put staff on it.');
+  if (hasEnded(job, clock.today())) {
+    throw new Refusal('conflict', "This job has ended, so who was on it can't be changed.");
+  }
+  return standingOn(db, jobId).where('workerId', '=', userId).executeTakeFirst();
+}
+
+export function putOnJob(services: Needs, jobId: string, seat: Seat): Promise<void> {
+  return inTransaction(services, async (inside) => {
+    if (await lockForChange(inside, jobId, seat)) return;
+    await inside.db
+      .selectFrom('teamMembers')
+      .select('userId')
+      .where((eb) => eb.and(seat))
+      .executeTakeFirstOrThrow(notFound);
+    await openEntry(inside, jobId, seat.userId, null);
+  });
+}
+
+export function takeOffJob(services: Needs, jobId: string, seat: Seat): Promise<void> {
+  return inTransaction(services, async (inside) => {
+    const entry = await lockForChange(inside, jobId, seat);
+    if (entry?.isOwnStaff) await closeEntry(inside, entry, 'undone');
+  });
+}
+
+/** For someone who leaves the team, whose tickets it then stops following. Call it holding the team's lock. */
+export async function takeOffEveryJob(services: Needs, { businessId, userId }: Seat): Promise<void> {
+  const entries = await bookingsRunningOn(services.db, services.clock.today())
+    .where((eb) => eb.and({ businessId, workerId: userId, isOwnStaff: 1 }))
+    .execute();
+  for (const entry of entries) await closeEntry(services, entry, 'undone');
+}
