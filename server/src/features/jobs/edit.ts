@@ -7,7 +7,9 @@ import { askToReconfirm, endOpenApplications } from '../applications/job-changes
 import { settlePlaces } from '../applications/places';
 import { recordJobChange } from '../audits/booking-changes';
 import { takeFirstDayRecords } from '../audits/first-day';
+import { refuseRepost } from '../moderation/reposts';
 import { lockStandingBusiness } from '../moderation/standing';
+import { requireDecent } from '../moderation/wording';
 import { queueJobAlerts } from '../saved-searches/tasks';
 import { copyBrief } from '../staffing/briefs';
 import { checkDates, checkEdit, TERMS } from './checks';
@@ -15,6 +17,9 @@ import { encodedColumns, type JobFacts, placeColumns, withCoverRequired, withSea
 import { lockJob } from './lock';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'live'>;
+
+/** A change to any of these could put words that were taken down back in front of workers. */
+const SCREENED = ['title', 'description', 'status'] as const;
 
 /** Returns the new job's id. */
 export async function postJob(
@@ -28,6 +33,7 @@ export async function postJob(
   if (status === 'closed') {
     throw invalidInput({ field: 'status', message: 'Publish a new job, or save it as a draft.' });
   }
+  await requireDecent(fields, 'title', 'description');
   const job: JobFacts = {
     minPublicLiabilityPence: null,
     ...fields,
@@ -48,6 +54,7 @@ export async function postJob(
   checkDates(undefined, job, clock.today());
   await inTransaction(services, async (inside) => {
     if (status === 'published') await lockStandingBusiness(inside.db, job.businessId);
+    await refuseRepost(inside.db, 'job', job.businessId, { title: job.title, text: description });
     await inside.db
       .insertInto('jobs')
       .values(withSearchColumns(withCoverRequired(job, fields)))
@@ -75,6 +82,7 @@ export async function postJobAgain(
 
 export async function editJob(services: Needs, id: string, fields: Partial<JobFields>): Promise<void> {
   const { requiredCertTypes: _names, kitProvided: _isProvided, ...plain } = fields;
+  await requireDecent(fields, 'title', 'description');
   const place = fields.postcode === undefined ? {} : await placeColumns(services.postcodes, fields.postcode);
   const changes = { ...plain, ...encodedColumns(fields), ...place };
 
@@ -94,6 +102,9 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
     if (changed.length === 0) return;
     await checkEdit(db, before, job, clock.today());
 
+    if (job.status !== 'closed' && SCREENED.some((fact) => changed.includes(fact))) {
+      await refuseRepost(db, 'job', job.businessId, { title: job.title, text: job.description });
+    }
     if (job.status === 'published') job.publishedAt ??= clock.now();
     const saved = withSearchColumns(job);
     // Own staff don't fix a job's requirements as applicants do, so a first day that has come is recorded first.
