@@ -1,9 +1,9 @@
 import type { importContract } from '@treejobs/domain/imports/contract';
 import { HOUR_MS } from '../../platform/clock';
+import { digest } from '../../platform/digest';
+import { countUse } from '../../platform/http/allowance';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
-import { countUse } from '../accounts/throttle';
 import { holderFor } from '../credentials/holder';
 import { createTurns } from '../media/turns';
 import { addAll } from './add-all';

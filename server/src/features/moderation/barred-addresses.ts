@@ -1,9 +1,9 @@
 /** Deleting a suspended account is no way to start afresh. Only a keyed hash of its address is kept. */
 import { DAY_MS } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
+import { digest } from '../../platform/digest';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { digest } from '../accounts/digest';
 
 export const BAR_LIFE_MS = 365 * DAY_MS;
 

@@ -54,18 +54,3 @@ export async function holds(db: Db, condition: Expression<SqlBool>): Promise<boo
 
 export const canReach = (db: Db, from: Approach, personId: string) =>
   holds(db, isReachableBy(from, personId));
-
-/** Gives a test, in one query, of whether one of these people is blocked with some person or business. */
-export async function blocksAround(db: Db, userIds: string[]) {
-  const rows =
-    userIds.length === 0
-      ? []
-      : await db
-          .selectFrom('blocks')
-          .select(['blockerId', 'blockedId', 'businessId'])
-          .where((row) => row('blockerId', 'in', userIds).or('blockedId', 'in', userIds))
-          .execute();
-  const pairs = new Set(rows.map((row) => `${row.blockerId} ${row.blockedId ?? row.businessId}`));
-  return (userId: string, otherId: string | null | undefined) =>
-    pairs.has(`${userId} ${otherId}`) || pairs.has(`${otherId} ${userId}`);
-}
