@@ -24,6 +24,7 @@ import * as packs from './migrations/0022-packs';
 import * as instances from './migrations/0023-instances';
 import * as indexes from './migrations/0024-indexes';
 import * as ownStaff from './migrations/0025-own-staff';
+import * as jobCards from './migrations/0026-job-cards';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -52,6 +53,7 @@ const MIGRATIONS = {
   '0023-instances': instances,
   '0024-indexes': indexes,
   '0025-own-staff': ownStaff,
+  '0026-job-cards': jobCards,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';
