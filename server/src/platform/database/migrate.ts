@@ -25,6 +25,7 @@ import * as instances from './migrations/0023-instances';
 import * as indexes from './migrations/0024-indexes';
 import * as ownStaff from './migrations/0025-own-staff';
 import * as jobCards from './migrations/0026-job-cards';
+import * as countingIndexes from './migrations/0027-counting-indexes';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -54,6 +55,7 @@ const MIGRATIONS = {
   '0024-indexes': indexes,
   '0025-own-staff': ownStaff,
   '0026-job-cards': jobCards,
+  '0027-counting-indexes': countingIndexes,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';
