@@ -1,7 +1,7 @@
 import type { CalendarDay } from '../dates/calendar-day';
 import { credentialType, fullName, PUBLIC_LIABILITY } from './catalogue';
 import type { Compliance, Credential, Requirement } from './contract';
-import { byExpiry, dayStatus } from './status';
+import { byExpiry, hasExpired } from './status';
 
 type Held = Pick<Credential, 'id' | 'type' | 'route' | 'expiresOn' | 'hasScan' | 'sumInsuredPence'>;
 
@@ -20,6 +20,12 @@ export function meets({ type, route }: Pick<Held, 'type' | 'route'>, requiredId:
   return isAssessedEnough && (type === requiredId || covers.includes(requiredId));
 }
 
+const sumOf = (held: Held) => held.sumInsuredPence ?? 0;
+
+/** Whether a record of the right kind is in date, and for enough. */
+export const suffices = (held: Held, today: CalendarDay, minSumPence: number | null) =>
+  !hasExpired(held.expiresOn, today) && sumOf(held) >= (minSumPence ?? 0);
+
 /** The one that lasts longest, then one that a hirer can check. The id only makes row order irrelevant. */
 function bestFirst(a: Held, b: Held): number {
   return (
@@ -30,11 +36,10 @@ function bestFirst(a: Held, b: Held): number {
 function checkRequirement(id: string, credentials: readonly Held[], terms: Terms): Requirement {
   const { today, jobEndDate, minPublicLiabilityPence = null } = terms;
   const minSumPence = id === PUBLIC_LIABILITY ? minPublicLiabilityPence : null;
-  const sumOf = (held: Held) => held.sumInsuredPence ?? 0;
 
   const records = credentials.filter((held) => meets(held, id)).sort(bestFirst);
-  const inDate = records.filter((held) => dayStatus(held.expiresOn, today) !== 'expired');
-  const enough = inDate.find((held) => sumOf(held) >= (minSumPence ?? 0));
+  const inDate = records.filter((held) => !hasExpired(held.expiresOn, today));
+  const enough = records.find((held) => suffices(held, today, minSumPence));
   const [largest] = inDate.sort((a, b) => sumOf(b) - sumOf(a));
   const best = enough ?? largest ?? records[0];
   const shortfall = largest ? 'tooLow' : best ? 'expired' : 'missing';
@@ -50,7 +55,7 @@ function checkRequirement(id: string, credentials: readonly Held[], terms: Terms
     hasScan: best?.hasScan ?? false,
     minSumPence,
     sumInsuredPence: best?.sumInsuredPence ?? null,
-    lapsesBeforeJobEnds: !!enough && jobEndDate !== null && dayStatus(expiresOn, jobEndDate) === 'expired',
+    lapsesBeforeJobEnds: !!enough && jobEndDate !== null && hasExpired(expiresOn, jobEndDate),
   };
 }
 

@@ -4,9 +4,11 @@ import type { CredentialStatus } from './kinds';
 const EXPIRING_WITHIN_DAYS = 30;
 
 /** Something that runs out today is still in date, and something with no date never runs out. */
+export const hasExpired = (day: CalendarDay | null, today: CalendarDay) => day !== null && day < today;
+
 export function dayStatus(day: CalendarDay | null, today: CalendarDay): CredentialStatus {
   if (day === null) return 'valid';
-  if (day < today) return 'expired';
+  if (hasExpired(day, today)) return 'expired';
   return daysBetween(today, day) <= EXPIRING_WITHIN_DAYS ? 'expiring' : 'valid';
 }
 

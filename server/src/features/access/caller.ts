@@ -1,7 +1,7 @@
 import { byPermission, type Permissions } from '@treejobs/domain/businesses/permissions';
 import { type Feature, featuresOf, type Tier } from '@treejobs/domain/entitlements/tiers';
 import type { Point } from '@treejobs/domain/geo/distance';
-import { type Expression, expressionBuilder, sql } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import { HOUR_MS } from '../../platform/clock';
 import type { Tables } from '../../platform/database/database';
 import { template } from '../../platform/database/template';
@@ -17,10 +17,16 @@ export interface Caller {
   home: Point | null;
   tier: Tier;
   features: Feature[];
+  /** Whether they have blocked anyone or been blocked, which spares most searches from asking. */
+  hasBlocks: boolean;
   business: { id: string; isOwner: boolean; permissions: Permissions } | null;
 }
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'sessions'>;
+
+const hasBlocks = (userId: Expression<string>) =>
+  sql<SqlBool>`(exists (select 1 from blocks where "blockerId" = ${userId})
+    or exists (select 1 from blocks where "blockedId" = ${userId}))`;
 
 const callerRows = template((needs, given: { ids: Expression<unknown>; idleSince: number }) =>
   expressionBuilder<Tables, never>()
@@ -41,6 +47,7 @@ const callerRows = template((needs, given: { ids: Expression<unknown>; idleSince
     .select(({ ref }) =>
       bestPlan(needs, ref('users.id'), ref('seat.businessId')).select('entitlements.tier').as('tier'),
     )
+    .select(({ ref }) => hasBlocks(ref('users.id')).as('hasBlocks'))
     .where('sessions.id', 'in', sql<string>`(${given.ids})`)
     .where('sessions.lastSeenAt', '>', given.idleSince),
 );
@@ -82,6 +89,7 @@ export async function callersOfSessions(services: Needs, sessionIds: string[]): 
       home: row.lat === null || row.lng === null ? null : { lat: row.lat, lng: row.lng },
       tier,
       features: featuresOf(tier, config.isWorkSeekingFree),
+      hasBlocks: Boolean(row.hasBlocks),
       business: row.businessId === null ? null : { id: row.businessId, isOwner, permissions },
     });
   }

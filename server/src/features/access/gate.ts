@@ -2,11 +2,12 @@ import type { Access, AccessRule, Relation } from '@treejobs/domain/api/route';
 import { PERMISSIONS } from '@treejobs/domain/businesses/permissions';
 import { explainGate } from '@treejobs/domain/entitlements/tiers';
 import type { Db } from '../../platform/database/database';
+import { readTogether } from '../../platform/database/read-together';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { isAdministrator } from '../admin/administrators';
 import { businessSuspension } from '../moderation/standing';
-import { type Caller, identifyCaller } from './caller';
+import { type Caller, callersOfSessions } from './caller';
 
 /** Whether the caller stands in a relation to the record with this id. False when there is no such record. */
 export type RelationCheck = (caller: Caller, id: string) => boolean | Promise<boolean>;
@@ -18,6 +19,8 @@ export type Gate = (
   recordId: string | undefined,
   body: unknown,
 ) => Promise<{ caller?: Caller; relation?: Relation }>;
+
+const callerOf = readTogether(callersOfSessions);
 
 function unmet({ permission, feature }: AccessRule, caller: Caller): Refusal | undefined {
   // A team member without the permission would gain nothing from a plan, so that is said first.
@@ -44,7 +47,8 @@ export function createGate(services: Services, relations: Relations): Gate {
     if (access === 'public') return {};
 
     const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-    const caller = token ? await identifyCaller(services, token) : undefined;
+    const sessionId = token && (await services.sessions.verify(token));
+    const caller = sessionId && (await callerOf(services, sessionId));
     if (!caller) throw new Refusal('signed_out', 'Sign in to carry on.');
     if (access === 'signedIn') return { caller };
 

@@ -1,10 +1,7 @@
 import { distanceMiles, type Point } from '@treejobs/domain/geo/distance';
 import type { JobCard } from '@treejobs/domain/jobs/card';
-import type { FoundJob } from '@treejobs/domain/jobs/contract';
-import { sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
-import { REQUIREMENT_COLUMNS, unmetBy, type Wallet } from './qualification';
 
 export const CARD_COLUMNS = [
   'id',
@@ -48,22 +45,4 @@ export async function cardsById(db: Db, ids: string[], origin: Point | null): Pr
   if (ids.length === 0) return new Map();
   const jobs = await db.selectFrom('jobs').select(CARD_COLUMNS).where('id', 'in', ids).execute();
   return new Map(jobs.map((job) => [job.id, toCard(job, origin)]));
-}
-
-/** Written out, because the query builder's work on sixteen columns is a measurable part of a search. */
-export const FOUND_COLUMNS = sql.raw<Row<'jobs'>>(
-  [...CARD_COLUMNS, ...REQUIREMENT_COLUMNS].map((name) => `"${name}"`).join(),
-);
-
-/** Makes cards that say what their reader lacks. Without a wallet they say nothing of the requirements. */
-export function cardMarker(origin: Point | null, wallet: Wallet | null): (job: Row<'jobs'>) => FoundJob {
-  const unmetIn = wallet && unmetBy(wallet);
-  return (job) => Object.assign(toCard(job, origin), { unmet: unmetIn?.(job) ?? null });
-}
-
-export async function markedCardsById(db: Db, ids: string[], origin: Point | null, wallet: Wallet | null) {
-  if (ids.length === 0) return new Map<string, FoundJob>();
-  const query = sql<Row<'jobs'>>`select ${FOUND_COLUMNS} from jobs where id in (${sql.join(ids)})`;
-  const cards = (await query.execute(db)).rows.map(cardMarker(origin, wallet));
-  return new Map(cards.map((card) => [card.id, card]));
 }

@@ -12,8 +12,10 @@ import { toPosition } from '../../platform/nearby/position';
 import { type Signature, toSearchText, toSignature } from '../../platform/nearby/words';
 import { locate } from '../postcodes/locate';
 import { toNeedBits } from './needs';
+import { toStoredCard } from './stored-card';
 
-type SearchColumn = 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords' | keyof Signature;
+type SearchColumn =
+  'card' | 'comparablePence' | 'comparableUnit' | 'cardWords' | 'allWords' | keyof Signature;
 
 /** A job without the columns that are worked out from the rest. */
 export type JobFacts = Omit<Row<'jobs'>, SearchColumn>;
@@ -46,6 +48,7 @@ export function withSearchColumns(
     isFull: job.isFull ?? 0,
     comparablePence: budget.pence,
     comparableUnit: budget.unit,
+    card: toStoredCard({ isFull: 0, ...job }),
     cardWords: toSearchText(card.join(' ')),
     allWords,
     ...toSignature(allWords),

@@ -1,11 +1,11 @@
-/** "Do I qualify?" for many jobs at once. Whether a requirement is met is only ever asked of `checkCompliance`. */
+/** "Do I qualify?" for many jobs at once. Whether a requirement is met is only ever asked of the compliance rules. */
 import {
   credentialType,
   PUBLIC_LIABILITY,
   REQUIRABLE_TYPES,
   shortName,
 } from '@treejobs/domain/credentials/catalogue';
-import { checkCompliance } from '@treejobs/domain/credentials/compliance';
+import { checkCompliance, meets, suffices } from '@treejobs/domain/credentials/compliance';
 import { formatCover, MAX_COVER_PENCE } from '@treejobs/domain/credentials/cover';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { type SqlBool, sql } from 'kysely';
@@ -21,10 +21,9 @@ export interface Wallet {
   today: CalendarDay;
 }
 
-export const REQUIREMENT_COLUMNS = ['requiredCertTypes', 'minPublicLiabilityPence'] as const;
-type Requirements = Pick<Row<'jobs'>, (typeof REQUIREMENT_COLUMNS)[number]>;
+export type Requirements = Pick<Row<'jobs'>, 'requiredCertTypes' | 'minPublicLiabilityPence'>;
 
-/** Only what decides compliance, since every job search reads it. Gives a look-up by person. */
+/** Only what decides compliance, since every job search reads it. */
 export async function readWallets(db: Db, userIds: string[], today: CalendarDay) {
   const byOwner = new Map(userIds.map((id): [string, Held[]] => [id, []]));
   if (userIds.length > 0) {
@@ -33,14 +32,14 @@ export async function readWallets(db: Db, userIds: string[], today: CalendarDay)
       where "ownerId" in (${sql.join(userIds)}) and category != 'equipment'`.execute(db);
     for (const row of rows) byOwner.get(row.ownerId)?.push(Object.assign(row, { hasScan: false }));
   }
-  return (userId: string): Wallet => ({ held: byOwner.get(userId) ?? [], today });
+  return { get: (userId: string): Wallet => ({ held: byOwner.get(userId) ?? [], today }) };
 }
 
 const check = (ids: string[], { held, today }: Wallet, minPublicLiabilityPence: number | null) =>
   checkCompliance(ids, held, { today, jobEndDate: null, minPublicLiabilityPence }).requirements;
 
 function nameIfUnmet(id: string, wallet: Wallet, minSumPence: number | null): string | null {
-  if (check([id], wallet, minSumPence)[0]?.state === 'held') return null;
+  if (wallet.held.some((held) => meets(held, id) && suffices(held, wallet.today, minSumPence))) return null;
   if (minSumPence) return `${formatCover(minSumPence)} public liability`;
   const known = credentialType(id);
   return known ? shortName(known) : id;

@@ -10,7 +10,7 @@ export interface Part {
 }
 
 /** Hashes, and what is kept only to make searching fast. */
-const INTERNAL = /Hash$|^((sig|needs)\d|[xyz]|band|roleBits|identity)$|[wW]ords$|^comparable/;
+const INTERNAL = /Hash$|^((sig|needs)\d|[xyz]|band|card|roleBits|identity)$|[wW]ords$|^comparable/;
 
 function present(row: object, { withheld = [], json = [] }: ExportFile) {
   const shown = Object.entries(row).filter(([name]) => !INTERNAL.test(name) && !withheld.includes(name));

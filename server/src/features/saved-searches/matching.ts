@@ -7,6 +7,7 @@ import { bestPlan } from '../entitlements/live-plans';
 import { filterRules } from '../jobs/filters';
 import { IS_PUBLISHED, isCurrent } from '../jobs/listing';
 import { readWallets } from '../jobs/qualification';
+import { isNotBlockedWithBusiness } from '../moderation/blocks';
 import { isStanding } from '../moderation/standing';
 import { filtersOf } from './searches';
 
@@ -31,14 +32,15 @@ export async function searchesFinding(services: Needs, job: Row<'jobs'>, userIds
     .where('savedSearches.frequency', '!=', 'never')
     .where(circleHolds(job))
     .where(isStanding('person', sql.ref('savedSearches.userId')))
+    .where(isNotBlockedWithBusiness(job.businessId, sql.ref('savedSearches.userId')))
     .where(sql`coalesce(seat."businessId", '')`, '!=', job.businessId)
     .execute();
 
   const searches = inReach.map((search) => ({ ...search, filters: filtersOf(search) }));
   const qualifying = searches.flatMap(({ userId, filters }) => (filters.qualified ? userId : []));
-  const walletOf = await readWallets(db, qualifying, clock.today());
+  const wallets = await readWallets(db, qualifying, clock.today());
   return searches.filter(({ userId, tier, filters }) => {
     const seesDetails = featuresOf(tier ?? 'free', config.isWorkSeekingFree).includes('jobDetails');
-    return filterRules(filters, seesDetails ? walletOf(userId) : null).every((rule) => rule.holdsFor(job));
+    return filterRules(filters, seesDetails ? wallets.get(userId) : null).every((rule) => rule.holdsFor(job));
   });
 }

@@ -10,6 +10,7 @@ import {
   type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
+import { createWalSync } from './wal-sync';
 
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_MAPPED_BYTES = 2 ** 31;
@@ -21,23 +22,48 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** A transaction that reads first can't wait for another process's write, so each takes the lock at once. */
-class LockingDriver extends SqliteDriver {
+interface Database extends SqliteDatabase {
+  /** Whether a statement that can write has run since this was last asked. */
+  hasWritten(): boolean;
+  /** Undefined for a database in memory. */
+  walFile: string | undefined;
+}
+
+class Driver extends SqliteDriver {
+  private readonly wal;
+  constructor(private readonly database: Database) {
+    super({ database });
+    this.wal = database.walFile ? createWalSync(database.walFile) : undefined;
+  }
+
+  /** A transaction that reads first can't wait for another process's write, so each takes the lock at once. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
   }
+
+  /** Kysely answers a query or a transaction only after this, so nobody is told of a write that is not on disk. */
+  override releaseConnection() {
+    const synced = this.database.hasWritten() ? this.wal?.sync() : undefined;
+    const released = super.releaseConnection();
+    return synced ?? released;
+  }
+
+  override async destroy() {
+    await this.wal?.close();
+    await super.destroy();
+  }
 }
 
 class TransactionalDialect extends SqliteDialect {
-  constructor(private readonly database: SqliteDatabase) {
+  constructor(private readonly database: Database) {
     super({ database });
   }
   override createAdapter() {
     return new TransactionalAdapter();
   }
   override createDriver() {
-    return new LockingDriver({ database: this.database });
+    return new Driver(this.database);
   }
 }
 
@@ -66,28 +92,39 @@ function toReader(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStat
   };
 }
 
-function prepare(sqlite: Sqlite.Database, sql: string): SqliteStatement {
+function prepare(sqlite: Sqlite.Database, sql: string) {
   // SQLite plans a statement afresh on every run if its limit is a bare parameter.
   const statement = sqlite.prepare<unknown[], unknown[]>(sql.replaceAll('limit ?', 'limit 0 + ?'));
-  return statement.reader ? toReader(statement) : statement;
+  return { runner: statement.reader ? toReader(statement) : statement, canWrite: !statement.readonly };
 }
 
 /** Kysely prepares every query afresh, which costs about a sixth of a request. */
-function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, SqliteStatement>();
+function withStatementCache(sqlite: Sqlite.Database): Database {
+  const statements = new Map<string, ReturnType<typeof prepare>>();
+  // SQLite keeps the log beside the file that a link leads to.
+  const [{ file }] = sqlite.pragma('database_list') as [{ file: string }];
+  let hasWritten = false;
   return {
+    walFile: file ? `${file}-wal` : undefined,
     close: () => sqlite.close(),
     // A full disk ends a transaction by itself, and a rollback after that would hide the cause.
     get inTransaction() {
       return sqlite.inTransaction;
     },
+    hasWritten() {
+      const answer = hasWritten;
+      hasWritten = false;
+      return answer;
+    },
     prepare(sql) {
-      const known = statements.get(sql);
-      if (known) return known;
-      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      const statement = prepare(sqlite, sql);
-      statements.set(sql, statement);
-      return statement;
+      let statement = statements.get(sql);
+      if (!statement) {
+        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
+        statement = prepare(sqlite, sql);
+        statements.set(sql, statement);
+      }
+      hasWritten ||= statement.canWrite;
+      return statement.runner;
     },
   };
 }
@@ -95,8 +132,10 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
 export function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
-  // With the default, a power cut can lose a write that was already acknowledged.
-  sqlite.pragma('synchronous = FULL');
+  // FULL would sync each commit on this thread. `Driver` does it on another.
+  sqlite.pragma('synchronous = NORMAL');
+  // The log is made by the first read, and stays until the last connection closes.
+  sqlite.pragma('schema_version');
   sqlite.pragma('foreign_keys = ON');
   // Otherwise a deleted row stays readable in the file until its space is next used.
   sqlite.pragma('secure_delete = ON');

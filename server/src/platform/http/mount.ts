@@ -1,17 +1,20 @@
 import { type Contract, contract, type RouteKey } from '@treejobs/domain/api/contract';
 import { API_PREFIX, type Route, splitRouteKey } from '@treejobs/domain/api/route';
-import { type Type, type } from 'arktype';
+import { scope, type Type, type } from 'arktype';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Gate } from '../../features/access/gate';
-import type { Download, Handlers } from './handlers';
+import { type Download, type Handlers, WrittenJson } from './handlers';
 import { toJsonSchema } from './json-schema';
 import { invalidInput, notFound } from './refusal';
 import { readUpload } from './upload';
 
+/** Schemas are left uncompiled as they load. Here a route's own are compiled, and read their input in place. */
+const compiling = scope({}, { jitless: false, clone: false });
+
 /** Drops undeclared keys, so that a handler can spread what it is given into a row. */
 function reader(schema: Type<object> | undefined): (input: unknown) => unknown {
   if (!schema) return () => undefined;
-  const strict = schema.onUndeclaredKey('delete');
+  const strict = compiling.type.raw(schema.onUndeclaredKey('delete'));
   return (input) => {
     const read = strict(input ?? {});
     if (!(read instanceof type.errors)) return read;
@@ -22,10 +25,10 @@ function reader(schema: Type<object> | undefined): (input: unknown) => unknown {
 }
 
 /** `?sector=rail&sector=utility` means `?sector=rail,utility`, and an empty parameter was not given. */
-function tidyQuery(query: object): object {
-  return Object.fromEntries(
-    Object.entries(query).flatMap(([name, value]) => (value === '' ? [] : [[name, String(value)]])),
-  );
+function tidyQuery(query: Record<string, unknown>): object {
+  const tidy: Record<string, string> = {};
+  for (const name in query) if (query[name] !== '') tidy[name] = String(query[name]);
+  return tidy;
 }
 
 function compile({ query, body, response }: Route, reply: FastifyReply) {
@@ -53,7 +56,7 @@ export function mountContract(app: FastifyInstance, { handlers, gate, isProducti
     let codecs: ReturnType<typeof compile> | undefined;
     const handle = handlers[key] as (request: object) => unknown;
 
-    app.route<{ Params: Record<string, string> }>({
+    app.route<{ Params: Record<string, string>; Querystring: Record<string, unknown> }>({
       method,
       url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'),
       async handler(request, reply) {
@@ -66,15 +69,17 @@ export function mountContract(app: FastifyInstance, { handlers, gate, isProducti
         const admission = await gate(route.access, request.headers.authorization, params.id, request.body);
         if (admission.caller) app.chargeAccount(request, admission.caller.id);
         const upload = route.upload && (await readUpload(request));
-        const query = codecs.readQuery(tidyQuery(request.query as object));
+        const query = codecs.readQuery(tidyQuery(request.query));
         const body = codecs.readBody(upload?.fields ?? request.body);
         const client = { ip, userAgent: request.headers['user-agent'] };
         const answer = await handle({ ...admission, params, query, body, file: upload?.file, ...client });
 
         reply.status(status).header('cache-control', 'no-store');
         if (!response) return reply.send();
-        if (codecs.write)
-          return reply.type('application/json').send(codecs.write(answer as Record<string, unknown>));
+        if (codecs.write) {
+          const json = answer instanceof WrittenJson ? answer.text : codecs.write(Object(answer));
+          return reply.type('application/json; charset=utf-8').send(json);
+        }
         const download = answer as Download;
         return reply.type(download.contentType).headers(download.headers).send(download.body);
       },

@@ -26,9 +26,11 @@ interface Box {
   east: number;
 }
 
+/** The margin keeps rounding from leaving out a row that the circle holds. */
+const angleOf = (miles: number) => (miles + 0.001) / EARTH_RADIUS_MILES;
+
 function boxAround({ lat, lng }: Point, miles: number): Box {
-  // The margin keeps rounding from leaving out a row that the circle holds.
-  const angle = (miles + 0.001) / EARTH_RADIUS_MILES;
+  const angle = angleOf(miles);
   const south = bandOf(lat - angle / RADIANS);
   const bands = Array.from({ length: bandOf(lat + angle / RADIANS) - south + 1 }, (_, step) => south + step);
 
@@ -44,6 +46,14 @@ function inBox({ bands, west, east }: Box) {
 }
 
 export const inBoxAround = (centre: Point, miles: number) => inBox(boxAround(centre, miles));
+
+/** A box for the date index, which holds no latitude. It is far quicker to test than closeness. */
+export function inSlabsAround(centre: Point, miles: number) {
+  const angle = angleOf(miles);
+  const zAt = (lat: number) => Math.sin(Math.max(-Math.PI / 2, Math.min(lat, Math.PI / 2)));
+  const [{ y }, lat] = [toPosition(centre), centre.lat * RADIANS];
+  return sql<SqlBool>`z between ${zAt(lat - angle)} and ${zAt(lat + angle)} and y between ${y - angle} and ${y + angle}`;
+}
 
 /** The box around a circle, cut across into strips if it is a large one. */
 export function stripsAround(centre: Point, miles: number) {

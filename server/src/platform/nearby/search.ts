@@ -6,10 +6,19 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Pin } from '@treejobs/domain/geo/contract';
 import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
-import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, type SqlBool, SqliteAdapter, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
 import type { Keyset } from '../http/cursor';
-import { atPin, closenessAt, closenessTo, inBoxAround, milesAt, stripsAround } from './geometry';
+import {
+  atPin,
+  closenessAt,
+  closenessTo,
+  inBoxAround,
+  inSlabsAround,
+  milesAt,
+  stripsAround,
+} from './geometry';
+import { dateRowsBack } from './pace';
 import { toPosition } from './position';
 import { firstSpread, nextSpread, rememberSpread } from './spread';
 
@@ -84,11 +93,21 @@ async function readStrips<Row>(
 const highestFirst = (a: Keyset, b: Keyset) => b.value - a.value || (a.id < b.id ? 1 : -1);
 
 /** Adds the wanted columns to the few rows that were chosen, in the same trip to the database. */
-async function read<Found>(db: Db, { table }: Search, { columns }: Paging, chosen: RawBuilder<unknown>) {
-  const query = columns
-    ? sql<Found>`select value, ${columns} from (${chosen}) as chosen
-        join ${sql.table(table)} using (id) order by value desc, id desc`
-    : chosen.$castTo<Found>();
+async function read<Found>(
+  db: Db,
+  search: Search,
+  { columns }: Paging,
+  value: Expression<unknown>,
+  from: Expression<unknown>,
+  count: number,
+) {
+  const first = sql`${from} order by value desc, id desc limit ${count}`;
+  if (!columns) return (await sql<Found>`select id, ${value} as value ${first}`.execute(db)).rows;
+  const key = sql.raw(db.getExecutor().adapter instanceof SqliteAdapter ? 'rowid' : 'id');
+  const table = sql.table(search.table);
+  const query = sql<Found>`select value, closeness, ${columns}
+    from (select ${key} as key, id, ${value} as value, ${closenessTo(search.origin)} as closeness ${first}) as chosen
+    join ${table} on ${table}.${key} = key order by value desc, chosen.id desc`;
   return (await query.execute(db)).rows;
 }
 
@@ -104,13 +123,7 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
   for (;;) {
     const miles = Math.min(Math.hypot(start, spread), reach);
     const ring = await readStrips(search, miles, beyond, (from) =>
-      read<Found>(
-        db,
-        search,
-        paging,
-        sql`select id, ${closeness} as value ${from}
-        order by value desc, id desc limit ${count - found.length}`,
-      ),
+      read<Found>(db, search, paging, closeness, from, count - found.length),
     );
     found.push(...ring.sort(highestFirst).slice(0, count - found.length));
     if (found.length === count || miles === reach) break;
@@ -124,7 +137,6 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
 
 async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: Paging): Promise<Found[]> {
   const { after, count } = paging;
-  const table = sql.table(search.table);
   const date = sql.ref(search.dateColumn);
   const reach = reachOf(search);
   const older: Condition[] = after ? [sql`(${date}, id) < (${Math.trunc(after.value)}, ${after.id})`] : [];
@@ -133,24 +145,18 @@ async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: 
     // In an empty part of the country the walk would read every row, so it gives up after about as many
     // as the area holds on a busy marketplace: one to the square mile.
     const patience = Math.min((2 * search.maxMiles) ** 2, LONGEST_WALK_ROWS);
-    // With the limits as parameters, PostgreSQL would plan this afresh each time.
-    const walk = sql`select id, ${date} as value from (
-        select * from ${table} where ${allOf([search.isIndexed, ...older])}
-        order by ${date} desc, id desc limit ${sql.lit(patience)}
-      ) as ${table} where ${allOf(matchesWithin(search, reach))}
-      order by ${date} desc, id desc limit ${sql.lit(count)}`;
-    const rows = await read<Found>(db, search, paging, walk);
+    const since = await dateRowsBack(db, search, patience, after?.value);
+    const walk = fromArea(search, sql`${date} >= ${since}`, [
+      ...older,
+      inSlabsAround(search.origin, reach),
+      ...matchesWithin(search, reach),
+    ]);
+    const rows = await read<Found>(db, search, paging, date, walk, count);
     if (rows.length === count) return rows;
   }
   // Adding zero keeps the planners off the date index.
   const area = await readStrips(search, reach, older, (from) =>
-    read<Found>(
-      db,
-      search,
-      paging,
-      sql`select id, ${date} + 0 as value ${from}
-      order by value desc, id desc limit ${count}`,
-    ),
+    read<Found>(db, search, paging, sql`${date} + 0`, from, count),
   );
   return area.sort(highestFirst).slice(0, count);
 }
@@ -162,7 +168,11 @@ export function findNearby<Columns = unknown>(
   sort: NearbySort,
   paging: Paging<Columns>,
 ) {
-  return (sort === 'nearest' ? findNearest : findNewest)<Keyset & Columns>(db, search, paging);
+  return (sort === 'nearest' ? findNearest : findNewest)<Keyset & Columns & { closeness: number }>(
+    db,
+    search,
+    paging,
+  );
 }
 
 /** The `from` and `where` of everything that a search finds. */

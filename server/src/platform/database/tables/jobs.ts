@@ -43,6 +43,8 @@ export interface JobTables {
       status: JobStatus;
       publishedAt: Instant | null;
       createdAt: Instant;
+      /** See `toStoredCard`. */
+      card: JsonText;
       /** What text search reads: the first for a free member, the second for one who may see details. */
       cardWords: string;
       allWords: string;
