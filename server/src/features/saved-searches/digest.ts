@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { type SqlBool, sql } from 'kysely';
 import type { Row } from '../../platform/database/database';
+import { stretchesOf } from '../../platform/database/stretches';
 import { inTransaction } from '../../platform/database/transaction';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
@@ -9,6 +10,7 @@ import { listedJobs, searchesFinding } from './matching';
 import { digestNotice } from './notices';
 
 const PEOPLE_A_BATCH = 20;
+const ALERTS_AT_A_TIME = 1000;
 
 /** A literal, so that the planners can match the partial index. */
 const AWAITS_DIGEST = sql<SqlBool>`"awaitsDigest" = 1`;
@@ -58,15 +60,17 @@ async function digestSome(services: Services, userIds: string[]): Promise<void> 
 
 /** A job is alerted only when it is first published, so once it is over its alerts guard nothing. */
 async function forgetFinishedJobs({ db, clock }: Services): Promise<void> {
-  const finished = await db
-    .selectFrom('jobs')
-    .select('id')
-    .where('id', 'in', db.selectFrom('jobAlerts').select('jobId'))
-    .where((job) => job.or([job('status', '=', 'closed'), job('endDate', '<', clock.today())]))
-    .execute();
-  for (const { id } of finished) {
-    await setImmediate();
-    await db.deleteFrom('jobAlerts').where('jobId', '=', id).execute();
+  for await (const within of stretchesOf(db, 'jobAlerts', 'jobId', ALERTS_AT_A_TIME)) {
+    const finished = await db
+      .selectFrom('jobs')
+      .select('id')
+      .where('id', 'in', db.selectFrom('jobAlerts').select('jobId').where(within('jobId')))
+      .where((job) => job.or([job('status', '=', 'closed'), job('endDate', '<', clock.today())]))
+      .execute();
+    for (const { id } of finished) {
+      await setImmediate();
+      await db.deleteFrom('jobAlerts').where('jobId', '=', id).execute();
+    }
   }
 }
 
