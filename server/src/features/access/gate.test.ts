@@ -4,6 +4,7 @@ import { addMember, addOwner, addSubscriber, addTeamMember, lapse } from '../../
 import { refusalOf, serverForFile, TEST_START } from '../../testing/test-server';
 import { SESSION_LIFE_MS } from '../accounts/sessions';
 import { identifyCaller } from './caller';
+import { createGate } from './gate';
 
 const server = serverForFile();
 const identify = (member) => identifyCaller(server.services, member.token);
@@ -17,6 +18,23 @@ test('a team member works on the business plan until it lapses, and then on thei
   });
   await lapse(server, owner);
   expect(await identify(member)).toMatchObject({ tier: 'free', features: [] });
+});
+
+test('requests that arrive together each get their own caller, and one that has signed out gets none', async () => {
+  const members = [await addMember(server), await addSubscriber(server), await addMember(server)];
+  await members[2].api('POST /auth/sign-out');
+  const gate = createGate(server.services, {});
+  // More than share one query.
+  const asking = Array.from({ length: 150 }, (_, at) => members[at % 3]);
+  const admitted = await Promise.all(
+    asking.map(({ token }) =>
+      gate('signedIn', `Bearer ${token}`).then(
+        ({ caller }) => caller.id,
+        ({ code }) => code,
+      ),
+    ),
+  );
+  expect(admitted).toEqual(asking.map((member) => (member === members[2] ? 'signed_out' : member.id)));
 });
 
 test('a session ends after 30 idle days, and use keeps it alive', async () => {
