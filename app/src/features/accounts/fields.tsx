@@ -1,12 +1,10 @@
 import { PASSWORD_LENGTH } from '@treejobs/domain/accounts/password';
 import { useAtomValue } from 'jotai';
 import type { FieldValues } from 'react-hook-form';
-import { useWrite } from '@/platform/api';
 import { PasswordField, TextField, type TextFieldProps } from '@/ui/form/text-field';
-import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
+import { ActionButton } from '../../ui/action-button';
 import { codeSentToAtom } from './sign-in';
 
 type Props<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'label'>;
@@ -51,19 +49,11 @@ export function CodeField<Values extends FieldValues>(props: Props<Values>) {
 }
 
 export function ResendCode({ challengeId }: { challengeId: string }) {
-  const resend = useWrite(async (api) => {
-    await api('POST /auth/resend', { body: { challengeId } });
-    toast('New code sent');
-  });
   return (
-    <>
-      {resend.error && <Notice tone="bad" message={resend.error.message} />}
-      <WriteButton
-        kind="quiet"
-        label="Resend code"
-        isBusy={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
-    </>
+    <ActionButton
+      kind="quiet"
+      label="Resend code"
+      write={(api) => api('POST /auth/resend', { body: { challengeId } }).then(() => toast('New code sent'))}
+    />
   );
 }

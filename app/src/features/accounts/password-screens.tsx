@@ -64,7 +64,7 @@ export function ChangePasswordScreen() {
     async save(api, body) {
       await api('POST /auth/change-password', { body });
       toast('Password changed');
-      goBack('/me');
+      goBack('/account');
     },
   });
   return (

@@ -1,4 +1,3 @@
-import { RefusedError } from '@treejobs/domain/api/client';
 import { useAtomValue } from 'jotai';
 import { wasSessionEndedAtom } from '@/platform/session';
 import { Button } from '@/ui/button';
@@ -6,13 +5,14 @@ import { PasswordField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
+import { isRefusal } from '../../platform/api';
 import { EmailField } from './fields';
 import { signIn } from './sign-in';
 
 export function SignInScreen() {
   const wasSessionEnded = useAtomValue(wasSessionEndedAtom);
   const form = useApiForm({ schema: 'SignIn', defaults: { email: '', password: '' }, save: signIn });
-  const isSuspended = form.failure instanceof RefusedError && form.failure.problem.code === 'suspended';
+  const isSuspended = isRefusal(form.failure, 'suspended');
   return (
     <Screen title="Sign in" parent="/welcome">
       <Body>

@@ -1,5 +1,5 @@
 import type { Account } from '@treejobs/domain/admin/contract';
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import { TIERS } from '@treejobs/domain/entitlements/tiers';
 import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/platform/api';
@@ -16,8 +16,6 @@ import { ClearProfileButton } from './clear-profile-button';
 import { GrantedPlans } from './granted-plans';
 import { PartyRow } from './parties';
 import { TakeDownButton, TakeDownNotice } from './take-down-buttons';
-
-const dayOf = (instant: string) => formatDay(londonDay(Date.parse(instant)));
 
 function describeReports({ reportCounts }: Account): string {
   const counted = Object.entries(reportCounts).filter(([, count]) => count > 0);
@@ -45,8 +43,8 @@ function Facts({ account }: { account: Account }) {
       {suspension && <TakeDownNotice takeDown={suspension} />}
       <Details
         entries={{
-          Plan: TIERS[tier] + (tierExpiresAt ? `, to ${dayOf(tierExpiresAt)}` : ''),
-          Joined: dayOf(account.createdAt),
+          Plan: TIERS[tier] + (tierExpiresAt ? `, to ${formatDayOf(tierExpiresAt)}` : ''),
+          Joined: formatDayOf(account.createdAt),
           District: account.district,
           'Reports against them': describeReports(account),
         }}

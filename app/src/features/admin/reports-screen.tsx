@@ -5,27 +5,22 @@ import { optionsOf } from '@treejobs/domain/text/labels';
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePagedQuery } from '@/platform/api';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { RelativeTime } from '@/ui/relative-time';
 import { Segmented } from '@/ui/segmented';
 import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
+import { CardLink } from '../../ui/card-link';
 import { AdminScreen } from './admin-screen';
 import { namesOf } from './parties';
 import { ReportDetail } from './report-detail';
 
 const STATUSES = optionsOf(REPORT_STATUSES);
 
-function ReportCard({ report, isSelected, onPress }: SelectableProps & { report: ReportSummary }) {
+function ReportCard({ report, ...selection }: SelectableProps & { report: ReportSummary }) {
   return (
-    <Tappable
-      href={`/admin/reports/${report.id}`}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={useCardStyle(isSelected)}
-    >
+    <CardLink href={`/admin/reports/${report.id}`} {...selection}>
       <Column gap="xs">
         <Row style={{ justifyContent: 'space-between' }}>
           <Text variant="label" colour="brand">
@@ -40,7 +35,7 @@ function ReportCard({ report, isSelected, onPress }: SelectableProps & { report:
           {report.kind === 'person' ? report.snapshot.detail : namesOf(report.authors)}
         </Text>
       </Column>
-    </Tappable>
+    </CardLink>
   );
 }
 

@@ -8,29 +8,24 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { SearchInput } from '@/ui/input';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { CardLink } from '../../ui/card-link';
 import { ContactDetail } from './contact-detail';
 import { findContacts } from './find-contacts';
 import { nameOf, useContacts } from './queries';
 import { WaitingRequests } from './waiting-requests';
 import { WaysToConnect } from './ways-to-connect';
 
-function ContactCard({ connection, isSelected, onPress }: SelectableProps & { connection: Connection }) {
+function ContactCard({ connection, ...selection }: SelectableProps & { connection: Connection }) {
   const { id, nickname, contact } = connection;
   const about = [nickname && contact.displayName, ...contact.tradeRoles.map((role) => TRADE_ROLES[role])];
   return (
-    <Tappable
-      href={`/connections/${id}`}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={useCardStyle(isSelected)}
-    >
+    <CardLink href={`/connections/${id}`} {...selection}>
       <Row gap="md">
         <Avatar name={contact.displayName} photoUrl={contact.photoUrl} />
         <Column grow>
@@ -41,7 +36,7 @@ function ContactCard({ connection, isSelected, onPress }: SelectableProps & { co
         </Column>
         <Icon name="forward" colour="inkSoft" />
       </Row>
-    </Tappable>
+    </CardLink>
   );
 }
 

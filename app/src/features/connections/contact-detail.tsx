@@ -1,11 +1,10 @@
 import type { ApiClient } from '@treejobs/domain/api/client';
 import type { Connection } from '@treejobs/domain/connections/contract';
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { MessageButton } from '@/features/messages/message-button';
-import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
@@ -16,6 +15,7 @@ import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Fact, ListRow, RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
+import { ActionButton } from '../../ui/action-button';
 import { nameOf, useContacts } from './queries';
 
 function NicknameSheet({ connection, onClose }: { connection: Connection; onClose: () => void }) {
@@ -67,7 +67,7 @@ function Contact({ connection, onRemoved }: { connection: Connection; onRemoved?
     <>
       <Body>
         <PersonHeading person={contact} isLarge />
-        <Fact icon="connect">{`Connected on ${formatDay(londonDay(Date.parse(createdAt)))}`}</Fact>
+        <Fact icon="connect">{`Connected on ${formatDayOf(createdAt)}`}</Fact>
         <RowGroup>
           <ListRow
             icon="edit"

@@ -1,15 +1,9 @@
 import { TRADE_ROLES } from '@treejobs/domain/accounts/roles';
 import type { Connection } from '@treejobs/domain/connections/contract';
+import { fold } from '@treejobs/domain/text/fold';
 import { nameOf } from './queries';
 
 const alphabet = new Intl.Collator('en-GB');
-
-/** No case, accents or apostrophes, so that "sian obrien" finds Siân O’Brien. */
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'‘’]/gu, '');
 
 function wordsAbout({ nickname, contact }: Connection): string {
   const roles = contact.tradeRoles.map((role) => TRADE_ROLES[role]);

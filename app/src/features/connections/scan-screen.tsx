@@ -1,3 +1,4 @@
+import { cardPath } from '@treejobs/domain/businesses/card';
 import { codeInLink, invitePath } from '@treejobs/domain/connections/invites';
 import { router, useIsFocused } from 'expo-router';
 import { lazy, Suspense, useRef, useState } from 'react';
@@ -19,7 +20,6 @@ import { NowConnected } from './person-panel';
 const Viewfinder = lazy(() => import('./viewfinder'));
 
 const NOT_OURS = "That isn't a Tree Jobs code. Ask them to open Connections, then My QR.";
-const BUSINESS_CARDS = '/c/';
 
 function PasteSheet({ onClose }: { onClose: () => void }) {
   const form = useApiForm({
@@ -59,7 +59,7 @@ function useScanning() {
   function onScan(scanned: string) {
     if (seen.current.isBusy || seen.current.last === scanned) return;
     seen.current.last = scanned;
-    if (scanned.startsWith(publicLink(BUSINESS_CARDS)))
+    if (scanned.startsWith(publicLink(cardPath(''))))
       return router.replace(scanned.slice(publicLink('').length));
     // After a success it stays busy, since the inviter's screen moves on to the next person's code.
     seen.current.isBusy = true;

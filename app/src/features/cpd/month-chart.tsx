@@ -84,8 +84,7 @@ export function MonthChart({ months }: { months: CpdMonth[] }) {
         </Column>
         <IconButton
           label="Earlier year"
-          icon="forward"
-          style={styles.mirrored}
+          icon="previous"
           disabled={end <= MONTHS_SHOWN}
           onPress={() => setEnd(end - MONTHS_SHOWN)}
         />
@@ -118,6 +117,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   block: { borderWidth: 1, borderRadius: radius.sm / 2 },
-  mirrored: { transform: [{ scaleX: -1 }] },
+
   centred: { textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import { byExpiry } from '@treejobs/domain/credentials/status';
 import { CELL_STATES, type CellState, readCell } from '@treejobs/domain/crew/cells';
 import type { CrewMatrix, MatrixCell } from '@treejobs/domain/crew/contract';
 import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
+import { fold } from '@treejobs/domain/text/fold';
 import { STATUS_TONES } from '@/features/credentials/status';
 import type { Tone } from '@/ui/tone';
 
@@ -33,11 +34,7 @@ export const cellOf = ({ cells }: CrewMember, ticketId: string) =>
 
 export const standingOf = ({ isTeamMember }: CrewMember) => (isTeamMember ? 'Team' : 'Regular');
 
-const squash = (words: string) =>
-  words
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s'’-]/g, '');
+const squash = (words: string) => fold(words).replace(/[\s-]/g, '');
 
 /** Keeps the people whom the words name, and the holders of the tickets that they name. */
 export function searchMatrix(matrix: CrewMatrix, words: string): CrewMatrix {

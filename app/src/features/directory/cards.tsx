@@ -1,23 +1,18 @@
 import { credentialType, shortName } from '@treejobs/domain/credentials/catalogue';
 import type { ListedBusiness, ListedWorker } from '@treejobs/domain/directory/contract';
 import { plural } from '@treejobs/domain/text/plural';
+import { someOf } from '@treejobs/domain/text/some-of';
 import type { ReactNode } from 'react';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { BusinessLogo } from '@/features/businesses/business-logo';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
 import type { IconName } from '@/ui/icon';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-
-/** The first few, and how many more there are. */
-function someOf(names: string[], most: number): string {
-  const shown = names.slice(0, most).join(', ');
-  return names.length > most ? `${shown} and ${names.length - most} more` : shown;
-}
+import { CardLink } from '../../ui/card-link';
 
 interface CardProps extends SelectableProps {
   found: ListedWorker | ListedBusiness;
@@ -28,22 +23,17 @@ interface CardProps extends SelectableProps {
   children: ReactNode;
 }
 
-function DirectoryCard({ found, href, icon, summary, isSelected, onPress, children }: CardProps) {
+function DirectoryCard({ found, href, icon, summary, children, ...selection }: CardProps) {
   const miles = found.distanceMiles;
   return (
-    <Tappable
-      href={href}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={[useCardStyle(isSelected), { gap: space.md }]}
-    >
+    <CardLink href={href} {...selection} style={{ gap: space.md }}>
       {children}
       {summary !== '' && <Fact icon={icon}>{summary}</Fact>}
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Fact icon="pin">{miles === 0 ? 'In your area' : `About ${plural(miles, 'mile')}`}</Fact>
         <RatingSummaryTag rating={found.rating} />
       </Row>
-    </Tappable>
+    </CardLink>
   );
 }
 

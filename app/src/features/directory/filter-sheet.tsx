@@ -1,17 +1,12 @@
 import { TRADE_ROLES } from '@treejobs/domain/accounts/roles';
 import { COMMON_SERVICES } from '@treejobs/domain/businesses/card';
-import { REQUIRABLE_TYPES } from '@treejobs/domain/credentials/catalogue';
-import { searchTypes } from '@treejobs/domain/credentials/names';
 import { useForm } from 'react-hook-form';
-import { toPickOption } from '@/features/credentials/pick-option';
 import { AnyOf, FilterSheet } from '@/features/nearby/filter-parts';
 import { Chips, type Option } from '@/ui/chips';
 import { SelectField } from '@/ui/form/select-field';
 import { Section } from '@/ui/section';
+import { REQUIRABLE_CHOICES } from '../credentials/pick-option';
 import { type Filters, NO_FILTERS, type Side } from './filters';
-
-const TICKETS = REQUIRABLE_TYPES.map(toPickOption);
-const searchTickets = (typed: string) => searchTypes(typed, REQUIRABLE_TYPES).map(toPickOption);
 
 const SERVICES = COMMON_SERVICES.map((service) => ({ id: service, label: service }));
 const RATINGS = ['3', '4', '4.5'].map((stars) => ({ id: stars, label: `${stars} stars or more` }));
@@ -70,8 +65,7 @@ export function DirectoryFilterSheet({ side, filters: applied, onApply, onClose 
               label="Must hold"
               placeholder="Any"
               hint="All of these, in date, under any name that covers them. Tickets are self-declared."
-              options={TICKETS}
-              search={searchTickets}
+              {...REQUIRABLE_CHOICES}
             />
           </Section>
         </>

@@ -1,8 +1,8 @@
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Entitlement } from '@treejobs/domain/entitlements/contract';
 import { TIER_RANK, TIERS } from '@treejobs/domain/entitlements/tiers';
 import type { Subscription } from '@treejobs/domain/payments/contract';
 import type { PlanChoice, Provider } from '@treejobs/domain/payments/subscriptions';
-import { dayOf } from './subscription-words';
 
 interface Situation {
   entitlement: Entitlement | undefined;
@@ -42,6 +42,6 @@ export function actionFor(
     subscriptions.find((paid) => paid.tier === tier && !paid.handedOver)?.until ?? entitlement.tierExpiresAt;
   return {
     label,
-    warning: `You already have ${TIERS[tier]} until ${dayOf(until)}. A new subscription starts, and is charged, today.`,
+    warning: `You already have ${TIERS[tier]} until ${formatDayOf(until)}. A new subscription starts, and is charged, today.`,
   };
 }

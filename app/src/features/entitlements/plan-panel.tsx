@@ -1,3 +1,4 @@
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import { TIERS, type Tier } from '@treejobs/domain/entitlements/tiers';
 import { SUBSCRIPTION_STATES, type SubscriptionState } from '@treejobs/domain/payments/subscriptions';
 import { useMe } from '@/features/accounts/me';
@@ -7,7 +8,7 @@ import { ListRow, RowGroup } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { useEntitlement, useIsLocked, useSubscriptions } from './queries';
-import { dayOf, STATE_TONES, whatHappensNext } from './subscription-words';
+import { STATE_TONES, whatHappensNext } from './subscription-words';
 
 function PlanRow({ tier, detail, state }: { tier: Tier; detail: string; state?: SubscriptionState }) {
   const status = state && state !== 'renewing' && (
@@ -45,5 +46,5 @@ export function PlanPanel() {
       </CanopyPanel>
     );
   }
-  return <PlanRow tier={tier} detail={`Runs until ${dayOf(tierExpiresAt)}`} />;
+  return <PlanRow tier={tier} detail={`Runs until ${formatDayOf(tierExpiresAt)}`} />;
 }

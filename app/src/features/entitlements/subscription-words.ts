@@ -1,9 +1,7 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Subscription } from '@treejobs/domain/payments/contract';
 import type { SubscriptionState } from '@treejobs/domain/payments/subscriptions';
 import type { Tone } from '@/ui/tone';
-
-export const dayOf = (instant: string) => formatDay(londonDay(Date.parse(instant)));
 
 export const STATE_TONES: Record<SubscriptionState, Tone> = {
   renewing: 'good',
@@ -21,4 +19,4 @@ const NEXT: Record<SubscriptionState, (day: string) => string> = {
   ended: () => 'No longer running',
 };
 
-export const whatHappensNext = ({ state, until }: Subscription) => NEXT[state](dayOf(until));
+export const whatHappensNext = ({ state, until }: Subscription) => NEXT[state](formatDayOf(until));

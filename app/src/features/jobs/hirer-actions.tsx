@@ -7,15 +7,13 @@ import { useGatedHref } from '@/features/entitlements/queries';
 import type { Filling } from '@/features/staffing/fill-places';
 import { InviteButton } from '@/features/staffing/inviting';
 import { useIsAnyoneWaiting } from '@/features/staffing/queries';
-import { useWrite } from '@/platform/api';
 import { today } from '@/platform/today';
-import { ActionButton } from '@/ui/action-button';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Footer } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { WriteButton } from '@/ui/write-button';
+import { ActionButton } from '../../ui/action-button';
 
 const CLOSE = {
   title: 'Close this job?',
@@ -85,10 +83,10 @@ export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling |
   const { id, status, applicantCount } = job;
   const permissions = useMe().business?.permissions;
   const applicantsHref = useGatedHref('manageApplicants', `/my-jobs/${id}/applicants`);
-  const publish = useWrite(async (api) => {
-    await api('PATCH /jobs/{id}', { params: { id }, body: { status: 'published' } });
-    toast('Job published');
-  });
+  const publish = (api: ApiClient) =>
+    api('PATCH /jobs/{id}', { params: { id }, body: { status: 'published' } }).then(() =>
+      toast('Job published'),
+    );
 
   const isDraft = status === 'draft';
   const isInviting = !!filling && filling.chosen.ids.length > 0;
@@ -97,14 +95,8 @@ export function HirerFooter({ job, filling }: { job: FullJob; filling: Filling |
   if (!(isDraft ? permissions?.postJobs : permissions?.manageApplicants)) return null;
   return (
     <Footer>
-      {publish.error && <Notice tone="bad" message={publish.error.message} />}
       {isDraft ? (
-        <WriteButton
-          kind="primary"
-          label="Publish"
-          isBusy={publish.isPending}
-          onPress={() => publish.mutate()}
-        />
+        <ActionButton kind="primary" label="Publish" write={publish} />
       ) : (
         <Row wrap style={{ alignItems: 'flex-start' }}>
           <Button

@@ -2,15 +2,16 @@ import type { JobCard as Job } from '@treejobs/domain/jobs/card';
 import type { FoundJob } from '@treejobs/domain/jobs/contract';
 import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
+import { someOf } from '@treejobs/domain/text/some-of';
 import { memo, type ReactNode } from 'react';
 import { IconTile } from '@/ui/icon-tile';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { CardLink } from '../../ui/card-link';
 import { describeDates, describeKind, describePlace, SECTOR_ICONS } from './wording';
 
 interface Props extends SelectableProps {
@@ -20,14 +21,9 @@ interface Props extends SelectableProps {
   children?: ReactNode;
 }
 
-export function JobCard({ job, href = `/jobs/${job.id}`, isSelected, onPress, children }: Props) {
+export function JobCard({ job, href = `/jobs/${job.id}`, children, ...selection }: Props) {
   return (
-    <Tappable
-      href={href}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={[useCardStyle(isSelected), { gap: space.md }]}
-    >
+    <CardLink href={href} {...selection} style={{ gap: space.md }}>
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <IconTile icon={SECTOR_ICONS[job.sector]} size={44} />
         <Column grow>
@@ -50,7 +46,7 @@ export function JobCard({ job, href = `/jobs/${job.id}`, isSelected, onPress, ch
         </Column>
       </Row>
       {children && <Row wrap>{children}</Row>}
-    </Tappable>
+    </CardLink>
   );
 }
 
@@ -58,10 +54,13 @@ const UNMET_NAMED = 2;
 
 function QualifyMark({ unmet }: { unmet: string[] }) {
   if (unmet.length === 0) return <Tag tone="good" icon="shield" label="You qualify" />;
-  const named = unmet.slice(0, UNMET_NAMED).join(', ');
-  const more = unmet.length > UNMET_NAMED ? ` and ${unmet.length - UNMET_NAMED} more` : '';
+
   return (
-    <Tag tone={unmet.length === 1 ? 'warn' : 'neutral'} icon="ticket" label={`You need ${named}${more}`} />
+    <Tag
+      tone={unmet.length === 1 ? 'warn' : 'neutral'}
+      icon="ticket"
+      label={`You need ${someOf(unmet, UNMET_NAMED)}`}
+    />
   );
 }
 

@@ -1,5 +1,4 @@
-import { PUBLIC_LIABILITY, REQUIRABLE_TYPES } from '@treejobs/domain/credentials/catalogue';
-import { searchTypes } from '@treejobs/domain/credentials/names';
+import { PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
 import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
 import {
@@ -17,7 +16,6 @@ import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
-import { toPickOption } from '@/features/credentials/pick-option';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
 import { MovedSiteNotice } from '@/features/staffing/moved-site-notice';
 import { describeSite, isAtPostcode } from '@/features/staffing/wording';
@@ -38,10 +36,8 @@ import { Text } from '@/ui/text';
 import { TickRow } from '@/ui/tick-row';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
+import { REQUIRABLE_CHOICES } from '../credentials/pick-option';
 import { QuickDates } from './quick-dates';
-
-const CERTIFICATIONS = REQUIRABLE_TYPES.map(toPickOption);
-const searchCertifications = (typed: string) => searchTypes(typed, REQUIRABLE_TYPES).map(toPickOption);
 
 function toValues(start: Partial<FullJob>) {
   return {
@@ -225,8 +221,7 @@ export function JobForm({ start, original, draft }: Props) {
                   : 'Each applicant is checked against these.'
               }
               disabled={hasApplicants}
-              options={CERTIFICATIONS}
-              search={searchCertifications}
+              {...REQUIRABLE_CHOICES}
               onPick={dropSumWithInsurance}
             />
             <CoverField

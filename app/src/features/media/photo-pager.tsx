@@ -60,7 +60,7 @@ export function PhotoPager({ urls, first = 0, ownsKeys = false, children }: Prop
           <Button
             kind="onCanopy"
             iconOnly
-            icon="forward"
+            icon="previous"
             label="Previous photo"
             onPress={() => turn(-1)}
             style={[styles.arrow, styles.previous]}
@@ -87,7 +87,7 @@ export function PhotoPager({ urls, first = 0, ownsKeys = false, children }: Prop
 const styles = StyleSheet.create({
   pager: { flex: 1, justifyContent: 'center' },
   arrow: { position: 'absolute', borderRadius: radius.round },
-  previous: { left: space.sm, transform: [{ scaleX: -1 }] },
+  previous: { left: space.sm },
   next: { right: space.sm },
   count: {
     position: 'absolute',

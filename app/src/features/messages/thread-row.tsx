@@ -2,12 +2,12 @@ import type { ThreadSummary } from '@treejobs/domain/messages/contract';
 import { useMe } from '@/features/accounts/me';
 import { CountBadge, withUnread } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { RelativeTime } from '@/ui/relative-time';
 import type { SelectableProps } from '@/ui/split-view';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import type { Colour } from '@/ui/theme';
+import { CardLink } from '../../ui/card-link';
 import { ThreadAvatar, useIsOnline } from './thread-avatar';
 import { useChatState } from './use-chat';
 
@@ -30,17 +30,15 @@ function usePreview({ id, other, lastMessage, unreadCount }: ThreadSummary): {
   return { line: `${who}: ${lastMessage.text}`, colour };
 }
 
-export function ThreadRow({ thread, isSelected, onPress }: { thread: ThreadSummary } & SelectableProps) {
+export function ThreadRow({ thread, ...selection }: { thread: ThreadSummary } & SelectableProps) {
   const { id, other, isShared, lastMessageAt, unreadCount } = thread;
   const { line, colour } = usePreview(thread);
   const about = [other.name, useIsOnline(other) && 'online', isShared && 'shared with your team'];
   return (
-    <Tappable
+    <CardLink
       href={`/messages/${id}`}
-      onPress={onPress}
-      aria-current={isSelected}
+      {...selection}
       aria-label={`${withUnread(about.filter(Boolean).join(', '), unreadCount)}. ${line}`}
-      style={useCardStyle(isSelected)}
     >
       <Row gap="md">
         <ThreadAvatar other={other} />
@@ -72,6 +70,6 @@ export function ThreadRow({ thread, isSelected, onPress }: { thread: ThreadSumma
           )}
         </Column>
       </Row>
-    </Tappable>
+    </CardLink>
   );
 }

@@ -1,4 +1,4 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Block } from '@treejobs/domain/moderation/contract';
 import { usePagedQuery } from '@/platform/api';
 import { today } from '@/platform/today';
@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { UnblockButton } from './block-button';
 
 function BlockCard({ block: { blocked, createdAt } }: { block: Block }) {
-  const since = formatDay(londonDay(Date.parse(createdAt)), today());
+  const since = formatDayOf(createdAt, today());
   return (
     <Card>
       <Row wrap gap="md">

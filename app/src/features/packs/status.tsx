@@ -1,4 +1,5 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import { timeAgo } from '@treejobs/domain/dates/time-ago';
 import type { Pack } from '@treejobs/domain/packs/contract';
 import { PACK_STATES, packState } from '@treejobs/domain/packs/rules';
@@ -17,7 +18,7 @@ export function PackTag({ pack }: { pack: Pack }) {
 }
 
 export function describeLife(pack: Pack): string {
-  if (pack.revokedAt) return `Revoked on ${formatDay(londonDay(Date.parse(pack.revokedAt)), today())}`;
+  if (pack.revokedAt) return `Revoked on ${formatDayOf(pack.revokedAt, today())}`;
   return `${stateToday(pack) === 'open' ? 'Works until' : 'Worked until'} ${formatDay(pack.expiresOn, today())}`;
 }
 

@@ -1,7 +1,6 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { DeviceSession } from '@treejobs/domain/privacy/contract';
 import { useApiQuery } from '@/platform/api';
-import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { IconTile } from '@/ui/icon-tile';
 import { Card, Column, Row } from '@/ui/layout';
@@ -12,6 +11,7 @@ import { Body, Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { ActionButton } from '../../ui/action-button';
 
 function Device({ id, device, isCurrent, createdAt, lastSeenAt }: DeviceSession) {
   return (
@@ -21,7 +21,7 @@ function Device({ id, device, isCurrent, createdAt, lastSeenAt }: DeviceSession)
         <Row wrap grow>
           <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
             <Text variant="strong">{device}</Text>
-            <Text variant="detail">Signed in {formatDay(londonDay(Date.parse(createdAt)))}</Text>
+            <Text variant="detail">Signed in {formatDayOf(createdAt)}</Text>
             {!isCurrent && (
               <Text variant="detail">
                 Last used: <RelativeTime at={lastSeenAt} />

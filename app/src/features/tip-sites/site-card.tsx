@@ -1,35 +1,27 @@
+import { someOf } from '@treejobs/domain/text/some-of';
 import type { TipSite } from '@treejobs/domain/tip-sites/contract';
 import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { describePlace } from '@/features/jobs/wording';
 import { useLinkedPlace } from '@/features/nearby/linked-place';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { CardLink } from '../../ui/card-link';
 import { StatusTags } from './status-tags';
 
 const MATERIALS_SHOWN = 4;
 
-function describeMaterials({ accepts }: TipSite): string {
-  const shown = accepts
-    .slice(0, MATERIALS_SHOWN)
-    .map((id) => TIP_MATERIALS[id])
-    .join(', ');
-  return accepts.length > MATERIALS_SHOWN ? `${shown} and ${accepts.length - MATERIALS_SHOWN} more` : shown;
-}
-
-export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site: TipSite }) {
+export function SiteCard({ site, ...selection }: SelectableProps & { site: TipSite }) {
   const [openingLine] = site.notes.split('\n');
   return (
-    <Tappable
+    <CardLink
       href={`/tip-sites/${site.id}${useLinkedPlace()?.queryString ?? ''}`}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={[useCardStyle(isSelected), { gap: space.sm }]}
+      {...selection}
+      style={{ gap: space.sm }}
     >
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <IconTile icon="tip" size={44} />
@@ -41,7 +33,12 @@ export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site
         </Column>
       </Row>
       <Column gap="xs">
-        <Fact icon="leaf">{describeMaterials(site)}</Fact>
+        <Fact icon="leaf">
+          {someOf(
+            site.accepts.map((id) => TIP_MATERIALS[id]),
+            MATERIALS_SHOWN,
+          )}
+        </Fact>
         {!!openingLine && (
           <Row style={{ gap: 6 }}>
             <Icon name="clock" size={16} colour="inkSoft" />
@@ -52,6 +49,6 @@ export function SiteCard({ site, isSelected, onPress }: SelectableProps & { site
         )}
       </Column>
       <StatusTags site={site} />
-    </Tappable>
+    </CardLink>
   );
 }

@@ -1,4 +1,5 @@
-import { daysBetween, formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { daysBetween, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { TipSite } from '@treejobs/domain/tip-sites/contract';
 import { today } from '@/platform/today';
 import { Row } from '@/ui/layout';
@@ -10,7 +11,7 @@ const FRESH_DAYS = 90;
 type Confirmation = TipSite['confirmations'][number];
 
 export function describeConfirmation({ state, at }: Confirmation): string {
-  const day = formatDay(londonDay(Date.parse(at)), today());
+  const day = formatDayOf(at, today());
   return state === 'open' ? `Taking loads as of ${day}` : `Reported closed on ${day}`;
 }
 

@@ -2,6 +2,7 @@ import type { Credential } from '@treejobs/domain/credentials/contract';
 import { ownWording } from '@treejobs/domain/credentials/own-wording';
 import { type CalendarDay, formatDay } from '@treejobs/domain/dates/calendar-day';
 import type { RemindedDate } from '@treejobs/domain/reminders/due';
+import { someOf } from '@treejobs/domain/text/some-of';
 import type { Notice } from '../notifications/notify';
 
 const MAX_NAMED = 12;
@@ -42,10 +43,9 @@ export function reminderNotice(
   const isForBusiness = first.ownerKind === 'business';
   const heading = `${WORDS[field][dueOn < today ? 'past' : 'coming']} ${formatDay(dueOn, today)}`;
   const several = `${credentials.length} ${credentials.every(isKit) ? 'items of kit' : 'credentials'}`;
-  const names = credentials.slice(0, MAX_NAMED).map(nameOf).join(', ');
-  const unnamed = credentials.length - MAX_NAMED;
+
   const lines = [
-    !isOne && (unnamed > 0 ? `${names} and ${unnamed} more.` : `${names}.`),
+    !isOne && `${someOf(credentials.map(nameOf), MAX_NAMED)}.`,
     adviceOn(credentials, field),
     isForBusiness && "This is on your business's record.",
   ];
