@@ -22,8 +22,10 @@ export const importContract = {
     access: addingForHolder,
     body: type({
       'ownerKind?': OwnerKind,
+      /** Those already held take a later inspection or refresher, and any detail that they lack. */
+      'updateHeld?': 'boolean',
       items: ImportItem.array().atMostLength(MAX_CREDENTIALS),
     }),
-    response: type({ added: 'number.integer', alreadyHeld: 'number.integer' }),
+    response: type({ added: 'number.integer', alreadyHeld: 'number.integer', 'updated?': 'number.integer' }),
   },
 } as const satisfies Routes;

@@ -190,3 +190,14 @@ test('a sum split by an unquoted comma is never read as a smaller one', () => {
   const { states } = read('Policy|Expires|Cover\nPublic liability|1/1/28|£500|000');
   expect(states).toEqual(['2 faulty']);
 });
+
+test("a register's later inspections are offered as updates, whichever order its rows are in", () => {
+  const register = (...rows) => ['Item|Serial|Last inspection|Next inspection', ...rows].join('\n');
+  const held = read(register('Harness|H-1|1/1/2026|1/7/2026')).fresh;
+  const [earlier, later] = ['Harness|h1|1/7/2026|1/1/2027', 'Harness|H-1|2/1/2027|2/7/2027'];
+  expect(read(register(earlier, later), { held }).states).toEqual(['2 newer', '3 newer']);
+  const { states, lines } = read(register(later, earlier), { held });
+  expect(states).toEqual(['2 newer', '3 held']);
+  expect(lines[0].updates).toEqual([{ examinedOn: '2027-01-02', lolerDueOn: '2027-07-02' }]);
+  expect(held).toMatchObject([{ examinedOn: '2026-01-01' }]);
+});

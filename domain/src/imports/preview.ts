@@ -10,7 +10,8 @@ import { type Entry, NO_NAME, type Values } from './entries';
 import { DAY_FIELDS } from './headings';
 import { toItem, valuesFor, withSumApart } from './items';
 import { identify, kindAnswered } from './naming';
-import { newcomerTest } from './repeats';
+import { repeatFinder } from './repeats';
+import { catchUp, type Update } from './updates';
 
 export interface Answers {
   /** Which of the people in the sheet is the one importing it. */
@@ -36,8 +37,8 @@ type Verdict =
   | { state: 'doubtful'; candidates: CredentialType[] }
   | { state: 'faulty'; problems: FieldProblem[] }
   | { state: 'skipped'; reason: string }
-  /** `items` has all that the entry names, and `fresh` those that are not yet held. */
-  | { state: 'ready' | 'held'; items: ImportItem[]; fresh: ImportItem[] };
+  /** `items` has all that the entry names, `fresh` those not yet held, and `updates` what is new in the rest. */
+  | { state: 'ready' | 'newer' | 'held'; items: ImportItem[]; fresh: ImportItem[]; updates: Update[] };
 
 export type Line = Pick<Entry, 'key' | 'row' | 'values'> & Verdict;
 
@@ -59,7 +60,9 @@ export const monthFirstExample = (entries: Entry[]) =>
 
 export function preview(entries: Entry[], answers: Answers, context: Context): Line[] {
   const { ownerKind, isKitTable, held, today } = context;
-  const isNew = newcomerTest(held);
+  const findRepeated = repeatFinder<ImportItem>(
+    held.map((record) => ({ ...record, reference: record.reference ?? '' })),
+  );
   const asksWho = peopleIn(entries, context).length > 0;
 
   function judge({ key, person, overflows }: Entry, given: Values): Verdict & { values?: Values } {
@@ -88,8 +91,11 @@ export function preview(entries: Entry[], answers: Answers, context: Context): L
     if (overflows && !answers.fixes[key]) problems.unshift({ field: 'name', message: OVERFLOW });
     if (problems.length > 0) return { state: 'faulty', problems, values };
     const items = read.map(({ item }) => item);
-    const fresh = items.filter(isNew);
-    return { state: fresh.length > 0 ? 'ready' : 'held', items, fresh, values };
+    const repeated = items.map((item) => ({ item, record: findRepeated({ ...item }) }));
+    const fresh = repeated.flatMap(({ item, record }) => (record ? [] : item));
+    const updates = repeated.flatMap(({ item, record }) => (record && catchUp(record, item, today)) ?? []);
+    const state = fresh.length > 0 ? 'ready' : updates.length > 0 ? 'newer' : 'held';
+    return { state, items, fresh, updates, values };
   }
 
   return entries

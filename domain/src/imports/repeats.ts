@@ -21,35 +21,43 @@ function comparable(record: Compared) {
   return {
     types: [record.type, ...(type?.isCombined ? (type.covers ?? []) : [])],
     identity: JSON.stringify(isKit ? [tag, !tag && wording] : [name, record.expiresOn ?? null]),
-    /** These tell two records apart only where both have them. */
-    details: isKit ? [] : [record.issuedOn, key(record.reference)],
     isOneOfMany: isKit && !tag,
   };
 }
 
+/** These tell two records apart only where both have them. */
+const detailsOf = ({ category, issuedOn, reference }: Compared) =>
+  category === 'equipment' ? [] : [issuedOn, keyOf(reference ?? '')];
+
 /**
- * Gives a test of whether each record in turn is new: neither held, nor given before. Kit with no serial
+ * Gives a search, for each record in turn, for the one that it repeats: held, or given before. Kit with no serial
  * number is counted, so that three karabiners in a sheet are three, however often it is imported.
  */
-export function newcomerTest(held: readonly Compared[]): (record: Compared) => boolean {
-  const byIdentity = new Map<string, ReturnType<typeof comparable>[]>();
-  function alike({ identity }: { identity: string }) {
+export function repeatFinder<Held extends Compared>(
+  held: readonly Held[],
+): (record: Held) => Held | undefined {
+  const byIdentity = new Map<string, { record: Held; types: string[] }[]>();
+  function alike(identity: string) {
     const known = byIdentity.get(identity) ?? [];
     byIdentity.set(identity, known);
     return known;
   }
-  for (const one of held.map(comparable)) alike(one).push(one);
+  for (const record of held) {
+    const { identity, types } = comparable(record);
+    alike(identity).push({ record, types });
+  }
 
   return (record) => {
-    const next = comparable(record);
-    const known = alike(next);
-    const index = known.findIndex(
-      ({ types, details }) =>
-        types.includes(record.type) &&
-        details.every((detail, at) => !detail || !next.details[at] || detail === next.details[at]),
+    const { identity, types, isOneOfMany } = comparable(record);
+    const known = alike(identity);
+    const details = detailsOf(record);
+    const earlier = known.find(
+      (one) =>
+        one.types.includes(record.type) &&
+        detailsOf(one.record).every((detail, at) => !detail || !details[at] || detail === details[at]),
     );
-    if (index >= 0 && next.isOneOfMany) known.splice(index, 1);
-    if (index < 0 && !next.isOneOfMany) known.push(next);
-    return index < 0;
+    if (earlier && isOneOfMany) known.splice(known.indexOf(earlier), 1);
+    if (!earlier && !isOneOfMany) known.push({ record, types });
+    return earlier?.record;
   };
 }

@@ -40,7 +40,11 @@ export function ChooseFile({ onRead }: { onRead: (tables: Table[]) => void }) {
             title="Tickets, cards and insurance"
             details={['Even “CS30/31/38” in one cell']}
           />
-          <ListRow icon="kit" title="A kit register" details={['With serial numbers and LOLER dates']} />
+          <ListRow
+            icon="kit"
+            title="A kit register"
+            details={['Bring it again after each LOLER inspection']}
+          />
           <ListRow icon="people" title="A training matrix" details={['We ask which row is yours']} />
         </RowGroup>
       </Body>

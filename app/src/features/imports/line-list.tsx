@@ -29,7 +29,7 @@ function titleOf(items: ImportItem[]): string {
     .join(', ');
 }
 
-function factsOf(item: ImportItem): string {
+function factsOf(item: Partial<ImportItem>): string {
   const { reference, serialNumber, sumInsuredPence, route = 'independent' } = item;
   return [
     serialNumber ?? reference,
@@ -45,9 +45,12 @@ function describe(line: Line) {
   const where = `Row ${line.row}`;
   if ('items' in line) {
     const items = line.state === 'ready' ? line.fresh : line.items;
+    const [update] = line.updates;
+    const news = update && [factsOf(update), update.issuer, update.examiner].filter(Boolean).join(' · ');
+    const facts = items[0] && (line.state === 'newer' ? items[0].serialNumber : factsOf(items[0]));
     return {
       title: titleOf(items),
-      details: [`${where}: “${items[0]?.writtenAs}”`, items[0] && factsOf(items[0])],
+      details: [`${where}: “${items[0]?.writtenAs}”`, facts, news && `Updates yours: ${news}`],
     };
   }
   const title = line.values.name || 'No name';

@@ -5,7 +5,6 @@ import { MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
 import type { Values } from '@treejobs/domain/imports/entries';
 import type { Line } from '@treejobs/domain/imports/preview';
 import type { Table } from '@treejobs/domain/imports/tables';
-import { plural } from '@treejobs/domain/text/plural';
 import { useState } from 'react';
 import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
@@ -26,28 +25,39 @@ interface Props {
   onImported: () => void;
 }
 
+/** "Import 3, update 2", without whichever is none. */
+function describeCounts(...counts: [verb: string, count: number][]): string | undefined {
+  const some = counts.filter(([, count]) => count > 0);
+  return (
+    some.map(([verb, count], at) => `${at > 0 ? verb.toLowerCase() : verb} ${count}`).join(', ') || undefined
+  );
+}
+
 export function Review({ table, ownerKind, held, onImported }: Props) {
   const preview = usePreview(table, ownerKind, held);
   const { lines, people, americanDate, answers, answer, skip } = preview;
   const [open, setOpen] = useState<Line>();
   const inState = (...states: Line['state'][]) => lines.filter(({ state }) => states.includes(state));
   const unsettled = inState('doubtful', 'faulty');
-  const count = lines.reduce((sum, line) => sum + ('fresh' in line ? line.fresh.length : 0), 0);
+  const settled = lines.filter((line) => 'items' in line);
+  const count = settled.flatMap(({ fresh }) => fresh).length;
+  const updateCount = settled.flatMap(({ updates }) => updates).length;
 
   function waitingFor(): string | undefined {
     if (people.length > 0 && lines.length === 0) return 'Say whose rows to import.';
     if (americanDate && !answers.dateOrder) return 'Say how the dates are written.';
     if (unsettled.length > 0) return `${unsettled.length} still to answer, fix or skip.`;
-    if (count === 0) return 'There is nothing new to import.';
+    if (count + updateCount === 0) return 'There is nothing new to import.';
     const room = MAX_CREDENTIALS - held.length;
     return count > room ? `There is room for ${room} more. Skip some, or delete old ones first.` : undefined;
   }
 
   async function send(api: ApiClient) {
     // Those already held go too, so that the server counts identical kit as the preview did.
-    const items = lines.flatMap((line) => ('items' in line ? line.items : []));
-    const { added } = await api('POST /imports/credentials', { body: { ownerKind, items } });
-    toast(`Imported ${plural(added, 'credential')}`);
+    const items = settled.flatMap((line) => line.items);
+    const body = { ownerKind, items, updateHeld: true };
+    const { added, updated = 0 } = await api('POST /imports/credentials', { body });
+    toast(describeCounts(['Imported', added], ['Updated', updated]) ?? 'Nothing was new');
     onImported();
   }
 
@@ -70,6 +80,7 @@ export function Review({ table, ownerKind, held, onImported }: Props) {
         <NameQuestions preview={preview} onEdit={setOpen} />
         <LineList title="Needs fixing" lines={inState('faulty')} onOpen={setOpen} />
         <LineList title="Ready to import" lines={inState('ready')} onOpen={setOpen} />
+        <LineList title="Newer than your record" lines={inState('newer')} onOpen={setOpen} />
         <LineList title="Already here" lines={inState('held')} onOpen={setOpen} />
         <LineList title="Skipped" lines={inState('skipped')} onOpen={setOpen} />
       </Body>
@@ -87,7 +98,7 @@ export function Review({ table, ownerKind, held, onImported }: Props) {
           <ActionButton
             grow
             kind="primary"
-            label={count > 0 ? `Import ${count}` : 'Import'}
+            label={describeCounts(['Import', count], ['Update', updateCount]) ?? 'Import'}
             disabled={!!blocker}
             write={send}
           />

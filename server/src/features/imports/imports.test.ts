@@ -97,6 +97,34 @@ test('the same import, sent twice at once and then again, adds nothing twice', a
   expect(await typesHeld(worker)).toEqual(['connector', 'connector', 'public_liability', 'cs38']);
 });
 
+test('when asked, a later inspection or a missing detail updates a record, and nothing older does', async () => {
+  const { api } = await addSubscriber(server);
+  const send = (items, updateHeld?) => api('POST /imports/credentials', { body: { items, updateHeld } });
+  const harness = (examinedOn, lolerDueOn) => ({
+    type: 'harness',
+    serialNumber: 'H-1',
+    examinedOn,
+    lolerDueOn,
+  });
+  await send([
+    { ...harness('2026-12-01', '2027-12-01'), examiner: 'J Bell' },
+    { type: 'cs38', issuer: 'NPTC' },
+  ]);
+
+  const sheet = [
+    harness('2027-06-01', '2027-09-01'),
+    harness('2026-06-01', '2026-12-01'),
+    { type: 'cs38', issuer: 'Lantra', reference: 'A1' },
+  ];
+  expect(await send(sheet)).toEqual({ added: 0, alreadyHeld: 3 });
+  expect(await send(sheet, true)).toEqual({ added: 0, alreadyHeld: 3, updated: 2 });
+  expect(await send(sheet, true)).toMatchObject({ added: 0, updated: 0 });
+  expect((await api('GET /credentials')).items).toMatchObject([
+    { type: 'cs38', issuer: 'NPTC', reference: 'A1' },
+    { ...harness('2027-06-01', '2027-09-01'), examiner: 'J Bell' },
+  ]);
+});
+
 test('one bad item stops them all, and is named', async () => {
   const worker = await addSubscriber(server);
   for (const [bad, reason] of [

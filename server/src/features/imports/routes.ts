@@ -22,7 +22,7 @@ export function importHandlers(services: Services): Handlers<typeof importContra
     },
     async 'POST /imports/credentials'({ caller, body }) {
       await count('credentials', caller.id);
-      return addAll(services, holderFor(caller, body.ownerKind), body.items);
+      return addAll(services, holderFor(caller, body.ownerKind), body);
     },
   };
 }
