@@ -6,6 +6,7 @@ export const ADMIN_ACTIONS = {
   putBack: 'Put back a {kind}',
   suspend: 'Suspended a {kind}',
   lift: "Lifted a {kind}'s suspension",
+  liftBar: "Lifted the bar on a deleted account's address",
   clearProfile: "Cleared part of a {kind}'s profile",
   grantPlan: 'Granted a plan',
   revokePlan: 'Revoked a plan',

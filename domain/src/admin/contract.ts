@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { email } from '../accounts/email';
 import { choice, day, oneOf, text } from '../api/fields';
 import { PageQuery, pageOf } from '../api/paging';
 import type { Routes } from '../api/route';
@@ -192,6 +193,11 @@ export const adminContract = {
     status: 201,
   },
   'DELETE /admin/grants/{id}': { summary: 'Revoke a plan that was granted', access },
+  'POST /admin/lifted-bars': {
+    summary: 'Let an address register again, whose account was deleted while suspended',
+    access,
+    body: type({ email }),
+  },
   'GET /admin/tip-sites': {
     summary: 'Tip sites, newest first',
     access,

@@ -1,5 +1,6 @@
 import type { AccountSummary } from '@treejobs/domain/admin/contract';
 import { usePagedQuery } from '@/platform/api';
+import { ActionButton } from '@/ui/action-button';
 import { Avatar } from '@/ui/avatar';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row, useCardStyle } from '@/ui/layout';
@@ -8,6 +9,7 @@ import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
 import { AccountDetail } from './account-detail';
 import { AdminScreen } from './admin-screen';
 import { useSearchHeader } from './search-header';
@@ -40,6 +42,33 @@ function AccountCard({ account, isSelected, onPress }: SelectableProps & { accou
   );
 }
 
+/** Only a hash of a barred address is kept, so it can be found only by typing all of it. */
+function NoMatch({ sought: email }: { sought: string }) {
+  if (!/@.+\../.test(email)) {
+    return <EmptyState icon="search" title="No match" message="Try part of a name or an email address." />;
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title="No match"
+      message="If this address had an account that was deleted while suspended, it is barred for a year."
+    >
+      <ActionButton
+        icon="undo"
+        label="Lift the bar"
+        question={{
+          title: 'Let this address register again?',
+          message: "They start afresh, and this can't be undone.",
+          yes: 'Lift the bar',
+        }}
+        write={(api) =>
+          api('POST /admin/lifted-bars', { body: { email } }).then(() => toast('They can register again'))
+        }
+      />
+    </EmptyState>
+  );
+}
+
 export function AccountsScreen() {
   const { header, view: kind, q } = useSearchHeader('Name or email', KINDS);
   const query = usePagedQuery('GET /admin/accounts', { query: { kind, q } }, { meanwhile: 'previous' });
@@ -50,9 +79,7 @@ export function AccountsScreen() {
         <PagedList
           query={query}
           header={header}
-          empty={
-            <EmptyState icon="search" title="No match" message="Try part of a name or an email address." />
-          }
+          empty={<NoMatch key={q} sought={q} />}
           renderItem={(account) => <AccountCard account={account} {...itemProps(account.id)} />}
         />
       </SplitView>

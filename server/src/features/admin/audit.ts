@@ -16,7 +16,12 @@ export async function record(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   adminId: string | null,
   action: AdminAction,
-  { kind, targetId, authorId, businessId }: Target & Partial<Authorship>,
+  {
+    kind,
+    targetId,
+    authorId,
+    businessId,
+  }: Pick<Target, 'kind'> & { targetId: string | null } & Partial<Authorship>,
   note = '',
 ): Promise<void> {
   const subject = {

@@ -5,6 +5,7 @@ import { findAccounts, viewAccount } from './accounts';
 import { listActions } from './audit';
 import { clearProfile } from './clear-profile';
 import { decideReport } from './decisions';
+import { liftBar } from './lift-bar';
 import { readNumbers } from './numbers';
 import { grant, revoke } from './plans';
 import { listReports, viewReport } from './queue';
@@ -30,6 +31,7 @@ export function adminHandlers(services: Services): Handlers<typeof adminContract
     'POST /admin/accounts/{id}/grants': ({ caller, params, body }) =>
       grant(services, caller.id, params.id, body),
     'DELETE /admin/grants/{id}': ({ caller, params }) => revoke(services, caller.id, params.id),
+    'POST /admin/lifted-bars': ({ caller, body }) => liftBar(services, caller.id, body.email),
     'GET /admin/tip-sites': ({ query }) => listSites(db, query),
     'PUT /admin/tip-sites/{id}/verification': ({ caller, params, body }) =>
       setVerified(services, caller.id, params.id, body),

@@ -18,6 +18,17 @@ export async function barAddress({ clock, keys }: Needs, trx: Db, email: string)
     .execute();
 }
 
+/** Answers whether there was a bar to lift. */
+export async function unbarAddress({ clock, keys }: Needs, trx: Db, email: string): Promise<boolean> {
+  const lifted = await trx
+    .deleteFrom('throttles')
+    .where('id', '=', digest(keys, 'barred', email))
+    .where('endsAt', '>', clock.now())
+    .returning('id')
+    .executeTakeFirst();
+  return lifted !== undefined;
+}
+
 /** It says why, so call it only for someone who has proved that the address is theirs. */
 export async function requireNotBarred({ clock, keys }: Needs, trx: Db, email: string): Promise<void> {
   const bar = await trx
@@ -29,6 +40,6 @@ export async function requireNotBarred({ clock, keys }: Needs, trx: Db, email: s
   if (!bar) return;
   throw new Refusal(
     'suspended',
-    "This address had an account that was deleted while suspended, so it can't be used for a year after that.",
+    "This address had an account that was deleted while suspended, so it can't be used for a year after that. Contact us if that is a mistake.",
   );
 }

@@ -85,3 +85,18 @@ test('deleting a suspended account frees neither its business nor, for a year, i
   server.setTime(TEST_START + BAR_LIFE_MS);
   expect(await register()).toHaveProperty('token');
 });
+
+test('an administrator lifts the bar on an address, and the trail says so without naming it', async () => {
+  const [worker, { api }] = [await addSubscriber(server), await addAdministrator(server)];
+  const { ask } = await suspend(worker);
+  await ask('POST /suspended/deletion');
+  const lift = () => api('POST /admin/lifted-bars', { body: { email: ` ${worker.email.toUpperCase()}` } });
+  await lift();
+  expect((await refusalOf(lift())).detail).toMatch(/isn't barred/);
+  const { items } = await api('GET /admin/actions', { query: { limit: 100 } });
+  expect(items.filter(({ action }) => action === 'liftBar')).toMatchObject([{ about: [], note: '' }]);
+
+  const challenge = await ask('POST /auth/register', { acceptTerms: true });
+  const code = await latestCode(server, worker.email);
+  expect(await ask('POST /auth/verify', { ...challenge, code })).toHaveProperty('token');
+});

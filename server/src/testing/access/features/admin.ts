@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { adminContract } from '@treejobs/domain/admin/contract';
 import { setAdministrator } from '../../../features/admin/administrators';
+import { barAddress } from '../../../features/moderation/barred-addresses';
 import { report, reportsOf, takeDown } from '../../moderation';
 import type { TestServer } from '../../test-server';
 import { addTipSite } from '../../tip-sites';
@@ -57,6 +58,10 @@ export const cases: AccessCases<typeof adminContract> = {
       body: A_GRANT,
     });
     return { params: { id } };
+  }),
+  'POST /admin/lifted-bars': forAdministrators(async (_, { services }) => {
+    await barAddress(services, services.db, 'barred@example.com');
+    return { body: { email: 'barred@example.com' } };
   }),
   'GET /admin/tip-sites': forAdministrators(),
   'PUT /admin/tip-sites/{id}/verification': forAdministrators(async ({ worker }) => ({
