@@ -45,7 +45,10 @@ export function InvitationCard({ invitation: { id, business, permissions }, onAn
           message={`You can be in one team at a time. ${wayOut} ${current.name} to join this one.`}
         />
       ) : (
-        <Text variant="detail">Joining is free. You keep your own profile, tickets and applications.</Text>
+        <Text variant="detail">
+          Joining is free. You keep your own profile, tickets and applications. The business follows your
+          tickets and their dates, but doesn't see your references or scans.
+        </Text>
       )}
       <Row wrap style={{ alignItems: 'flex-start' }}>
         <ActionButton

@@ -19,9 +19,10 @@ function NothingWaiting() {
       <EmptyState
         icon="people"
         title={`You're in the team at ${business.name}`}
-        message={`The hub has its jobs, its card and your permissions. No other invitation is waiting for ${email} at this link.`}
+        message="The hub has its jobs, its card and your permissions. Add your tickets, and the office can see when they run out."
       >
         <Button kind="primary" label="Open the business hub" onPress={openHub} />
+        <Button label="Add your tickets" href="/credentials" />
       </EmptyState>
     );
   }

@@ -1,6 +1,7 @@
 import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
 import type { TeamMember } from '@treejobs/domain/teams/contract';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { ActionButton } from '@/ui/action-button';
@@ -26,6 +27,9 @@ function PermissionsForm({ member: { businessId: id, userId, permissions } }: { 
       toast('Permissions saved');
     },
   });
+  // The saved permissions may turn out to have changed. Starting the form afresh would lose the keyboard's place.
+  const { setValue } = form;
+  useEffect(() => setValue('permissions', permissions), [setValue, permissions]);
   return (
     <>
       <PermissionFields control={form.control} />
@@ -50,7 +54,7 @@ function OwnerActions({ member: { businessId: id, userId, person }, onRemoved }:
         question={{
           title: `Hand the business to ${name}?`,
           message:
-            'They will run the team, the card and the plan, which stays with the business. You stay on with every permission, and only they can hand it back.',
+            'They will run the team and the card. You stay on with every permission, and only they can hand it back. The plan stays with the business: if you pay for it, you go on paying until you cancel it under Plans.',
           yes: 'Hand over',
           isDestructive: true,
         }}
@@ -89,12 +93,11 @@ export function MemberDetail({ member, onRemoved }: Props) {
       <Card>
         <PersonHeading person={member.person} isLarge />
         <Fact icon="calendar">{`Joined ${formatDay(londonDay(Date.parse(member.joinedAt)))}`}</Fact>
-        <Button label="View profile" href={`/people/${member.userId}`} />
+        <Button label="Profile and tickets" href={`/people/${member.userId}`} />
       </Card>
       <Section title="Permissions">
         {mayManage ? (
-          // The key starts the form afresh when the saved permissions turn out to have changed.
-          <PermissionsForm key={JSON.stringify(member.permissions)} member={member} />
+          <PermissionsForm member={member} />
         ) : (
           <>
             <PermissionList permissions={member.permissions} />
