@@ -14,6 +14,7 @@ import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { Icon } from '@/ui/icon';
 import { Column, Row, useCardStyle } from '@/ui/layout';
+import { LinkedText } from '@/ui/linked-text';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
@@ -108,7 +109,7 @@ export function ListingDetail({ id }: { id: string }) {
         <Overview listing={listing} />
         {listing.description !== '' && (
           <Section title="About this kit">
-            <Text selectable>{listing.description}</Text>
+            <LinkedText selectable text={listing.description} />
           </Section>
         )}
         {!isMine && <Seller seller={listing.seller} />}
