@@ -2,12 +2,12 @@ import type { AccountSummary } from '@treejobs/domain/admin/contract';
 import { usePagedQuery } from '@/platform/api';
 import { ActionButton } from '@/ui/action-button';
 import { Avatar } from '@/ui/avatar';
+import { CardLink } from '@/ui/card-link';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row, useCardStyle } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
 import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { AccountDetail } from './account-detail';
@@ -19,15 +19,10 @@ const KINDS = [
   { id: 'business', label: 'Businesses' },
 ] as const;
 
-function AccountCard({ account, isSelected, onPress }: SelectableProps & { account: AccountSummary }) {
+function AccountCard({ account, ...selection }: SelectableProps & { account: AccountSummary }) {
   const { id, name, photoUrl, email, isSuspended } = account;
   return (
-    <Tappable
-      href={`/admin/accounts/${id}`}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={useCardStyle(isSelected)}
-    >
+    <CardLink href={`/admin/accounts/${id}`} {...selection}>
       <Row gap="md">
         <Avatar name={name} photoUrl={photoUrl} />
         <Column grow style={{ alignItems: 'flex-start' }}>
@@ -38,7 +33,7 @@ function AccountCard({ account, isSelected, onPress }: SelectableProps & { accou
           {isSuspended && <Tag tone="bad" icon="block" label="Suspended" />}
         </Column>
       </Row>
-    </Tappable>
+    </CardLink>
   );
 }
 

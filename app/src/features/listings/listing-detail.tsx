@@ -1,4 +1,4 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Listing, ListingCard } from '@treejobs/domain/listings/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '@/features/accounts/me';
@@ -38,7 +38,7 @@ function Summary({ listing }: { listing: ListingCard }) {
       <Price listing={listing} isLarge />
       <Row wrap gap="lg" style={{ rowGap: space.xs }}>
         <Fact icon="pin">{describePlace(listing)}</Fact>
-        <Fact icon="calendar">{`Listed ${formatDay(londonDay(Date.parse(listing.listedAt)), today())}`}</Fact>
+        <Fact icon="calendar">{`Listed ${formatDayOf(listing.listedAt, today())}`}</Fact>
       </Row>
     </Column>
   );

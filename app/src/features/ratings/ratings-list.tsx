@@ -1,4 +1,4 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import { JOB_TYPES } from '@treejobs/domain/jobs/kinds';
 import type { RatingSummary, Review } from '@treejobs/domain/ratings/contract';
 import { plural } from '@treejobs/domain/text/plural';
@@ -31,7 +31,7 @@ function ReviewRow({ review: { id, stars, comment, from, jobType, createdAt } }:
     <Column gap="xs" style={{ paddingVertical: space.md }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Stars stars={stars} />
-        <Text variant="detail">{formatDay(londonDay(Date.parse(createdAt)))}</Text>
+        <Text variant="detail">{formatDayOf(createdAt)}</Text>
       </Row>
       {comment && <Text selectable>{comment}</Text>}
       <Row>

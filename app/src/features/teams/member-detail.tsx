@@ -1,10 +1,9 @@
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { TeamMember } from '@treejobs/domain/teams/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
-import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
@@ -15,6 +14,7 @@ import { Body, goBack, Screen } from '@/ui/screen';
 import { Fact, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { ActionButton } from '../../ui/action-button';
 import { PermissionFields, PermissionList } from './permission-fields';
 import { useTeam } from './queries';
 
@@ -92,7 +92,7 @@ export function MemberDetail({ member, onRemoved }: Props) {
     <Body>
       <Card>
         <PersonHeading person={member.person} isLarge />
-        <Fact icon="calendar">{`Joined ${formatDay(londonDay(Date.parse(member.joinedAt)))}`}</Fact>
+        <Fact icon="calendar">{`Joined ${formatDayOf(member.joinedAt)}`}</Fact>
         <Button label="Profile and tickets" href={`/people/${member.userId}`} />
       </Card>
       <Section title="Permissions">

@@ -1,29 +1,24 @@
 import { describePermissions } from '@treejobs/domain/businesses/permissions';
-import { formatDay, londonDay } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Invitation, Team, TeamMember } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
-import { ActionButton } from '@/ui/action-button';
 import { Avatar } from '@/ui/avatar';
+import { CardLink } from '@/ui/card-link';
 import { Icon } from '@/ui/icon';
-import { Card, Column, Row, useCardStyle } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { ActionButton } from '../../ui/action-button';
 
-function MemberCard({ member, isSelected, onPress }: { member: TeamMember } & SelectableProps) {
+function MemberCard({ member, ...selection }: { member: TeamMember } & SelectableProps) {
   const { displayName, photoUrl } = member.person;
   const isMe = useMe().id === member.userId;
   const role = member.isOwner ? 'Owner' : describePermissions(member.permissions);
   return (
-    <Tappable
-      href={`/business/team/${member.userId}`}
-      onPress={onPress}
-      aria-current={isSelected}
-      style={useCardStyle(isSelected)}
-    >
+    <CardLink href={`/business/team/${member.userId}`} {...selection}>
       <Row gap="md">
         <Avatar name={displayName} photoUrl={photoUrl} />
         <Column grow>
@@ -32,7 +27,7 @@ function MemberCard({ member, isSelected, onPress }: { member: TeamMember } & Se
         </Column>
         <Icon name="forward" colour="inkSoft" />
       </Row>
-    </Tappable>
+    </CardLink>
   );
 }
 
@@ -52,7 +47,7 @@ function SentInvitation({
         {status === 'expired' ? (
           <Tag tone="warn" label="Expired" />
         ) : (
-          <Tag tone="info" icon="clock" label={`Open until ${formatDay(londonDay(Date.parse(expiresAt)))}`} />
+          <Tag tone="info" icon="clock" label={`Open until ${formatDayOf(expiresAt)}`} />
         )}
       </Row>
       <Row wrap style={{ alignItems: 'flex-start' }}>
