@@ -8,8 +8,9 @@ export type Blockable = Pick<Party, 'kind' | 'id' | 'name'>;
 
 const EFFECTS = {
   person:
-    "Neither of you can message, invite or connect with the other, or see the other's posts and listings.",
-  business: "Its team can't message you, invite you to jobs or find you in the directory.",
+    "Neither of you can message, invite or connect with the other, or see the other's posts and listings. If one of you owns a business, the other can't see or apply for its jobs.",
+  business:
+    "You won't see its jobs, and its team can't message you, invite you or find you in the directory.",
 };
 const BOOKINGS = "They won't be told. A booking between you stands until one of you cancels it.";
 

@@ -128,11 +128,13 @@ test("a block with one team member shuts out that member, and the rest of the bu
   expect([...members.heard('message'), ...workers.heard('typing')]).toEqual([]);
 });
 
-test.each([
+const BETWEEN_WORKER_AND_FIRM = [
   ['the worker blocks the business', (worker, owner) => block(worker, { id: owner.businessId })],
   ['the worker blocks its owner', (worker, owner) => block(worker, owner)],
   ['its owner blocks the worker', (worker, owner) => block(owner, worker)],
-])('when %s, the thread closes and a booking stands', async (_, act) => {
+] as const;
+
+test.each(BETWEEN_WORKER_AND_FIRM)('when %s, the thread closes and a booking stands', async (_, act) => {
   const [owner, worker] = [await addOwner(server), await addSubscriber(server)];
   const member = await addTeamMember(server, owner, { message: true });
   await worker.api('PATCH /me', { body: { isListed: true } });
@@ -152,6 +154,46 @@ test.each([
   const titles = (await worker.api('GET /notifications')).items.map(({ title }) => title);
   expect(titles).toContain(`Booking cancelled: ${job.title}`);
 });
+
+test.each(BETWEEN_WORKER_AND_FIRM)(
+  "when %s, its jobs are hidden and can't be applied for",
+  async (_, act) => {
+    const [owner, worker, other] = [
+      await addOwner(server),
+      await addSubscriber(server),
+      await addSubscriber(server),
+    ];
+    for (const { api } of [worker, other])
+      await api('POST /saved-searches', { body: { name: 'Near me', frequency: 'instant' } });
+    const earlier = await postJob(owner);
+    await move(worker, await applyTo(worker, earlier), 'withdrawn');
+    await server.drainTasks();
+    await act(worker, owner);
+    const later = await postJob(owner, { title: 'Posted after the block' });
+    await server.drainTasks();
+
+    const ids = [earlier.id, later.id];
+    for (const route of ['GET /jobs', 'GET /saved-searches/jobs']) {
+      expect((await idsIn(worker, route)).filter((id) => ids.includes(id))).toEqual([]);
+      expect(await idsIn(other, route)).toEqual(expect.arrayContaining(ids));
+    }
+    const alerted = async ({ api }) => (await api('GET /notifications')).items.map(({ href }) => href);
+    expect(await alerted(worker)).not.toContain(`/jobs/${later.id}`);
+    expect(await alerted(other)).toContain(`/jobs/${later.id}`);
+    expect(await refusalOf(openJob(worker, later))).toMatchObject({ status: 404 });
+    expect(await refusalOf(applyTo(worker, later))).toMatchObject({ status: 404 });
+    expect(await refusalOf(applyTo(worker, earlier))).toMatchObject({
+      detail: "You can't apply for this job at the moment.",
+    });
+
+    await Promise.all([
+      unblock(worker, { id: owner.businessId }),
+      unblock(worker, owner),
+      unblock(owner, worker),
+    ]);
+    expect(await applyTo(worker, later)).toMatchObject({ status: 'submitted' });
+  },
+);
 
 test('nobody blocks themselves, their own business or nothing', async () => {
   const owner = await addOwner(server);
