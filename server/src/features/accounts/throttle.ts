@@ -29,8 +29,6 @@ function countersOf({ keys }: Needs, { action, email, ip }: Attempt) {
   return SCOPES.map((scope) => ({ scope, id: digest(keys, action, scope, ...parts[scope]) }));
 }
 
-export { countUse };
-
 /** Counts an attempt before it is judged, so that guesses sent in parallel can't all slip under a limit. */
 export async function countAttempt(services: Needs, attempt: Attempt): Promise<void> {
   const limits = LIMITS[attempt.action];

@@ -3,7 +3,6 @@ import { createOnce } from '../../platform/database/create-once';
 import type { Handlers } from '../../platform/http/handlers';
 import { originOf } from '../../platform/nearby/query';
 import type { Services } from '../../services';
-import { screenJob } from '../moderation/reposts';
 import { deleteDraft, editJob, postJob, postJobAgain } from './edit';
 import { listOwnJobs } from './own-jobs';
 import { findPins, searchJobs } from './search';
@@ -17,7 +16,7 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
 
     async 'POST /jobs'({ caller, body: { id: chosenId, ...body } }) {
       if (!caller.business) throw new Error('The gate let someone with no business post a job');
-      await screenJob(services.db, caller, body);
+
       const poster = { businessId: caller.business.id, postedBy: caller.id };
       const id = await createOnce(services.db, 'jobs', chosenId, {
         owner: poster,
@@ -31,7 +30,6 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
       viewJob(services, caller, params.id, originOf(query, caller)),
 
     async 'PATCH /jobs/{id}'({ caller, params, body }) {
-      await screenJob(services.db, caller, body);
       await editJob(services, params.id, body);
       return viewSavedJob(services, caller, params.id);
     },

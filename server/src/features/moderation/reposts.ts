@@ -1,12 +1,9 @@
 import type { Snapshot } from '@treejobs/domain/admin/contract';
-import type { JobFields } from '@treejobs/domain/jobs/contract';
 import { nounOf } from '@treejobs/domain/moderation/kinds';
 import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
 import { toSearchText } from '../../platform/nearby/words';
-import type { Caller } from '../access/caller';
 import { readContent } from './content';
-import { requireDecent } from './wording';
 
 const LATEST_CHECKED = 20;
 
@@ -31,11 +28,4 @@ export async function refuseRepost(db: Db, kind: 'job' | 'listing' | 'post', own
       `A ${nounOf(kind)} with these words was taken down, so they can't be posted again.\n\nReason: ${takeDown.reason}`,
     );
   }
-}
-
-/** The checks on a job's words, as it is posted or edited. */
-export async function screenJob(db: Db, { business }: Caller, fields: Partial<JobFields>): Promise<void> {
-  const { title, description } = fields;
-  await requireDecent(fields, 'title', 'description');
-  if (business && title) await refuseRepost(db, 'job', business.id, { title, text: description });
 }

@@ -1,1 +1,0 @@
-export { digest, isSameSecret } from '../../platform/digest';

@@ -1,1 +1,0 @@
-export { IS_UNUSED } from './unused';
