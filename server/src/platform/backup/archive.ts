@@ -1,8 +1,12 @@
 import { createReadStream, createWriteStream } from 'node:fs';
+import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+
+/** Room for a whole batch of rows, so that gzip's thread packs one while the database reads the next. */
+const CHUNK_BYTES = 4 * 1024 * 1024;
 
 export interface Entry {
   name: string;
@@ -22,8 +26,11 @@ export async function writeArchive(file: string, entries: AsyncIterable<Entry>):
   }
   const filling = fill().catch((error) => tar.destroy(error));
   // Most of the bytes are photos, which no level would shrink.
-  const gzip = createGzip({ level: 1, chunkSize: 1 << 18 });
-  await pipeline(tar, gzip, createWriteStream(file, { mode: 0o600, flush: true })).finally(() => filling);
+  const gzip = createGzip({ level: 1, chunkSize: CHUNK_BYTES });
+  const ahead = new PassThrough({ highWaterMark: CHUNK_BYTES });
+  await pipeline(tar, ahead, gzip, createWriteStream(file, { mode: 0o600, flush: true })).finally(
+    () => filling,
+  );
 }
 
 /** Ends only once gzip's checksum has vouched for every entry. */

@@ -11,8 +11,8 @@ import { sqliteDialect } from '../database/sqlite';
 import { isDemoFolder } from '../demo-folder';
 import { syncFolder, unlessGone } from '../disk';
 import { type Entry, writeArchive } from './archive';
-import { FILES, FORMAT, jsonEntry, KEPT_FILES, MANIFEST, ROWS, type Totals } from './format';
-import { type AnyDb, postgresBatches, sqliteBatches, tableNames } from './tables';
+import { batchEntry, FILES, FORMAT, jsonEntry, KEPT_FILES, MANIFEST, ROWS, type Totals } from './format';
+import { type AnyDb, columnsByTable, postgresBatches, sqliteBatches, tableNames } from './tables';
 
 /** Skips a file that has just been deleted, and one in `saved` unless it was only half written then. */
 async function* filesUnder(
@@ -50,11 +50,11 @@ async function requireUploads(db: AnyDb, dataDir: string): Promise<void> {
   );
 }
 
-/** The product's own, and not whatever else shares the database. */
-async function tablesAfter(migration: string): Promise<string[]> {
+/** The product's own with their columns, and not whatever else shares the database. */
+async function tablesAfter(migration: string): Promise<Map<string, string[]>> {
   const scratch: AnyDb = new Kysely({ dialect: sqliteDialect(':memory:') });
   await migrate(scratch, migration);
-  return tableNames(scratch).finally(() => scratch.destroy());
+  return columnsByTable(scratch).finally(() => scratch.destroy());
 }
 
 async function* contents(db: AnyDb, where: DataPlace, totals: Totals) {
@@ -79,11 +79,10 @@ async function* contents(db: AnyDb, where: DataPlace, totals: Totals) {
       throw new Error('The server was upgraded meanwhile. Try again.');
     yield* filesUnder(dataDir, KEPT_FILES, saved);
     totals.files = saved.size;
-    for (const table of tables) {
-      for await (const batch of (databaseUrl ? postgresBatches : sqliteBatches)(snapshot, table)) {
-        const [columns, rows] = [Object.keys(batch[0] ?? {}), batch.map(Object.values)];
-        yield jsonEntry(`${ROWS}${table}-${totals.rows}.json`, { table, columns, rows });
-        totals.rows += rows.length;
+    for (const [table, columns] of tables) {
+      for await (const batch of (databaseUrl ? postgresBatches : sqliteBatches)(snapshot, table, columns)) {
+        yield batchEntry(`${ROWS}${table}-${totals.rows}.json`, table, columns, batch.json);
+        totals.rows += batch.count;
       }
     }
   } finally {

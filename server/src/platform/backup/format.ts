@@ -29,7 +29,13 @@ export interface Totals {
 
 export const describe = ({ rows, files }: Totals) => `${plural(rows, 'row')} and ${plural(files, 'file')}`;
 
-export const jsonEntry = (name: string, value: Manifest | Batch): Entry => ({
+export const jsonEntry = (name: string, value: Manifest): Entry => ({
   name,
   bytes: Buffer.from(JSON.stringify(value)),
 });
+
+/** A `Batch`, around rows that are JSON already. */
+export function batchEntry(name: string, table: string, columns: string[], rows: Buffer): Entry {
+  const start = `{"table":${JSON.stringify(table)},"columns":${JSON.stringify(columns)},"rows":`;
+  return { name, bytes: Buffer.concat([Buffer.from(start), rows, Buffer.from('}')]) };
+}
