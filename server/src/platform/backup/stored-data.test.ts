@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import { extract } from 'tar';
 import { describe, expect, test } from 'vitest';
+import { toStoredCard } from '../../features/jobs/stored-card';
 import { scratchFolder, serverForTest } from '../../testing/fixtures';
 import { everyRow, everyUpload } from '../../testing/stored-data';
 import { freshDatabaseUrl } from '../../testing/test-server';
@@ -49,6 +50,7 @@ describe.each(readdirSync(FIXTURES))('stored data in %s', (format) => {
       const columns = Object.keys(rows[0] ?? {});
       if (rows.length > 0) expect(asText(opened[table], columns), table).toEqual(asText(rows, columns));
     }
+    for (const job of opened.jobs) expect(job.card).toBe(toStoredCard(job));
     expect(await everyUpload(place.dataDir)).toEqual(await everyUpload(original.dataDir));
 
     const server = await serverForTest(place);
