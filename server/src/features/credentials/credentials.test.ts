@@ -4,7 +4,8 @@ import { checkCompliance } from '@treejobs/domain/credentials/compliance';
 import type { CredentialFields } from '@treejobs/domain/credentials/contract';
 import { MAX_CREDENTIALS } from '@treejobs/domain/credentials/rules';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { addMember, addSubscriber, lapse, type Member } from '../../testing/members';
+import { openJob, postJob } from '../../testing/jobs';
+import { addMember, addOwner, addSubscriber, lapse, type Member } from '../../testing/members';
 import { refusalOf, serverForFile } from '../../testing/test-server';
 import { download, PDF, picture, upload } from '../../testing/uploads';
 import { mediaPath } from '../media/files';
@@ -137,6 +138,27 @@ describe('dates', () => {
     for (const day of [null, '1/8/27', '31/7/27', '1/7/27', '30/6/27'])
       await add({ type: 'rope', [field]: day });
     expect((await list()).map(({ status }) => status).join()).toBe('expired,expiring,expiring,valid,valid');
+    const profile = await climber.api('GET /users/{id}', { params: { id: climber.id } });
+    expect(
+      profile.credentials
+        .map(({ status }) => status)
+        .sort()
+        .join(),
+    ).toBe('expired,expiring,expiring,valid,valid');
+  });
+
+  it('has the list, the profile and the job page agree about the last day and the day after', async () => {
+    const job = await postJob(await addOwner(server), { requiredCertTypes: ['cs38', 'cs39'] });
+    await add({ type: 'cs38', expiresOn: '1/7/27' });
+    await add({ type: 'cs39', expiresOn: '30/6/27' });
+    const profile = await climber.api('GET /users/{id}', { params: { id: climber.id } });
+    for (const records of [await list(), profile.credentials]) {
+      const statuses = Object.fromEntries(records.map(({ type, status }) => [type, status]));
+      expect(statuses).toEqual({ cs38: 'expiring', cs39: 'expired' });
+    }
+    expect(await openJob(climber, job)).toMatchObject({
+      compliance: { requirements: [{ state: 'held' }, { state: 'expired' }] },
+    });
   });
 });
 
