@@ -75,4 +75,12 @@ test('a check is refused after an edit behind the question, and then stays on th
   );
   await expectAccessible(page);
   expect(await save(page, 'Export as PDF')).toMatch(/^%PDF/);
+
+  await link(page, /^Own staff on this job/).click();
+  await button(page, 'Add Olwen Owner').click();
+  await button(page, 'Add').click();
+  await expect(button(page, 'Take off Olwen Owner')).toBeVisible();
+  await page.goto('/business/audits');
+  await expect(link(page, /^Ash dismantle/)).toContainText('Not all held');
+  expect(await save(page, 'Export as CSV')).toMatch(/"Wyn Worker".*"Olwen Owner".*"When added"/s);
 });

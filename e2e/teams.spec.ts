@@ -36,6 +36,7 @@ test('someone with no account follows an invitation, registers, joins, takes the
   await expect.poll(() => site.mailTo('nia@example.com')).toHaveLength(1);
   const [{ text }] = await site.mailTo('nia@example.com');
   const page = await open(null, /http\S+/.exec(text)[0]);
+  await expect(shown(page, /^You've been invited to a team/)).toBeVisible();
   await link(page, 'Create a free account').click();
   await field(page, 'Email').fill('nia@example.com');
   await field(page, 'Password').fill(PASSWORD);

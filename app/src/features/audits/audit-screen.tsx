@@ -11,10 +11,26 @@ import { Column } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
+import { ListRow, RowGroup } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { ExportFooter } from './export-footer';
-import { OwnStaff } from './own-staff';
 import { VERDICT_TONES, WorkerCard } from './worker-card';
+
+function OwnStaffLink({ audit: { jobId, workers } }: { audit: Audit }) {
+  const names = workers.flatMap(
+    ({ name, isOwnStaff, cancelledAt }) => (isOwnStaff && !cancelledAt && name) || [],
+  );
+  return (
+    <RowGroup>
+      <ListRow
+        icon="people"
+        title="Own staff on this job"
+        details={[names.join(', ') || 'Add any of your team who will be on site, before the job ends']}
+        href={`/my-jobs/${jobId}/staff`}
+      />
+    </RowGroup>
+  );
+}
 
 function Record({ audit }: { audit: Audit }) {
   const { jobId, title, businessName, postcode, startDate, endDate, workers } = audit;
@@ -44,7 +60,7 @@ function Record({ audit }: { audit: Audit }) {
           <Button kind="primary" label="See applicants" href={`/my-jobs/${jobId}/applicants`} />
         </EmptyState>
       )}
-      {!hasEnded(audit, today()) && <OwnStaff audit={audit} />}
+      {!hasEnded(audit, today()) && <OwnStaffLink audit={audit} />}
       {workers.map((worker) => (
         <WorkerCard key={worker.id} worker={worker} />
       ))}

@@ -33,7 +33,7 @@ test('own staff are recorded once, by their tickets alone, with no references an
   const params = { id: job.id };
   const { items } = await owner.api('GET /jobs/{id}/staff', { params });
   expect(items.find(({ id }) => id === member.id)).toMatchObject({ isOnJob: true, lacks: [] });
-  expect(items.find(({ id }) => id === owner.id)).toMatchObject({ isOnJob: false, lacks: [ticket.label] });
+  expect(items.find(({ id }) => id === owner.id)).toMatchObject({ isOnJob: false, lacks: ['EFAW'] });
   expect(await owner.api('GET /jobs/{id}', { params })).toMatchObject({ isFull: false });
 
   onJuly(13);

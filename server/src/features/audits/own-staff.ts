@@ -1,5 +1,6 @@
 /** A business's own team don't apply for its jobs, so it says which of them are on one. */
 import type { StaffMember } from '@treejobs/domain/audits/contract';
+import { credentialType, shortName } from '@treejobs/domain/credentials/catalogue';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { type Db, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
@@ -50,7 +51,8 @@ export async function listStaff({ db, clock }: Needs, jobId: string): Promise<St
     if (entry && !entry.isOwnStaff) return [];
     const lacks = requirementsFor({ ...job, isOwnStaff: 1 }, held.get(id) ?? [], today)
       .filter(({ state }) => state !== 'held')
-      .map(({ label }) => label);
+      .flatMap(({ type }) => credentialType(type) ?? [])
+      .map(shortName);
     return { id, displayName: displayName ?? '', isOnJob: entry !== undefined, lacks };
   });
 }

@@ -1,12 +1,13 @@
 import type { Audit, StaffMember } from '@treejobs/domain/audits/contract';
-import { useState } from 'react';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { ActionButton } from '@/ui/action-button';
-import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { Loaded } from '@/ui/loaded';
-import { ListRow, RowGroup } from '@/ui/section';
-import { Sheet } from '@/ui/sheet';
+import { Body, Screen } from '@/ui/screen';
+import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 function StaffRow({ audit, member }: { audit: Audit; member: StaffMember }) {
@@ -22,9 +23,12 @@ function StaffRow({ audit, member }: { audit: Audit; member: StaffMember }) {
   };
   return (
     <ListRow
-      icon={isOnJob ? 'check' : undefined}
+      icon={isOnJob ? 'check' : 'people'}
       title={displayName}
-      details={[lacks.length > 0 ? `Doesn't hold: ${lacks.join('; ')}` : 'Holds every ticket required']}
+      details={[
+        isOnJob && 'On this job',
+        lacks.length > 0 ? `Lacks ${lacks.join(', ')}` : 'Holds all required',
+      ]}
       status={
         <ActionButton
           label={label}
@@ -39,17 +43,18 @@ function StaffRow({ audit, member }: { audit: Audit; member: StaffMember }) {
   );
 }
 
-function StaffSheet({ audit, onClose }: { audit: Audit; onClose: () => void }) {
+function Team({ audit }: { audit: Audit }) {
   const query = useApiQuery('GET /jobs/{id}/staff', { params: { id: audit.jobId } });
+  if (hasEnded(audit, today())) {
+    return (
+      <EmptyState icon="lock" title="This job has ended" message="Who was on it can't be changed now." />
+    );
+  }
   return (
-    <Sheet
-      title="Own staff on this job"
-      onClose={onClose}
-      footer={<Button kind="primary" label="Done" onPress={onClose} />}
-    >
+    <Section title={audit.title}>
       <Text variant="detail">
-        Their tickets are recorded now and on their first day, like those of anyone you book. They take none
-        of the job's places.
+        Add those of your team who will be on site. Their tickets go on the audit now and on their first day,
+        like those of anyone you book. They take none of the job's places.
       </Text>
       <Loaded query={query}>
         {({ items }) => (
@@ -60,26 +65,18 @@ function StaffSheet({ audit, onClose }: { audit: Audit; onClose: () => void }) {
           </RowGroup>
         )}
       </Loaded>
-    </Sheet>
+    </Section>
   );
 }
 
-export function OwnStaff({ audit }: { audit: Audit }) {
-  const [isOpen, setOpen] = useState(false);
-  const names = audit.workers.flatMap(
-    ({ name, isOwnStaff, cancelledAt }) => (isOwnStaff && !cancelledAt && name) || [],
-  );
+export function OwnStaffScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /jobs/{id}/audit', { params: { id } });
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon="people"
-          title="Own staff on this job"
-          details={[names.join(', ') || 'Add any of your team who will be on site, before the job ends']}
-          onPress={() => setOpen(true)}
-        />
-      </RowGroup>
-      {isOpen && <StaffSheet audit={audit} onClose={() => setOpen(false)} />}
-    </>
+    <Screen title="Own staff" parent={`/my-jobs/${id}/audit`}>
+      <Body>
+        <Loaded query={query}>{(audit) => <Team audit={audit} />}</Loaded>
+      </Body>
+    </Screen>
   );
 }

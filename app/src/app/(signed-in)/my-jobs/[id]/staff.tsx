@@ -1,0 +1,1 @@
+export { OwnStaffScreen as default } from '@/features/audits/own-staff-screen';
