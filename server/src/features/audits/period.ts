@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Audit, AuditPeriod, PeriodAudit } from '@treejobs/domain/audits/contract';
 import { caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import type { Db } from '../../platform/database/database';
@@ -7,6 +8,7 @@ import { takeFirstDayRecords } from './first-day';
 import { readWorkers } from './view';
 
 export const MOST_JOBS = 1000;
+const JOBS_AT_ONCE = 25;
 
 /** Jobs that had someone on them and ran at any time in the period. A post with no end counts on its start. */
 function jobsIn(db: Db, businessId: string, { from, to }: AuditPeriod) {
@@ -37,8 +39,7 @@ export async function readAudits(
   if (period.to < period.from) {
     throw invalidInput({ field: 'to', message: "The last day can't be before the first." });
   }
-  const jobs = jobsIn(services.db, businessId, period);
-  const headings = await jobs
+  const headings = await jobsIn(services.db, businessId, period)
     .innerJoin('businesses', 'businesses.id', 'jobs.businessId')
     .leftJoin('audits', 'audits.jobId', 'jobs.id')
     .select(({ fn }) => [
@@ -58,8 +59,15 @@ export async function readAudits(
     throw invalidInput({ field: 'from', message });
   }
   await takeFirstDayRecords(services, { businessId });
-  const workersOn = await readWorkers(services.db, jobs.select('jobs.id').$asScalar());
-  return headings.map((heading) => ({ ...heading, workers: workersOn(heading.jobId) }));
+  const audits: Audit[] = [];
+  while (headings.length > 0) {
+    const some = headings.splice(0, JOBS_AT_ONCE);
+    const ids = some.map(({ jobId }) => jobId);
+    const workersOn = await readWorkers(services.db, ids);
+    audits.push(...some.map((heading) => ({ ...heading, workers: workersOn(heading.jobId) })));
+    await letOthersRun();
+  }
+  return audits;
 }
 
 export function toPeriodAudit(audits: Audit[]): PeriodAudit {

@@ -1,7 +1,6 @@
 import type { Audit, AuditedRequirement, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
 import { dayStatus } from '@treejobs/domain/credentials/status';
 import { londonDay } from '@treejobs/domain/dates/calendar-day';
-import type { Expression } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import type { Services } from '../../services';
@@ -9,10 +8,9 @@ import { currentHeading } from './booking-changes';
 import { takeFirstDayRecords } from './first-day';
 
 type Entry = Row<'auditEntries'> & { name: string | null };
-type JobIds = string[] | Expression<string>;
 type Stored = Awaited<ReturnType<typeof recordsOf>>[number];
 
-function recordsOf(db: Db, jobIds: JobIds) {
+function recordsOf(db: Db, jobIds: string[]) {
   return db
     .selectFrom('auditRecords as record')
     .innerJoin('auditEntries as entry', 'entry.id', 'record.entryId')
@@ -29,7 +27,7 @@ function recordsOf(db: Db, jobIds: JobIds) {
     .execute();
 }
 
-function entriesOf(db: Db, jobIds: JobIds): Promise<Entry[]> {
+function entriesOf(db: Db, jobIds: string[]): Promise<Entry[]> {
   return db
     .selectFrom('auditEntries as entry')
     .leftJoin('auditNames as worker', (join) =>
@@ -44,7 +42,7 @@ function entriesOf(db: Db, jobIds: JobIds): Promise<Entry[]> {
 }
 
 /** Accepted by a server that had yet to be upgraded. An audit must never leave out someone who was booked. */
-async function unrecordedWorkers(db: Db, jobIds: JobIds) {
+async function unrecordedWorkers(db: Db, jobIds: string[]) {
   const accepted = await db
     .selectFrom('applications')
     .innerJoin('users', 'users.id', 'applications.applicantId')
@@ -127,7 +125,7 @@ function lookUpBy<Item>(items: Item[], keyOf: (item: Item) => string): (key: str
 }
 
 /** Gives each of these jobs' workers, from three queries in all. */
-export async function readWorkers(db: Db, jobIds: JobIds): Promise<(jobId: string) => AuditedWorker[]> {
+export async function readWorkers(db: Db, jobIds: string[]): Promise<(jobId: string) => AuditedWorker[]> {
   const [entries, records, unrecorded] = await Promise.all([
     entriesOf(db, jobIds),
     recordsOf(db, jobIds),
