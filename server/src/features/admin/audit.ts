@@ -5,9 +5,8 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import { isAccount, type Target } from '@treejobs/domain/moderation/kinds';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import type { Authorship } from '../../platform/database/tables/moderation';
-import { toPage } from '../../platform/http/cursor';
 import type { Services } from '../../services';
 import { partiesOf } from '../moderation/parties';
 
@@ -36,12 +35,10 @@ export async function record(
 }
 
 export async function listActions(db: Db, paging: PageQuery): Promise<Page<AuditEntry>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('adminActions')
     .selectAll()
-    .$call(pagedByCreation('adminActions', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('adminActions', 'desc', paging));
   const named = await partiesOf(
     db,
     items.flatMap(({ adminId, userId, businessId }) => [adminId, userId, businessId]),
