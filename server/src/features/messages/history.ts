@@ -17,7 +17,7 @@ export type ShownRow = Row<'messages'> & { senderName: string | null; photoIds: 
 const PHOTO_IDS = sql<string | null>`(
   select string_agg("photoId", ' ' order by position) from "messagePhotos" where "messageId" = messages.id)`;
 
-export const nameOf = (userId: Expression<string>) =>
+export const senderNameOf = (userId: Expression<string>) =>
   sql<string | null>`(select "displayName" from users where users.id = ${userId})`;
 
 /** Its columns are named, because PostgreSQL is not asked to prepare a statement with `*`. */
@@ -35,7 +35,7 @@ export const shownMessages = (db: Db) =>
       'sentAt',
       'isTakenDown',
     ])
-    .select([nameOf(sql.ref('messages.senderId')).as('senderName'), PHOTO_IDS.as('photoIds')]);
+    .select([senderNameOf(sql.ref('messages.senderId')).as('senderName'), PHOTO_IDS.as('photoIds')]);
 
 export const contentOf = ({ senderId, senderName, text, photoIds, isTakenDown }: ShownRow) => ({
   senderId,

@@ -3,8 +3,7 @@ import type { Db, Row, Tables } from '../../platform/database/database';
 import type { Caller } from '../access/caller';
 import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 
-export type ThreadRow = Row<'threads'>;
-export type Sides = Pick<ThreadRow, 'personId' | 'otherPersonId' | 'businessId'>;
+export type Sides = Pick<Row<'threads'>, 'personId' | 'otherPersonId' | 'businessId'>;
 export type Heard = { personId: string; hearers: string | null };
 
 export const SIDES = ['threads.personId', 'threads.otherPersonId', 'threads.businessId'] as const;

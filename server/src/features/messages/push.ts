@@ -5,8 +5,8 @@ import type { Caller } from '../access/caller';
 import { businessSummaries } from '../businesses/summaries';
 import { pushOnly } from '../notifications/notify';
 import { toMessages } from './history';
-import { isOnBusinessSide, type Sides } from './membership';
-import { latestMessagesOf, threadsOf } from './thread-queries';
+import { isOnBusinessSide, readableThreads, type Sides } from './membership';
+import { latestMessagesOf, threadsFor } from './thread-queries';
 
 /** A message, and the people who had no socket to hear it on. */
 export interface Missed {
@@ -41,8 +41,8 @@ export async function pushMessages(services: Services, missed: Missed[]): Promis
 /** A phone that loses its signal seems online until a heartbeat fails. This pushes what it was sent meanwhile. */
 export async function pushMissed(services: Services, caller: Caller, since: number): Promise<void> {
   const { db } = services;
-  const recent = await threadsOf(db, caller).where('lastMessageAt', '>=', since).execute();
-  const threads = recent.filter(({ unreadCount }) => unreadCount);
+  const recent = readableThreads(db, caller).select('id').where('lastMessageAt', '>=', since);
+  const threads = (await threadsFor(db, caller, recent).execute()).filter(({ unreadCount }) => unreadCount);
   const messages = await toMessages(db, await latestMessagesOf(db, threads));
   const missed = threads.flatMap((thread) => {
     const message = messages.find(({ threadId }) => threadId === thread.id);

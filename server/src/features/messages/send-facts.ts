@@ -8,7 +8,7 @@ import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { STANDING } from './closure';
-import { nameOf } from './history';
+import { senderNameOf } from './history';
 
 export interface Sending {
   caller: Caller;
@@ -32,7 +32,7 @@ const lockedFacts = template(({ config }, given: { json: string; since: number }
     .innerJoin('threads', 'threads.id', 'asked.threadId')
     .select(['asked.place', 'threads.lastSeq', ...STANDING])
     .select(({ selectFrom, exists, ref }) => [
-      nameOf(ref('asked.senderId')).as('senderName'),
+      senderNameOf(ref('asked.senderId')).as('senderName'),
       exists(selectFrom('messages').select('seq').whereRef('id', '=', 'asked.id')).as('isIdUsed'),
       selectFrom('messages')
         .select(({ fn }) => fn.countAll<number>().as('count'))

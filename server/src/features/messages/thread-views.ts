@@ -12,16 +12,18 @@ import { businessSummaries } from '../businesses/summaries';
 import { nicknamesOf } from '../connections/contacts';
 import { closedBecause, standingOf } from './closure';
 import { contentOf, NAMELESS } from './history';
-import { type Heard, isOnBusinessSide, membersOf, oppositeMembers, type ThreadRow } from './membership';
+import { type Heard, isOnBusinessSide, membersOf, oppositeMembers, readableThreads, type Sides } from './membership';
 import { lockedBecause } from './plans';
-import { latestMessagesOf, threadsOf } from './thread-queries';
+import { latestMessagesOf, threadsFor } from './thread-queries';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
-type CountedThread = ThreadRow & Heard & { unreadCount: number };
+type CountedThread = Sides & Heard & { id: string; lastMessageAt: number | null; unreadCount: number };
+
+const LATEST_FIRST = sql`"lastMessageAt" desc, id desc`;
 
 /** Gives a way to show each of these threads to the caller, in a fixed number of queries. */
 async function summaries({ db, live }: Needs, caller: Caller, threads: CountedThread[]) {
-  const otherPersonOf = ({ personId, otherPersonId }: ThreadRow) =>
+  const otherPersonOf = ({ personId, otherPersonId }: Sides) =>
     personId === caller.id ? otherPersonId : personId;
   const personIds = threads.flatMap((thread) => otherPersonOf(thread) ?? []);
   const people = await peopleById(db, personIds);
@@ -32,7 +34,7 @@ async function summaries({ db, live }: Needs, caller: Caller, threads: CountedTh
   );
   const latest = await latestMessagesOf(db, threads);
 
-  function otherSide(thread: ThreadRow) {
+  function otherSide(thread: Sides) {
     const personId = otherPersonOf(thread);
     if (personId) {
       const person = people.get(personId);
@@ -65,30 +67,23 @@ export async function listThreads(
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ThreadSummary>> {
+  const { db } = services;
   const reached = readCursor(cursor);
-  let query = threadsOf(services.db, caller).where('lastSeq', '>', 0);
-  if (reached) {
-    query = query.where(
-      sql<SqlBool>`("lastMessageAt", threads.id) < (${Math.trunc(reached.value)}, ${reached.id})`,
-    );
-  }
-  const rows = await query
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('threads.id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  let page = readableThreads(db, caller).select('id').where('lastSeq', '>', 0);
+  if (reached) page = page.where(sql<SqlBool>`("lastMessageAt", id) < (${Math.trunc(reached.value)}, ${reached.id})`);
+  const rows = await threadsFor(db, caller, page.orderBy(LATEST_FIRST).limit(limit + 1)).orderBy(LATEST_FIRST).execute();
   const { items, nextCursor } = toPage(rows, limit, ({ lastMessageAt }) => lastMessageAt ?? 0);
   return { items: items.map(await summaries(services, caller, items)), nextCursor };
 }
 
 export async function viewThread(services: Needs, caller: Caller, id: string): Promise<Thread> {
-  const row = await threadsOf(services.db, caller)
-    .where('threads.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const { db } = services;
+  const chosen = readableThreads(db, caller).select('id').where('id', '=', id);
+  const row = await threadsFor(db, caller, chosen).executeTakeFirstOrThrow(notFound);
   return {
     ...(await summaries(services, caller, [row]))(row),
     topic: row.nextTopic && JSON.parse(row.nextTopic),
-    closedBecause: await closedBecause(services.db, caller.id, await standingOf(services.db, row)),
+    closedBecause: await closedBecause(db, caller.id, await standingOf(db, row)),
     lockedBecause: await lockedBecause(services, caller, row),
   };
 }

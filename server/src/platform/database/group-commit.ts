@@ -3,6 +3,8 @@ import { DatabaseUnavailable, isContention } from './failures';
 
 /** Bounds how long one group holds up everything else. */
 const MAX_GROUP = 128;
+/** Every group costs as much as a dozen items, so a small one waits to grow until none is under way. */
+const WORTH_OVERLAPPING = Number(process.env.W ?? 32);
 /** A group that is stuck, behind a lock or on a dead connection, holds up the next for only this long. */
 const PATIENCE_MS = 250;
 
@@ -56,7 +58,7 @@ export function groupCommit<Item, Result>(
 
   /** At the end of this turn of the event loop, so that all that it reads joins the group. */
   function schedule(): void {
-    if (isScheduled || waiting.length === 0 || underWay >= groupsAtOnce) return;
+    if (isScheduled || underWay >= groupsAtOnce || waiting.length < (underWay > 0 ? WORTH_OVERLAPPING : 1)) return;
     isScheduled = true;
     setImmediate(writeNext);
   }
