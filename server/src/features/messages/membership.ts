@@ -4,6 +4,7 @@ import type { Caller } from '../access/caller';
 import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 
 export type Sides = Pick<Row<'threads'>, 'personId' | 'otherPersonId' | 'businessId'>;
+export type Reader = Pick<Caller, 'id' | 'business'>;
 export type Heard = { personId: string; hearers: string | null };
 
 export const SIDES = ['threads.personId', 'threads.otherPersonId', 'threads.businessId'] as const;
@@ -14,7 +15,7 @@ export const [PERSON, OTHER_PERSON, BUSINESS] = [
 ];
 
 /** The business whose threads this person shares, if any. */
-export const sharedBusinessOf = ({ business }: Caller) =>
+export const sharedBusinessOf = ({ business }: Reader) =>
   business?.permissions.message ? business.id : null;
 
 /** Someone who joins the business that they were writing to keeps their own side of that thread. */
@@ -22,7 +23,7 @@ export const isOnBusinessSide = ({ personId, businessId }: Sides, userId: string
   businessId !== null && personId !== userId;
 
 /** A condition on `threads`: the ones that this person may read. */
-export function isReadableBy(caller: Caller): Expression<boolean | 0 | 1> {
+export function isReadableBy(caller: Reader): Expression<boolean | 0 | 1> {
   const thread = expressionBuilder<Tables, 'threads'>();
   const businessId = sharedBusinessOf(caller);
   return thread.or([
@@ -32,7 +33,7 @@ export function isReadableBy(caller: Caller): Expression<boolean | 0 | 1> {
   ]);
 }
 
-export const readableThreads = (db: Db, caller: Caller) =>
+export const readableThreads = (db: Db, caller: Reader) =>
   db.selectFrom('threads').where(isReadableBy(caller));
 
 /**

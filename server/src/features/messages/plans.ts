@@ -5,6 +5,7 @@ import type { Caller } from '../access/caller';
 import { isOnBusinessSide, type Sides } from './membership';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
+type Writer = Pick<Caller, 'id' | 'features'>;
 
 async function hasWorkInHand({ db, clock }: Needs, workerId: string, businessId: string): Promise<boolean> {
   const accepted = await db
@@ -20,14 +21,14 @@ async function hasWorkInHand({ db, clock }: Needs, workerId: string, businessId:
 }
 
 /** Why this person's plan keeps them from writing. An accepted job opens its thread to both sides. */
-export async function lockedBecause(services: Needs, caller: Caller, thread: Sides): Promise<string | null> {
+export async function lockedBecause(services: Needs, caller: Writer, thread: Sides): Promise<string | null> {
   const { personId, businessId } = thread;
   const feature = businessId && !isOnBusinessSide(thread, caller.id) ? 'messageHirers' : 'messaging';
   if (caller.features.includes(feature)) return null;
   return businessId && (await hasWorkInHand(services, personId, businessId)) ? null : explainGate(feature);
 }
 
-export async function requirePlanToWrite(services: Needs, caller: Caller, thread: Sides): Promise<void> {
+export async function requirePlanToWrite(services: Needs, caller: Writer, thread: Sides): Promise<void> {
   const reason = await lockedBecause(services, caller, thread);
   if (reason) throw new Refusal('plan_required', reason);
 }

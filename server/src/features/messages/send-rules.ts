@@ -1,8 +1,10 @@
+import { featuresOf } from '@treejobs/domain/entitlements/tiers';
 import type { Message } from '@treejobs/domain/messages/contract';
 import { MAX_MESSAGES_A_MINUTE } from '@treejobs/domain/messages/limits';
 import type { Db } from '../../platform/database/database';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { SESSION_IDLE_MS } from '../accounts/sessions';
 import { ownPhotoIds } from '../media/photos';
 import { requireOpen } from './closure';
 import { type ShownRow, shownMessages, toMessage } from './history';
@@ -30,17 +32,25 @@ async function requireInThread(db: Db, threadId: string, id: string): Promise<Sh
   });
 }
 
+function admit({ clock, config }: Services, id: string, { lastSeenAt, tier }: Facts) {
+  if (lastSeenAt === null || lastSeenAt <= clock.now() - SESSION_IDLE_MS) {
+    throw new Refusal('signed_out', 'Sign in to carry on.');
+  }
+  return { id, features: featuresOf(tier ?? 'free', config.isWorkSeekingFree) };
+}
+
 /** Refuses a message or numbers it, and writes nothing. `earlier` are its group's, which the facts don't count. */
 export async function accept(
   inside: Services,
-  { caller, threadId, message }: Sending,
+  { from, threadId, message }: Sending,
   thread: Facts | undefined,
   earlier: ShownRow[],
 ): Promise<Accepted> {
   const { db, clock } = inside;
   const { id, text, replyToId = null, photoUrls = [] } = message;
-  const senderId = caller.id;
+  const senderId = from.id;
   if (!thread) throw notFound();
+  const caller = 'features' in from ? from : admit(inside, from.id, thread);
   if (text === '' && photoUrls.length === 0) {
     throw invalidInput({ field: 'text', message: 'Write a message, or attach a photo.' });
   }

@@ -41,13 +41,19 @@ const advanceThreads = template(
 
 /** Their threads must be locked already. */
 export async function storeMessages(inside: Pick<Services, 'db' | 'clock' | 'config'>, rows: ShownRow[]) {
-  const { db } = inside;
+  const { db, config } = inside;
   if (rows.length === 0) return;
-  const { numAffectedRows } = await insertMessages(inside, { json: newMessages.toJson(rows) }).execute(db);
+  const lastOfEach = [...new Map(rows.map((row) => [row.threadId, row])).values()];
+  const advance = advanceThreads(inside, { json: lastMessages.toJson(lastOfEach) });
+  const insert = insertMessages(inside, { json: newMessages.toJson(rows) });
+  // PostgreSQL can do both in one trip. SQLite can't, and makes no trips.
+  if (!config.databaseUrl) await advance.execute(db);
+  const { numAffectedRows } = await (config.databaseUrl
+    ? sql`with advanced as (${advance}) ${insert}`
+    : insert
+  ).execute(db);
   // Another server has just used one of these ids, in another thread.
   if (Number(numAffectedRows) < rows.length) throw idTaken();
-  const lastOfEach = [...new Map(rows.map((row) => [row.threadId, row])).values()];
-  await advanceThreads(inside, { json: lastMessages.toJson(lastOfEach) }).execute(db);
 
   const photos = rows.flatMap(({ id, photoIds }) =>
     photoIds ? photoIds.split(' ').map((photoId, position) => ({ messageId: id, position, photoId })) : [],

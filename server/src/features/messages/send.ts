@@ -1,9 +1,8 @@
 import type { Message, NewMessage } from '@treejobs/domain/messages/contract';
-import { groupCommit, padded } from '../../platform/database/group-commit';
+import { groupCommit } from '../../platform/database/group-commit';
 import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { type Caller, callersOfSessions } from '../access/caller';
 import type { ShownRow } from './history';
 import { membersOf, oppositeMembers } from './membership';
 import { type Missed, pushMessages } from './push';
@@ -12,12 +11,7 @@ import { accept } from './send-rules';
 import { storeMessages } from './send-store';
 
 /** PostgreSQL can work on one group while this process works on another. */
-const POSTGRES_GROUPS_AT_ONCE = Number(process.env.G ?? 2);
-
-interface Queued extends Omit<Sending, 'caller'> {
-  /** Someone who has just passed the gate, or the id of a socket's session. */
-  from: Caller | string;
-}
+const POSTGRES_GROUPS_AT_ONCE = Number(process.env.G ?? 3);
 
 interface Sent {
   message: Message;
@@ -26,15 +20,12 @@ interface Sent {
   isMissed: boolean;
 }
 
-const withoutRefusals = <Item>(items: (Item | Refusal)[]) =>
-  items.filter((item): item is Item => !(item instanceof Refusal));
-
 const asRefusal = (error: unknown) => (error instanceof Refusal ? error : Promise.reject(error));
 
 /** A refused message is left out of its group, and the rest go ahead. */
-async function sendGroup(inside: Services, group: (Sending | Refusal)[]): Promise<(Sent | Refusal)[]> {
+async function sendGroup(inside: Services, group: Sending[]): Promise<(Sent | Refusal)[]> {
   const { db, live } = inside;
-  const facts = await readFacts(inside, withoutRefusals(group));
+  const facts = await readFacts(inside, group);
   const [rows, missed, answers]: [ShownRow[], Missed[], (Sent | Refusal)[]] = [[], [], []];
 
   async function send(sending: Sending): Promise<Sent> {
@@ -47,33 +38,26 @@ async function sendGroup(inside: Services, group: (Sending | Refusal)[]): Promis
     return { message, isNew: true, isMissed: userIds.length > 0 };
   }
 
-  for (const sending of group)
-    answers.push(sending instanceof Refusal ? sending : await send(sending).catch(asRefusal));
+  for (const sending of group) answers.push(await send(sending).catch(asRefusal));
   await storeMessages(inside, rows);
   await pushMessages(inside, missed);
   return answers;
 }
 
-/** A socket has passed no gate, so its session, seat and plan are read here, once for the whole group. */
-async function identify(services: Services, group: Queued[]): Promise<(Sending | Refusal)[]> {
-  const sessionIds = group.flatMap(({ from }) => (typeof from === 'string' ? from : []));
-  const callers = await callersOfSessions(services, padded(sessionIds));
-  return group.map(({ from, threadId, message }) => {
-    const caller = typeof from === 'string' ? callers.get(from) : from;
-    return caller ? { caller, threadId, message } : new Refusal('signed_out', 'Sign in to carry on.');
-  });
-}
-
-const queues = new WeakMap<Services, (queued: Queued) => Promise<Sent>>();
+const queues = new WeakMap<Services, (sending: Sending) => Promise<Sent>>();
 
 /** Stores a message together with any others that are waiting, and only then delivers it. */
-export function sendMessage(services: Services, from: Queued['from'], threadId: string, message: NewMessage) {
+export function sendMessage(
+  services: Services,
+  from: Sending['from'],
+  threadId: string,
+  message: NewMessage,
+) {
   const queue =
     queues.get(services) ??
-    groupCommit<Queued, Sent>(services.config.databaseUrl ? POSTGRES_GROUPS_AT_ONCE : 1, async (group) => {
-      const sendings = await identify(services, group);
-      return inTransaction(services, (inside) => sendGroup(inside, sendings));
-    });
+    groupCommit<Sending, Sent>(services.config.databaseUrl ? POSTGRES_GROUPS_AT_ONCE : 1, (group) =>
+      inTransaction(services, (inside) => sendGroup(inside, group)),
+    );
   queues.set(services, queue);
   return queue({ from, threadId, message });
 }

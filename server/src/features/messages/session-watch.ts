@@ -5,6 +5,8 @@ import { SESSION_IDLE_MS, SESSION_LIFE_MS } from '../accounts/sessions';
 
 const SESSIONS_PER_QUERY = 1000;
 
+const sessionOf = ({ speaker }: Line) => speaker?.sessionId ?? '';
+
 /** Notices sessions ending by looking for their rows, so no way of ending one has to know about sockets. */
 export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | 'clock' | 'log' | 'peers'>) {
   const watched = new Set<Line>();
@@ -17,7 +19,7 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
     const waiting = [...watched];
     while (waiting.length > 0) {
       const batch = waiting.splice(0, SESSIONS_PER_QUERY);
-      const ids = batch.map(({ sessionId = '' }) => sessionId);
+      const ids = batch.map(sessionOf);
       const rows = await db
         .selectFrom('sessions')
         .select('id')
@@ -26,7 +28,7 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
         .where('lastSeenAt', '>', clock.now() - SESSION_IDLE_MS)
         .execute();
       const alive = new Set(rows.map(({ id }) => id));
-      for (const line of batch) if (!alive.has(line.sessionId ?? '')) line.signOut();
+      for (const line of batch) if (!alive.has(sessionOf(line))) line.signOut();
     }
   }
 

@@ -3,7 +3,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { NAMELESS } from './history';
-import { HEARERS, membersOf, oppositeMembers, readableThreads, SIDES } from './membership';
+import { HEARERS, membersOf, oppositeMembers, type Reader, readableThreads, SIDES } from './membership';
 import { lockedBecause } from './plans';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
@@ -23,7 +23,7 @@ export async function announceTyping(services: Needs, caller: Caller, threadId: 
 }
 
 /** Tells only the people on the other side of a thread that has been written in. */
-export async function announcePresence({ db, live }: Needs, caller: Caller): Promise<void> {
+export async function announcePresence({ db, live }: Needs, caller: Reader): Promise<void> {
   const threads = await readableThreads(db, caller)
     .select([...SIDES, HEARERS])
     .where('lastSeq', '>', 0)

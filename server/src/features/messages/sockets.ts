@@ -4,7 +4,7 @@ import { CLOSE_CODES, LIVE_PATH } from '@treejobs/domain/messages/frames';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../../platform/http/refusal';
-import type { Line } from '../../platform/live/line';
+import type { Line, Speaker } from '../../platform/live/line';
 import { acceptLines } from '../../platform/live/upgrade';
 import type { Services } from '../../services';
 import { type Caller, callerOfSession, identifyCaller } from '../access/caller';
@@ -41,7 +41,7 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
     if (others >= MAX_SOCKETS_EACH) return line.close(CLOSE_CODES.tooFast, 'Too many sockets.');
     const stopListening = live.listen(caller.id, (event) => line.tell(event));
     sessions.watch(line);
-    line.admit(caller.sessionId);
+    line.admit(caller);
     line.on('close', (code) => {
       sessions.forget(line);
       // They count as online until this server has gone, by when most have connected to another.
@@ -58,12 +58,12 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
   }
 
   /** The `message` event is the acknowledgement. Whatever else happens, the app posts it to learn why. */
-  async function send(line: Line, sessionId: string, threadId: string, given: { id: string }): Promise<void> {
+  async function send(line: Line, from: Speaker, threadId: string, given: { id: string }): Promise<void> {
     const message = NewMessage(given);
     const sent =
       message instanceof type.errors
         ? undefined
-        : await sendMessage(services, sessionId, threadId, message).catch(unlessRefusal);
+        : await sendMessage(services, from, threadId, message).catch(unlessRefusal);
     if (!sent?.isNew) return line.tell({ type: 'declined', id: given.id });
     // Stored messages have a limit of their own.
     line.excuseFrame();
@@ -71,14 +71,14 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
   }
 
   async function onFrame(line: Line, frame: ClientFrame): Promise<void> {
-    const { sessionId } = line;
-    if ((frame.type === 'hello') === (sessionId !== undefined))
+    const { speaker } = line;
+    if (frame.type === 'send' && speaker) return send(line, speaker, frame.threadId, frame.message);
+    if (frame.type === 'send' || (frame.type === 'hello') === (speaker !== undefined))
       return line.close(CLOSE_CODES.malformed, 'Say hello first, once.');
-    if (frame.type === 'send') return send(line, sessionId ?? '', frame.threadId, frame.message);
     const isHello = frame.type === 'hello';
     const caller = await (isHello
       ? identifyCaller(services, frame.token)
-      : callerOfSession(services, sessionId ?? ''));
+      : callerOfSession(services, speaker?.sessionId ?? ''));
     if (!caller) return line.signOut();
     if (!line.isOpen()) return;
     return isHello

@@ -31,7 +31,12 @@ export function countUnread(db: Db, caller: Caller): Promise<{ count: number }> 
   // Given a join, PostgreSQL expects a few threads each, and may compare every one with every mark.
   const notReadToTheEnd = readableThreads(db, caller)
     .select(['id', 'lastSeq'])
-    .except(db.selectFrom('threadMarks').select(['threadId as id', 'readSeq as lastSeq']).where('userId', '=', caller.id));
+    .except(
+      db
+        .selectFrom('threadMarks')
+        .select(['threadId as id', 'readSeq as lastSeq'])
+        .where('userId', '=', caller.id),
+    );
   return db
     .selectFrom('threads')
     .select(sql<number>`coalesce(sum(${unreadCount(caller.id)}), 0)`.as('count'))

@@ -12,7 +12,14 @@ import { businessSummaries } from '../businesses/summaries';
 import { nicknamesOf } from '../connections/contacts';
 import { closedBecause, standingOf } from './closure';
 import { contentOf, NAMELESS } from './history';
-import { type Heard, isOnBusinessSide, membersOf, oppositeMembers, readableThreads, type Sides } from './membership';
+import {
+  type Heard,
+  isOnBusinessSide,
+  membersOf,
+  oppositeMembers,
+  readableThreads,
+  type Sides,
+} from './membership';
 import { lockedBecause } from './plans';
 import { latestMessagesOf, threadsFor } from './thread-queries';
 
@@ -70,8 +77,11 @@ export async function listThreads(
   const { db } = services;
   const reached = readCursor(cursor);
   let page = readableThreads(db, caller).select('id').where('lastSeq', '>', 0);
-  if (reached) page = page.where(sql<SqlBool>`("lastMessageAt", id) < (${Math.trunc(reached.value)}, ${reached.id})`);
-  const rows = await threadsFor(db, caller, page.orderBy(LATEST_FIRST).limit(limit + 1)).orderBy(LATEST_FIRST).execute();
+  if (reached)
+    page = page.where(sql<SqlBool>`("lastMessageAt", id) < (${Math.trunc(reached.value)}, ${reached.id})`);
+  const rows = await threadsFor(db, caller, page.orderBy(LATEST_FIRST).limit(limit + 1))
+    .orderBy(LATEST_FIRST)
+    .execute();
   const { items, nextCursor } = toPage(rows, limit, ({ lastMessageAt }) => lastMessageAt ?? 0);
   return { items: items.map(await summaries(services, caller, items)), nextCursor };
 }

@@ -58,7 +58,8 @@ export function groupCommit<Item, Result>(
 
   /** At the end of this turn of the event loop, so that all that it reads joins the group. */
   function schedule(): void {
-    if (isScheduled || underWay >= groupsAtOnce || waiting.length < (underWay > 0 ? WORTH_OVERLAPPING : 1)) return;
+    if (isScheduled || underWay >= groupsAtOnce || waiting.length < (underWay > 0 ? WORTH_OVERLAPPING : 1))
+      return;
     isScheduled = true;
     setImmediate(writeNext);
   }
@@ -68,14 +69,4 @@ export function groupCommit<Item, Result>(
       waiting.push({ item, resolve, reject });
       schedule();
     });
-}
-
-/**
- * Repeats a list's last value up to a power of two. Each length of `in (…)` is a statement of its own, and
- * groups of every size would crowd the rest out of the cache of prepared ones.
- */
-export function padded<Value>(values: Value[]): Value[] {
-  const last = values.at(-1);
-  if (last === undefined || values.length > 2 * MAX_GROUP) return values;
-  return values.concat(Array(2 ** Math.ceil(Math.log2(values.length)) - values.length).fill(last));
 }

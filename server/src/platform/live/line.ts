@@ -26,6 +26,11 @@ function toFrame(event: LiveEvent): Buffer {
   return latest.frame;
 }
 
+export interface Speaker {
+  id: string;
+  sessionId: string;
+}
+
 export interface Exchange {
   log: Logger;
   /** Gets each line's valid frames one at a time, in order. */
@@ -41,7 +46,7 @@ const ignore = () => undefined;
  */
 export class Line extends WebSocket {
   /** Set once its hello has been accepted. */
-  sessionId: string | undefined;
+  speaker: Speaker | undefined;
   private exchange: Exchange | undefined;
   private impatience: NodeJS.Timeout | undefined;
   private heartbeat: NodeJS.Timeout | undefined;
@@ -60,9 +65,9 @@ export class Line extends WebSocket {
     this.on('error', ignore).on('close', this.stopTimers);
   }
 
-  admit(sessionId: string): void {
+  admit({ id, sessionId }: Speaker): void {
     clearTimeout(this.impatience);
-    [this.sessionId, this.impatience] = [sessionId, undefined];
+    [this.speaker, this.impatience] = [{ id, sessionId }, undefined];
     this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
   }
 
