@@ -10,8 +10,8 @@ import { readFacts, type Sending } from './send-facts';
 import { accept } from './send-rules';
 import { storeMessages } from './send-store';
 
-/** PostgreSQL can work on one group while this process works on another. */
-const POSTGRES_GROUPS_AT_ONCE = Number(process.env.G ?? 3);
+/** This process works on one group while others wait for PostgreSQL or the disk. */
+const GROUPS_AT_ONCE = Number(process.env.G ?? 3);
 
 interface Sent {
   message: Message;
@@ -55,7 +55,7 @@ export function sendMessage(
 ) {
   const queue =
     queues.get(services) ??
-    groupCommit<Sending, Sent>(services.config.databaseUrl ? POSTGRES_GROUPS_AT_ONCE : 1, (group) =>
+    groupCommit<Sending, Sent>(GROUPS_AT_ONCE, (group) =>
       inTransaction(services, (inside) => sendGroup(inside, group)),
     );
   queues.set(services, queue);

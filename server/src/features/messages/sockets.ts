@@ -1,7 +1,7 @@
 import { API_PREFIX } from '@treejobs/domain/api/route';
 import { type ClientFrame, NewMessage } from '@treejobs/domain/messages/contract';
 import { CLOSE_CODES, LIVE_PATH } from '@treejobs/domain/messages/frames';
-import { type } from 'arktype';
+import { scope, type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../../platform/http/refusal';
 import type { Line, Speaker } from '../../platform/live/line';
@@ -18,6 +18,9 @@ const MAX_SOCKETS_EACH = 20;
 const CLOSED_WITHOUT_GOODBYE = 1006;
 /** Where a session can end. Sockets are checked at once after these, and otherwise with each heartbeat. */
 const ACCOUNT_ROUTES = new RegExp(`^${API_PREFIX}/(auth|me|admin)\\b`);
+
+/** Tidies the frame's own message. By default arktype copies it first, which is half the work. */
+const readMessage = scope({}, { clone: false }).type(NewMessage);
 
 export function mountSockets(app: FastifyInstance, services: Services, wakeTasks: () => void): void {
   const { live, log, clock } = services;
@@ -59,7 +62,7 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
 
   /** The `message` event is the acknowledgement. Whatever else happens, the app posts it to learn why. */
   async function send(line: Line, from: Speaker, threadId: string, given: { id: string }): Promise<void> {
-    const message = NewMessage(given);
+    const message = readMessage(given);
     const sent =
       message instanceof type.errors
         ? undefined

@@ -70,3 +70,13 @@ export function groupCommit<Item, Result>(
       schedule();
     });
 }
+
+/**
+ * Repeats a list's last value up to a power of two. Each length of `in (…)` is a statement of its own, and
+ * groups of every size would crowd the rest out of the cache of prepared ones.
+ */
+export function padded<Value>(values: Value[]): Value[] {
+  const last = values.at(-1);
+  if (last === undefined || values.length > 2 * MAX_GROUP) return values;
+  return values.concat(Array(2 ** Math.ceil(Math.log2(values.length)) - values.length).fill(last));
+}

@@ -1,7 +1,9 @@
+import type { Socket } from 'node:net';
 import { ClientFrame } from '@treejobs/domain/messages/contract';
 import { CLOSE_CODES, HEARTBEAT_MS, type LiveEvent } from '@treejobs/domain/messages/frames';
 import type { Logger } from 'pino';
 import { type RawData, WebSocket } from 'ws';
+import { toFrame } from './frame';
 
 const HELLO_WITHIN_MS = 10_000;
 const FRAME_WINDOW_MS = 10_000;
@@ -16,14 +18,6 @@ function readFrame(data: RawData): ClientFrame | undefined {
   } catch {
     return undefined;
   }
-}
-
-let latest: { event: LiveEvent; frame: Buffer } | undefined;
-
-/** An event goes to all its sockets in a row, so it is encoded once for them all. */
-function toFrame(event: LiveEvent): Buffer {
-  if (latest?.event !== event) latest = { event, frame: Buffer.from(JSON.stringify(event)) };
-  return latest.frame;
 }
 
 export interface Speaker {
@@ -47,6 +41,7 @@ const ignore = () => undefined;
 export class Line extends WebSocket {
   /** Set once its hello has been accepted. */
   speaker: Speaker | undefined;
+  private wire: Socket | undefined;
   private exchange: Exchange | undefined;
   private impatience: NodeJS.Timeout | undefined;
   private heartbeat: NodeJS.Timeout | undefined;
@@ -57,8 +52,8 @@ export class Line extends WebSocket {
   private pingedAt = Date.now();
   private confirmedUpTo = this.pingedAt;
 
-  start(exchange: Exchange): void {
-    this.exchange = exchange;
+  start(wire: Socket, exchange: Exchange): void {
+    [this.wire, this.exchange] = [wire, exchange];
     this.impatience = setTimeout(() => this.signOut(), HELLO_WITHIN_MS);
     this.on('ping', this.countFrame).on('pong', this.hearPong).on('message', this.hearFrame);
     // After an error ws has already closed the socket, with the code for what was wrong.
@@ -77,7 +72,7 @@ export class Line extends WebSocket {
 
   tell(event: LiveEvent): void {
     if (this.bufferedAmount > MAX_UNSENT_BYTES) this.terminate();
-    else this.send(toFrame(event), { binary: false });
+    else if (this.isOpen()) this.wire?.write(toFrame(event));
   }
 
   signOut(): void {

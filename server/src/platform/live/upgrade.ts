@@ -49,7 +49,7 @@ export function acceptLines(app: FastifyInstance, path: string, exchange: Exchan
     // Or the socket would keep the whole request and reply in memory for as long as it is open.
     reply.raw.detachSocket(raw.socket);
     raw.socket.off('error', hangUp);
-    sockets.handleUpgrade(raw, raw.socket, head, (line) => line.start(exchange));
+    sockets.handleUpgrade(raw, raw.socket, head, (line) => line.start(raw.socket, exchange));
   });
 
   app.addHook('preClose', async () => {
