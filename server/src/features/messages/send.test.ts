@@ -50,6 +50,15 @@ test.each([
   ['a lapse', ({ ann }) => lapse(server, ann)],
   ['a block', ({ ann, bob }) => bob.api('PUT /blocks/{id}', { params: { id: ann.id } })],
   [
+    'an idle session',
+    ({ ann }) =>
+      server.services.db
+        .updateTable('sessions')
+        .set({ lastSeenAt: 0 })
+        .where('userId', '=', ann.id)
+        .execute(),
+  ],
+  [
     'an ended session',
     ({ ann }) => server.services.db.deleteFrom('sessions').where('userId', '=', ann.id).execute(),
   ],
@@ -107,4 +116,10 @@ test('the limit on messages holds inside a group', async () => {
   const { ann, thread } = await addPair(server);
   const outcomes = await sendTogether(...Array(MAX_MESSAGES_A_MINUTE + 1).fill([ann, thread]));
   expect(outcomes.filter((outcome) => outcome === 'too_many_attempts')).toHaveLength(1);
+});
+
+test('copies in groups that overlap are stored once, and none is refused', async () => {
+  const { ann, thread } = await addPair(server);
+  const outcomes = await sendTogether(...Array(200).fill([ann, thread, { id: randomUUID() }]));
+  expect(new Set(outcomes)).toEqual(new Set([1]));
 });

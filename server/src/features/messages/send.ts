@@ -11,7 +11,7 @@ import { accept } from './send-rules';
 import { storeMessages } from './send-store';
 
 /** This process works on one group while others wait for PostgreSQL or the disk. */
-const GROUPS_AT_ONCE = Number(process.env.G ?? 3);
+const GROUPS_AT_ONCE = 4;
 
 interface Sent {
   message: Message;

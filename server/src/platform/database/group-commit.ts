@@ -4,7 +4,7 @@ import { DatabaseUnavailable, isContention } from './failures';
 /** Bounds how long one group holds up everything else. */
 const MAX_GROUP = 128;
 /** Every group costs as much as a dozen items, so a small one waits to grow until none is under way. */
-const WORTH_OVERLAPPING = Number(process.env.W ?? 32);
+const WORTH_OVERLAPPING = 24;
 /** A group that is stuck, behind a lock or on a dead connection, holds up the next for only this long. */
 const PATIENCE_MS = 250;
 
