@@ -1,10 +1,10 @@
 import { PASSWORD_LENGTH } from '@treejobs/domain/accounts/password';
 import { useAtomValue } from 'jotai';
 import type { FieldValues } from 'react-hook-form';
+import { ActionButton } from '@/ui/action-button';
 import { PasswordField, TextField, type TextFieldProps } from '@/ui/form/text-field';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 import { codeSentToAtom } from './sign-in';
 
 type Props<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'label'>;

@@ -4,6 +4,7 @@ import { REPORT_REASONS, REPORT_STATUSES, TARGET_KINDS } from '@treejobs/domain/
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePagedQuery } from '@/platform/api';
+import { CardLink } from '@/ui/card-link';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
@@ -11,7 +12,6 @@ import { RelativeTime } from '@/ui/relative-time';
 import { Segmented } from '@/ui/segmented';
 import { type SelectableProps, SplitView, useSelection } from '@/ui/split-view';
 import { Text } from '@/ui/text';
-import { CardLink } from '../../ui/card-link';
 import { AdminScreen } from './admin-screen';
 import { namesOf } from './parties';
 import { ReportDetail } from './report-detail';

@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { MessageButton } from '@/features/messages/message-button';
+import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
@@ -15,7 +16,6 @@ import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Fact, ListRow, RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 import { nameOf, useContacts } from './queries';
 
 function NicknameSheet({ connection, onClose }: { connection: Connection; onClose: () => void }) {

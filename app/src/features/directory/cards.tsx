@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { PersonHeading } from '@/features/accounts/person-heading';
 import { BusinessLogo } from '@/features/businesses/business-logo';
 import { RatingSummaryTag } from '@/features/ratings/rating-summary-tag';
+import { CardLink } from '@/ui/card-link';
 import type { IconName } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { CardLink } from '../../ui/card-link';
 
 interface CardProps extends SelectableProps {
   found: ListedWorker | ListedBusiness;

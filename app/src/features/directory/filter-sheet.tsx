@@ -1,11 +1,11 @@
 import { TRADE_ROLES } from '@treejobs/domain/accounts/roles';
 import { COMMON_SERVICES } from '@treejobs/domain/businesses/card';
 import { useForm } from 'react-hook-form';
+import { REQUIRABLE_CHOICES } from '@/features/credentials/pick-option';
 import { AnyOf, FilterSheet } from '@/features/nearby/filter-parts';
 import { Chips, type Option } from '@/ui/chips';
 import { SelectField } from '@/ui/form/select-field';
 import { Section } from '@/ui/section';
-import { REQUIRABLE_CHOICES } from '../credentials/pick-option';
 import { type Filters, NO_FILTERS, type Side } from './filters';
 
 const SERVICES = COMMON_SERVICES.map((service) => ({ id: service, label: service }));

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { formatDayOf } from '@treejobs/domain/dates/calendar-day';
+import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import {
   explainGate,
   FEATURES,

@@ -8,7 +8,8 @@ import {
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { useState } from 'react';
 import { useIsLocked } from '@/features/entitlements/queries';
-import { AnyOf, FilterSheet, usePoundsRange } from '@/features/nearby/filter-parts';
+import { AnyOf, FilterSheet } from '@/features/nearby/filter-parts';
+import { usePoundsRange } from '@/features/nearby/use-pounds-range';
 import { Chips } from '@/ui/chips';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';

@@ -8,12 +8,12 @@ import type { Filling } from '@/features/staffing/fill-places';
 import { InviteButton } from '@/features/staffing/inviting';
 import { useIsAnyoneWaiting } from '@/features/staffing/queries';
 import { today } from '@/platform/today';
+import { ActionButton } from '@/ui/action-button';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Footer } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 
 const CLOSE = {
   title: 'Close this job?',

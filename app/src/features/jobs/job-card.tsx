@@ -4,6 +4,7 @@ import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
 import { formatPence } from '@treejobs/domain/money/pence';
 import { someOf } from '@treejobs/domain/text/some-of';
 import { memo, type ReactNode } from 'react';
+import { CardLink } from '@/ui/card-link';
 import { IconTile } from '@/ui/icon-tile';
 import { Column, Row } from '@/ui/layout';
 import { Fact } from '@/ui/section';
@@ -11,7 +12,6 @@ import type { SelectableProps } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { CardLink } from '../../ui/card-link';
 import { describeDates, describeKind, describePlace, SECTOR_ICONS } from './wording';
 
 interface Props extends SelectableProps {

@@ -1,21 +1,16 @@
-import { PUBLIC_LIABILITY } from '@treejobs/domain/credentials/catalogue';
-import { toTypedDay } from '@treejobs/domain/dates/typed-day';
 import type { FullJob } from '@treejobs/domain/jobs/contract';
 import {
   BUDGET_UNITS,
   EMPLOYMENT_TYPES,
-  EXPERIENCE_LEVELS,
   JOB_TYPES,
   type JobStatus,
   SECTORS,
 } from '@treejobs/domain/jobs/kinds';
 import { hasEnded, scheduleProblem, TERMS_ARE_FIXED } from '@treejobs/domain/jobs/rules';
-import { toTypedPounds } from '@treejobs/domain/money/pence';
 import type { SiteBrief } from '@treejobs/domain/staffing/contract';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { CoverField, toTypedCover } from '@/features/credentials/cover-field';
 import { PostcodeField } from '@/features/postcodes/postcode-field';
 import { MovedSiteNotice } from '@/features/staffing/moved-site-notice';
 import { describeSite, isAtPostcode } from '@/features/staffing/wording';
@@ -26,7 +21,6 @@ import { FieldPair } from '@/ui/form/field';
 import { SelectField } from '@/ui/form/select-field';
 import { RestoredDraft, Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
-import { TickField } from '@/ui/form/tick-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Card } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -36,28 +30,9 @@ import { Text } from '@/ui/text';
 import { TickRow } from '@/ui/tick-row';
 import { toast } from '@/ui/toast';
 import { WriteButton } from '@/ui/write-button';
-import { REQUIRABLE_CHOICES } from '../credentials/pick-option';
+import { toValues } from './job-values';
 import { QuickDates } from './quick-dates';
-
-function toValues(start: Partial<FullJob>) {
-  return {
-    title: start.title ?? '',
-    description: start.description ?? '',
-    sector: start.sector ?? '',
-    jobType: start.jobType ?? '',
-    employmentType: start.employmentType ?? 'dayRate',
-    experience: start.experience ?? '',
-    postcode: start.postcode ?? '',
-    startDate: start.startDate ? toTypedDay(start.startDate) : '',
-    endDate: start.endDate ? toTypedDay(start.endDate) : '',
-    budgetPence: start.budgetPence ? toTypedPounds(start.budgetPence) : '',
-    budgetUnit: start.budgetUnit ?? 'day',
-    places: String(start.places ?? 1),
-    requiredCertTypes: start.requiredCertTypes ?? [],
-    minPublicLiabilityPence: toTypedCover(start.minPublicLiabilityPence),
-    kitProvided: start.kitProvided ?? false,
-  };
-}
+import { WhoYouNeed } from './who-you-need';
 
 function BookedNotice(job: Pick<FullJob, 'endDate'>) {
   const message = hasEnded(job, today())
@@ -77,7 +52,7 @@ interface Props {
 export function JobForm({ start, original, draft }: Props) {
   const { id } = start;
   const isLive = start.status === 'published';
-  const hasApplicants = (start.applicantCount ?? 0) > 0;
+
   const saveAs = useRef<JobStatus>('draft');
   const [wantsBrief, setWantsBrief] = useState(true);
   /** Another site needs a brief of its own. */
@@ -107,10 +82,6 @@ export function JobForm({ start, original, draft }: Props) {
     saveAs.current = status;
     void form.submit();
   };
-  const asksForInsurance = form.watch('requiredCertTypes').includes(PUBLIC_LIABILITY);
-  function dropSumWithInsurance(toggledId: string) {
-    if (toggledId === PUBLIC_LIABILITY && asksForInsurance) form.setValue('minPublicLiabilityPence', '');
-  }
   const brief = briefFor(form.watch('postcode'));
   const quickDates = (
     <QuickDates
@@ -202,49 +173,7 @@ export function JobForm({ start, original, draft }: Props) {
             <ChoiceField control={control} name="budgetUnit" label="Paid" options={optionsOf(BUDGET_UNITS)} />
           </Card>
         </Section>
-        <Section title="Who you need">
-          <Card gap="lg">
-            <ChoiceField
-              control={control}
-              name="experience"
-              label="Experience"
-              options={optionsOf(EXPERIENCE_LEVELS)}
-            />
-            <SelectField
-              control={control}
-              name="requiredCertTypes"
-              label="Required certifications"
-              placeholder="None"
-              hint={
-                hasApplicants
-                  ? 'These are fixed now that people have applied.'
-                  : 'Each applicant is checked against these.'
-              }
-              disabled={hasApplicants}
-              {...REQUIRABLE_CHOICES}
-              onPick={dropSumWithInsurance}
-            />
-            <CoverField
-              control={control}
-              name="minPublicLiabilityPence"
-              label="Minimum public liability"
-              hint={
-                hasApplicants
-                  ? 'This is fixed too.'
-                  : 'Optional. Giving one makes the insurance a requirement.'
-              }
-              disabled={hasApplicants}
-            />
-            <TextField
-              control={control}
-              name="places"
-              label="Places"
-              hint="How many people you need."
-              inputMode="numeric"
-            />
-            <TickField control={control} name="kitProvided" label="Kit is provided" />
-          </Card>
-        </Section>
+        <WhoYouNeed control={control} hasApplicants={(start.applicantCount ?? 0) > 0} />
       </Body>
       <Footer>
         <Submit form={form} label={isLive ? 'Save changes' : 'Publish'} onPress={submitAs('published')}>

@@ -7,7 +7,8 @@ import {
 import { UNITS_OF_MODE } from '@treejobs/domain/listings/price';
 import { idsOf } from '@treejobs/domain/text/labels';
 import { useState } from 'react';
-import { AnyOf, FilterSheet, usePoundsRange } from '@/features/nearby/filter-parts';
+import { AnyOf, FilterSheet } from '@/features/nearby/filter-parts';
+import { usePoundsRange } from '@/features/nearby/use-pounds-range';
 import { Chips } from '@/ui/chips';
 import { Section } from '@/ui/section';
 import { type Filters, NO_FILTERS } from './filters';

@@ -1,11 +1,11 @@
 import type { ApiClient } from '@treejobs/domain/api/client';
 import type { Listing } from '@treejobs/domain/listings/contract';
 import { useGatedHref } from '@/features/entitlements/queries';
+import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Footer } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 
 const WITHDRAW = {
   title: 'Withdraw this listing?',

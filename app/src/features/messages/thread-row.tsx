@@ -1,5 +1,6 @@
 import type { ThreadSummary } from '@treejobs/domain/messages/contract';
 import { useMe } from '@/features/accounts/me';
+import { CardLink } from '@/ui/card-link';
 import { CountBadge, withUnread } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -7,7 +8,6 @@ import { RelativeTime } from '@/ui/relative-time';
 import type { SelectableProps } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import type { Colour } from '@/ui/theme';
-import { CardLink } from '../../ui/card-link';
 import { ThreadAvatar, useIsOnline } from './thread-avatar';
 import { useChatState } from './use-chat';
 

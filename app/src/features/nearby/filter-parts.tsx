@@ -1,20 +1,10 @@
-import {
-  formatPence,
-  MAX_PENCE,
-  POUNDS_EXPECTED,
-  parsePounds,
-  toTypedPounds,
-} from '@treejobs/domain/money/pence';
 import { type Labels, optionsOf } from '@treejobs/domain/text/labels';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Chips, toggled } from '@/ui/chips';
-import { Field, FieldPair } from '@/ui/form/field';
-import { Input } from '@/ui/input';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
 const TRAVEL_OPTIONS = [5, 10, 15, 25, 50, 100, 200].map((miles) => ({
   id: String(miles),
@@ -86,45 +76,4 @@ export function AnyOf<Id extends string>({ title, labels, chosen, onChange }: An
       />
     </Section>
   );
-}
-
-const toTyped = (pence: number | undefined) => (pence === undefined ? '' : toTypedPounds(pence));
-
-function readAmount(typed: string): { pence?: number; error?: string } {
-  if (typed.trim() === '') return {};
-  const pence = parsePounds(typed);
-  if (pence === undefined) return { error: POUNDS_EXPECTED };
-  return pence > MAX_PENCE ? { error: `Enter ${formatPence(MAX_PENCE)} or less.` } : { pence };
-}
-
-/** From and To boxes for pounds. `range` is undefined while either is wrong. */
-export function usePoundsRange(name: string, minPence: number | undefined, maxPence: number | undefined) {
-  const [typed, setTyped] = useState({ From: toTyped(minPence), To: toTyped(maxPence) });
-  const min = readAmount(typed.From);
-  const max = readAmount(typed.To);
-  const isReversed = (min.pence ?? 0) > (max.pence ?? MAX_PENCE);
-  const maxError = max.error ?? (isReversed ? "This can't be below the lower figure." : undefined);
-
-  const box = (end: keyof typeof typed, error: string | undefined) => (
-    <Field label={end} error={error}>
-      <Input
-        aria-label={`${name} ${end.toLowerCase()}`}
-        before={<Text>£</Text>}
-        inputMode="decimal"
-        placeholder="Any"
-        isInvalid={!!error}
-        value={typed[end]}
-        onChangeText={(text) => setTyped({ ...typed, [end]: text })}
-      />
-    </Field>
-  );
-  return {
-    range: (min.error ?? maxError) ? undefined : { min: min.pence, max: max.pence },
-    boxes: (
-      <FieldPair>
-        {box('From', min.error)}
-        {box('To', maxError)}
-      </FieldPair>
-    ),
-  };
 }

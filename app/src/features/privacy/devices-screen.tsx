@@ -1,6 +1,7 @@
 import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { DeviceSession } from '@treejobs/domain/privacy/contract';
 import { useApiQuery } from '@/platform/api';
+import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { IconTile } from '@/ui/icon-tile';
 import { Card, Column, Row } from '@/ui/layout';
@@ -11,7 +12,6 @@ import { Body, Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 
 function Device({ id, device, isCurrent, createdAt, lastSeenAt }: DeviceSession) {
   return (

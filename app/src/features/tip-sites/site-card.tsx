@@ -3,6 +3,7 @@ import type { TipSite } from '@treejobs/domain/tip-sites/contract';
 import { TIP_MATERIALS } from '@treejobs/domain/tip-sites/materials';
 import { describePlace } from '@/features/jobs/wording';
 import { useLinkedPlace } from '@/features/nearby/linked-place';
+import { CardLink } from '@/ui/card-link';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { Column, Row } from '@/ui/layout';
@@ -10,7 +11,6 @@ import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { CardLink } from '../../ui/card-link';
 import { StatusTags } from './status-tags';
 
 const MATERIALS_SHOWN = 4;
