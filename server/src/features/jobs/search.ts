@@ -6,9 +6,8 @@ import { type SqlBool, sql } from 'kysely';
 import { readTogether } from '../../platform/database/read-together';
 import { template } from '../../platform/database/template';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
-import { milesAt } from '../../platform/nearby/geometry';
 import { nearbyRows, requireOrigin } from '../../platform/nearby/query';
-import { countByPin, type Search } from '../../platform/nearby/search';
+import { countByPin, milesTo, type Search } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { businessesBlockedWith } from '../moderation/blocks';
@@ -73,7 +72,7 @@ export function toSearch(
 export async function searchJobs(services: Needs, caller: Caller, query: JobSearch) {
   const wallet = await walletOf(services, caller);
   const page = await nearbyRows(services.db, toSearch(services, caller, query, wallet), query, CARD_ROW);
-  return writeCards(page, ({ closeness }) => Math.round(milesAt(closeness)), wallet);
+  return writeCards(page, milesTo, wallet);
 }
 
 export async function findPins(services: Needs, caller: Caller, filters: JobFilters): Promise<Pin[]> {

@@ -17,7 +17,7 @@ export function toStoredCard(job: Parameters<typeof toCard>[0]): string {
 }
 
 export type CardRow = Pick<Row<'jobs'>, 'id' | 'card'> & Requirements;
-export const CARD_ROW = sql<CardRow>`jobs.id, card, "requiredCertTypes", "minPublicLiabilityPence"`;
+export const CARD_ROW = sql<CardRow>`card, "requiredCertTypes", "minPublicLiabilityPence"`;
 
 const LISTED = '"status":"published","isFull":false';
 

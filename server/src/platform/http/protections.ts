@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
@@ -70,7 +72,14 @@ export async function protect(app: FastifyInstance, config: Config): Promise<voi
     referrerPolicy: { policy: 'strict-origin' },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', ({ raw }, reply, done) => addHeaders(raw, reply.raw, () => done()));
+  // They are the same for every answer, so helmet is asked for them once.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  addHeaders(sample.req, sample, () => undefined);
+  const headers = { ...sample.getHeaders() };
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   if (!isLocal) return;
 
   app.addHook('onRequest', refuseOutsiders);

@@ -39,7 +39,7 @@ export interface Search {
 interface Paging<Columns = unknown> {
   after: Keyset | undefined;
   count: number;
-  /** A list of the table's columns to read as well, with the id among them. */
+  /** A list of the table's columns to read as well. */
   columns?: Expression<Columns>;
 }
 
@@ -61,7 +61,7 @@ export function toCircle(area: Point & Pick<Search, 'maxMiles'>): Circle {
 /** The search turned round: the stored circles whose own search would reach this point. */
 export const circleHolds = (point: Point) => sql<SqlBool>`${closenessTo(point)} > edge`;
 
-const allOf = (conditions: Condition[]) => sql.join(conditions, sql` and `);
+const AND = sql` and `;
 
 function matchesWithin(search: Search, miles: number): Condition[] {
   return [sql`${closenessTo(search.origin)} > ${closenessAt(miles)}`, ...search.filters];
@@ -69,7 +69,7 @@ function matchesWithin(search: Search, miles: number): Condition[] {
 
 /** The `from` and `where` of a query that reads the position index. */
 function fromArea({ table, isIndexed }: Search, area: Condition, conditions: Condition[]) {
-  return sql`from ${sql.table(table)} where ${allOf([isIndexed, area, ...conditions])}`;
+  return sql`${sql.raw(`from "${table}" where`)} ${sql.join([isIndexed, area, ...conditions], AND)}`;
 }
 
 /** Runs a query on each strip of an area in turn, so that a wide one does not keep SQLite from other requests. */
@@ -92,22 +92,29 @@ async function readStrips<Row>(
 /** The order of every query here. Ids are UUIDs, which each collation sorts as JavaScript does. */
 const highestFirst = (a: Keyset, b: Keyset) => b.value - a.value || (a.id < b.id ? 1 : -1);
 
-/** Adds the wanted columns to the few rows that were chosen, in the same trip to the database. */
-async function read<Found>(
+/** What a query is ordered by. Without a date, that is closeness. */
+interface Order {
+  closeness: Expression<number>;
+  date?: Expression<number>;
+}
+
+/** Chooses the first rows from an index, and adds the wanted columns to those few, which may leave them out of order. */
+async function read<Found extends Keyset>(
   db: Db,
-  search: Search,
-  { columns }: Paging,
-  value: Expression<unknown>,
+  { table }: Search,
+  { columns, count }: Paging,
+  { closeness, date }: Order,
   from: Expression<unknown>,
-  count: number,
-) {
-  const first = sql`${from} order by value desc, id desc limit ${count}`;
-  if (!columns) return (await sql<Found>`select id, ${value} as value ${first}`.execute(db)).rows;
-  const key = sql.raw(db.getExecutor().adapter instanceof SqliteAdapter ? 'rowid' : 'id');
-  const table = sql.table(search.table);
-  const query = sql<Found>`select value, closeness, ${columns}
-    from (select ${key} as key, id, ${value} as value, ${closenessTo(search.origin)} as closeness ${first}) as chosen
-    join ${table} on ${table}.${key} = key order by value desc, chosen.id desc`;
+): Promise<Found[]> {
+  const values = date ? sql`${date} as value, ${closeness} as closeness` : sql`${closeness} as value`;
+  // On SQLite a row's own number spares a second look-up.
+  const key = db.getExecutor().adapter instanceof SqliteAdapter ? 'rowid' : 'id';
+  const chosen = sql<Found>`select id, ${values}${sql.raw(columns ? `, ${key} as key` : '')} ${from}
+    order by value desc, id desc limit ${count}`;
+  const query = columns
+    ? sql<Found>`select chosen.id, value, ${sql.raw(date ? 'closeness,' : '')} ${columns}
+        from (${chosen}) as chosen ${sql.raw(`join "${table}" on "${table}".${key} = key`)}`
+    : chosen;
   return (await query.execute(db)).rows;
 }
 
@@ -123,7 +130,7 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
   for (;;) {
     const miles = Math.min(Math.hypot(start, spread), reach);
     const ring = await readStrips(search, miles, beyond, (from) =>
-      read<Found>(db, search, paging, closeness, from, count - found.length),
+      read<Found>(db, search, { ...paging, count: count - found.length }, { closeness }, from),
     );
     found.push(...ring.sort(highestFirst).slice(0, count - found.length));
     if (found.length === count || miles === reach) break;
@@ -137,7 +144,8 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
 
 async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: Paging): Promise<Found[]> {
   const { after, count } = paging;
-  const date = sql.ref(search.dateColumn);
+  const date = sql.raw<number>(`"${search.dateColumn}"`);
+  const closeness = closenessTo(search.origin);
   const reach = reachOf(search);
   const older: Condition[] = after ? [sql`(${date}, id) < (${Math.trunc(after.value)}, ${after.id})`] : [];
 
@@ -151,15 +159,20 @@ async function findNewest<Found extends Keyset>(db: Db, search: Search, paging: 
       inSlabsAround(search.origin, reach),
       ...matchesWithin(search, reach),
     ]);
-    const rows = await read<Found>(db, search, paging, date, walk, count);
-    if (rows.length === count) return rows;
+    const rows = await read<Found>(db, search, paging, { closeness, date }, walk);
+    if (rows.length === count) return rows.sort(highestFirst);
   }
   // Adding zero keeps the planners off the date index.
   const area = await readStrips(search, reach, older, (from) =>
-    read<Found>(db, search, paging, sql`${date} + 0`, from, count),
+    read<Found>(db, search, paging, { closeness, date: sql`${date} + 0` }, from),
   );
   return area.sort(highestFirst).slice(0, count);
 }
+
+/** Closeness is given apart only where it is not the value. */
+type Found<Columns> = Keyset & Columns & { closeness?: number };
+
+export const milesTo = ({ value, closeness = value }: Found<unknown>) => Math.round(milesAt(closeness));
 
 /** The next rows in order, each with its id and the value that a cursor needs to carry on after it. */
 export function findNearby<Columns = unknown>(
@@ -168,11 +181,7 @@ export function findNearby<Columns = unknown>(
   sort: NearbySort,
   paging: Paging<Columns>,
 ) {
-  return (sort === 'nearest' ? findNearest : findNewest)<Keyset & Columns & { closeness: number }>(
-    db,
-    search,
-    paging,
-  );
+  return (sort === 'nearest' ? findNearest : findNewest)<Found<Columns>>(db, search, paging);
 }
 
 /** The `from` and `where` of everything that a search finds. */

@@ -8,8 +8,8 @@ const FIRST_MILES = { least: 0.5, unknown: 2, most: 16 };
 /** Twice the area that should do, since reading a few rows too many is cheaper than another query. */
 const MARGIN = Math.SQRT2;
 const MAX_GROWTH = 4;
-const CELLS_PER_DEGREE = 10;
-const MAX_CELLS = 50_000;
+const CELLS_PER_DEGREE = 20;
+const MAX_CELLS = 100_000;
 
 interface Searching {
   table: string;
