@@ -1,5 +1,6 @@
 import type { BodyOf } from '@treejobs/domain/api/client';
 import { addDays } from '@treejobs/domain/dates/calendar-day';
+import { withSearchColumns } from '../features/jobs/columns';
 import { applyTo, move, postJob } from './jobs';
 import type { Member } from './members';
 import type { TestServer } from './test-server';
@@ -9,9 +10,10 @@ export async function finishedJob({ services: { db, clock } }: TestServer, hirer
   const job = await postJob(hirer);
   const application = await move(hirer, await applyTo(worker, job), 'accepted');
   const yesterday = addDays(clock.today(), -1);
+  const row = await db.selectFrom('jobs').selectAll().where('id', '=', job.id).executeTakeFirstOrThrow();
   await db
     .updateTable('jobs')
-    .set({ startDate: yesterday, endDate: yesterday })
+    .set(withSearchColumns({ ...row, startDate: yesterday, endDate: yesterday }))
     .where('id', '=', job.id)
     .execute();
   return application;

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_MILES } from '@treejobs/domain/geo/distance';
 import { JobCard } from '@treejobs/domain/jobs/card';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, inject, test } from 'vitest';
 import { allPages, editJob, postJob } from '../../testing/jobs';
 import { ABERYSTWYTH, addMember, addOwner, addSubscriber, type Member } from '../../testing/members';
 import { refusalOf, serverForFile } from '../../testing/test-server';
@@ -59,6 +59,17 @@ test('a card says what the job page says, after an edit too, and holds only what
     }
   }
 });
+
+test.runIf(inject('postgresUrl'))(
+  'PostgreSQL refuses a write that would leave a card out of date',
+  async () => {
+    const { id } = await postJob(await addOwner(server), { postcode: 'TR25', status: 'draft' });
+    for (const change of [{ title: 'Another' }, { lat: 50 }, { endDate: null }, { publishedAt: 1 }]) {
+      const write = server.services.db.updateTable('jobs').set(change).where('id', '=', id).execute();
+      await expect(write).rejects.toMatchObject({ constraint: 'cardIsCurrent' });
+    }
+  },
+);
 
 describe('text', () => {
   const near = { lat: 57.48, lng: -4.22 };

@@ -1,7 +1,6 @@
 import type { PageQuery } from '@treejobs/domain/api/paging';
 import { distanceMiles } from '@treejobs/domain/geo/distance';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { walletOf } from '../jobs/search';
@@ -22,12 +21,10 @@ export async function listFoundJobs(
     .select(['card', 'requiredCertTypes', 'minPublicLiabilityPence'])
     .where('jobAlerts.userId', '=', caller.id)
     .where('jobs.businessId', 'not in', businessesBlockedWith(caller.id));
-  const found = await db
+  const page = await db
     .selectFrom(alerts.as('found'))
     .selectAll()
-    .$call(pagedByCreation('found', 'desc', query))
-    .execute();
-  const page = toPage(found, query.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('found', 'desc', query));
   const { home } = caller;
   return writeCards(page, (job) => home && distanceMiles(home, job), await walletOf(services, caller));
 }

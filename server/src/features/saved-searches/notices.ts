@@ -1,6 +1,5 @@
 import { type CalendarDay, formatDayRange } from '@treejobs/domain/dates/calendar-day';
-import { BUDGET_UNITS } from '@treejobs/domain/jobs/kinds';
-import { formatPence } from '@treejobs/domain/money/pence';
+import { describePay } from '@treejobs/domain/jobs/pay';
 import type { Row } from '../../platform/database/database';
 import type { Notice } from '../notifications/notify';
 
@@ -8,8 +7,7 @@ const JOBS_NAMED = 5;
 
 /** No more than the card shows, since free members get alerts too. */
 function describe(job: Row<'jobs'>, today: CalendarDay): string {
-  const pay = `${formatPence(job.budgetPence)} ${BUDGET_UNITS[job.budgetUnit]}`;
-  return `${job.district}, ${formatDayRange(job.startDate, job.endDate, today)}, ${pay}`;
+  return `${job.district}, ${formatDayRange(job.startDate, job.endDate, today)}, ${describePay(job)}`;
 }
 
 export const jobNotice = (job: Row<'jobs'>, today: CalendarDay): Notice => ({

@@ -8,9 +8,8 @@ import type {
 } from '@treejobs/domain/saved-searches/contract';
 import { MAX_SAVED_SEARCHES } from '@treejobs/domain/saved-searches/rules';
 import { type Db, lockRow, type Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import { requireOrigin } from '../../platform/nearby/query';
 import { toCircle } from '../../platform/nearby/search';
@@ -62,13 +61,12 @@ export function toSearchRow(
 }
 
 export async function listSearches(db: Db, userId: string, query: PageQuery): Promise<Page<SavedSearch>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('savedSearches')
     .selectAll()
     .where('userId', '=', userId)
-    .$call(pagedByCreation('savedSearches', 'desc', query))
-    .execute();
-  return toPage(rows.map(toSavedSearch), query.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('savedSearches', 'desc', query));
+  return { items: items.map(toSavedSearch), nextCursor };
 }
 
 export async function editSearch(db: Db, id: string, changes: Partial<SearchSettings>): Promise<SavedSearch> {

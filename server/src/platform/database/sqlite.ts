@@ -3,6 +3,7 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  type Kysely,
   SqliteAdapter,
   type SqliteDatabase,
   SqliteDialect,
@@ -21,6 +22,8 @@ class TransactionalAdapter extends SqliteAdapter {
     return true;
   }
 }
+
+export const isSqlite = <Tables>(db: Kysely<Tables>) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 interface Database extends SqliteDatabase {
   /** Whether a statement that can write has run since this was last asked. */

@@ -6,8 +6,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Pin } from '@treejobs/domain/geo/contract';
 import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
-import { type Expression, type SqlBool, SqliteAdapter, sql } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
+import { isSqlite } from '../database/sqlite';
 import type { Keyset } from '../http/cursor';
 import {
   atPin,
@@ -34,6 +35,8 @@ export interface Search {
   maxMiles: number;
   /** Only the rows under this pin. */
   pin?: Point;
+  /** A subquery for a few ids that include every match. They are looked up, and the area is not read. */
+  among?: Expression<unknown>;
 }
 
 interface Paging<Columns = unknown> {
@@ -72,6 +75,11 @@ function fromArea({ table, isIndexed }: Search, area: Condition, conditions: Con
   return sql`${sql.raw(`from "${table}" where`)} ${sql.join([isIndexed, area, ...conditions], AND)}`;
 }
 
+function stripsOf({ pin, among, origin }: Search, miles: number): Condition[] {
+  if (pin) return [atPin(pin)];
+  return among ? [sql`id in ${among}`] : stripsAround(origin, miles);
+}
+
 /** Runs a query on each strip of an area in turn, so that a wide one does not keep SQLite from other requests. */
 async function readStrips<Row>(
   search: Search,
@@ -81,7 +89,7 @@ async function readStrips<Row>(
 ): Promise<Row[]> {
   const conditions = [...narrowing, ...matchesWithin(search, miles)];
   const found: Row[] = [];
-  const strips = search.pin ? [atPin(search.pin)] : stripsAround(search.origin, miles);
+  const strips = stripsOf(search, miles);
   for (const strip of strips) {
     found.push(...(await readStrip(fromArea(search, strip, conditions))));
     if (strips.length > 1) await letOthersRun();
@@ -108,7 +116,7 @@ async function read<Found extends Keyset>(
 ): Promise<Found[]> {
   const values = date ? sql`${date} as value, ${closeness} as closeness` : sql`${closeness} as value`;
   // On SQLite a row's own number spares a second look-up.
-  const key = db.getExecutor().adapter instanceof SqliteAdapter ? 'rowid' : 'id';
+  const key = isSqlite(db) ? 'rowid' : 'id';
   const chosen = sql<Found>`select id, ${values}${sql.raw(columns ? `, ${key} as key` : '')} ${from}
     order by value desc, id desc limit ${count}`;
   const query = columns
@@ -125,7 +133,8 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
   const reach = reachOf(search);
   const start = after ? milesAt(after.value) : 0;
   const found: Found[] = [];
-  let spread = search.pin ? reach : firstSpread(search);
+  const isOneRead = search.pin || search.among;
+  let spread = isOneRead ? reach : firstSpread(search);
   let beyond: Condition[] = after ? [sql`(${closeness}, id) < (${after.value}, ${after.id})`] : [];
   for (;;) {
     const miles = Math.min(Math.hypot(start, spread), reach);
@@ -138,7 +147,7 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
     spread = nextSpread(spread, found.length / count);
   }
   const last = found[count - 1];
-  if (!after && !search.pin) rememberSpread(search, last ? milesAt(last.value) : reach);
+  if (!after && !isOneRead) rememberSpread(search, last ? milesAt(last.value) : reach);
   return found;
 }
 
