@@ -109,7 +109,11 @@ export async function editJob(services: Needs, id: string, fields: Partial<JobFi
     const saved = withSearchColumns(job);
     // Own staff don't fix a job's requirements as applicants do, so a first day that has come is recorded first.
     await takeFirstDayRecords(inside, { jobId: id });
-    await db.updateTable('jobs').set(saved).where('id', '=', id).execute();
+    // Naming a column rewrites its indexes, and naming the id has SQLite look for every row that refers to it.
+    const differences = Object.entries(saved).filter(
+      ([name, value]) => value !== before[name as keyof JobFacts],
+    );
+    await db.updateTable('jobs').set(Object.fromEntries(differences)).where('id', '=', id).execute();
     await recordJobChange(inside, id);
     if (before.status === 'draft' && job.status === 'published') await queueJobAlerts(inside, id);
     if (job.status === 'closed') await endOpenApplications(inside, job);
