@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useMe } from '@/features/accounts/me';
 import { PersonHeading } from '@/features/accounts/person-heading';
+import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
@@ -14,7 +15,6 @@ import { Body, goBack, Screen } from '@/ui/screen';
 import { Fact, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 import { PermissionFields, PermissionList } from './permission-fields';
 import { useTeam } from './queries';
 

@@ -2,6 +2,7 @@ import { describePermissions } from '@treejobs/domain/businesses/permissions';
 import { formatDayOf } from '@treejobs/domain/dates/day-of';
 import type { Invitation, Team, TeamMember } from '@treejobs/domain/teams/contract';
 import { useMe } from '@/features/accounts/me';
+import { ActionButton } from '@/ui/action-button';
 import { Avatar } from '@/ui/avatar';
 import { CardLink } from '@/ui/card-link';
 import { Icon } from '@/ui/icon';
@@ -11,7 +12,6 @@ import type { SelectableProps } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { ActionButton } from '../../ui/action-button';
 
 function MemberCard({ member, ...selection }: { member: TeamMember } & SelectableProps) {
   const { displayName, photoUrl } = member.person;
