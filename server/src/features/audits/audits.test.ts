@@ -13,6 +13,7 @@ import { remove } from '../../testing/teams';
 import { refusalOf, serverForFile } from '../../testing/test-server';
 import { download } from '../../testing/uploads';
 import { reviewBookings } from '../crew/review-bookings';
+import { withSearchColumns } from '../jobs/columns';
 import { MOST_JOBS } from './period';
 
 const server = serverForFile();
@@ -336,7 +337,7 @@ test('a period with too many jobs is refused, and never cut short', async () => 
     .where('jobId', '=', job.id)
     .executeTakeFirst();
   for (let added = 0; added < MOST_JOBS; added += 200) {
-    const jobs = Array.from({ length: 200 }, () => ({ ...row, id: randomUUID() }));
+    const jobs = Array.from({ length: 200 }, () => withSearchColumns({ ...row, id: randomUUID() }));
     await db.insertInto('jobs').values(jobs).execute();
     const entries = jobs.map(({ id }) => ({ ...entry, id, jobId: id, firstDayRecord: 'none' }));
     await db.insertInto('auditEntries').values(entries).execute();
