@@ -51,4 +51,12 @@ test("a climber imports their own row of the firm's training matrix", async ({ s
   await button(page, 'Use this').click();
   await button(page, 'Import 4').click();
   await expect(link(page, /No scan/)).toHaveText([/^CS30/, /^CS31/, /^EFAW\+F/, /^PTS/]);
+
+  await link(page, /^Import/).click();
+  const buffer = Buffer.from('Ticket,Certificate no\nCS30,A100');
+  await chooseFile(page, 'Choose a file', { name: 'numbers.csv', mimeType: 'text/csv', buffer });
+  await expect(shown(page, 'Updates yours: A100')).toBeVisible();
+  await button(page, 'Update 1').click();
+  await link(page, /^CS30/).click();
+  await expect(shown(page, 'A100')).toBeVisible();
 });
