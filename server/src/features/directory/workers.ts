@@ -13,8 +13,9 @@ import { peopleById } from '../accounts/people';
 import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 import { isRatedAtLeast, ratingSummaries, UNRATED } from '../ratings/summaries';
 import { toRoleBits } from './entries';
+import { inEveryGroup } from './groups';
 import { isShown } from './listing';
-import { holdsEveryTicket } from './tickets';
+import { holdersOfEach } from './tickets';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
 
@@ -68,16 +69,19 @@ export async function searchWorkers(
 ): Promise<Page<ListedWorker>> {
   const { tradeRoles = [], tickets = '', q = '', minRating, maxMiles } = query;
   const id = sql.ref<string>('directoryEntries.id');
+  const holders = holdersOfEach(tickets, services.clock.today());
+  const { among, filters } = await inEveryGroup(services.db, holders, { count: query.limit, maxMiles });
   const search: Search = {
     table: 'directoryEntries',
     dateColumn: 'listedAt',
     isIndexed: sql`true`,
     origin: requireOrigin(query, caller),
     maxMiles,
+    among,
     filters: [
       ...(tradeRoles.length > 0 ? [sql<SqlBool>`("roleBits" & ${toRoleBits(tradeRoles)}) > 0`] : []),
       ...hasEveryWord('directoryEntries', 'words', q),
-      ...(await holdsEveryTicket(services.db, tickets, services.clock.today())),
+      ...filters,
       ...(minRating ? [isRatedAtLeast(id, minRating)] : []),
       isNotBlockedWith(caller.id, id),
       ...(caller.business ? [isNotBlockedWithBusiness(caller.business.id, id)] : []),

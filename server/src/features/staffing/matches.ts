@@ -13,7 +13,8 @@ import { findNearby } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
 import { type Availability, availabilityOn } from '../calendar/availability';
-import { holds, holdsAll } from '../credentials/holds';
+import { holdersOf } from '../credentials/holds';
+import { type Group, inEveryGroup, isIn } from '../directory/groups';
 import { canApply } from '../entitlements/can-apply';
 import { requirementsOf } from '../jobs/columns';
 import { isListed } from '../jobs/listing';
@@ -39,12 +40,15 @@ interface Candidate {
 const ENTRY_ID = sql.ref<string>('directoryEntries.id');
 const USER_ID = sql.ref<string>('users.id');
 
-function ticketsFor(job: Row<'jobs'>, today: string) {
+function ticketHolders(job: Row<'jobs'>, today: string) {
   // A post with no end needs its tickets on the first day, or today if that has passed.
   const day = job.endDate ?? (daysBetween(today, job.startDate) < 0 ? today : job.startDate);
   const leastSum = (id: string) => (id === PUBLIC_LIABILITY && job.minPublicLiabilityPence) || 0;
-  return requirementsOf(job).map((id) => ({ id, day, minSumPence: leastSum(id) }));
+  return requirementsOf(job).map((id) => holdersOf({ id, day, minSumPence: leastSum(id) }));
 }
+
+const freeOn = (day: string): Group =>
+  sql`(select "userId" as "personId" from "markedDays" where day = ${day} and mark = 'free')`;
 
 /** All that makes someone a match, but for their tickets, where they are and their calendar. */
 function suits(services: Needs, { job, hirerId }: Hiring, userId: Expression<string>) {
@@ -68,7 +72,7 @@ const regularsOf = ({ businessId }: Row<'jobs'>) =>
 /** The matches among a few people. A regular need not be listed, so positions come from the postcode data. */
 async function matchesWhere(services: Needs, hiring: Hiring, who: Expression<SqlBool>, maxMiles: number) {
   const { job } = hiring;
-  const tickets = ticketsFor(job, services.clock.today()).map((ticket) => holds(USER_ID, ticket));
+  const tickets = ticketHolders(job, services.clock.today()).map((holders) => isIn(holders, USER_ID));
   const rows = await services.db
     .selectFrom('users')
     .select(['users.id', 'users.postcode', availabilityOn(services, USER_ID, job).as('availability')])
@@ -102,16 +106,13 @@ async function findListed(
   const { db } = services;
   const { job } = hiring;
   const { availability, maxMiles, count } = wanted;
-  const freeOnLastDay = db
-    .selectFrom('markedDays')
-    .select('userId')
-    .where('day', '=', daysLeft(job, services.clock.today()).at(-1) ?? '')
-    .where('mark', '=', 'free');
-  // Few people mark so far ahead, and often nobody, which spares the rest of the area every other test.
-  if (availability === 'free' && !(await freeOnLastDay.limit(1).executeTakeFirst())) return [];
+  const today = services.clock.today();
+  // The first and last days rule out most people, for much less than reading each one's calendar.
+  const ends = daysLeft(job, today).filter((_, at, { length }) => at === 0 || at === length - 1);
+  const groups = [...ticketHolders(job, today), ...(availability === 'free' ? ends.map(freeOn) : [])];
+  const { among, filters: inGroups } = await inEveryGroup(db, groups, wanted);
   const filters = [
-    ...(availability === 'free' ? [sql<SqlBool>`(${ENTRY_ID} in ${freeOnLastDay}) is true`] : []),
-    ...(await holdsAll(db, ENTRY_ID, ticketsFor(job, services.clock.today()))),
+    ...inGroups,
     sql<SqlBool>`${ENTRY_ID} not in ${regularsOf(job)}`,
     ...suits(services, hiring, ENTRY_ID),
     sql<SqlBool>`${availabilityOn(services, ENTRY_ID, job)} = ${availability}`,
@@ -124,6 +125,7 @@ async function findListed(
       isIndexed: sql`true`,
       origin: job,
       maxMiles,
+      among,
       filters,
     },
     'nearest',
