@@ -1,6 +1,6 @@
 import type { ProfileClearing } from '@treejobs/domain/admin/contract';
 import type { Party } from '@treejobs/domain/moderation/contract';
-import { lockRow } from '../../platform/database/database';
+import { lockedRow, lockRow } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -44,11 +44,7 @@ const PROFILES: Record<Party['kind'], Profile> = {
       picture: ({ db }, id) =>
         db.updateTable('businesses').set({ logoId: null }).where('id', '=', id).execute(),
       async name({ db }, id) {
-        const card = await db
-          .selectFrom('businesses')
-          .selectAll()
-          .where('id', '=', id)
-          .executeTakeFirstOrThrow();
+        const card = await lockedRow(db, 'businesses', id);
         // The card's address was made from the name.
         const blank = { name: 'Unnamed business', cardSlug: `business-${id}` };
         await db

@@ -6,6 +6,7 @@ import { isStandIn } from '@treejobs/domain/privacy/stand-in';
 import { siteUrl } from '../../platform/config';
 import { enqueue } from '../../platform/tasks/queue';
 import type { Services } from '../../services';
+import { emailOf } from '../accounts/people';
 import type { Content } from '../moderation/content';
 import { membersWith } from '../notifications/members-with';
 import { notify } from '../notifications/notify';
@@ -62,11 +63,7 @@ export async function tellAuthor(
   const [title, body] = wordingOf(kind, excerptOf(snapshot), reason);
   if (kind === 'person') {
     // They can't open their inbox, so this goes by email whatever they have chosen.
-    const { email } = await db
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', targetId)
-      .executeTakeFirstOrThrow();
+    const email = await emailOf(db, targetId);
     const links = `\n\nOur contact details: ${siteUrl(config, '/contact')}\nDownload or delete your data: ${siteUrl(config, '/suspended')}`;
     return enqueue(db, clock.now(), 'mail', {
       to: email,

@@ -2,9 +2,9 @@ import type { Report, ReportSummary } from '@treejobs/domain/admin/contract';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { ReportStatus } from '@treejobs/domain/moderation/kinds';
 import { toIso } from '../../platform/clock';
+import { countRows } from '../../platform/database/count';
 import type { Db, Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
 import { readContent } from '../moderation/content';
 import { findParty, partiesOf } from '../moderation/parties';
@@ -29,13 +29,11 @@ export async function listReports(
   db: Db,
   { status, ...paging }: PageQuery & { status: ReportStatus },
 ): Promise<Page<ReportSummary>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('reports')
     .selectAll()
     .where('status', '=', status)
-    .$call(pagedByCreation('reports', status === 'open' ? 'asc' : 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('reports', status === 'open' ? 'asc' : 'desc', paging));
   return { items: await toSummaries(db, items), nextCursor };
 }
 
@@ -46,18 +44,18 @@ export async function viewReport(db: Db, id: string): Promise<Report> {
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   const { kind, targetId, note } = row;
-  const [[summary], reporter, now, takeDown, photos, others] = await Promise.all([
+  const [[summary], reporter, now, takeDown, photos, otherOpenCount] = await Promise.all([
     toSummaries(db, [row]),
     findParty(db, row.reporterId),
     readContent(db, row),
     findTakeDown(db, row),
     db.selectFrom('reportPhotos').select('photoId').where('reportId', '=', id).orderBy('position').execute(),
-    db
-      .selectFrom('reports')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where((other) => other.and({ kind, targetId, status: 'open' }))
-      .where('id', '!=', id)
-      .executeTakeFirstOrThrow(),
+    countRows(
+      db
+        .selectFrom('reports')
+        .where((other) => other.and({ kind, targetId, status: 'open' }))
+        .where('id', '!=', id),
+    ),
   ]);
   if (!summary || !reporter) throw notFound();
 
@@ -72,6 +70,6 @@ export async function viewReport(db: Db, id: string): Promise<Report> {
     photoUrls: await Promise.all(photoIds.map((photoId) => evidenceUrl(db, kind, photoId))),
     since: now ? ifStillThere : 'deleted',
     takeDown: takeDown ? toTakeDown(takeDown) : null,
-    otherOpenCount: others.count,
+    otherOpenCount,
   };
 }

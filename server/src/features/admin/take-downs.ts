@@ -6,9 +6,8 @@ import { isAccount, type Target } from '@treejobs/domain/moderation/kinds';
 import { toIso } from '../../platform/clock';
 import { toFlag } from '../../platform/database/columns';
 import type { Db, Row } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { type Content, readContent } from '../moderation/content';
@@ -155,13 +154,11 @@ export function putBack(services: Services, adminId: string, id: string): Promis
 }
 
 export async function listTakeDowns(db: Db, paging: PageQuery): Promise<Page<ListedTakeDown>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('takeDowns')
     .selectAll()
     .where('causeId', 'is', null)
-    .$call(pagedByCreation('takeDowns', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('takeDowns', 'desc', paging));
   const named = await partiesOf(
     db,
     items.flatMap(({ authorId, businessId }) => [authorId, businessId]),

@@ -3,9 +3,8 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import { sql } from 'kysely';
 import { toFlag } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage } from '../../platform/database/keyset';
 import { inTransaction } from '../../platform/database/transaction';
-import { toPage } from '../../platform/http/cursor';
 import { Refusal } from '../../platform/http/refusal';
 import { hasEveryWord } from '../../platform/nearby/words';
 import type { Services } from '../../services';
@@ -22,14 +21,12 @@ export async function listSites(
   db: Db,
   { status, q, ...paging }: PageQuery & { status: 'unverified' | 'verified'; q: string },
 ): Promise<Page<CheckedSite>> {
-  const rows = await db
+  const { items, nextCursor } = await db
     .selectFrom('tipSites')
     .select(['id', 'createdAt', VERSION])
     .where((row) => row.and([IS_SHOWN, ...hasEveryWord('tipSites', 'words', q)]))
     .where('verified', '=', toFlag(status === 'verified'))
-    .$call(pagedByCreation('tipSites', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('tipSites', 'desc', paging));
   const sites = await sitesById(
     db,
     items.map(({ id }) => id),

@@ -1,5 +1,6 @@
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
+import { acceptedJobs } from '../calendar/bookings';
 import { isOwnMedia } from '../media/attach';
 
 export interface Member {
@@ -8,14 +9,8 @@ export interface Member {
 }
 
 /** The jobs that someone is accepted for and that have not ended. */
-export function currentBookings({ db, clock }: Pick<Services, 'db' | 'clock'>, workerId: string) {
-  return db
-    .selectFrom('applications')
-    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
-    .where('applications.applicantId', '=', workerId)
-    .where('applications.status', '=', 'accepted')
-    .where((job) => job.or([job('jobs.endDate', 'is', null), job('jobs.endDate', '>=', clock.today())]));
-}
+export const currentBookings = ({ db, clock }: Pick<Services, 'db' | 'clock'>, workerId: string) =>
+  acceptedJobs(db, workerId, clock.today());
 
 /** Once it is on a brief, a document is that business's and no longer its uploader's. */
 export async function holdsDocument(db: Db, caller: Member, id: string): Promise<boolean> {

@@ -2,8 +2,7 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Invitee, JobInvitation } from '@treejobs/domain/staffing/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
-import { toPage } from '../../platform/http/cursor';
+import { fetchPage } from '../../platform/database/keyset';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
@@ -46,7 +45,7 @@ export async function listMyInvitations(
   paging: PageQuery,
 ): Promise<Page<JobInvitation>> {
   const { db } = services;
-  const rows = await withApplications(db)
+  const { items, nextCursor } = await withApplications(db)
     .innerJoin('businesses', 'businesses.id', 'jobInvitations.businessId')
     .select(['jobInvitations.id', 'jobInvitations.jobId', 'jobInvitations.createdAt', 'businesses.name'])
     .where('workerId', '=', caller.id)
@@ -71,9 +70,7 @@ export async function listMyInvitations(
           .where(isCurrent(services)),
       ),
     )
-    .$call(pagedByCreation('jobInvitations', 'desc', paging))
-    .execute();
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+    .$call(fetchPage('jobInvitations', 'desc', paging));
   const jobIds = items.map(({ jobId }) => jobId);
   const cards = await cardsById(db, jobIds, caller.home);
   return {

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { INVITATION_LIMITS } from '@treejobs/domain/staffing/rules';
 import { plural } from '@treejobs/domain/text/plural';
 import { DAY_MS } from '../../platform/clock';
-import { lockRow, type Row } from '../../platform/database/database';
+import { countRows } from '../../platform/database/count';
+import { lockedRow, type Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { peopleById } from '../accounts/people';
+import { nameOf } from '../accounts/people';
 import { describeTerms } from '../applications/notices';
 import { findApplication } from '../applications/records';
 import { isListed } from '../jobs/listing';
@@ -19,14 +20,14 @@ import { matchesAmong } from './matches';
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'live' | 'postcodes'>;
 
 async function checkAllowance({ db, clock }: Needs, job: Row<'jobs'>, wanted: number): Promise<void> {
-  const sent = db.selectFrom('jobInvitations').select(({ fn }) => fn.countAll<number>().as('count'));
+  const sent = db.selectFrom('jobInvitations');
   const forJob = sent.where('jobId', '=', job.id);
   const today = sent.where('businessId', '=', job.businessId).where('createdAt', '>', clock.now() - DAY_MS);
   for (const [counted, limit, scope] of [
     [forJob, INVITATION_LIMITS.perJob, 'for one job'],
     [today, INVITATION_LIMITS.perDay, 'in 24 hours'],
   ] as const) {
-    const left = limit - (await counted.executeTakeFirstOrThrow()).count;
+    const left = limit - (await countRows(counted));
     if (wanted <= left) continue;
     const rest = left > 0 ? `have ${plural(left, 'invitation')} left` : 'have sent them all';
     throw new Refusal('too_many_attempts', `You can send ${limit} invitations ${scope}, and ${rest}.`);
@@ -48,7 +49,7 @@ export function invite(
       .where('id', '=', jobId)
       .executeTakeFirstOrThrow(notFound);
     // The day's allowance spans the business's jobs.
-    await lockRow(db, 'businesses', businessId);
+    const { name } = await lockedRow(db, 'businesses', businessId);
     const job = await lockJob(db, jobId);
     if (!(await isListed(inside, jobId))) {
       throw new Refusal('conflict', 'People can be invited only to a published job with a place to fill.');
@@ -69,11 +70,7 @@ export function invite(
           })),
         )
         .execute();
-      const { name } = await db
-        .selectFrom('businesses')
-        .select('name')
-        .where('id', '=', businessId)
-        .executeTakeFirstOrThrow();
+
       await notify(inside, fresh, {
         topic: 'jobInvitations',
         title: `Invitation: ${job.title}`,
@@ -107,11 +104,11 @@ export function decline(services: Needs, jobId: string, workerId: string): Promi
       .set({ declinedAt: clock.now() })
       .where('id', '=', invitation.id)
       .execute();
-    const worker = (await peopleById(db, [workerId])).get(workerId);
+
     await notify(inside, await membersWith(db, job.businessId, 'manageApplicants'), {
       topic: 'applicants',
       title: `Invitation declined: ${job.title}`,
-      body: `${worker?.displayName} can't do this one.`,
+      body: `${await nameOf(db, workerId)} can't do this one.`,
       href: `/jobs/${jobId}`,
       aboutId: workerId,
     });
