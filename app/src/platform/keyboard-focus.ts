@@ -7,6 +7,8 @@ export function useFocusOnArrival(_title: RefObject<View | null>): void {}
 
 export function useFocusReturn(): void {}
 
+export function useFocusKeptWhile(_isBusy: boolean | undefined): void {}
+
 export function focusDetail(): void {}
 
 export const DETAIL_PANE: ViewProps = {};

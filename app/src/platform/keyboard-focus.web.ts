@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type KeyboardEvent, type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import { type KeyboardEvent, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 const focus = (element: HTMLElement | null | undefined) => element?.focus({ preventScroll: true });
 
@@ -58,3 +58,14 @@ export const DETAIL_PANE = {
     pane.previousElementSibling?.querySelector<HTMLElement>('[aria-current="true"]')?.focus();
   },
 };
+
+/** A browser takes the focus from a button that is disabled, as one is while its change is saved. */
+export function useFocusKeptWhile(isBusy: boolean | undefined): void {
+  const pressed = useMemo(() => (isBusy ? document.activeElement?.closest('button') : null), [isBusy]);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) focus(pressed);
+    },
+    [pressed],
+  );
+}

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useFocusKeptWhile } from '@/platform/keyboard-focus';
 import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -34,6 +35,7 @@ export function Button({
   style,
   ...rest
 }: ButtonProps) {
+  useFocusKeptWhile(isBusy);
   const colours = useColours();
   const { fill, edge, ink }: { fill?: Colour; edge?: Colour; ink: Colour } = KINDS[kind];
   const paint = { backgroundColor: fill && colours[fill], borderColor: edge ? colours[edge] : 'transparent' };
