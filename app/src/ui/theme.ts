@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F1F4F0',
@@ -75,9 +76,12 @@ export const TARGET = 48;
 
 export const HEADING_FONT = 'BarlowSemiCondensed-Bold';
 
-export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
-}
+const coloursFor = (scheme: string | null | undefined) => (scheme === 'dark' ? dark : light);
+
+/** The root listens to the device and hands the colours down: a listener for every word and icon is slow. */
+export const useDeviceColours = () => coloursFor(useColorScheme());
+export const ColoursContext = createContext(coloursFor(Appearance.getColorScheme()));
+export const useColours = () => use(ColoursContext);
 
 /** From here up there is room for a side bar, and for a list beside its detail. */
 export function useIsWide(): boolean {
