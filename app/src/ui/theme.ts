@@ -87,3 +87,8 @@ export const useColours = () => use(ColoursContext);
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= 1000;
 }
+
+/** A small phone, or any on its side, where a tall picture or list would push the point off the screen. */
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < 700;
+}

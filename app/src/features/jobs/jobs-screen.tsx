@@ -3,7 +3,7 @@ import { useGatedHref } from '@/features/entitlements/queries';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
 import type { Subject } from '@/features/nearby/subject';
 import { SearchTools } from '@/features/saved-searches/search-tools';
-import { MyInvitations } from '@/features/staffing/my-invitations';
+import { InvitationsAboveJobs } from '@/features/staffing/my-invitations';
 import { JobFilterSheet } from './filter-sheet';
 import { countFilters, NO_FILTERS, toQuery } from './filters';
 import { FoundJobCard } from './job-card';
@@ -31,7 +31,7 @@ export function JobsScreen() {
       title="Jobs"
       subject={JOBS}
       create={mayPost ? { short: 'Post', label: 'Post a job', href } : undefined}
-      top={<MyInvitations />}
+      top={<InvitationsAboveJobs />}
       tools={<SearchTools />}
       words={words}
       filtering={{

@@ -1,7 +1,8 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Me } from '@treejobs/domain/accounts/contract';
 import type { ApiClient, RequestOf } from '@treejobs/domain/api/client';
 import type { RouteKey } from '@treejobs/domain/api/contract';
+import type { Page } from '@treejobs/domain/api/paging';
 import type { Calendar } from '@treejobs/domain/calendar/contract';
 import { addMonths } from '@treejobs/domain/dates/months';
 import type { Point } from '@treejobs/domain/geo/distance';
@@ -14,14 +15,15 @@ import * as kit from '@/features/listings/filters';
 import { FIRST_SORT } from '@/features/nearby/subject';
 import { packsRequest } from '@/features/packs/request';
 import * as tipSites from '@/features/tip-sites/filters';
-import type { ListKey } from '@/platform/api';
+import type { ItemOf, ListKey } from '@/platform/api';
 import { today } from '@/platform/today';
 
 type Read<Keys extends RouteKey> = { [Key in Keys]: [Key, RequestOf<Key>] }[Keys];
 type Reader = (key: string, request: unknown) => Promise<unknown>;
 
 const FRESH_ENOUGH_MS = 3_600_000;
-const MAX_BOOKED_JOBS = 10;
+const MAX_SAVED_JOBS = 10;
+const INVITATIONS: Read<ListKey> = ['GET /job-invitations', {}];
 const SAVED = { isSaved: true };
 const WORK_LISTS: Read<ListKey>[] = [
   ['GET /applications', {}],
@@ -31,11 +33,15 @@ const WORK_LISTS: Read<ListKey>[] = [
 
 /** The search that a list's screen last made, with the filters and order that it remembers. */
 function lastSearch(queries: QueryClient, key: ListKey): Point | undefined {
-  const [latest] = queries
-    .getQueryCache()
-    .findAll({ queryKey: [key], predicate: ({ meta }) => meta?.isSaved === true })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return (latest?.queryKey[1] as { query: Point } | undefined)?.query;
+  return (
+    queries
+      .getQueryCache()
+      .findAll({ queryKey: [key], predicate: ({ meta }) => meta?.isSaved === true })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .map(({ queryKey }) => (queryKey[1] as { query: Point }).query)
+      // One ticket away reads the job list's route too.
+      .find((query) => !('openedBy' in query))
+  );
 }
 
 /** Where the job list was last measured from, which may be the device's position, and otherwise home. */
@@ -94,7 +100,9 @@ async function saveWork(queries: QueryClient, api: Reader, origin: Point): Promi
     for (const { job } of queries.getQueryData<Calendar>(month)?.bookings ?? [])
       if (!hasEnded(job, today())) booked.add(job.id);
   }
-  for (const id of [...booked].slice(0, MAX_BOOKED_JOBS))
+  const invitations = queries.getQueryData<InfiniteData<Page<ItemOf<'GET /job-invitations'>>>>(INVITATIONS);
+  const invited = invitations?.pages[0]?.items.map(({ job }) => job.id) ?? [];
+  for (const id of [...booked, ...invited].slice(0, MAX_SAVED_JOBS))
     await save(['GET /jobs/{id}', jobRequest(id, origin)]);
   for (const list of WORK_LISTS) if (isOutOfDate(list)) await saveFirstPage(queries, api, list);
 }

@@ -2,21 +2,22 @@ import { formatCover } from '@treejobs/domain/credentials/cover';
 import type { Point } from '@treejobs/domain/geo/distance';
 import type { Opening } from '@treejobs/domain/saved-searches/contract';
 import { plural } from '@treejobs/domain/text/plural';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { formThatFixes } from '@/features/credentials/requirements';
 import { FoundJobCard } from '@/features/jobs/job-card';
 import { useJobFilters } from '@/features/jobs/use-job-filters';
+import { useLinkedPlace } from '@/features/nearby/linked-place';
 import { OriginControl } from '@/features/nearby/origin-control';
 import { useOrigin } from '@/features/nearby/use-origin';
 import { useApiQuery, usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { Loaded } from '@/ui/loaded';
+import { Loaded, shownData } from '@/ui/loaded';
 import { PagedList } from '@/ui/paged-list';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { ListRow, RowGroup } from '@/ui/section';
-import { SplitView } from '@/ui/split-view';
+import { SplitView, useSelection } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
@@ -30,7 +31,7 @@ const STATES = {
 const titleOf = ({ label, sumPence }: Opening) => (sumPence ? `${label} of ${formatCover(sumPence)}` : label);
 
 function OpenedJobs({ opening, area }: { opening: Opening; area: Point & { maxMiles: number } }) {
-  const jobs = usePagedQuery('GET /jobs', { query: { ...area, openedBy: opening.type } });
+  const jobs = usePagedQuery('GET /jobs', { query: { ...area, openedBy: opening.type } }, { isSaved: true });
   const header = (
     <Column gap="xs">
       <Text variant="heading" level={2}>
@@ -64,21 +65,25 @@ export function OneTicketAwayScreen() {
   const origin = useOrigin();
   const [{ maxMiles }] = useJobFilters();
   const area = { ...origin.point, maxMiles };
-  const openings = useApiQuery('GET /jobs/openings', { query: area });
-  const [chosen, setChosen] = useState<string>();
+  const openings = useApiQuery('GET /jobs/openings', { query: area }, { isSaved: true });
+  const tickets = shownData(openings)?.items ?? [];
+  const { selectedId, itemProps } = useSelection(tickets.map(({ type }) => ({ id: type })));
+  const { open: chosen } = useLocalSearchParams<{ open?: string }>();
+  const place = useLinkedPlace()?.queryString;
+  const list = `/one-ticket-away${place ?? ''}`;
   const isWide = useIsWide();
 
-  const tickets = openings.data?.items ?? [];
-  const open = tickets.find(({ type }) => type === chosen) ?? (isWide ? tickets[0] : undefined);
+  const open = tickets.find(({ type }) => type === (selectedId ?? chosen));
   const jobs = open && <OpenedJobs key={open.type} opening={open} area={area} />;
   if (jobs && !isWide) {
     return (
-      <Screen title="One ticket away" onBack={() => setChosen(undefined)}>
+      <Screen title="One ticket away" parent={list}>
         {jobs}
       </Screen>
     );
   }
 
+  const showAlone = (type: string) => router.push(`${list}${place ? '&' : '?'}open=${type}`);
   const rows = tickets.map((opening, index) => (
     <ListRow
       key={opening.type}
@@ -90,7 +95,7 @@ export function OneTicketAwayScreen() {
         </Row>
       }
       isSelected={opening === open}
-      onPress={() => setChosen(opening.type)}
+      onPress={itemProps(opening.type).onPress ?? (() => showAlone(opening.type))}
     />
   ));
   const empty = (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -15,6 +15,7 @@ const PROMISES = [
 
 export function Hero() {
   const isWide = useIsWide();
+  const isNarrow = useWindowDimensions().width < 360;
   const padding = isWide ? 56 : space.xl;
   const size = isWide ? 980 : 520;
   const panel = {
@@ -40,7 +41,10 @@ export function Hero() {
           variant="display"
           colour="onCanopy"
           level={isWide ? undefined : 1}
-          style={isWide && { fontSize: 64, lineHeight: 66, marginBottom: space.md }}
+          style={[
+            isWide && { fontSize: 64, lineHeight: 66, marginBottom: space.md },
+            isNarrow && { fontSize: 36, lineHeight: 38 },
+          ]}
         >
           Where tree work{'\n'}gets staffed.
         </Text>

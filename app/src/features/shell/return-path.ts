@@ -6,6 +6,9 @@ const HOME = '/jobs';
 const KEY = 'return-path';
 /** Long enough to wait for an email, and too short to greet whoever uses the device tomorrow. */
 const KEPT_MS = 2 * 3_600_000;
+const OUR_SCREEN = /^(\/[\w-]+)+(\?.*)?$/;
+/** The longest `returnTo` that a checkout takes. */
+const CHECKOUT_CARRIES = 200;
 
 /** Where a link was leading when it met someone who was signed out. Saved, since fetching a code can reload the page. */
 export const returnPath = {
@@ -22,4 +25,4 @@ export const plansThen = (path: string) => `/plans?then=${encodeURIComponent(pat
 
 /** Where Plans leads once one is bought. Anyone can write an address, so it must be a screen of ours. */
 export const pathAfterPlans = (then: unknown) =>
-  typeof then === 'string' && /^(\/[\w-]+)+$/.test(then) ? then : HOME;
+  typeof then === 'string' && then.length <= CHECKOUT_CARRIES && OUR_SCREEN.test(then) ? then : HOME;

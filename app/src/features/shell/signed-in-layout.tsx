@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { lazy, Suspense, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -75,17 +75,19 @@ function Account({ store }: { store: Store }) {
   );
 }
 
+function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
+  const wasSessionEnded = useAtomValue(wasSessionEndedAtom);
+  const [wanted] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    if (thenReturn) returnPath.remember(wanted);
+  }, [thenReturn, wanted]);
+  return <Redirect href={wasSessionEnded ? '/sign-in' : '/welcome'} />;
+}
+
 export function SignedInLayout() {
   const session = useSession();
-  const wasSessionEnded = useAtomValue(wasSessionEndedAtom);
-  const pathname = usePathname();
-  const [arrivedSignedOutAt] = useState(session ? undefined : pathname);
-
-  useEffect(() => {
-    if (arrivedSignedOutAt) returnPath.remember(arrivedSignedOutAt);
-  }, [arrivedSignedOutAt]);
-
-  if (!session) return <Redirect href={wasSessionEnded ? '/sign-in' : '/welcome'} />;
+  const [arrivedSignedOut] = useState(!session);
+  if (!session) return <ToSignIn thenReturn={arrivedSignedOut} />;
   // The key gives each account a cache and screens of its own.
   return <Account key={session.userId} store={session.store} />;
 }

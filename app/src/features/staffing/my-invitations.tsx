@@ -1,8 +1,10 @@
 import { describePay } from '@treejobs/domain/jobs/pay';
+import { plural } from '@treejobs/domain/text/plural';
 import { describeDates, describePlace } from '@/features/jobs/wording';
 import { Button } from '@/ui/button';
 import { shownData } from '@/ui/loaded';
 import { ListRow, RowGroup, Section } from '@/ui/section';
+import { useIsShort } from '@/ui/theme';
 import { useMyInvitations } from './queries';
 
 /** Above a worker's lists, for as long as a hirer is waiting on an answer. */
@@ -25,5 +27,27 @@ export function MyInvitations() {
       </RowGroup>
       {query.hasNextPage && <Button label="Earlier invitations" onPress={() => query.fetchNextPage()} />}
     </Section>
+  );
+}
+
+/** The most invitations that leave the first job in view, on a phone of the usual height. */
+const ROOM_FOR = 2;
+
+/** Above the job list, where they shrink to one line sooner than push the jobs off the screen. */
+export function InvitationsAboveJobs() {
+  const query = useMyInvitations();
+  const [first, ...others] = shownData(query) ?? [];
+  const isShort = useIsShort();
+  if (!first) return null;
+  if (!isShort && others.length < ROOM_FOR) return <MyInvitations />;
+
+  const jobs = query.hasNextPage ? `over ${others.length + 1} jobs` : plural(others.length + 1, 'job');
+  return (
+    <Button
+      icon="mail"
+      kind="primary"
+      label={`You're invited to ${jobs}`}
+      href={others.length > 0 ? '/applications' : `/jobs/${first.job.id}`}
+    />
   );
 }

@@ -25,7 +25,7 @@ export const useMatches = (id: string, maxMiles: number, enabled = true) =>
 export const useInvitees = (id: string, enabled = true) =>
   useApiQuery('GET /jobs/{id}/invitations', { params: { id } }, { enabled });
 
-export const useMyInvitations = () => usePagedQuery('GET /job-invitations', {});
+export const useMyInvitations = () => usePagedQuery('GET /job-invitations', {}, { isSaved: true });
 
 export const useBrief = (id: string) =>
   useApiQuery('GET /jobs/{id}/brief', { params: { id } }, { isSaved: true });
