@@ -1,6 +1,6 @@
 import { formatDay } from '@treejobs/domain/dates/calendar-day';
 import { addMonths } from '@treejobs/domain/dates/months';
-import { apply, inDays, owner, postJob, subscriber } from './support/people';
+import { apply, freeMember, inDays, owner, postJob, subscriber } from './support/people';
 import { button, expect, field, link, shown, tab, test } from './support/test';
 
 const cards = (page) => page.getByRole('link', { name: /£/ }).filter({ visible: true });
@@ -24,6 +24,9 @@ test('a worker finds what they qualify for, what one ticket would open, and save
   await expect(cards(page)).toHaveText([/Oak reduction/]);
   await expect(link(page, 'Have it? Add it now')).toHaveAttribute('href', '/credentials/new?type=cs39');
   await button(page, 'Back').click();
+  await button(page, /^CS39.*1 job/).click();
+  await expect(page).toHaveURL('/one-ticket-away?open=cs39');
+  await page.goBack();
   await expect(button(page, /^CS39.*1 job/)).toBeVisible();
   await button(page, 'Back').click();
 
@@ -93,4 +96,41 @@ test('a worker marks days, is warned of a double booking, and turns a feed on an
   await expect(
     shown(page, /^You are booked for “Lime pollard” on 20 .* You have marked 17 .* as busy\.$/),
   ).toBeVisible();
+});
+
+test('a locked link carries on after a purchase, and its tickets and an invitation outlast a failing server', async ({
+  site,
+  open,
+}) => {
+  const [hirer, worker] = await Promise.all([owner(site), freeMember(site, { isListed: true })]);
+  await postJob(hirer, { title: 'Oak reduction', requiredCertTypes: ['cs39'] });
+  const job = await postJob(hirer);
+
+  const wanted = '/one-ticket-away?lat=52.4&lng=-4.08&near=Aberystwyth';
+  const page = await open(worker, `/plans?then=${encodeURIComponent(wanted)}&for=jobDetails`, {
+    viewport: { width: 320, height: 640 },
+  });
+  await button(page, 'Choose Subscriber').click();
+  await expect(page).toHaveURL(wanted);
+  await expect(button(page, /^CS39.*1 job/)).toBeVisible();
+  await hirer.api('POST /jobs/{id}/invitations', {
+    params: { id: job.id },
+    body: { workerIds: [worker.id] },
+  });
+  await button(page, 'Back').click();
+  await expect(link(page, "You're invited to 1 job")).toBeVisible();
+  await expect(shown(page, /^(Oak reduction|Ash dismantle over a barn)$/).first()).toBeInViewport();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/^(?=.*GET \/job-invitations)(?=.*GET \/jobs\/openings)/);
+
+  const json = { status: 500, code: 'server_error', detail: 'Something went wrong.' };
+  await page.route('**/api/v1/**', (route) =>
+    route.fulfill({ status: 500, contentType: 'application/problem+json', json }),
+  );
+  await page.reload();
+  await expect(shown(page, "Couldn't refresh. Showing what was saved on this device.")).toBeVisible();
+  await expect(link(page, "You're invited to 1 job")).toHaveAttribute('href', `/jobs/${job.id}`);
+  await page.goto(wanted);
+  await expect(button(page, /^CS39.*1 job/)).toBeVisible();
 });

@@ -5,6 +5,9 @@ import { useSyncExternalStore } from 'react';
 /** Whether the last read went unanswered, as it does on one bar of signal. */
 export const isServerSilentAtom = atom(false);
 
+/** Whether something on screen is a saved copy because the server failed to refresh it. */
+export const hasRefreshFailedAtom = atom(false);
+
 /** The device has no connection at all, so writes are disabled. */
 export function useIsOffline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => !onlineManager.isOnline());

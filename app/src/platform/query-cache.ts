@@ -1,31 +1,51 @@
-import { type DehydratedState, dehydrate, hydrate, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  type DehydratedState,
+  dehydrate,
+  hydrate,
+  type Query,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import { RefusedError, UnreachableError } from '@treejobs/domain/api/client';
 import { getDefaultStore } from 'jotai';
-import { isServerSilentAtom } from './online';
+import { hasRefreshFailedAtom, isServerSilentAtom } from './online';
 import type { Store } from './storage';
 
 /** Change it with any change to a response's shape, so that a new build never draws an old one. */
 const CACHE_KEY = 'queries-2';
 const KEEP_MS = 14 * 86_400_000;
+export const ASK_AGAIN_MS = 15_000;
 const SAVE_DELAY_MS = 250;
 const MAX_SAVED_QUERIES = 80;
 const MAX_SAVED_PAGES = 3;
 /** A browser gives a site about five million, and drafts and unsent messages must always have room. */
 const MAX_SAVED_CHARACTERS = 1_500_000;
 
+/** Saved data outlasts a lost signal, but not the server saying that it is no longer ours to see. */
+export const isWithheld = (error: Error | null) =>
+  error instanceof RefusedError && error.problem.status < 500;
+
+const hasFailedToRefresh = ({ state }: Query) =>
+  state.data !== undefined && state.error instanceof RefusedError && !isWithheld(state.error);
+
 export function createQueryClient(store?: Store): QueryClient {
   const setSilent = (isSilent: boolean) => getDefaultStore().set(isServerSilentAtom, isSilent);
-  const client = new QueryClient({
+  const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       // A query that the device answers itself says nothing about the server.
       onSuccess: (_data, { meta }) => meta?.isLocal || setSilent(false),
       onError: (error) => setSilent(error instanceof UnreachableError),
+      onSettled() {
+        const onScreen = client.getQueryCache().findAll({ type: 'active' });
+        getDefaultStore().set(hasRefreshFailedAtom, onScreen.some(hasFailedToRefresh));
+      },
     }),
     defaultOptions: {
       queries: {
         gcTime: KEEP_MS,
         retry: (failures, error) => error instanceof UnreachableError && failures < 1,
-        refetchInterval: ({ state }) => state.error instanceof UnreachableError && 15_000,
+        refetchInterval: (query) =>
+          (query.state.error instanceof UnreachableError || hasFailedToRefresh(query)) && ASK_AGAIN_MS,
       },
       hydrate: { queries: { gcTime: KEEP_MS } },
       // A write must fail at once with no signal, not wait unseen and go out later.
@@ -37,10 +57,6 @@ export function createQueryClient(store?: Store): QueryClient {
   if (saved) hydrate(client, saved);
   return client;
 }
-
-/** Saved data outlasts a lost signal, but not the server saying that it is no longer ours to see. */
-export const isWithheld = (error: Error | null) =>
-  error instanceof RefusedError && error.problem.status < 500;
 
 function firstPagesOnly(data: { pages?: unknown[]; pageParams?: unknown[] } | null) {
   if (!data?.pages) return data;

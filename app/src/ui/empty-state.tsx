@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Rings } from './rings';
 import { Text } from './text';
-import { radius, space, useColours } from './theme';
+import { radius, space, useColours, useIsShort } from './theme';
 
 interface Props {
   icon: IconName;
@@ -15,11 +15,13 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, children }: Props) {
+  const isShort = useIsShort();
+  const badge = [styles.centred, styles.badge, { backgroundColor: useColours().brandTint }];
   return (
-    <Column gap="sm" style={styles.state}>
+    <Column gap="sm" testID="empty-state" style={[styles.state, isShort && styles.short]}>
       <View style={styles.centred}>
-        <Rings size={132} count={6} colour="line" />
-        <View style={[styles.centred, styles.badge, { backgroundColor: useColours().brandTint }]}>
+        <Rings size={isShort ? 76 : 132} count={isShort ? 4 : 6} colour="line" />
+        <View style={badge}>
           <Icon name={icon} size={28} colour="brand" />
         </View>
       </View>
@@ -38,6 +40,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  short: { paddingVertical: space.sm },
   centred: { alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', width: 60, height: 60, borderRadius: radius.round },
   words: { textAlign: 'center', maxWidth: 380 },

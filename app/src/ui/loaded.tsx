@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isRefusal } from '@/platform/api';
 import { isWithheld } from '@/platform/query-cache';
@@ -14,6 +15,16 @@ export interface Loading<Data> {
 
 export function shownData<Data>({ data, error }: Loading<Data>): Data | undefined {
   return isWithheld(error) ? undefined : data;
+}
+
+/** A screen's reads tend to fail together, so one press asks again for them all. */
+function TryAgain({ query }: { query: Loading<unknown> }) {
+  const queries = useQueryClient();
+  function retry() {
+    void query.refetch();
+    void queries.refetchQueries({ type: 'active', predicate: ({ state }) => !!state.error });
+  }
+  return <Button icon="renew" label="Try again" onPress={retry} />;
 }
 
 /** What stands in for data that isn't here: a skeleton, or why not and what to do. */
@@ -41,7 +52,7 @@ export function Awaiting({ query }: { query: Loading<unknown> }) {
   if (!query.error) return <Skeleton />;
   return (
     <EmptyState icon="alert" title="That didn't load" message={query.error.message}>
-      <Button icon="renew" label="Try again" onPress={query.refetch} />
+      <TryAgain query={query} />
     </EmptyState>
   );
 }

@@ -1,19 +1,28 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useRef } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type DimensionValue,
+  KeyboardAvoidingView,
+  PixelRatio,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusOnArrival } from '@/platform/keyboard-focus';
-import { useIsShowingSavedData } from '@/platform/online';
 import { setPageTitle } from '@/platform/page-title';
 import { IconButton } from './button';
-import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
+import { SavedDataBanner } from './saved-data-banner';
 import { Text } from './text';
 import { space, TARGET, useColours, useIsWide } from './theme';
 import { useSystemBack } from './use-system-back';
 
 export const READING_WIDTH = 720;
+const LARGE_TEXT = 1.3;
 
 /** Someone who arrived by a link has no screen behind them, so each screen names its parent. */
 export function goBack(parent: string): void {
@@ -24,17 +33,10 @@ export function goBack(parent: string): void {
 /** The header is canopy green on a phone and plain on a wide screen. */
 export const useHeaderButtonKind = () => (useIsWide() ? 'secondary' : 'onCanopy');
 
-function OfflineBanner() {
-  const backgroundColor = useColours().warnTint;
-  if (!useIsShowingSavedData()) return null;
-  return (
-    <Row role="status" style={[styles.banner, { backgroundColor }]}>
-      <Icon name="offline" size={16} colour="warn" />
-      <Text variant="label" colour="warn">
-        Offline. Showing what was saved on this device.
-      </Text>
-    </Row>
-  );
+/** How little room a title can have before its buttons go under it: enough to keep its words whole. */
+function leastWidthOf(title: string): DimensionValue {
+  if (Platform.OS === 'web') return 'min-content' as DimensionValue;
+  return title.includes(' ') && PixelRatio.getFontScale() < LARGE_TEXT ? 0 : 'auto';
 }
 
 interface Props {
@@ -66,8 +68,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
   const paint = isWide
     ? { backgroundColor: colours.surface, borderBottomWidth: 1, borderColor: colours.line }
     : { backgroundColor: colours.canopy };
-  // One word has nowhere to wrap, so in large text the buttons go under it.
-  const titleBasis = subtitle || title.includes(' ') ? 0 : 'auto';
+  const titleBasis = subtitle ? 0 : leastWidthOf(title);
   const page = { backgroundColor: colours.ground, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, page]}>
@@ -95,7 +96,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
         </Row>
         {toolbar}
       </Column>
-      <OfflineBanner />
+      <SavedDataBanner />
       {children}
     </KeyboardAvoidingView>
   );
@@ -137,7 +138,6 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: TARGET, minWidth: 0, flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
   back: { marginLeft: -space.md },
-  banner: { justifyContent: 'center', paddingVertical: space.sm, paddingHorizontal: space.lg },
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   body: { paddingTop: space.lg, gap: space.lg },
 });

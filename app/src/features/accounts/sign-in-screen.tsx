@@ -1,11 +1,12 @@
 import { useAtomValue } from 'jotai';
+import { isRefusal } from '@/platform/api';
 import { wasSessionEndedAtom } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { PasswordField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
-import { isRefusal } from '../../platform/api';
+import { WriteButton } from '@/ui/write-button';
 import { EmailField } from './fields';
 import { signIn } from './sign-in';
 
@@ -35,7 +36,7 @@ export function SignInScreen() {
             <Button label="Download or delete my data" href="/suspended" />
           </>
         )}
-        <Button kind="primary" label="Sign in" isBusy={form.isSaving} onPress={form.submit} />
+        <WriteButton kind="primary" label="Sign in" isBusy={form.isSaving} onPress={form.submit} />
         <Button kind="quiet" label="Forgotten your password?" href="/forgot-password" />
       </Body>
     </Screen>

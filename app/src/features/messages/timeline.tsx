@@ -54,6 +54,10 @@ function Bubbles({ thread, onReply }: { thread: Thread; onReply: OnReply | undef
   const lastId = last?.id;
   useEffect(() => void (lastId && follow()), [lastId]);
 
+  // The thread and its messages fail together, and the thread's own Try again asks only for the thread.
+  const retryIfFailed = useEffectEvent(() => error && chat.catchUp(id));
+  useEffect(() => void retryIfFailed(), []);
+
   if (entries.length === 0) {
     const readers =
       other.kind === 'business' ? 'Their team can read what you write here.' : 'Write the first message.';

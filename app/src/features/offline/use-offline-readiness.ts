@@ -5,6 +5,7 @@ import { useUnreadNotifications } from '@/features/notifications/unread';
 import { useMyBriefs } from '@/features/staffing/queries';
 import { files } from '@/platform/files';
 import { useIsShowingSavedData } from '@/platform/online';
+import { ASK_AGAIN_MS } from '@/platform/query-cache';
 import { useApi, useSession } from '@/platform/session';
 import { tokenVault } from '@/platform/token-vault';
 import { forgetScans, keepScans } from './kept-scans';
@@ -59,9 +60,21 @@ function useWarmLists(isOnline: boolean): void {
   }, [queries, api, isOnline, news]);
 }
 
+/** The read that went unanswered may have been for a screen since closed, and then nothing would ask again. */
+function useWatchForServer(isOnline: boolean): void {
+  const queries = useQueryClient();
+  useEffect(() => {
+    if (isOnline) return;
+    const ask = () => queries.refetchQueries({ queryKey: ['GET /me'] }, { cancelRefetch: false });
+    const timer = setInterval(ask, ASK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [queries, isOnline]);
+}
+
 /** Fetches, while there is a signal, what someone will want when there is none. */
 export function useOfflineReadiness(): void {
   const isOnline = !useIsShowingSavedData();
   useKeptScans(isOnline);
   useWarmLists(isOnline);
+  useWatchForServer(isOnline);
 }
