@@ -48,3 +48,30 @@ export function findMisfits(): string[] {
   }
   return [...misfits];
 }
+
+/** Presses each control that is enabled, and the last button of any dialog that it opens, which is its main one. */
+export async function pressEveryButton() {
+  const address = location.pathname;
+  // Signing out must work with no signal, and tells the server if it can.
+  const leaves = /^(Back$|Sign out)/;
+  const pressed = new Set();
+  const pause = () => new Promise((resolve) => setTimeout(resolve, 60));
+  const nameOf = (control: HTMLElement) => control.ariaLabel ?? control.textContent;
+  const controlsIn = (region: string) =>
+    [...document.querySelectorAll<HTMLElement>(`${region} :is(button, [role="switch"])`)].filter((control) =>
+      control.checkVisibility(),
+    );
+
+  while (location.pathname === address) {
+    const next = controlsIn('main').find(
+      (control) => !pressed.has(nameOf(control)) && !leaves.test(nameOf(control)),
+    );
+    if (!next) return;
+    pressed.add(nameOf(next));
+    next.click();
+    await pause();
+    controlsIn('[aria-modal]').at(-1)?.click();
+    await pause();
+    document.querySelector<HTMLElement>('[aria-modal] [aria-label="Close"]')?.click();
+  }
+}
