@@ -5,9 +5,8 @@ import { STAND_IN_PREFIX } from '@treejobs/domain/privacy/stand-in';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
-import { pagedByCreation } from '../../platform/database/keyset';
+import { fetchPage, pagedByCreation } from '../../platform/database/keyset';
 import { stretchesOf } from '../../platform/database/stretches';
-import { toPage } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { grantsOf } from '../entitlements/grants';
@@ -57,21 +56,26 @@ function toSummary(kind: Kind, row: InferResult<ReturnType<typeof accounts>>[num
 }
 
 function mentions(word: string) {
-  const pattern = `%${word.replace(/[%_\\]/g, '\\$&')}%`;
+  // As a subquery, it is lowered once and not for each row.
+  const pattern = sql`(select lower(${`%${word.replace(/[%_\\]/g, '\\$&')}%`})) escape '\\'`;
   // Addresses are stored in lower case.
-  return sql<SqlBool>`(lower(account.name) like lower(${pattern}) escape '\\'
-    or account.email like lower(${pattern}) escape '\\' or account.id = ${word})`;
+  return sql<SqlBool>`(lower(account.name) like ${pattern} or account.email like ${pattern} or account.id = ${word})`;
 }
 
-/** Any part of a name or an address matches, so no index can find it. */
-async function lookThrough(db: Db, kind: Kind, page: ReturnType<typeof accounts>, limit: number) {
+/** Any part of a name or an address matches, so they are all read. Only ids are taken, which an index holds. */
+async function lookThrough(db: Db, kind: Kind, words: string[], paging: PageQuery): Promise<string[]> {
+  const page = accounts(db, kind)
+    .clearSelect()
+    .select('account.id')
+    .where((row) => row.and(words.map(mentions)))
+    .$call(pagedByCreation('account', 'desc', paging));
   const table = kind === 'person' ? 'users' : 'businesses';
-  const rows = [];
+  const found = [];
   for await (const within of stretchesOf(db, table, 'createdAt', SEARCHED_AT_A_TIME, 'desc')) {
-    rows.push(...(await page.where(within('account.createdAt')).execute()));
-    if (rows.length > limit) break;
+    found.push(...(await page.where(within('account.createdAt')).execute()));
+    if (found.length > paging.limit) break;
   }
-  return rows;
+  return found.map(({ id }) => id);
 }
 
 export async function findAccounts(
@@ -79,11 +83,10 @@ export async function findAccounts(
   { kind, q, ...paging }: PageQuery & { kind: Kind; q: string },
 ): Promise<Page<AccountSummary>> {
   const words = q.split(' ').filter(Boolean);
-  const page = accounts(db, kind)
-    .where((row) => row.and(words.map(mentions)))
-    .$call(pagedByCreation('account', 'desc', paging));
-  const rows = await (words.length === 0 ? page.execute() : lookThrough(db, kind, page, paging.limit));
-  const { items, nextCursor } = toPage(rows, paging.limit, ({ createdAt }) => createdAt);
+  const ids = words.length > 0 ? await lookThrough(db, kind, words, paging) : undefined;
+  if (ids?.length === 0) return { items: [], nextCursor: null };
+  const chosen = ids ? accounts(db, kind).where('account.id', 'in', ids) : accounts(db, kind);
+  const { items, nextCursor } = await chosen.$call(fetchPage('account', 'desc', paging));
   return { items: items.map((row) => toSummary(kind, row)), nextCursor };
 }
 

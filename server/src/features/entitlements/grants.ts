@@ -62,13 +62,15 @@ export function revokeGrant(services: Needs, grantId: string): Promise<{ userId:
 
 /** The grants still running for a person, and for the business that they own. */
 export async function grantsOf({ db, clock }: Pick<Needs, 'db' | 'clock'>, userId: string): Promise<Grant[]> {
-  const owned = db.selectFrom('businesses').select('id').where('ownerId', '=', userId);
+  // Read first: as a subquery beside an `or`, it has PostgreSQL go through every plan.
+  const owned = await db.selectFrom('businesses').select('id').where('ownerId', '=', userId).execute();
+  const holders = [null, ...owned.map(({ id }) => id)].map((businessId) => heldBy({ userId, businessId }));
   const grants = await db
     .selectFrom('entitlements')
     .select(['id', 'tier', 'expiresAt'])
     .where('source', '=', 'grant')
     .where('expiresAt', '>', clock.now())
-    .where((row) => row.or([heldBy({ userId, businessId: null }), row('businessId', 'in', owned)]))
+    .where((row) => row.or(holders))
     .orderBy('tier')
     .execute();
   return grants.map(({ id, tier, expiresAt }) => ({ id, tier, until: londonDay(expiresAt) }));

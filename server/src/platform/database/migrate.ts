@@ -26,6 +26,7 @@ import * as indexes from './migrations/0024-indexes';
 import * as ownStaff from './migrations/0025-own-staff';
 import * as jobCards from './migrations/0026-job-cards';
 import * as countingIndexes from './migrations/0027-counting-indexes';
+import * as jobDates from './migrations/0028-job-dates';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -56,6 +57,7 @@ const MIGRATIONS = {
   '0025-own-staff': ownStaff,
   '0026-job-cards': jobCards,
   '0027-counting-indexes': countingIndexes,
+  '0028-job-dates': jobDates,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';
