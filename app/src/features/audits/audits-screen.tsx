@@ -5,6 +5,8 @@ import { parseTypedDay } from '@treejobs/domain/dates/typed-day';
 import { plural } from '@treejobs/domain/text/plural';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useMe } from '@/features/accounts/me';
+import { NoBusiness } from '@/features/businesses/no-business';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
@@ -66,7 +68,7 @@ function Findings({ found: { verdict, sentence, caveats, jobs } }: { found: Peri
   );
 }
 
-export function AuditsScreen() {
+function OurAudits() {
   const linked = useLocalSearchParams<Partial<AuditPeriod>>();
   const usual = lastMonths(12, today());
   const period = {
@@ -77,7 +79,7 @@ export function AuditsScreen() {
   const query = useApiQuery('GET /audits', { query: period });
   const found = shownData(query);
   return (
-    <Screen title="Audits" parent="/business">
+    <>
       <Body onRefresh={query.refetch}>
         <PeriodPicker period={period} onChange={(chosen) => router.setParams(chosen)} />
         <Text variant="detail">{`Jobs that ran between ${formatDay(from)} and ${formatDay(to)}, with any shortfalls first.`}</Text>
@@ -89,6 +91,15 @@ export function AuditsScreen() {
           pathOf={(format) => `/audits.${format}?from=${from}&to=${to}`}
         />
       )}
+    </>
+  );
+}
+
+export function AuditsScreen() {
+  const { business } = useMe();
+  return (
+    <Screen title="Audits" parent="/business">
+      {business ? <OurAudits /> : <NoBusiness />}
     </Screen>
   );
 }
