@@ -6,9 +6,11 @@ import { returnPath } from '@/features/shell/return-path';
 import { PageLinks } from '@/features/site/page-links';
 import { useSite } from '@/features/site/queries';
 import { useWrite } from '@/platform/api';
+import { useIsOffline } from '@/platform/online';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { SavedDataBanner } from '@/ui/saved-data-banner';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
@@ -27,6 +29,7 @@ const REASONS_TO_JOIN = new Map([
 
 function DemoSignIns({ accounts }: { accounts: DemoAccount[] }) {
   const demo = useWrite(signIn);
+  const isOffline = useIsOffline();
   return (
     <Section title="Or try the demo">
       <Text variant="detail">One tap signs you in. The firms, people and jobs are made up.</Text>
@@ -37,7 +40,7 @@ function DemoSignIns({ accounts }: { accounts: DemoAccount[] }) {
             key={account.email}
             title={account.label}
             details={[account.description]}
-            disabled={demo.isPending}
+            disabled={demo.isPending || isOffline}
             onPress={() => demo.mutate(account)}
           />
         ))}
@@ -55,6 +58,7 @@ export function WelcomeScreen() {
   return (
     <ScrollView role="main" contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
       {!isWide && <Hero />}
+      <SavedDataBanner />
       <Column gap="xl" style={{ padding: isWide ? 48 : space.lg, paddingBottom }}>
         <Column gap="md">
           {isWide && (

@@ -13,7 +13,7 @@ import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Card, Column } from '@/ui/layout';
-import { Loaded } from '@/ui/loaded';
+import { Awaiting, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -115,9 +115,16 @@ function Rate({ booking }: { booking: Booking }) {
 export function RateScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('GET /applications/{id}/rating', { params: { id } });
+  const booking = shownData(query);
   return (
     <Screen title="Rate" parent={PARENT}>
-      <Loaded query={query}>{(booking) => <Rate key={id} booking={booking} />}</Loaded>
+      {booking ? (
+        <Rate key={id} booking={booking} />
+      ) : (
+        <Body>
+          <Awaiting query={query} />
+        </Body>
+      )}
     </Screen>
   );
 }
