@@ -1,5 +1,5 @@
-import { type Expression, expressionBuilder, sql } from 'kysely';
-import type { Db, Row, Tables } from '../../platform/database/database';
+import { type SqlBool, sql } from 'kysely';
+import type { Db, Row } from '../../platform/database/database';
 import type { Caller } from '../access/caller';
 import { isNotBlockedWith, isNotBlockedWithBusiness } from '../moderation/blocks';
 
@@ -22,16 +22,11 @@ export const sharedBusinessOf = ({ business }: Reader) =>
 export const isOnBusinessSide = ({ personId, businessId }: Sides, userId: string) =>
   businessId !== null && personId !== userId;
 
-/** A condition on `threads`: the ones that this person may read. */
-export function isReadableBy(caller: Reader): Expression<boolean | 0 | 1> {
-  const thread = expressionBuilder<Tables, 'threads'>();
-  const businessId = sharedBusinessOf(caller);
-  return thread.or([
-    thread('threads.personId', '=', caller.id),
-    thread('threads.otherPersonId', '=', caller.id),
-    ...(businessId ? [thread('threads.businessId', '=', businessId)] : []),
-  ]);
-}
+/** A condition on `threads`: the ones that this person has, or shares through this business. */
+export const isThreadOf = (userId: string, businessId: string | null) =>
+  sql<SqlBool>`(${PERSON} = ${userId} or ${OTHER_PERSON} = ${userId} or ${BUSINESS} = ${businessId})`;
+
+export const isReadableBy = (caller: Reader) => isThreadOf(caller.id, sharedBusinessOf(caller));
 
 export const readableThreads = (db: Db, caller: Reader) =>
   db.selectFrom('threads').where(isReadableBy(caller));

@@ -1,12 +1,15 @@
 /** Typing and presence: sent to whoever is listening, and never stored. */
+import { expressionBuilder } from 'kysely';
+import type { Tables } from '../../platform/database/database';
+import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { NAMELESS } from './history';
-import { HEARERS, membersOf, oppositeMembers, type Reader, readableThreads, SIDES } from './membership';
+import { HEARERS, isThreadOf, sharedBusinessOf, membersOf, oppositeMembers, type Reader, readableThreads, SIDES } from './membership';
 import { lockedBecause } from './plans';
 
-type Needs = Pick<Services, 'db' | 'clock' | 'live'>;
+type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'live'>;
 
 export async function announceTyping(services: Needs, caller: Caller, threadId: string, idleMs: number) {
   const { db, live } = services;
@@ -22,13 +25,19 @@ export async function announceTyping(services: Needs, caller: Caller, threadId: 
   live.publish(db, others, { type: 'typing', threadId, userId: caller.id, name, idleMs });
 }
 
-/** Tells only the people on the other side of a thread that has been written in. */
-export async function announcePresence({ db, live }: Needs, caller: Reader): Promise<void> {
-  const threads = await readableThreads(db, caller)
+const writtenThreads = template((_, given: { id: string; businessId: string | null }) =>
+  expressionBuilder<Tables, never>()
+    .selectFrom('threads')
     .select([...SIDES, HEARERS])
-    .where('lastSeq', '>', 0)
-    .execute();
-  const audience = threads.flatMap((thread) => oppositeMembers(thread, caller.id));
+    .where(isThreadOf(given.id, given.businessId))
+    .where('lastSeq', '>', 0),
+);
+
+/** Tells only the people on the other side of a thread that has been written in. */
+export async function announcePresence(services: Needs, caller: Reader): Promise<void> {
+  const { db, live } = services;
+  const { rows } = await writtenThreads(services, { id: caller.id, businessId: sharedBusinessOf(caller) }).execute(db);
+  const audience = rows.flatMap((thread) => oppositeMembers(thread, caller.id));
   // Read last, so that a quick leave and return can't be announced the wrong way round.
   live.publish(db, audience, { type: 'presence', userId: caller.id, isOnline: live.isOnline(caller.id) });
 }
