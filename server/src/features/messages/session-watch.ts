@@ -8,15 +8,16 @@ const SESSIONS_PER_QUERY = 1000;
 const sessionOf = ({ speaker }: Line) => speaker?.sessionId ?? '';
 
 /** Notices sessions ending by looking for their rows, so no way of ending one has to know about sockets. */
-export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | 'clock' | 'log' | 'peers'>) {
-  const watched = new Set<Line>();
-
+export function watchSessions(
+  { db, clock, log, peers }: Pick<Services, 'db' | 'clock' | 'log' | 'peers'>,
+  lines: ReadonlySet<Line>,
+) {
   let latestCheck = Promise.resolve();
   let isCheckWaiting = false;
 
   async function endMissing(): Promise<void> {
     isCheckWaiting = false;
-    const waiting = [...watched];
+    const waiting = [...lines].filter(sessionOf);
     while (waiting.length > 0) {
       const batch = waiting.splice(0, SESSIONS_PER_QUERY);
       const ids = batch.map(sessionOf);
@@ -48,8 +49,6 @@ export function watchSessions({ db, clock, log, peers }: Pick<Services, 'db' | '
       check();
       peers.tell({ type: 'sessions' });
     },
-    watch: (line: Line) => void watched.add(line),
-    forget: (line: Line) => void watched.delete(line),
     stop: () => clearInterval(timer),
   };
 }

@@ -6,7 +6,16 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { peopleById } from '../accounts/people';
 import { NAMELESS } from './history';
-import { HEARERS, isThreadOf, sharedBusinessOf, membersOf, oppositeMembers, type Reader, readableThreads, SIDES } from './membership';
+import {
+  HEARERS,
+  isThreadOf,
+  membersOf,
+  oppositeMembers,
+  type Reader,
+  readableThreads,
+  SIDES,
+  sharedBusinessOf,
+} from './membership';
 import { lockedBecause } from './plans';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config' | 'live'>;
@@ -36,7 +45,10 @@ const writtenThreads = template((_, given: { id: string; businessId: string | nu
 /** Tells only the people on the other side of a thread that has been written in. */
 export async function announcePresence(services: Needs, caller: Reader): Promise<void> {
   const { db, live } = services;
-  const { rows } = await writtenThreads(services, { id: caller.id, businessId: sharedBusinessOf(caller) }).execute(db);
+  const { rows } = await writtenThreads(services, {
+    id: caller.id,
+    businessId: sharedBusinessOf(caller),
+  }).execute(db);
   const audience = rows.flatMap((thread) => oppositeMembers(thread, caller.id));
   // Read last, so that a quick leave and return can't be announced the wrong way round.
   live.publish(db, audience, { type: 'presence', userId: caller.id, isOnline: live.isOnline(caller.id) });

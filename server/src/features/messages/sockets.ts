@@ -24,14 +24,14 @@ const readMessage = scope({}, { clone: false }).type(NewMessage);
 
 export function mountSockets(app: FastifyInstance, services: Services, wakeTasks: () => void): void {
   const { live, log, clock } = services;
-  const sessions = watchSessions(services);
+  const sessions = watchSessions(services, acceptLines(app, LIVE_PATH, { log, onFrame, onClose }));
   const reportLeaving = (err: unknown) => log.error({ err }, 'Leaving failed');
   const unlessRefusal = (err: unknown) =>
     void (err instanceof Refusal || log.error({ err }, 'Sending failed'));
   const leavings = new Set<Promise<unknown>>();
   let isStopping = false;
 
-  async function leave(asAdmitted: Caller, doubtfulMs: number, hasLostSignal: boolean): Promise<void> {
+  async function leave(asAdmitted: Speaker, doubtfulMs: number, hasLostSignal: boolean): Promise<void> {
     const since = clock.now() - doubtfulMs;
     await announcePresence(services, asAdmitted);
     // Afresh, because they may have lost their seat since the socket opened.
@@ -39,23 +39,23 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
     if (caller) await pushMissed(services, caller, since);
   }
 
+  function onClose(line: Line, code: number): void {
+    const { speaker } = line;
+    // At a stop they count as online until this server has gone, by when most have connected to another.
+    if (!speaker || isStopping) return;
+    speaker.stopListening();
+    if (live.isOnline(speaker.id)) return;
+    const leaving: Promise<unknown> = leave(speaker, line.doubtfulMs(), code === CLOSED_WITHOUT_GOODBYE)
+      .catch(reportLeaving)
+      .finally(() => leavings.delete(leaving));
+    leavings.add(leaving);
+  }
+
   async function admit(line: Line, caller: Caller): Promise<void> {
-    const others = live.deviceCount(caller.id);
+    const { id, sessionId, business } = caller;
+    const others = live.deviceCount(id);
     if (others >= MAX_SOCKETS_EACH) return line.close(CLOSE_CODES.tooFast, 'Too many sockets.');
-    const stopListening = live.listen(caller.id, (event) => line.tell(event));
-    sessions.watch(line);
-    line.admit(caller);
-    line.on('close', (code) => {
-      sessions.forget(line);
-      // They count as online until this server has gone, by when most have connected to another.
-      if (isStopping) return;
-      stopListening();
-      if (live.isOnline(caller.id)) return;
-      const leaving: Promise<unknown> = leave(caller, line.doubtfulMs(), code === CLOSED_WITHOUT_GOODBYE)
-        .catch(reportLeaving)
-        .finally(() => leavings.delete(leaving));
-      leavings.add(leaving);
-    });
+    line.admit({ id, sessionId, business, stopListening: live.listen(id, line.tell.bind(line)) });
     line.tell({ type: 'ready' });
     if (others === 0) await announcePresence(services, caller);
   }
@@ -90,7 +90,6 @@ export function mountSockets(app: FastifyInstance, services: Services, wakeTasks
   }
 
   services.peers.on('stranded', (userIds) => seeOffStranded(services, userIds).catch(reportLeaving));
-  acceptLines(app, LIVE_PATH, { log, onFrame });
   app.addHook('onResponse', ({ method, url }, { statusCode }, done) => {
     if (method !== 'GET' && statusCode < 300 && ACCOUNT_ROUTES.test(url)) sessions.checkEverywhere();
     done();

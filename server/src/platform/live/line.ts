@@ -3,6 +3,7 @@ import { ClientFrame } from '@treejobs/domain/messages/contract';
 import { CLOSE_CODES, HEARTBEAT_MS, type LiveEvent } from '@treejobs/domain/messages/frames';
 import type { Logger } from 'pino';
 import { type RawData, WebSocket } from 'ws';
+import type { Reader } from '../../features/messages/membership';
 import { toFrame } from './frame';
 
 const HELLO_WITHIN_MS = 10_000;
@@ -20,15 +21,17 @@ function readFrame(data: RawData): ClientFrame | undefined {
   }
 }
 
-export interface Speaker {
-  id: string;
+/** Whoever a line was opened by. It is all that an idle one keeps of them. */
+export interface Speaker extends Reader {
   sessionId: string;
+  stopListening(): void;
 }
 
 export interface Exchange {
   log: Logger;
   /** Gets each line's valid frames one at a time, in order. */
   onFrame(line: Line, frame: ClientFrame): Promise<void>;
+  onClose(line: Line, code: number): void;
 }
 
 const NOTHING_UNDER_WAY = Promise.resolve();
@@ -57,13 +60,13 @@ export class Line extends WebSocket {
     this.impatience = setTimeout(() => this.signOut(), HELLO_WITHIN_MS);
     this.on('ping', this.countFrame).on('pong', this.hearPong).on('message', this.hearFrame);
     // After an error ws has already closed the socket, with the code for what was wrong.
-    this.on('error', ignore).on('close', this.stopTimers);
+    this.on('error', ignore).on('close', this.hearClose);
   }
 
-  admit({ id, sessionId }: Speaker): void {
+  admit(speaker: Speaker): void {
     clearTimeout(this.impatience);
-    [this.speaker, this.impatience] = [{ id, sessionId }, undefined];
-    this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
+    [this.speaker, this.impatience] = [speaker, undefined];
+    this.heartbeat = setInterval(this.beat.bind(this), HEARTBEAT_MS);
   }
 
   isOpen(): boolean {
@@ -89,9 +92,10 @@ export class Line extends WebSocket {
     return Date.now() - this.confirmedUpTo;
   }
 
-  private stopTimers(): void {
+  private hearClose(code: number): void {
     clearTimeout(this.impatience);
     clearInterval(this.heartbeat);
+    this.exchange?.onClose(this, code);
   }
 
   private beat(): void {

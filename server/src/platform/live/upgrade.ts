@@ -24,9 +24,26 @@ function hangUp(this: Socket): void {
   this.destroy();
 }
 
-/** Accepts WebSockets at a path. The handshake goes through the app's hooks, so the host rules hold for it too. */
-export function acceptLines(app: FastifyInstance, path: string, exchange: Exchange) {
-  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES, WebSocket: Line });
+/**
+ * Accepts WebSockets at a path, and gives those that are open. The handshake goes through the app's hooks, so the
+ * host rules hold for it too.
+ */
+export function acceptLines(app: FastifyInstance, path: string, given: Exchange): ReadonlySet<Line> {
+  // ws would keep such a set, but with a listener of its own for each socket.
+  const lines = new Set<Line>();
+  const exchange: Exchange = {
+    ...given,
+    onClose(line, code) {
+      lines.delete(line);
+      given.onClose(line, code);
+    },
+  };
+  const sockets = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: MAX_FRAME_BYTES,
+    WebSocket: Line,
+  });
   const heads = new WeakMap<IncomingMessage, Buffer>();
   let isClosing = false;
 
@@ -49,14 +66,18 @@ export function acceptLines(app: FastifyInstance, path: string, exchange: Exchan
     // Or the socket would keep the whole request and reply in memory for as long as it is open.
     reply.raw.detachSocket(raw.socket);
     raw.socket.off('error', hangUp);
-    sockets.handleUpgrade(raw, raw.socket, head, (line) => line.start(raw.socket, exchange));
+    sockets.handleUpgrade(raw, raw.socket, head, (line) => {
+      lines.add(line);
+      line.start(raw.socket, exchange);
+    });
   });
 
   app.addHook('preClose', async () => {
     isClosing = true;
-    for (const socket of sockets.clients) {
+    for (const socket of lines) {
       socket.close(SERVICE_RESTART, 'The server is restarting. Connect again.');
       setTimeout(() => socket.terminate(), GOODBYE_WITHIN_MS).unref();
     }
   });
+  return lines;
 }
