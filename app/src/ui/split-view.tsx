@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DETAIL_PANE, focusDetail } from '@/platform/keyboard-focus';
+import { READING_WIDTH } from './screen';
 import { useColours, useIsWide } from './theme';
 
 const LIST_WIDTH = 420;
@@ -31,15 +32,12 @@ export type SelectableProps = Partial<ReturnType<ReturnType<typeof useSelection>
 
 export function SplitView({ detail, children }: { detail: ReactNode; children: ReactNode }) {
   const borderColor = useColours().line;
+  const beside = { width: LIST_WIDTH, maxWidth: '48%', borderRightWidth: 1, borderColor } as const;
+  // A list that is loading or empty has no detail, and its controls would stretch across a desk.
+  const alone = { flex: 1, maxWidth: READING_WIDTH };
   return (
-    <View style={{ flex: 1, flexDirection: 'row' }}>
-      <View
-        style={
-          detail ? { width: LIST_WIDTH, maxWidth: '48%', borderRightWidth: 1, borderColor } : { flex: 1 }
-        }
-      >
-        {children}
-      </View>
+    <View style={{ flex: 1, flexDirection: 'row', justifyContent: 'center' }}>
+      <View style={detail ? beside : alone}>{children}</View>
       {detail && (
         <View {...DETAIL_PANE} style={{ flex: 1, outlineOffset: -2 }}>
           {detail}
