@@ -107,6 +107,7 @@ test("each permission comes and goes on a member's open screens, and removal tak
     for (const name of names) await tick(desk, name).setChecked(granted.includes(name));
     await button(desk, 'Save permissions').click();
     await expect(link(desk, /^Mair Member/)).toContainText(granted.join(', '));
+    await expect(button(desk, 'Save permissions')).toBeFocused();
     await expectOnly(granted);
   }
   await expectAccessible(desk);
