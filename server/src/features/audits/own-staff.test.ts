@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { amend, hold } from '../../testing/crew';
 import { editJob, postJob } from '../../testing/jobs';
 import { addOwner, addSubscriber, addTeamMember } from '../../testing/members';
+import { givePasswords } from '../../testing/passwords';
+import { deleteAccount } from '../../testing/privacy';
 import { remove } from '../../testing/teams';
 import { refusalOf, serverForFile } from '../../testing/test-server';
 import { download } from '../../testing/uploads';
@@ -73,15 +75,28 @@ test('taking someone off leaves nothing before the first day, and hides nothing 
   expect([cancelledAt, records[1].requirements[0].state]).toEqual(['2027-07-12T08:00:00.000Z', 'expired']);
 });
 
-test("editing the job can't clear a first day's shortfall, or date a record in the past", async () => {
-  const [eased, moved] = [await scene('2027-07-10'), await scene()];
-  await Promise.all([eased.add(), moved.add()]);
-  onJuly(10);
-  await editJob(moved.owner, moved.job, { startDate: '2027-07-05' });
-  expect(await moved.onFirstDay()).toMatchObject({ day: '2027-07-10' });
+test("editing the job can't clear a first day's shortfall, or move it out of the period that it ran in", async () => {
+  const { owner, job, add, onFirstDay } = await scene('2027-07-10');
+  await add();
   onJuly(13);
-  await editJob(eased.owner, eased.job, { requiredCertTypes: [] });
-  expect(await eased.onFirstDay()).toMatchObject({ requirements: [{ state: 'expired' }] });
+  await editJob(owner, job, { requiredCertTypes: [] });
+  expect(await onFirstDay()).toMatchObject({ requirements: [{ state: 'expired' }] });
+
+  const backdated = editJob(owner, job, { status: 'closed', startDate: '2027-01-04', endDate: '2027-01-05' });
+  expect((await refusalOf(backdated)).detail).toMatch(/can't be moved into the past/);
+  onJuly(15);
+  const postponed = editJob(owner, job, { startDate: '2027-09-01', endDate: '2027-09-02' });
+  expect(await refusalOf(postponed)).toMatchObject({ status: 409 });
+  const july = await owner.api('GET /audits', { query: { from: '2027-07-01', to: '2027-07-31' } });
+  expect(july.jobs).toMatchObject([{ jobId: job.id, verdict: 'short' }]);
+});
+
+test('someone who deletes their account comes off the jobs that they have yet to start', async () => {
+  const { member, add, workers } = await scene();
+  await add();
+  await givePasswords(server, member);
+  await deleteAccount(member);
+  expect(await workers()).toEqual([]);
 });
 
 test('a lapse during the job is told, unless they have left the team', async () => {

@@ -25,6 +25,11 @@ const standingOn = (db: Db, jobId: string) =>
     .where('jobId', '=', jobId)
     .where('cancelledAt', 'is', null);
 
+export async function hasOwnStaff(db: Db, jobId: string): Promise<boolean> {
+  const entries = db.selectFrom('auditEntries').select('id').where('jobId', '=', jobId);
+  return (await entries.where('isOwnStaff', '=', 1).executeTakeFirst()) !== undefined;
+}
+
 export async function listStaff({ db, clock }: Needs, jobId: string): Promise<StaffMember[]> {
   const today = clock.today();
   const job = await db

@@ -7,6 +7,7 @@ import { plural } from '@treejobs/domain/text/plural';
 import type { Db } from '../../platform/database/database';
 import { invalidInput, Refusal, refusalBeside } from '../../platform/http/refusal';
 import { countApplicants } from '../applications/counts';
+import { hasOwnStaff } from '../audits/own-staff';
 import { type JobFacts, requirementsOf } from './columns';
 
 const DATES = ['startDate', 'endDate'] as const;
@@ -37,13 +38,13 @@ function checkStatus(before: JobFacts, { status }: JobFacts): void {
   }
 }
 
-/** Ratings open by a job's dates, so a hirer who could rewrite the past could dodge one, or give one early. */
-function checkAgainstBookings(before: JobFacts, job: JobFacts, today: CalendarDay): void {
+/** Ratings and audits go by a job's dates, so a hirer who could rewrite the past could dodge either. */
+function checkAgainstBookings(before: JobFacts, job: JobFacts, today: CalendarDay, isRated: boolean): void {
   const isChanged = (term: (typeof TERMS)[number]) => job[term] !== before[term];
   const rewritten = hasEnded(before, today) && TERMS.find(isChanged);
   if (rewritten) throw conflictOver(rewritten, TERMS_ARE_FIXED);
   for (const date of DATES.filter(isChanged)) {
-    if (isRatable('accepted', before, today)) {
+    if (isRated && isRatable('accepted', before, today)) {
       throw conflictOver(date, 'This post is open for ratings, so its dates are fixed.');
     }
     const day = job[date];
@@ -71,7 +72,8 @@ async function checkAgainstApplicants(
     const message = `You have accepted ${plural(acceptedCount, 'worker')}, so keep at least that many places.`;
     throw conflictOver('places', message);
   }
-  if (acceptedCount > 0) checkAgainstBookings(before, job, today);
+  const isRated = acceptedCount > 0;
+  if (isRated || (await hasOwnStaff(trx, job.id))) checkAgainstBookings(before, job, today, isRated);
 }
 
 /** Call it holding the job's lock. */

@@ -7,6 +7,7 @@ import { type Confirmation, withOwnPassword } from '../accounts/own-password';
 import { type Attempt, forgiveAddress, LIMITS } from '../accounts/throttle';
 import { moveApplication } from '../applications/move';
 import { takeFirstDayRecords } from '../audits/first-day';
+import { takeOffEveryJob } from '../audits/own-staff';
 import { barAddress } from '../moderation/barred-addresses';
 import { isTakenDown } from '../moderation/standing';
 import { membersWith } from '../notifications/members-with';
@@ -31,6 +32,7 @@ async function leaveBusiness(
   const seat = await seats.where('userId', '=', userId).executeTakeFirst();
   if (!seat) return [];
   const { id: businessId, name, ownerId } = await lockTeam(inside.db, seat.businessId);
+  await takeOffEveryJob(inside, seat);
 
   if (ownerId !== userId) {
     await notify(inside, [ownerId], {
