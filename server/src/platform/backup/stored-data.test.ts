@@ -51,6 +51,7 @@ describe.each(readdirSync(FIXTURES))('stored data in %s', (format) => {
       if (rows.length > 0) expect(asText(opened[table], columns), table).toEqual(asText(rows, columns));
     }
     for (const job of opened.jobs) expect(job.card).toBe(toStoredCard(job));
+    expect(new Set(opened.auditEntries.map(({ isOwnStaff }) => isOwnStaff))).toEqual(new Set([0]));
     expect(await everyUpload(place.dataDir)).toEqual(await everyUpload(original.dataDir));
 
     const server = await serverForTest(place);
