@@ -1,5 +1,5 @@
 import { CREDENTIAL_STATUSES } from '../credentials/kinds';
-import { dayStatus } from '../credentials/status';
+import { hasExpired } from '../credentials/status';
 import type { CalendarDay } from '../dates/calendar-day';
 import type { MatrixCell } from './contract';
 
@@ -11,7 +11,7 @@ export function readCell(
   cell: MatrixCell,
   today: CalendarDay,
 ): { state: CellState; day: CalendarDay | null } {
-  return dayStatus(cell.refresherDueOn, today) === 'expired'
+  return hasExpired(cell.refresherDueOn, today)
     ? { state: 'refresher', day: cell.refresherDueOn }
     : { state: cell.status, day: cell.expiresOn };
 }

@@ -7,7 +7,6 @@ const QUOTED_CHARACTERS = 140;
 /** A message in one line, for a reply, the list of threads or a push. */
 export function quoteOf(message: Pick<Message, 'senderId' | 'senderName' | 'text' | 'photoUrls'>): Quote {
   const { senderId, senderName, text, photoUrls } = message;
-
   const photos = photoUrls.length === 1 ? 'Photo' : plural(photoUrls.length, 'photo');
   return { senderId, senderName, text: shorten(text, QUOTED_CHARACTERS) || photos };
 }

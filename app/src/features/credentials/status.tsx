@@ -1,6 +1,6 @@
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import { CREDENTIAL_STATUSES, type CredentialStatus } from '@treejobs/domain/credentials/kinds';
-import { credentialStatus, dayStatus } from '@treejobs/domain/credentials/status';
+import { credentialStatus, dayStatus, hasExpired } from '@treejobs/domain/credentials/status';
 import { type CalendarDay, daysBetween, formatDay } from '@treejobs/domain/dates/calendar-day';
 import { today } from '@/platform/today';
 import { Tag } from '@/ui/tag';
@@ -15,8 +15,7 @@ export const STATUS_TONES: Record<CredentialStatus, Tone> = {
 /** Worked out here, not taken from the server, so that a list saved days ago is still right. */
 export const statusToday = (credential: Credential) => credentialStatus(credential, today());
 
-export const isRefresherDue = ({ refresherDueOn }: Credential) =>
-  dayStatus(refresherDueOn, today()) === 'expired';
+export const isRefresherDue = ({ refresherDueOn }: Credential) => hasExpired(refresherDueOn, today());
 
 export function CredentialTag({ credential }: { credential: Credential }) {
   if (credential.isReplaced) return <Tag tone="neutral" icon="renew" label="Replaced" />;

@@ -1,4 +1,5 @@
 /** What taking each kind of thing down does, and how that is undone. Each runs in the take-down's transaction. */
+
 import { OPEN_STATUSES } from '@treejobs/domain/applications/transitions';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import type { Target, TargetKind } from '@treejobs/domain/moderation/kinds';
@@ -7,7 +8,8 @@ import { lockRow } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { hasEntry, syncEntry } from '../directory/entries';
-import { lockJob } from '../jobs/lock';
+import { isNotOverBy } from '../jobs/listing';
+import { lockJob } from '../jobs/rows';
 import { notify } from '../notifications/notify';
 import { isAdministrator } from './administrators';
 
@@ -65,7 +67,7 @@ const business: Effect = {
       .selectFrom('jobs')
       .select('id')
       .where((row) => row.and({ businessId: id, status: 'published' }))
-      .where((row) => row('endDate', 'is', null).or('endDate', '>=', clock.today()))
+      .where(isNotOverBy(clock.today()))
       .orderBy('id')
       .execute();
     return { wasListed: true, dependants: asTargets('job', jobs) };

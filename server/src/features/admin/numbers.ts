@@ -8,8 +8,7 @@ import type { Tables } from '../../platform/database/database';
 import { stretchesOf } from '../../platform/database/stretches';
 import type { Services } from '../../services';
 import { businessHasPlan, livePlans } from '../entitlements/live-plans';
-import { IS_PUBLISHED } from '../jobs/listing';
-import { isNotOver } from '../privacy/in-hand';
+import { IS_PUBLISHED, isNotOverBy } from '../jobs/listing';
 import { IS_SHOWN } from '../tip-sites/search';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'config'>;
@@ -42,7 +41,12 @@ async function countSubscribers(services: Needs): Promise<number> {
 /** A job is live only while its business has a plan, so that is checked once for all of them. */
 async function countHiring(services: Needs) {
   const { db, clock } = services;
-  const jobs = count('jobs', sql`jobs."businessId" = businesses.id`, IS_PUBLISHED, isNotOver(clock));
+  const jobs = count(
+    'jobs',
+    sql`jobs."businessId" = businesses.id`,
+    IS_PUBLISHED,
+    isNotOverBy(clock.today()),
+  );
   const totals = { onBusinessPlan: 0, liveJobs: 0 };
   for await (const within of stretchesOf(db, 'businesses', 'id', BUSINESSES_AT_A_TIME)) {
     const found = await db

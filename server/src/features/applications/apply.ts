@@ -3,30 +3,24 @@ import type { Application } from '@treejobs/domain/applications/application';
 import { mayApply } from '@treejobs/domain/applications/transitions';
 import type { Db } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { invalidInput, Refusal } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
+import { requireName } from '../accounts/people';
 import { isListed } from '../jobs/listing';
-import { lockJob } from '../jobs/lock';
+import { lockJob } from '../jobs/rows';
 import { holds, isNotBlockedWithBusiness } from '../moderation/blocks';
 import { announce } from './notices';
 import { findApplication, toApplication } from './records';
 
 async function checkApplicant(db: Db, applicantId: string, hiringBusinessId: string): Promise<void> {
-  const { displayName, businessId } = await db
-    .selectFrom('users')
-    .leftJoin('teamMembers', 'teamMembers.userId', 'users.id')
-    .select(['users.displayName', 'teamMembers.businessId'])
-    .where('users.id', '=', applicantId)
-    .executeTakeFirstOrThrow();
-  if (businessId === hiringBusinessId) {
+  const seat = db.selectFrom('teamMembers').select('businessId').where('userId', '=', applicantId);
+  if ((await seat.executeTakeFirst())?.businessId === hiringBusinessId) {
     throw new Refusal('not_permitted', "You can't apply for your own business's job.");
   }
   if (!(await holds(db, isNotBlockedWithBusiness(hiringBusinessId, applicantId)))) {
     throw new Refusal('not_permitted', "You can't apply for this job at the moment.");
   }
-  if (!displayName) {
-    throw invalidInput({ field: 'displayName', message: 'Add your name to your profile before you apply.' });
-  }
+  await requireName(db, applicantId, 'apply');
 }
 
 export function apply(

@@ -5,7 +5,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { recordAcceptance, recordBookingEnd } from '../audits/booking-changes';
-import { lockJob } from '../jobs/lock';
+import { lockJob } from '../jobs/rows';
 import { allowedMove } from './allowed-move';
 import { announce } from './notices';
 import { checkPlaceIsFree, settlePlaces } from './places';

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Applicant, ApplicantFile, MyApplication } from '@treejobs/domain/applications/contract';
 import type { ApplicationStatus } from '@treejobs/domain/applications/transitions';
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import type { Db, Row } from '../../platform/database/database';
+import type { Row } from '../../platform/database/database';
 import { fetchPage } from '../../platform/database/keyset';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
@@ -11,6 +11,7 @@ import { peopleById } from '../accounts/people';
 import { credentialsOf, withoutPrivateFields } from '../credentials/queries';
 import { cardsById, toCard } from '../jobs/cards';
 import { jobCompliance } from '../jobs/compliance';
+import { jobById } from '../jobs/rows';
 import { dueAmong } from '../ratings/bookings';
 import { ratingSummaries, UNRATED } from '../ratings/summaries';
 import { toApplication } from './records';
@@ -19,9 +20,6 @@ import { businessSeesScans } from './scan-access';
 type Needs = Pick<Services, 'db' | 'clock'>;
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
-
-const jobById = (db: Db, id: string) =>
-  db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 /** A job's applications as its hirer reads them, each with the applicant's credentials. Four queries for any number. */
 async function toApplicants(services: Needs, rows: Row<'applications'>[], job: Row<'jobs'>) {

@@ -3,6 +3,7 @@ import type { Credential } from '@treejobs/domain/credentials/contract';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
 import { jobCompliance } from '../jobs/compliance';
+import { isNotOverBy } from '../jobs/listing';
 
 /** Audit entries of people who still have an account, each with what its job asks for. */
 export function bookings(db: Db) {
@@ -24,7 +25,7 @@ export function bookingsRunningOn(db: Db, day: CalendarDay) {
     .leftJoin('applications', 'applications.id', 'entry.applicationId')
     .where((eb) => eb('applications.status', '=', 'accepted').or('entry.isOwnStaff', '=', 1))
     .where('entry.cancelledAt', 'is', null)
-    .where((eb) => eb('jobs.endDate', 'is', null).or('jobs.endDate', '>=', day));
+    .where(isNotOverBy(day));
 }
 
 type Asked = Parameters<typeof jobCompliance>[0] & Pick<Booking, 'isOwnStaff'>;

@@ -7,7 +7,7 @@ import { inTransaction } from '../../platform/database/transaction';
 import { notFound, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { credentialsOf } from '../credentials/queries';
-import { lockJob } from '../jobs/lock';
+import { jobById, lockJob } from '../jobs/rows';
 import { closeEntry, openEntry } from './booking-changes';
 import { bookingsRunningOn, requirementsFor } from './bookings';
 
@@ -32,11 +32,7 @@ export async function hasOwnStaff(db: Db, jobId: string): Promise<boolean> {
 
 export async function listStaff({ db, clock }: Needs, jobId: string): Promise<StaffMember[]> {
   const today = clock.today();
-  const job = await db
-    .selectFrom('jobs')
-    .selectAll()
-    .where('id', '=', jobId)
-    .executeTakeFirstOrThrow(notFound);
+  const job = await jobById(db, jobId);
   const [team, entries] = await Promise.all([
     db
       .selectFrom('teamMembers')

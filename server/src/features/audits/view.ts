@@ -1,5 +1,5 @@
 import type { Audit, AuditedRequirement, AuditedWorker, AuditRecord } from '@treejobs/domain/audits/contract';
-import { dayStatus } from '@treejobs/domain/credentials/status';
+import { hasExpired } from '@treejobs/domain/credentials/status';
 import { londonDay } from '@treejobs/domain/dates/calendar-day';
 import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
@@ -77,7 +77,7 @@ function toRequirement(stored: Stored): AuditedRequirement {
     expiresOn,
     minSumPence,
     sumInsuredPence,
-    lapsesBeforeJobEnds: state === 'held' && endDate !== null && dayStatus(expiresOn, endDate) === 'expired',
+    lapsesBeforeJobEnds: state === 'held' && endDate !== null && hasExpired(expiresOn, endDate),
     updatedAt: toIso(stored.updatedAt),
     check:
       checkedAt === null ? null : { by: checkerName, at: toIso(checkedAt), undoneAt: toIso(checkUndoneAt) },

@@ -4,6 +4,7 @@ import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Point } from '@treejobs/domain/geo/distance';
 import type { Db } from '../../platform/database/database';
 import { CARD_COLUMNS, toCard } from '../jobs/cards';
+import { isNotOverBy } from '../jobs/listing';
 
 export const SCHEDULE_COLUMNS = ['id', 'startDate', 'endDate', 'employmentType', 'budgetUnit'] as const;
 
@@ -14,7 +15,7 @@ export function acceptedJobs(db: Db, userId: string, notOverBy: CalendarDay) {
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
     .where('applications.applicantId', '=', userId)
     .where('applications.status', '=', 'accepted')
-    .where((job) => job.or([job('jobs.endDate', 'is', null), job('jobs.endDate', '>=', notOverBy)]));
+    .where(isNotOverBy(notOverBy));
 }
 
 /** One person's accepted jobs that take any of these days, which are in order. */

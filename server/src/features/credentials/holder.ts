@@ -1,9 +1,7 @@
 import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
-import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { type Db, lockRow } from '../../platform/database/database';
 import { Refusal } from '../../platform/http/refusal';
 import type { Caller } from '../access/caller';
-import { credentialRows, toCredentials } from './queries';
 
 /** Whose credentials these are, and the person who is acting for them. */
 export interface Holder {
@@ -24,8 +22,4 @@ export function holderFor({ id, business }: Caller, ownerKind: OwnerKind = 'user
 export async function lockHolder(trx: Db, { ownerId, ownerKind, userId }: Holder): Promise<void> {
   if (ownerKind === 'business') await lockRow(trx, 'businesses', ownerId);
   await lockRow(trx, 'users', userId);
-}
-
-export async function credentialsHeldBy(db: Db, ownerId: string, today: CalendarDay) {
-  return toCredentials(await credentialRows(db, [ownerId]), today);
 }

@@ -1,11 +1,8 @@
-import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
-import { refresherDueOn } from '@treejobs/domain/credentials/refresher';
-import { replacedIds } from '@treejobs/domain/credentials/renewal';
-import { credentialStatus } from '@treejobs/domain/credentials/status';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
 import { scanUrl } from '../media/attach';
+import { labelOf, standingAmong } from './standing';
 
 /** Each owner's together, oldest first. */
 export function credentialRows(db: Db, ownerIds: string[]) {
@@ -21,36 +18,6 @@ export function credentialRows(db: Db, ownerIds: string[]) {
     .execute();
 }
 type CredentialRow = Awaited<ReturnType<typeof credentialRows>>[number];
-
-/** What a record's standing is worked out from. */
-export const STANDING_COLUMNS = [
-  'id',
-  'category',
-  'type',
-  'writtenAs',
-  'issuer',
-  'route',
-  'issuedOn',
-  'expiresOn',
-  'refreshedOn',
-  'lolerDueOn',
-] as const;
-export type StandingRow = Pick<CredentialRow, (typeof STANDING_COLUMNS)[number]>;
-
-export function labelOf({ type, writtenAs }: StandingRow): string {
-  const entry = credentialType(type);
-  return entry ? fullName(entry) : (writtenAs ?? type);
-}
-
-/** Takes all of one owner's rows, oldest first, because how each stands depends on the others. */
-export function standingAmong(rows: StandingRow[], today: CalendarDay) {
-  const replaced = replacedIds(rows);
-  return (row: StandingRow) => ({
-    status: credentialStatus(row, today),
-    refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),
-    isReplaced: replaced.has(row.id),
-  });
-}
 
 /** Takes all of one owner's rows. */
 export function toCredentials(
@@ -91,6 +58,10 @@ export function toCredentials(
       fileUrl: scanUrl(scanId),
     };
   });
+}
+
+export async function credentialsHeldBy(db: Db, ownerId: string, today: CalendarDay) {
+  return toCredentials(await credentialRows(db, [ownerId]), today);
 }
 
 /** Each person's or business's records as the owner sees them, in one query. Every id given has an entry. */

@@ -7,7 +7,8 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { addOnce, splitListed } from './add-once';
 import { deleteCredential, editCredential } from './changes';
-import { credentialsHeldBy, type Holder, holderFor } from './holder';
+import { type Holder, holderFor } from './holder';
+import { credentialsHeldBy } from './queries';
 
 const holderBy = (caller: Caller, relation: Relation | undefined) =>
   holderFor(caller, relation === 'credentialTeam' ? 'business' : 'user');

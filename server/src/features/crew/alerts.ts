@@ -51,7 +51,6 @@ async function tell(
   body: (name: string) => string,
 ) {
   const { db } = services;
-
   await notify(services, await membersWith(db, booking.businessId, 'manageApplicants'), {
     topic: 'crew',
     aboutId: booking.workerId,

@@ -1,6 +1,6 @@
 import { bookingsRunningOn } from '../audits/bookings';
 import { improveTodaysRecords, takeFirstDayRecords } from '../audits/first-day';
-import { credentialsHeldBy } from '../credentials/holder';
+import { credentialsHeldBy } from '../credentials/queries';
 import type { NotifyNeeds } from '../notifications/notify';
 import { alertOfChange } from './alerts';
 

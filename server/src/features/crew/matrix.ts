@@ -7,7 +7,7 @@ import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../services';
-import { labelOf, STANDING_COLUMNS, type StandingRow, standingAmong } from '../credentials/queries';
+import { labelOf, STANDING_COLUMNS, type StandingRow, standingAmong } from '../credentials/standing';
 import { isNotBlockedWithBusiness } from '../moderation/blocks';
 
 type Ticket = CrewMatrix['tickets'][number];

@@ -4,7 +4,7 @@ import { stretchesOf, type Within } from '../../platform/database/stretches';
 import { inTransaction } from '../../platform/database/transaction';
 import { bookingsRunningOn } from '../audits/bookings';
 import { takeFirstDayRecords } from '../audits/first-day';
-import { credentialsHeldBy } from '../credentials/holder';
+import { credentialsHeldBy } from '../credentials/queries';
 import type { NotifyNeeds } from '../notifications/notify';
 import { alertOfLapses } from './alerts';
 

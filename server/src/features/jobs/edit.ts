@@ -14,7 +14,7 @@ import { queueJobAlerts } from '../saved-searches/tasks';
 import { copyBrief } from '../staffing/briefs';
 import { checkDates, checkEdit, TERMS } from './checks';
 import { encodedColumns, type JobFacts, placeColumns, withCoverRequired, withSearchColumns } from './columns';
-import { lockJob } from './lock';
+import { lockJob } from './rows';
 
 type Needs = Pick<Services, 'db' | 'clock' | 'postcodes' | 'live'>;
 

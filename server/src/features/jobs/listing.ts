@@ -1,3 +1,4 @@
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { type SqlBool, sql } from 'kysely';
 import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
@@ -7,6 +8,10 @@ type Needs = Pick<Services, 'clock' | 'config'>;
 
 /** The condition of both search indexes: published, and with a place to fill. */
 export const IS_PUBLISHED = sql<SqlBool>`status = 'published' and "isFull" = 0`;
+
+/** A condition on `jobs`. A post with no end date is never over. */
+export const isNotOverBy = (day: CalendarDay) =>
+  sql<SqlBool>`(jobs."endDate" is null or jobs."endDate" >= ${day})`;
 
 /** What else a published job needs to be on the lists. Both are read afresh, so nothing has to expire it. */
 export const isCurrent = template(

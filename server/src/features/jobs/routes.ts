@@ -16,7 +16,6 @@ export function jobHandlers(services: Services): Handlers<typeof jobContract> {
 
     async 'POST /jobs'({ caller, body: { id: chosenId, ...body } }) {
       if (!caller.business) throw new Error('The gate let someone with no business post a job');
-
       const poster = { businessId: caller.business.id, postedBy: caller.id };
       const id = await createOnce(services.db, 'jobs', chosenId, {
         owner: poster,

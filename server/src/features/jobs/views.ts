@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { countApplicants } from '../applications/counts';
 import { findApplication, toApplication } from '../applications/records';
-import { credentialsHeldBy } from '../credentials/holder';
+import { credentialsHeldBy } from '../credentials/queries';
 import { findInvitation } from '../staffing/invitation-records';
 import { toCard } from './cards';
 import { requirementsOf } from './columns';

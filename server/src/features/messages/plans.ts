@@ -2,20 +2,16 @@ import { explainGate } from '@treejobs/domain/entitlements/tiers';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
+import { acceptedJobs } from '../calendar/bookings';
 import { isOnBusinessSide, type Sides } from './membership';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
 type Writer = Pick<Caller, 'id' | 'features'>;
 
 async function hasWorkInHand({ db, clock }: Needs, workerId: string, businessId: string): Promise<boolean> {
-  const accepted = await db
-    .selectFrom('applications')
-    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+  const accepted = await acceptedJobs(db, workerId, clock.today())
     .select('applications.id')
-    .where('applications.applicantId', '=', workerId)
-    .where('applications.status', '=', 'accepted')
     .where('jobs.businessId', '=', businessId)
-    .where((row) => row('jobs.endDate', 'is', null).or('jobs.endDate', '>=', clock.today()))
     .executeTakeFirst();
   return accepted !== undefined;
 }

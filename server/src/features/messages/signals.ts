@@ -4,7 +4,7 @@ import type { Tables } from '../../platform/database/database';
 import { template } from '../../platform/database/template';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
-import { peopleById } from '../accounts/people';
+import { nameOf } from '../accounts/people';
 import { NAMELESS } from './history';
 import {
   HEARERS,
@@ -27,7 +27,7 @@ export async function announceTyping(services: Needs, caller: Caller, threadId: 
     .where('id', '=', threadId)
     .executeTakeFirst();
   if (!thread || (await lockedBecause(services, caller, thread))) return;
-  const name = (await peopleById(db, [caller.id])).get(caller.id)?.displayName || NAMELESS;
+  const name = (await nameOf(db, caller.id)) || NAMELESS;
   const memberIds = membersOf(thread);
   if (!memberIds.includes(caller.id)) return;
   const others = memberIds.filter((id) => id !== caller.id);

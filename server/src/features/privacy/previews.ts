@@ -5,8 +5,9 @@ import { countRows } from '../../platform/database/count';
 import { notFound } from '../../platform/http/refusal';
 import type { Services } from '../../services';
 import { emailOf } from '../accounts/people';
+import { isNotOverBy } from '../jobs/listing';
 import { storesStillBilling } from '../payments/end-billing';
-import { applicationsInHand, isNotOver } from './in-hand';
+import { applicationsInHand } from './in-hand';
 import { threadsWith } from './threads';
 
 type Needs = Pick<Services, 'db' | 'clock'>;
@@ -32,7 +33,7 @@ export async function previewClosure(services: Needs, businessId: string): Promi
     name,
     colleagues,
     stores: await storesStillBilling(db, { businessId }),
-    liveJobs: await countRows(published.where(isNotOver(clock))),
+    liveJobs: await countRows(published.where(isNotOverBy(clock.today()))),
     waitingApplicants: await countRows(applications.where('applications.status', 'in', OPEN_STATUSES)),
     bookedWorkers: await countRows(applications.where('applications.status', '=', 'accepted')),
   };

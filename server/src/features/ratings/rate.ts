@@ -7,7 +7,7 @@ import { toIso } from '../../platform/clock';
 import { inTransaction } from '../../platform/database/transaction';
 import { Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { lockJob } from '../jobs/lock';
+import { lockJob } from '../jobs/rows';
 import { requireDecent } from '../moderation/wording';
 import { readBooking } from './bookings';
 

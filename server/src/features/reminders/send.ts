@@ -11,7 +11,7 @@ import {
 } from '@treejobs/domain/reminders/due';
 import type { Db } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
-import { credentialsHeldBy } from '../credentials/holder';
+import { credentialsHeldBy } from '../credentials/queries';
 import { membersWith } from '../notifications/members-with';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 import { reminderNotice } from './wording';

@@ -43,7 +43,6 @@ export function reminderNotice(
   const isForBusiness = first.ownerKind === 'business';
   const heading = `${WORDS[field][dueOn < today ? 'past' : 'coming']} ${formatDay(dueOn, today)}`;
   const several = `${credentials.length} ${credentials.every(isKit) ? 'items of kit' : 'credentials'}`;
-
   const lines = [
     !isOne && `${someOf(credentials.map(nameOf), MAX_NAMED)}.`,
     adviceOn(credentials, field),

@@ -6,7 +6,7 @@ import type { Db, Row } from '../../platform/database/database';
 import { inTransaction } from '../../platform/database/transaction';
 import { invalidInput, Refusal } from '../../platform/http/refusal';
 import type { Services } from '../../services';
-import { lockJob } from '../jobs/lock';
+import { lockJob } from '../jobs/rows';
 import { mediaIdOf, notOwnMedia, urlOfMedia } from '../media/attach';
 import { type NotifyNeeds, notify } from '../notifications/notify';
 import { currentBookings, holdsDocument, type Member } from './brief-access';

@@ -11,7 +11,7 @@ import { nameOf } from '../accounts/people';
 import { describeTerms } from '../applications/notices';
 import { findApplication } from '../applications/records';
 import { isListed } from '../jobs/listing';
-import { lockJob } from '../jobs/lock';
+import { lockJob } from '../jobs/rows';
 import { membersWith } from '../notifications/members-with';
 import { notify } from '../notifications/notify';
 import { findInvitation } from './invitation-records';

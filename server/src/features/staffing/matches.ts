@@ -8,7 +8,6 @@ import { INVITATION_LIMITS, MAX_MATCHES } from '@treejobs/domain/staffing/rules'
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { DAY_MS } from '../../platform/clock';
 import type { Row } from '../../platform/database/database';
-import { notFound } from '../../platform/http/refusal';
 import { findNearby } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import { peopleById } from '../accounts/people';
@@ -18,6 +17,7 @@ import { type Group, inEveryGroup, isIn } from '../directory/groups';
 import { canApply } from '../entitlements/can-apply';
 import { requirementsOf } from '../jobs/columns';
 import { isListed } from '../jobs/listing';
+import { jobById } from '../jobs/rows';
 import { isReachableBy } from '../moderation/blocks';
 import { ratingSummaries, UNRATED } from '../ratings/summaries';
 
@@ -151,11 +151,7 @@ export async function findMatches(
   maxMiles: number,
 ): Promise<Match[]> {
   const { db } = services;
-  const job = await db
-    .selectFrom('jobs')
-    .selectAll()
-    .where('id', '=', jobId)
-    .executeTakeFirstOrThrow(notFound);
+  const job = await jobById(db, jobId);
   if (!(await isListed(services, jobId))) return [];
   const hiring = { job, hirerId };
   const found = (await findRegulars(services, hiring, maxMiles)).slice(0, MAX_MATCHES);

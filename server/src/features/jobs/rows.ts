@@ -1,4 +1,8 @@
 import { type Db, lockedRow } from '../../platform/database/database';
+import { notFound } from '../../platform/http/refusal';
+
+export const jobById = (db: Db, id: string) =>
+  db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 /** Every change to a job or its applications starts here, so they happen one at a time. */
 export const lockJob = (trx: Db, id: string) => lockedRow(trx, 'jobs', id);

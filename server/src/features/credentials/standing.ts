@@ -1,0 +1,36 @@
+import { credentialType, fullName } from '@treejobs/domain/credentials/catalogue';
+import { refresherDueOn } from '@treejobs/domain/credentials/refresher';
+import { replacedIds } from '@treejobs/domain/credentials/renewal';
+import { credentialStatus } from '@treejobs/domain/credentials/status';
+import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
+import type { Row } from '../../platform/database/database';
+
+/** What a record's standing is worked out from. */
+export const STANDING_COLUMNS = [
+  'id',
+  'category',
+  'type',
+  'writtenAs',
+  'issuer',
+  'route',
+  'issuedOn',
+  'expiresOn',
+  'refreshedOn',
+  'lolerDueOn',
+] as const;
+export type StandingRow = Pick<Row<'credentials'>, (typeof STANDING_COLUMNS)[number]>;
+
+export function labelOf({ type, writtenAs }: StandingRow): string {
+  const entry = credentialType(type);
+  return entry ? fullName(entry) : (writtenAs ?? type);
+}
+
+/** Takes all of one owner's rows, oldest first, because how each stands depends on the others. */
+export function standingAmong(rows: StandingRow[], today: CalendarDay) {
+  const replaced = replacedIds(rows);
+  return (row: StandingRow) => ({
+    status: credentialStatus(row, today),
+    refresherDueOn: replaced.has(row.id) ? null : refresherDueOn(row, rows),
+    isReplaced: replaced.has(row.id),
+  });
+}
