@@ -4,6 +4,7 @@ import { isRefusal } from '@/platform/api';
 import { isWithheld } from '@/platform/query-cache';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { Body } from './screen';
 import { Skeleton } from './skeleton';
 
 export interface Loading<Data> {
@@ -54,6 +55,15 @@ export function Awaiting({ query }: { query: Loading<unknown> }) {
     <EmptyState icon="alert" title="That didn't load" message={query.error.message}>
       <TryAgain query={query} />
     </EmptyState>
+  );
+}
+
+/** The same, in place of a screen's whole body. */
+export function AwaitingBody({ query }: { query: Loading<unknown> }) {
+  return (
+    <Body>
+      <Awaiting query={query} />
+    </Body>
   );
 }
 

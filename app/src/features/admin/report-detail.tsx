@@ -12,7 +12,7 @@ import { PhotoGallery } from '@/features/media/photo-gallery';
 import { useApiQuery } from '@/platform/api';
 import { ActionButton } from '@/ui/action-button';
 import { Card, Column, Divider, Row } from '@/ui/layout';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { RelativeTime } from '@/ui/relative-time';
 import { Body, Footer } from '@/ui/screen';
@@ -92,11 +92,7 @@ export function ReportDetail({ id }: { id: string }) {
   const query = useApiQuery('GET /admin/reports/{id}', { params: { id } });
   const report = shownData(query);
   if (!report) {
-    return (
-      <Body>
-        <Awaiting query={query} />
-      </Body>
-    );
+    return <AwaitingBody query={query} />;
   }
   const { kind, status, since, note, takeDown, otherOpenCount } = report;
   const authorsPart = isAccount(kind) ? 'Reported' : kind === 'tipSite' ? 'Last edited it' : 'Wrote it';

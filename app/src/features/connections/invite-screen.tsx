@@ -8,7 +8,7 @@ import { plansThen } from '@/features/shell/return-path';
 import { useApiQuery, useWrite } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -77,13 +77,7 @@ export function InviteScreen() {
   const invite = shownData(query);
   return (
     <Screen title="Invitation to connect" parent="/connections">
-      {invite ? (
-        <Invitation key={code} code={code} invite={invite} />
-      ) : (
-        <Body>
-          <Awaiting query={query} />
-        </Body>
-      )}
+      {invite ? <Invitation key={code} code={code} invite={invite} /> : <AwaitingBody query={query} />}
     </Screen>
   );
 }

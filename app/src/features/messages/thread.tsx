@@ -4,9 +4,9 @@ import { useCallback, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
-import { Body, Footer, Screen } from '@/ui/screen';
+import { Footer, Screen } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space, useColours, useIsWide } from '@/ui/theme';
@@ -83,13 +83,7 @@ export function ThreadPage({ id }: { id: string }) {
       }
       subtitle={useStanding(thread)}
     >
-      {thread ? (
-        <Conversation thread={thread} />
-      ) : (
-        <Body>
-          <Awaiting query={query} />
-        </Body>
-      )}
+      {thread ? <Conversation thread={thread} /> : <AwaitingBody query={query} />}
     </Screen>
   );
 }
@@ -101,11 +95,7 @@ export function ThreadPane({ id }: { id: string }) {
   const standing = useStanding(thread);
   const backgroundColor = useColours().surface;
   if (!thread) {
-    return (
-      <Body>
-        <Awaiting query={query} />
-      </Body>
-    );
+    return <AwaitingBody query={query} />;
   }
   return (
     <>

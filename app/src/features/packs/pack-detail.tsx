@@ -11,7 +11,7 @@ import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { DownloadButton } from '@/ui/download-button';
 import { Row } from '@/ui/layout';
-import { Awaiting, Loaded, shownData } from '@/ui/loaded';
+import { AwaitingBody, Loaded, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { RowGroup, Section } from '@/ui/section';
@@ -124,13 +124,7 @@ export function PackScreen() {
   const { packs } = HOLDERS[pack?.ownerKind ?? 'user'];
   return (
     <Screen title="Compliance pack" parent={packs}>
-      {pack ? (
-        <PackDetail pack={pack} onDeleted={() => goBack(packs)} />
-      ) : (
-        <Body>
-          <Awaiting query={query} />
-        </Body>
-      )}
+      {pack ? <PackDetail pack={pack} onDeleted={() => goBack(packs)} /> : <AwaitingBody query={query} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { Submit } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Card, Column } from '@/ui/layout';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -118,13 +118,7 @@ export function RateScreen() {
   const booking = shownData(query);
   return (
     <Screen title="Rate" parent={PARENT}>
-      {booking ? (
-        <Rate key={id} booking={booking} />
-      ) : (
-        <Body>
-          <Awaiting query={query} />
-        </Body>
-      )}
+      {booking ? <Rate key={id} booking={booking} /> : <AwaitingBody query={query} />}
     </Screen>
   );
 }

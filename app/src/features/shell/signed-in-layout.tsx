@@ -13,8 +13,8 @@ import { createQueryClient, saveQueries } from '@/platform/query-cache';
 import { useCodeAhead } from '@/platform/screen-code';
 import { useSession, wasSessionEndedAtom } from '@/platform/session';
 import type { Store } from '@/platform/storage';
-import { Awaiting } from '@/ui/loaded';
-import { Body, Screen } from '@/ui/screen';
+import { AwaitingBody } from '@/ui/loaded';
+import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { returnPath } from './return-path';
 import { SideBar } from './side-bar';
@@ -39,9 +39,7 @@ function Shell() {
   if (!me) {
     return (
       <Screen title="Tree Jobs">
-        <Body>
-          <Awaiting query={query} />
-        </Body>
+        <AwaitingBody query={query} />
       </Screen>
     );
   }

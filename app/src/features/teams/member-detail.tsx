@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Submit } from '@/ui/form/submit';
 import { useApiForm } from '@/ui/form/use-api-form';
 import { Card, Row } from '@/ui/layout';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Body, goBack, Screen } from '@/ui/screen';
 import { Fact, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -130,11 +130,7 @@ function FoundMember({ businessId, userId }: { businessId: string; userId: strin
   const query = useTeam(businessId);
   const team = shownData(query);
   if (!team) {
-    return (
-      <Body>
-        <Awaiting query={query} />
-      </Body>
-    );
+    return <AwaitingBody query={query} />;
   }
   const member = team.members.find((one) => one.userId === userId);
   return member ? <MemberDetail member={member} onRemoved={() => goBack('/business')} /> : <NotInTeam />;

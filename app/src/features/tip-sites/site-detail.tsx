@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { Details } from '@/ui/details';
 import { Column, Row } from '@/ui/layout';
 import { LinkedText } from '@/ui/linked-text';
-import { Awaiting, shownData } from '@/ui/loaded';
+import { AwaitingBody, shownData } from '@/ui/loaded';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { Fact, ListRow, RowGroup, Section } from '@/ui/section';
 import { Tag } from '@/ui/tag';
@@ -28,11 +28,7 @@ export function SiteDetail({ id }: { id: string }) {
   );
   const site = shownData({ ...query, data: query.data ?? listed });
   if (!site) {
-    return (
-      <Body>
-        <Awaiting query={query} />
-      </Body>
-    );
+    return <AwaitingBody query={query} />;
   }
 
   const address = [site.address, site.postcode].filter(Boolean).join(', ');

@@ -2,8 +2,7 @@ import type { RequestOf } from '@treejobs/domain/api/client';
 import type { ResponseOf, RouteKey } from '@treejobs/domain/api/contract';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/platform/api';
-import { Awaiting, shownData } from '../loaded';
-import { Body } from '../screen';
+import { AwaitingBody, shownData } from '../loaded';
 
 interface Props<Key extends RouteKey> {
   route: Key;
@@ -20,9 +19,5 @@ export function FreshRecord<Key extends RouteKey & `GET ${string}/{id}${string}`
   const query = useApiQuery(route, { params: { id } } as unknown as RequestOf<Key>);
   const record = query.isFetchedAfterMount || query.isPaused ? shownData(query) : undefined;
   if (record !== undefined) return children(record);
-  return (
-    <Body>
-      <Awaiting query={query} />
-    </Body>
-  );
+  return <AwaitingBody query={query} />;
 }
