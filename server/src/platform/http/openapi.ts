@@ -85,7 +85,7 @@ function operation(key: string, route: Route, config: Config) {
   const rules = typeof access === 'string' ? [] : access.map((rule) => describeRule(rule, config));
   return {
     operationId: key.toLowerCase().replace(/\W+(\w?)/g, (_, letter: string) => letter.toUpperCase()),
-    tags: [path.split('/')[1]],
+    tags: [path.split(/[/.]/)[1]],
     summary: route.summary,
     security: access === 'public' ? [] : [{ bearer: [] }],
     'x-access': typeof access === 'string' ? access : rules,
