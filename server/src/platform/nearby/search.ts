@@ -66,8 +66,9 @@ export const circleHolds = (point: Point) => sql<SqlBool>`${closenessTo(point)} 
 
 const AND = sql` and `;
 
+/** SQLite tests in this order, and most rows in the box are in the circle too. */
 function matchesWithin(search: Search, miles: number): Condition[] {
-  return [sql`${closenessTo(search.origin)} > ${closenessAt(miles)}`, ...search.filters];
+  return [...search.filters, sql`${closenessTo(search.origin)} > ${closenessAt(miles)}`];
 }
 
 /** The `from` and `where` of a query that reads the position index. */
