@@ -8,7 +8,7 @@ import { checkCompliance, meets } from '@treejobs/domain/credentials/compliance'
 import type { NearbyFilters } from '@treejobs/domain/geo/contract';
 import type { Opening } from '@treejobs/domain/saved-searches/contract';
 import { sql } from 'kysely';
-import { fromAllFound } from '../../platform/nearby/search';
+import { readAllFound } from '../../platform/nearby/search';
 import type { Services } from '../../services';
 import type { Caller } from '../access/caller';
 import { type NeedBits, toNeedBits } from '../jobs/needs';
@@ -54,10 +54,15 @@ export async function findOpenings(
 ): Promise<Opening[]> {
   const wallet = requireWallet(await walletOf(services, caller));
   const search = toSearch(services, caller, { ...area, budgetUnit: 'day' }, wallet);
-  const { rows: gaps } = await sql<Gap>`select needs0, needs1, "sumPence", count(*) as count
-    from (select ${gapColumns(standingOf(wallet))} ${fromAllFound(search)}) as gaps
-    where needs0 > 0 or needs1 > 0 or "sumPence" is not null
-    group by needs0, needs1, "sumPence"`.execute(services.db);
+  const columns = gapColumns(standingOf(wallet));
+  const gaps = await readAllFound(
+    services.db,
+    search,
+    (from) => sql<Gap>`select needs0, needs1, "sumPence", count(*) as count
+      from (select ${columns} ${from}) as gaps
+      where needs0 > 0 or needs1 > 0 or "sumPence" is not null
+      group by needs0, needs1, "sumPence"`,
+  );
 
   const openings = TICKETS.flatMap(({ ticket, bits }) => {
     const closed = gaps.filter(

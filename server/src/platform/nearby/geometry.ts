@@ -45,8 +45,6 @@ function inBox({ bands, west, east }: Box) {
   return sql<SqlBool>`band in (${sql.join(bands)}) and lng between ${west} and ${east}`;
 }
 
-export const inBoxAround = (centre: Point, miles: number) => inBox(boxAround(centre, miles));
-
 /** A box for the date index, which holds no latitude. It is far quicker to test than closeness. */
 export function inSlabsAround(centre: Point, miles: number) {
   const angle = angleOf(miles);

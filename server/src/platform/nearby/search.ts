@@ -6,22 +6,14 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Pin } from '@treejobs/domain/geo/contract';
 import type { NearbySort, Point } from '@treejobs/domain/geo/distance';
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Db, Tables } from '../database/database';
 import { isSqlite } from '../database/sqlite';
 import type { Keyset } from '../http/cursor';
-import {
-  atPin,
-  closenessAt,
-  closenessTo,
-  inBoxAround,
-  inSlabsAround,
-  milesAt,
-  stripsAround,
-} from './geometry';
+import { atPin, closenessAt, closenessTo, inSlabsAround, milesAt, stripsAround } from './geometry';
 import { dateRowsBack } from './pace';
 import { toPosition } from './position';
-import { firstSpread, nextSpread, rememberSpread } from './spread';
+import { guessSpread, nextSpread } from './spread';
 
 type Condition = Expression<SqlBool>;
 
@@ -134,8 +126,8 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
   const reach = reachOf(search);
   const start = after ? milesAt(after.value) : 0;
   const found: Found[] = [];
-  const isOneRead = search.pin || search.among;
-  let spread = isOneRead ? reach : firstSpread(search);
+  const guess = search.pin || search.among ? undefined : guessSpread(search);
+  let spread = guess?.first ?? reach;
   let beyond: Condition[] = after ? [sql`(${closeness}, id) < (${after.value}, ${after.id})`] : [];
   for (;;) {
     const miles = Math.min(Math.hypot(start, spread), reach);
@@ -148,7 +140,7 @@ async function findNearest<Found extends Keyset>(db: Db, search: Search, paging:
     spread = nextSpread(spread, found.length / count);
   }
   const last = found[count - 1];
-  if (!after && !isOneRead) rememberSpread(search, last ? milesAt(last.value) : reach);
+  if (!after) guess?.learn(last ? milesAt(last.value) : reach);
   return found;
 }
 
@@ -194,16 +186,18 @@ export function findNearby<Columns = unknown>(
   return (sort === 'nearest' ? findNearest : findNewest)<Found<Columns>>(db, search, paging);
 }
 
-/** The `from` and `where` of everything that a search finds. */
-export function fromAllFound(search: Search) {
-  const reach = reachOf(search);
-  return fromArea(search, inBoxAround(search.origin, reach), matchesWithin(search, reach));
+/** Runs a query on everything that a search finds, given as a `from` and `where`. It may run once for each strip. */
+export function readAllFound<Row>(
+  db: Db,
+  search: Search,
+  query: (from: Expression<unknown>) => RawBuilder<Row>,
+): Promise<Row[]> {
+  return readStrips(search, reachOf(search), [], async (from) => (await query(from).execute(db)).rows);
 }
 
-/** Everything that a search finds, counted by position. */
-export function countByPin(db: Db, search: Search): Promise<Pin[]> {
-  return readStrips(search, reachOf(search), [], async (from) => {
-    const pins = sql<Pin>`select lat, lng, count(*) as count ${from} group by band, lng, lat`;
-    return (await pins.execute(db)).rows;
-  });
-}
+export const countByPin = (db: Db, search: Search) =>
+  readAllFound(
+    db,
+    search,
+    (from) => sql<Pin>`select lat, lng, count(*) as count ${from} group by band, lng, lat`,
+  );
