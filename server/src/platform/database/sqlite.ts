@@ -15,6 +15,7 @@ import { createWalSync } from './wal-sync';
 
 const MAX_CACHED_STATEMENTS = 500;
 const MAX_MAPPED_BYTES = 2 ** 31;
+const CACHE_KIB = 128 * 1024;
 
 /** SQLite can roll back schema changes, so a migration that is cut short need leave nothing behind. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -146,5 +147,7 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('temp_store = MEMORY');
   // Reads come straight from the system's file cache, with no call or copy for each page.
   sqlite.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
+  // This fills only from the part of a file that is past what SQLite will map.
+  sqlite.pragma(`cache_size = -${CACHE_KIB}`);
   return new TransactionalDialect(withStatementCache(sqlite));
 }
