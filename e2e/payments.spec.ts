@@ -1,5 +1,5 @@
 import { startStripeMock } from '../server/src/testing/payments/stripe-mock';
-import { freeMember } from './support/people';
+import { freeMember, owner, postJob } from './support/people';
 import { test as base, button, expect, link, shown, tab } from './support/test';
 
 const test = base.extend<{ stripe: Awaited<ReturnType<typeof startStripeMock>> }>({
@@ -13,8 +13,10 @@ test('a plan is bought at Stripe, unlocks only on the word of the server, and is
   open,
   stripe,
 }) => {
-  const member = await freeMember(site);
-  const page = await open(member, '/plans');
+  const [member, job] = await Promise.all([freeMember(site), owner(site).then(postJob)]);
+  const page = await open(member, '/jobs');
+  await link(page, /Ash dismantle/).click();
+  await link(page, 'Upgrade to unlock').click();
   await expect(link(page, 'Terms')).toHaveAttribute('href', '/terms');
   await button(page, 'Choose Subscriber').click();
   await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
@@ -28,8 +30,9 @@ test('a plan is bought at Stripe, unlocks only on the word of the server, and is
   await button(page, 'Pay').click();
   await expect(shown(page, 'Confirming your payment')).toBeVisible();
   release();
-  await expect(page).toHaveURL(/\/jobs$/);
+  await expect(shown(page, job.description)).toBeVisible();
 
+  await button(page, 'Back').click();
   await tab(page, 'Me').click();
   await link(page, /^Subscriber plan.*Renews on/).click();
   await expect(button(page, 'Switch to Business')).toBeVisible();

@@ -1,3 +1,5 @@
+import { useUnstableGlobalHref } from 'expo-router';
+import { useEffect } from 'react';
 import { accountStore } from '@/platform/storage';
 
 const store = accountStore('signed-out');
@@ -23,6 +25,16 @@ export const returnPath = {
 /** Plans, with the way back in its address, where a reload or a checkout page can't lose it. */
 export const plansThen = (path: string) => `/plans?then=${encodeURIComponent(path)}`;
 
+let screenBeforePlans: string | undefined;
+
+/** Notes where Plans is opened from, since a checkout page leaves the app with no history to go back in. */
+export function useScreenBeforePlans(): void {
+  const href = useUnstableGlobalHref();
+  useEffect(() => {
+    if (!href.startsWith('/plans')) screenBeforePlans = href;
+  }, [href]);
+}
+
 /** Where Plans leads once one is bought. Anyone can write an address, so it must be a screen of ours. */
-export const pathAfterPlans = (then: unknown) =>
+export const pathAfterPlans = (then: unknown = screenBeforePlans) =>
   typeof then === 'string' && then.length <= CHECKOUT_CARRIES && OUR_SCREEN.test(then) ? then : HOME;

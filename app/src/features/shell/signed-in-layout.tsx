@@ -16,7 +16,7 @@ import type { Store } from '@/platform/storage';
 import { AwaitingBody } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
-import { returnPath } from './return-path';
+import { returnPath, useScreenBeforePlans } from './return-path';
 import { SideBar } from './side-bar';
 
 const SetupScreen = lazy(() => import('@/features/accounts/setup-screen'));
@@ -24,6 +24,7 @@ const SetupScreen = lazy(() => import('@/features/accounts/setup-screen'));
 /** Apart from the shell, so that what these listen to never redraws the navigator. */
 function Upkeep() {
   useRefreshOnPlanChange();
+  useScreenBeforePlans();
   useLiveConnection();
   usePush();
   useOfflineReadiness();
