@@ -2,7 +2,6 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useRef } from 'react';
 import {
   type DimensionValue,
-  KeyboardAvoidingView,
   PixelRatio,
   Platform,
   RefreshControl,
@@ -13,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusOnArrival } from '@/platform/keyboard-focus';
 import { setPageTitle } from '@/platform/page-title';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -71,7 +71,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
   const titleBasis = subtitle ? 0 : leastWidthOf(title);
   const page = { backgroundColor: colours.ground, paddingLeft: left, paddingRight: right };
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, page]}>
+    <AboveKeyboard role="main" style={[styles.fill, page]}>
       <Column gap="sm" style={[styles.header, paint, { paddingTop: top + space.sm }]}>
         <Row wrap gap="xs">
           <Row gap="xs" style={[styles.titleRow, { flexBasis: titleBasis }]}>
@@ -98,7 +98,7 @@ export function Screen({ title, subtitle, parent, onBack, action, toolbar, child
       </Column>
       <SavedDataBanner />
       {children}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Option } from './chips';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { radius, space, useColours } from './theme';
+import { radius, space, useColours, useIsNarrow } from './theme';
 
 interface Props<Id extends string> {
   label: string;
@@ -14,6 +14,7 @@ interface Props<Id extends string> {
 /** Switches between views of the same thing. */
 export function Segmented<Id extends string>({ label, options, value, onChange }: Props<Id>) {
   const { sunken, surface, control } = useColours();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: sunken }]}>
       {options.map(({ id, label: name }) => (
@@ -22,7 +23,11 @@ export function Segmented<Id extends string>({ label, options, value, onChange }
           role="radio"
           aria-checked={id === value}
           onPress={() => onChange(id)}
-          style={[styles.segment, id === value && { backgroundColor: surface, borderColor: control }]}
+          style={[
+            styles.segment,
+            isNarrow && styles.tight,
+            id === value && { backgroundColor: surface, borderColor: control },
+          ]}
         >
           <Text variant="label" colour={id === value ? 'ink' : 'inkSoft'}>
             {name}
@@ -44,4 +49,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  tight: { paddingHorizontal: 6 },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusReturn } from '@/platform/keyboard-focus';
+import { AboveKeyboard } from './above-keyboard';
 import { Backdrop } from './backdrop';
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -40,7 +41,7 @@ export function Sheet({ title, onClose, toolbar, footer, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdrop, isWide && styles.centred]}>
+      <AboveKeyboard style={[styles.backdrop, backdrop, isWide && styles.centred]}>
         <Backdrop onPress={onClose} />
         <View
           style={[
@@ -62,7 +63,7 @@ export function Sheet({ title, onClose, toolbar, footer, children }: Props) {
           </ScrollView>
           {footer && <Footer>{footer}</Footer>}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -88,6 +88,11 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= 1000;
 }
 
+/** The smallest phones, where a row of controls needs shorter words to stay on one line. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < 360;
+}
+
 /** A small phone, or any on its side, where a tall picture or list would push the point off the screen. */
 export function useIsShort(): boolean {
   return useWindowDimensions().height < 700;

@@ -7,6 +7,7 @@ import { Column, Row } from '@/ui/layout';
 import { RelativeTime } from '@/ui/relative-time';
 import type { SelectableProps } from '@/ui/split-view';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-width';
 import type { Colour } from '@/ui/theme';
 import { ThreadAvatar, useIsOnline } from './thread-avatar';
 import { useChatState } from './use-chat';
@@ -43,8 +44,8 @@ export function ThreadRow({ thread, ...selection }: { thread: ThreadSummary } & 
       <Row gap="md">
         <ThreadAvatar other={other} />
         <Column grow>
-          <Row>
-            <Text variant="strong" numberOfLines={1} style={{ flex: 1 }}>
+          <Row wrap style={{ rowGap: 0 }}>
+            <Text variant="strong" numberOfLines={1} style={{ flexGrow: 1, flexBasis: textWidth(90) }}>
               {other.name}
             </Text>
             {lastMessageAt && <RelativeTime at={lastMessageAt} style={{ flexShrink: 0 }} />}

@@ -4,6 +4,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useIsNarrow } from '@/ui/theme';
 import type { Origin } from './use-origin';
 
 /** Says where distances are measured from, and switches between home and the device. */
@@ -17,6 +18,7 @@ export function OriginControl({
   children?: ReactNode;
 }) {
   const { isAwayFromHome } = origin;
+  const unit = useIsNarrow() ? 'mi' : 'miles';
   return (
     <>
       {origin.wasDenied && (
@@ -26,7 +28,7 @@ export function OriginControl({
         />
       )}
       <Row wrap>
-        <Row style={{ flexGrow: 100, flexBasis: 150 }}>
+        <Row style={{ flexGrow: 100, flexBasis: 144 }}>
           <Button
             iconOnly
             icon={isAwayFromHome ? 'home' : 'locate'}
@@ -35,10 +37,11 @@ export function OriginControl({
             onPress={isAwayFromHome ? origin.switchToHome : origin.switchToDevice}
           />
           <Text variant="detail">
-            Within {maxMiles} miles{'\n'}of <Text variant="label">{origin.name}</Text>
+            Within {maxMiles} {unit}
+            {'\n'}of <Text variant="label">{origin.name}</Text>
           </Text>
         </Row>
-        {/* On the smallest phones it gets a line of its own, and fills it. */}
+        {/* With large text it gets a line of its own, and fills it. */}
         {children && <View style={{ flexGrow: 1 }}>{children}</View>}
       </Row>
     </>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ComponentType, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useGatedHref, useIsLocked } from '@/features/entitlements/queries';
 import { useJobFilters } from '@/features/jobs/use-job-filters';
 import { useLinkedPlace } from '@/features/nearby/linked-place';
@@ -8,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useIsNarrow } from '@/ui/theme';
 import type { SaveSheetProps } from './save-sheet';
 
 const QUALIFIED = [{ id: 'qualified', label: 'Jobs I qualify for' }];
@@ -15,7 +15,7 @@ const QUALIFIED = [{ id: 'qualified', label: 'Jobs I qualify for' }];
 /** Above the job list. The sheet brings the form code with it, so it is fetched only when asked for. */
 export function SearchTools() {
   const [filters, setFilters] = useJobFilters();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   const isLocked = useIsLocked('jobDetails');
   const ticketsHref = useGatedHref('jobDetails', `/one-ticket-away${useLinkedPlace()?.queryString ?? ''}`);
   const [saving, setSaving] = useState<{ Sheet?: ComponentType<SaveSheetProps>; hasFailed?: true }>({});
@@ -33,14 +33,16 @@ export function SearchTools() {
           options={QUALIFIED}
           chosen={filters.qualified ? ['qualified'] : []}
           onPress={() =>
-            isLocked ? router.push('/plans') : setFilters({ ...filters, qualified: !filters.qualified })
+            isLocked
+              ? router.push('/plans?for=jobDetails')
+              : setFilters({ ...filters, qualified: !filters.qualified })
           }
         />
         <Button
-          grow={!isNarrow}
-          iconOnly={isNarrow}
+          grow
           icon="bookmark"
-          label="Save search"
+          label={isNarrow ? 'Save' : 'Save search'}
+          aria-label="Save search"
           onPress={openSheet}
         />
       </Row>

@@ -1,10 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Rings } from '@/ui/rings';
 import { Text } from '@/ui/text';
-import { space, useColours, useIsWide } from '@/ui/theme';
+import { space, useColours, useIsNarrow, useIsWide } from '@/ui/theme';
 import { Wordmark } from './wordmark';
 
 const PROMISES = [
@@ -15,13 +15,15 @@ const PROMISES = [
 
 export function Hero() {
   const isWide = useIsWide();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   const padding = isWide ? 56 : space.xl;
   const size = isWide ? 980 : 520;
+  const { top, left } = useSafeAreaInsets();
   const panel = {
     backgroundColor: useColours().canopy,
     padding,
-    paddingTop: useSafeAreaInsets().top + padding,
+    paddingTop: top + padding,
+    paddingLeft: left + padding,
   };
   return (
     <Column

@@ -60,9 +60,13 @@ export function SideBar({ me }: { me: Me }) {
     '/messages': useUnreadMessages(),
     '/notifications': useUnreadNotifications(),
   };
-  const paddingTop = useSafeAreaInsets().top;
+  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   return (
-    <View role="navigation" aria-label="Main" style={{ width: 232, backgroundColor: canopy, paddingTop }}>
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={{ width: 232, backgroundColor: canopy, paddingTop, paddingBottom }}
+    >
       <ScrollView contentContainerStyle={{ padding: space.md, gap: 2 }}>
         <View style={{ padding: space.sm, paddingTop: space.xs, marginBottom: space.md }}>
           <Wordmark />

@@ -16,6 +16,8 @@ import { space } from '@/ui/theme';
 import { useBrief, useMyBriefs } from './queries';
 import { describeSite } from './wording';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function BriefCard({ brief }: { brief: SiteBrief }) {
   const { startTime, phone, notes, riskAssessment } = brief;
   const site = describeSite(brief);
@@ -24,7 +26,7 @@ function BriefCard({ brief }: { brief: SiteBrief }) {
       <ListRow icon="clock" title={`On site at ${startTime}`} />
       <ListRow
         icon="directions"
-        title={site}
+        title={site.replace(brief.postcode, (whole) => whole.replace(' ', NO_BREAK_SPACE))}
         details={['Get directions']}
         onPress={() => openDirections(site)}
       />

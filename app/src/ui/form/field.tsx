@@ -3,6 +3,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
+import { textWidth } from '../text-width';
 
 export interface FieldProps<Values extends FieldValues> {
   // biome-ignore lint/suspicious/noExplicitAny: a field doesn't care what the form parses into
@@ -45,7 +46,7 @@ export function Field({ label, hint, error, children }: Props) {
 
 /** Side by side where there is room, and stacked where there isn't. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
-  const half = { flexGrow: 1, flexBasis: 165 };
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(165) };
   return (
     <Row wrap gap="lg" style={{ alignItems: 'flex-start' }}>
       <Column style={half}>{children[0]}</Column>
