@@ -36,7 +36,7 @@ test('a worker finds what they qualify for, what one ticket would open, and save
   await field(page, 'Name').fill('Oaks for me');
   await button(page.getByRole('dialog'), 'Save').click();
   await expect(shown(page, 'Search saved')).toBeVisible();
-  await postJob(hirer, { title: 'Oak deadwood' });
+  await apply(worker, await postJob(hirer, { title: 'Oak deadwood', postcode: 'SY24' }));
   await postJob(hirer, { title: 'Beech hedge', description: 'Both sides.' });
   await expect
     .poll(async () => (await site.mailTo(worker.email)).map(({ subject }) => subject))
@@ -49,7 +49,7 @@ test('a worker finds what they qualify for, what one ticket would open, and save
   await link(page, /^Saved searches/).click();
   await button(page.getByRole('group', { name: 'Oaks for me' }), 'Show jobs').click();
   await expect(page.getByRole('searchbox')).toHaveValue('oak');
-  await expect(cards(page)).toHaveCount(2);
+  await expect(cards(page)).toHaveText([/You qualify/, /You applied/]);
 });
 
 test('a worker marks days, is warned of a double booking, and turns a feed on and off', async ({

@@ -1,7 +1,6 @@
 import { JobCard } from '@/features/jobs/job-card';
 import { JobDetail } from '@/features/jobs/job-detail';
 import { MyInvitations } from '@/features/staffing/my-invitations';
-import { usePagedQuery } from '@/platform/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { PagedList } from '@/ui/paged-list';
@@ -9,6 +8,7 @@ import { Screen } from '@/ui/screen';
 import { SplitView, useSelection } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { useIsWide } from '@/ui/theme';
+import { useMyApplications } from './queries';
 import { ApplicationTag } from './status-tag';
 
 const EMPTY = (
@@ -22,7 +22,7 @@ const EMPTY = (
 );
 
 export function MyApplicationsScreen() {
-  const query = usePagedQuery('GET /applications', {}, { isSaved: true });
+  const query = useMyApplications();
   const { selectedId, itemProps } = useSelection(query.data?.map(({ job }) => job));
   return (
     <Screen title="My applications" parent={useIsWide() ? undefined : '/me'}>

@@ -5,6 +5,8 @@ import { addMonths } from '@treejobs/domain/dates/months';
 import { optionsOf } from '@treejobs/domain/text/labels';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useMe } from '@/features/accounts/me';
+import { useIsLocked } from '@/features/entitlements/queries';
 import { useIsOffline } from '@/platform/online';
 import { today } from '@/platform/today';
 import { Button, IconButton } from '@/ui/button';
@@ -17,8 +19,9 @@ import { Segmented } from '@/ui/segmented';
 import { SplitView } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
+import { nameMonth } from './date-names';
 import { FeedSheet } from './feed-sheet';
-import { monthOf, nameMonth } from './month';
+import { monthOf } from './month';
 import { MonthBookings } from './month-bookings';
 import { type DayState, MonthGrid } from './month-grid';
 import { useMarks } from './use-marks';
@@ -28,8 +31,17 @@ const PENS = optionsOf({ ...MARKS, clear: 'Clear' });
 /** Seven thumb-sized days need nearly all of a small phone's width. */
 const MONTH_CARD = { padding: space.xs, marginHorizontal: -space.sm };
 
-function hintFor(range: { first?: CalendarDay } | undefined): string {
-  if (!range) return 'Tap days to mark them. Hirers see you first for jobs on your free days.';
+/** Free days count only for someone whom hirers can find. */
+function useWhyToMark(): string {
+  const { isListed } = useMe();
+  if (useIsLocked('apply')) return 'With a plan, hirers can invite you to jobs on your free days.';
+  return isListed
+    ? 'Hirers see you first for jobs on your free days.'
+    : 'Join the directory in Edit profile, so that any hirer can see them.';
+}
+
+function hintFor(range: { first?: CalendarDay } | undefined, whyToMark: string): string {
+  if (!range) return `Tap days to mark them. ${whyToMark}`;
   return range.first
     ? `From ${formatDay(range.first, today())}. Now tap the last day.`
     : 'Tap the first day.';
@@ -43,6 +55,7 @@ export function CalendarScreen() {
   const { query, mark, markOn, failure, isSaving } = useMarks(month);
   const isOffline = useIsOffline();
   const isWide = useIsWide();
+  const whyToMark = useWhyToMark();
   const [now, horizon] = [today(), addDays(today(), HORIZON_DAYS)];
 
   function tap(day: CalendarDay) {
@@ -102,7 +115,7 @@ export function CalendarScreen() {
         <Footer>
           {failure && <Notice tone="bad" title="That wasn't saved" message={failure.message} />}
           <Text variant="detail" aria-live="polite">
-            {isOffline ? 'You can mark days when you have a signal again.' : hintFor(range)}
+            {isOffline ? 'You can mark days when you have a signal again.' : hintFor(range, whyToMark)}
           </Text>
           <Row>
             <Column grow>

@@ -7,7 +7,8 @@ import { Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { type Colour, radius, space, TARGET, useColours } from '@/ui/theme';
-import { monthOf, nameWeekday, weeksOf } from './month';
+import { nameWeekday } from './date-names';
+import { monthOf, weeksOf } from './month';
 
 const LOOKS = {
   free: { label: 'Free', fill: 'goodTint', ink: 'good', icon: 'check' },

@@ -15,11 +15,3 @@ export function weeksOf(month: CalendarDay): CalendarDay[][] {
   const days = daysFrom(addDays(month, -weekdayOf(month)), addDays(last, 6 - weekdayOf(last)));
   return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
 }
-
-function namer(parts: Intl.DateTimeFormatOptions) {
-  const format = new Intl.DateTimeFormat('en-GB', { ...parts, timeZone: 'UTC' });
-  return (day: CalendarDay) => format.format(new Date(day));
-}
-
-export const nameMonth = namer({ month: 'long', year: 'numeric' });
-export const nameWeekday = namer({ weekday: 'short' });

@@ -2,12 +2,12 @@ import type { Marking } from '@treejobs/domain/calendar/contract';
 import type { Mark } from '@treejobs/domain/calendar/days';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { useRef, useState } from 'react';
-import { useApiQuery, useWrite } from '@/platform/api';
-import { monthRequest } from './month';
+import { useWrite } from '@/platform/api';
+import { useMonth } from './queries';
 
 /** One month's calendar. A tap shows at once, and taps reach the server in the order that they were made. */
 export function useMarks(month: CalendarDay) {
-  const query = useApiQuery('GET /calendar', monthRequest(month), { isSaved: true });
+  const query = useMonth(month);
   const write = useWrite((api, body: Marking) => api('PUT /calendar/days', { body }));
   const [unconfirmed, setUnconfirmed] = useState<Marking[]>([]);
   const [failure, setFailure] = useState<Error>();

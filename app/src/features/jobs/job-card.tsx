@@ -11,6 +11,7 @@ import { Fact } from '@/ui/section';
 import type { SelectableProps } from '@/ui/split-view';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-width';
 import { space } from '@/ui/theme';
 import { describeDates, describeKind, describePlace, SECTOR_ICONS } from './wording';
 
@@ -34,7 +35,7 @@ export function JobCard({ job, href = `/jobs/${job.id}`, children, ...selection 
         </Column>
       </Row>
       <Row wrap>
-        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWidth(150) }}>
           <Fact icon="pin">{describePlace(job)}</Fact>
           <Fact icon="calendar">{describeDates(job)}</Fact>
         </Column>
@@ -64,14 +65,19 @@ function QualifyMark({ unmet }: { unmet: string[] }) {
   );
 }
 
-/** A search result, which says whether its reader qualifies if they may see that. */
+/** A search result, which says whether its reader has applied, and whether they qualify if they may see that. */
 export const FoundJobCard = memo(function FoundJobCard({
   job,
+  hasApplied,
   ...selection
-}: SelectableProps & { job: FoundJob }) {
+}: SelectableProps & { job: FoundJob; hasApplied?: boolean }) {
   return (
     <JobCard job={job} {...selection}>
-      {job.unmet && <QualifyMark unmet={job.unmet} />}
+      {hasApplied ? (
+        <Tag tone="info" icon="applications" label="You applied" />
+      ) : (
+        job.unmet && <QualifyMark unmet={job.unmet} />
+      )}
     </JobCard>
   );
 });

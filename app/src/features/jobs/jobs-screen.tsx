@@ -1,4 +1,7 @@
+import { mayApply } from '@treejobs/domain/applications/transitions';
 import { useMe } from '@/features/accounts/me';
+import { useMyApplications } from '@/features/applications/queries';
+import { NextBookings } from '@/features/calendar/next-bookings';
 import { useGatedHref } from '@/features/entitlements/queries';
 import { NearbyScreen } from '@/features/nearby/nearby-screen';
 import type { Subject } from '@/features/nearby/subject';
@@ -11,27 +14,38 @@ import { JobDetail } from './job-detail';
 import { useJobFilters } from './use-job-filters';
 import { useJobWords } from './use-job-words';
 
-const JOBS: Subject<'GET /jobs'> = {
-  noun: 'job',
-  icon: 'jobs',
-  listRoute: 'GET /jobs',
-  pinsRoute: 'GET /jobs/pins',
-  hasNewest: true,
-  renderCard: (job, selection) => <FoundJobCard job={job} {...selection} />,
-  renderDetail: (id) => <JobDetail key={id} id={id} />,
-};
+function useJobsSubject(): Subject<'GET /jobs'> {
+  const applied = useMyApplications().data?.filter(({ status }) => !mayApply(status));
+  return {
+    noun: 'job',
+    icon: 'jobs',
+    listRoute: 'GET /jobs',
+    pinsRoute: 'GET /jobs/pins',
+    hasNewest: true,
+    renderCard: (job, selection) => (
+      <FoundJobCard job={job} hasApplied={!!applied?.some(({ jobId }) => jobId === job.id)} {...selection} />
+    ),
+    renderDetail: (id) => <JobDetail key={id} id={id} />,
+  };
+}
 
 export function JobsScreen() {
   const mayPost = useMe().business?.permissions.postJobs;
   const href = useGatedHref('postJobs', '/my-jobs/new');
   const [filters, setFilters] = useJobFilters();
   const words = useJobWords();
+  const subject = useJobsSubject();
   return (
     <NearbyScreen
       title="Jobs"
-      subject={JOBS}
+      subject={subject}
       create={mayPost ? { short: 'Post', label: 'Post a job', href } : undefined}
-      top={<InvitationsAboveJobs />}
+      top={
+        <>
+          <NextBookings />
+          <InvitationsAboveJobs />
+        </>
+      }
       tools={<SearchTools />}
       words={words}
       filtering={{

@@ -1,0 +1,3 @@
+import { usePagedQuery } from '@/platform/api';
+
+export const useMyApplications = () => usePagedQuery('GET /applications', {}, { isSaved: true });
