@@ -75,12 +75,12 @@ test("tomorrow's gap is filled in at most ten taps for the hirer and three for t
   expect(booking.job).toMatchObject({ startDate: inDays(1), endDate: inDays(1), isFull: true });
 });
 
-test('a reserve sees that they are one, and the booked worker reads the brief with no signal', async ({
+test('a reserve sees that they are one, and the booked worker reads the brief and writes to the hirer with no signal', async ({
   site,
   open,
 }) => {
   const [hirer, booked, reserve] = await Promise.all([owner(site), subscriber(site), subscriber(site)]);
-  const job = await postJob(hirer);
+  const job = await postJob(hirer, { startDate: inDays(1) });
   const { id } = await apply(booked, job);
   await apply(reserve, job);
   await hirer.api('PATCH /applications/{id}', { params: { id }, body: { status: 'accepted' } });
@@ -99,18 +99,26 @@ test('a reserve sees that they are one, and the booked worker reads the brief wi
   await expect(shown(waiting, 'Reserve')).toBeVisible();
   await expect(waiting.getByText('Bryn Farm')).toHaveCount(0);
 
-  const phone = await open(booked, '/applications', { serviceWorkers: 'allow' });
-  await expect(link(phone, /Ash dismantle/)).toBeVisible();
+  const phone = await open(booked, '/jobs', { serviceWorkers: 'allow' });
+  await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain('GET /threads/{id}');
   const keptFiles = () => phone.evaluate(async () => (await (await caches.open('kept-files')).keys()).length);
   await expect.poll(keptFiles).toBe(1);
   await phone.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await phone.context().setOffline(true);
-  await link(phone, /Ash dismantle/).click();
-  await expect(button(phone, /^Bryn Farm, SY23 1AA/)).toBeVisible();
+  await link(phone, /^Booked tomorrow at 07:30.*Ash dismantle/).click();
+  await expect(button(phone, /^Bryn Farm, SY23\s1AA/)).toBeVisible();
   await expect(link(phone, /^01632 960123/)).toHaveAttribute('href', 'tel:01632960123');
   const [saved] = await Promise.all([
     phone.waitForEvent('download'),
     button(phone, 'Open the risk assessment').click(),
   ]);
   expect(await readFile(await saved.path())).toEqual(PDF_FILE.buffer);
+
+  await button(phone, 'Message the hirer').click();
+  await field(phone, 'Message').fill('Running late');
+  await button(phone, 'Send').click();
+  await phone.context().setOffline(false);
+  await expect
+    .poll(() => hirer.api('GET /threads'))
+    .toMatchObject({ items: [{ lastMessage: { text: 'Running late' } }] });
 });

@@ -1,5 +1,5 @@
 import type { Application } from '@treejobs/domain/applications/application';
-import type { JobCard } from '@treejobs/domain/jobs/card';
+import type { Job } from '@treejobs/domain/jobs/contract';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { isRatable } from '@treejobs/domain/ratings/rules';
 import { isReserve } from '@treejobs/domain/staffing/rules';
@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 import { ApplicationTag } from './status-tag';
 import { TransitionButtons } from './transition-buttons';
 
-export function MyApplicationCard({ application, job }: { application: Application; job: JobCard }) {
+export function MyApplicationCard({ application, job }: { application: Application; job: Job }) {
   const { id, message, cancelReason, needsReconfirming } = application;
   return (
     <Card role="group" aria-label="Your application">
@@ -47,7 +47,11 @@ export function MyApplicationCard({ application, job }: { application: Applicati
         </Notice>
       )}
       {isRatable(application.status, job, today()) && <RatePrompt applicationId={id} />}
-      <MessageButton to={{ applicationId: id }} label="Message the hirer" />
+      <MessageButton
+        to={{ applicationId: id }}
+        otherId={job.locked ? undefined : job.businessId}
+        label="Message the hirer"
+      />
       <TransitionButtons application={application} job={job} side="applicant" />
     </Card>
   );

@@ -1,28 +1,52 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { UnreachableError } from '@treejobs/domain/api/client';
 import type { Recipient } from '@treejobs/domain/messages/contract';
 import { router } from 'expo-router';
 import { isRefusal, useWrite } from '@/platform/api';
-import type { ButtonProps } from '@/ui/button';
+import { useIsOffline, useIsShowingSavedData } from '@/platform/online';
+import { Button, type ButtonProps } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { WriteButton } from '@/ui/write-button';
+import { savedThreadWith } from './saved-threads';
 
 interface MessageButtonProps extends Pick<ButtonProps, 'kind' | 'grow'> {
   to: Recipient;
+  /** The person or business that would read it, where `to` doesn't name them. */
+  otherId?: string;
   label?: string;
 }
 
-/** The server decides what is locked, since an accepted worker needs no plan. */
-export function MessageButton({ to, label = 'Message', ...look }: MessageButtonProps) {
-  const open = useWrite((api) => api('POST /threads', { body: to }));
+const show = ({ id }: { id: string }) => router.push(`/messages/${id}`);
+
+/**
+ * The server decides what is locked, since an accepted worker needs no plan. When it can't be reached,
+ * a saved thread opens instead, where a message waits for a signal.
+ */
+export function MessageButton({
+  to,
+  otherId = to.businessId ?? to.userId,
+  label = 'Message',
+  ...look
+}: MessageButtonProps) {
+  const queries = useQueryClient();
+  const [isOffline, isCutOff] = [useIsOffline(), useIsShowingSavedData()];
+  const findSaved = () => savedThreadWith(queries, otherId);
+  const open = useWrite((api) =>
+    api('POST /threads', { body: to }).catch(
+      (error) => (error instanceof UnreachableError && findSaved()) || Promise.reject(error),
+    ),
+  );
   const { error } = open;
+  const saved = isCutOff ? findSaved() : undefined;
   return (
     <>
-      <WriteButton
+      <Button
         {...look}
         label={label}
         icon="messages"
+        disabled={isOffline && !saved}
         isBusy={open.isPending}
-        onPress={() => open.mutate(undefined, { onSuccess: ({ id }) => router.push(`/messages/${id}`) })}
+        onPress={() => (saved ? show(saved) : open.mutate(undefined, { onSuccess: show }))}
       />
       {error && !isRefusal(error, 'plan_required') && (
         <Sheet title="Can't open this chat" onClose={open.reset}>

@@ -1,10 +1,10 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import type { Page } from '@treejobs/domain/api/paging';
-import type { Thread, ThreadSummary } from '@treejobs/domain/messages/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import type { Thread } from '@treejobs/domain/messages/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useApiQuery } from '@/platform/api';
 import { useApi } from '@/platform/session';
+import { savedThreads } from './saved-threads';
 import { useChat, useChatState } from './use-chat';
 import { useIsInUse } from './use-live-connection';
 
@@ -14,8 +14,7 @@ export function useThread(id: string) {
 
   // The row in the list is enough to write by, so a thread that was never opened still works with no signal.
   function fromList(): Thread | undefined {
-    const list = queries.getQueryData<InfiniteData<Page<ThreadSummary>>>(['GET /threads', {}]);
-    const row = list?.pages.flatMap(({ items }) => items).find((thread) => thread.id === id);
+    const row = savedThreads(queries).find((thread) => thread.id === id);
     return row && { ...row, topic: null, lockedBecause: null, closedBecause: null };
   }
   const query = useApiQuery('GET /threads/{id}', { params: { id } }, { isSaved: true, meanwhile: fromList });

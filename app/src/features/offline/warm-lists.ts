@@ -6,12 +6,15 @@ import type { Page } from '@treejobs/domain/api/paging';
 import type { Calendar } from '@treejobs/domain/calendar/contract';
 import { addMonths } from '@treejobs/domain/dates/months';
 import type { Point } from '@treejobs/domain/geo/distance';
+import type { Job } from '@treejobs/domain/jobs/contract';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
+import type { Thread } from '@treejobs/domain/messages/contract';
 import { monthOf, monthRequest } from '@/features/calendar/month';
 import { CONTACTS_REQUEST } from '@/features/connections/queries';
 import * as jobs from '@/features/jobs/filters';
 import { jobRequest } from '@/features/jobs/queries';
 import * as kit from '@/features/listings/filters';
+import { savedThreadWith } from '@/features/messages/saved-threads';
 import { FIRST_SORT } from '@/features/nearby/subject';
 import { packsRequest } from '@/features/packs/request';
 import * as tipSites from '@/features/tip-sites/filters';
@@ -85,6 +88,15 @@ function saveFirstPage(queries: QueryClient, api: Reader, list: Read<ListKey>): 
   });
 }
 
+/** "Running late" is written where there is no signal, and a message can wait only in a thread that exists. */
+async function threadWithHirer(queries: QueryClient, api: Reader, job: Job | undefined) {
+  if (!job || job.locked || !job.myApplication) return undefined;
+  const body = { applicationId: job.myApplication.id };
+  // A block refuses it, and the rest must still be saved.
+  const open = () => (api('POST /threads', { body }) as Promise<Thread>).catch(() => undefined);
+  return savedThreadWith(queries, job.businessId) ?? open();
+}
+
 /** The way to a booked job, and the pack for its gate, must work on the day, so none of it is left out of date. */
 async function saveWork(queries: QueryClient, api: Reader, origin: Point): Promise<void> {
   const isOutOfDate = (read: Read<RouteKey>) => isDue(queries, read, { afterAnyChange: true });
@@ -105,6 +117,11 @@ async function saveWork(queries: QueryClient, api: Reader, origin: Point): Promi
   for (const id of [...booked, ...invited].slice(0, MAX_SAVED_JOBS))
     await save(['GET /jobs/{id}', jobRequest(id, origin)]);
   for (const list of WORK_LISTS) if (isOutOfDate(list)) await saveFirstPage(queries, api, list);
+  for (const id of booked) {
+    const job = queries.getQueryData<Job>(['GET /jobs/{id}', jobRequest(id, origin)]);
+    const thread = await threadWithHirer(queries, api, job);
+    if (thread) await save(['GET /threads/{id}', { params: { id: thread.id } }]);
+  }
 }
 
 /** Saves bookings and the first page of each main list, so that a screen that was never opened isn't empty with no signal. */

@@ -1,0 +1,17 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { Page } from '@treejobs/domain/api/paging';
+import type { Thread, ThreadSummary } from '@treejobs/domain/messages/contract';
+
+/** The threads that this device knows. One with no messages yet isn't in the list. */
+export function savedThreads(queries: QueryClient): ThreadSummary[] {
+  const list = queries.getQueryData<InfiniteData<Page<ThreadSummary>>>(['GET /threads', {}]);
+  const opened = queries.getQueriesData<Thread>({ queryKey: ['GET /threads/{id}'] });
+  return [
+    ...(list?.pages.flatMap(({ items }) => items) ?? []),
+    ...opened.flatMap(([, thread]) => thread ?? []),
+  ];
+}
+
+/** With a person or a business. Never one that the reader's team can read, which only the server may choose. */
+export const savedThreadWith = (queries: QueryClient, otherId: string | undefined) =>
+  savedThreads(queries).find(({ other, isShared }) => other.id === otherId && !isShared);
