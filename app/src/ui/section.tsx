@@ -4,6 +4,7 @@ import { IconTile } from './icon-tile';
 import { Card, Column, Divider, Row } from './layout';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
+import { textWidth } from './text-width';
 import { space, useColours } from './theme';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
@@ -50,7 +51,7 @@ export function ListRow({ icon, title, details = [], status, isSelected, ...tap 
     <Row gap="md" style={{ paddingVertical: space.md }}>
       {icon && <IconTile icon={icon} />}
       <Row wrap grow>
-        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: details.length > 0 ? 170 : 100 }}>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWidth(details.length > 0 ? 170 : 100) }}>
           <Text variant="strong">{title}</Text>
           {details.map(
             (line) =>

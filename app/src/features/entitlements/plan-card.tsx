@@ -23,7 +23,7 @@ const BENEFITS: Record<Feature, string> = {
 };
 
 const AUDIENCE = {
-  subscriber: 'For climbers, groundies, surveyors and operators',
+  subscriber: 'For climbers, groundies and other workers',
   business: 'For firms, contractors and councils',
 };
 

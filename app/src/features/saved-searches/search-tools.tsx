@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { textWidth } from '@/ui/text-width';
 import { useIsNarrow } from '@/ui/theme';
 import type { SaveSheetProps } from './save-sheet';
 
@@ -26,7 +27,7 @@ export function SearchTools() {
     );
   return (
     <>
-      <Row wrap>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
         <Chips
           isMultiple
           label="Quick filter"
@@ -43,6 +44,7 @@ export function SearchTools() {
           icon="bookmark"
           label={isNarrow ? 'Save' : 'Save search'}
           aria-label="Save search"
+          style={{ maxWidth: textWidth(260) }}
           onPress={openSheet}
         />
       </Row>
