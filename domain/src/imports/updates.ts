@@ -1,4 +1,4 @@
-/** What a sheet knows that a record doesn't. It never replaces anything with something older, or with nothing. */
+/** What a sheet knows that a record doesn't. It never replaces anything with something older. */
 import { credentialProblems } from '../credentials/rules';
 import type { CalendarDay } from '../dates/calendar-day';
 import type { ImportItem } from './contract';
@@ -27,6 +27,8 @@ export function catchUp(record: ImportItem, item: ImportItem, today: CalendarDay
     ...(isLater(item.refreshedOn, record.refreshedOn) ? (['refreshedOn'] as const) : []),
   ].filter((field) => item[field] && item[field] !== record[field]);
   const update: Update = Object.fromEntries(fields.map((field) => [field, item[field]]));
+  // The last examiner did not sign for this inspection.
+  if (update.examinedOn && record.examiner && !item.examiner) update.examiner = null;
   if (fields.length === 0 || credentialProblems({ ...record, ...update }, today).length > 0) return undefined;
   Object.assign(record, update);
   return update;

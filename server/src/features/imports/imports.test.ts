@@ -121,7 +121,7 @@ test('when asked, a later inspection or a missing detail updates a record, and n
   expect(await send(sheet, true)).toMatchObject({ added: 0, updated: 0 });
   expect((await api('GET /credentials')).items).toMatchObject([
     { type: 'cs38', issuer: 'NPTC', reference: 'A1' },
-    { ...harness('2027-06-01', '2027-09-01'), examiner: 'J Bell' },
+    { ...harness('2027-06-01', '2027-09-01'), examiner: null },
   ]);
 });
 
