@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Tree Jobs',
   slug: 'treejobs',
   scheme: 'treejobs',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: icon('icon'),
   ios: {
