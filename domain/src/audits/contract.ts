@@ -37,8 +37,12 @@ export const AuditedWorker = type({
   id: 'string',
   /** Null once they have deleted their account. */
   name: 'string | null',
+  workerId: 'string | null',
+  applicationId: 'string | null',
   /** One of the business's team. Their acceptance is when they were added. No references or insurance are recorded. */
   isOwnStaff: 'boolean',
+  /** The job's tickets that the business said their part doesn't need, by name. Only own staff have any. */
+  notAskedFor: 'string[]',
   acceptedAt: 'string | null',
   cancelledAt: 'string | null',
   /** From the acceptance to the first day. */
@@ -73,8 +77,11 @@ const StaffMember = type({
   id: 'string',
   displayName: 'string',
   isOnJob: 'boolean',
-  /** The job's tickets that they don't hold today. */
+  /** The job's tickets, and whether they hold each today. */
+  tickets: type({ type: 'string', label: 'string', isHeld: 'boolean' }).array(),
+  /** Those that are asked of them and not held, by name. */
   lacks: 'string[]',
+  notAskedFor: 'string[]',
 });
 export type StaffMember = typeof StaffMember.infer;
 
@@ -110,6 +117,8 @@ export const auditContract = {
     summary:
       'Put one of the team on a job that has not ended, and so on its audit. They take none of its places',
     access: [{ ...access[0], feature: 'manageApplicants' }],
+    /** The types of the job's tickets that their part doesn't need. */
+    body: type({ 'excused?': 'string[] <= 30' }),
   },
   'DELETE /jobs/{id}/staff/{userId}': {
     summary: 'Take one of the team off a job. Once their first day has come, the audit keeps them',

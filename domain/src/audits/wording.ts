@@ -71,10 +71,30 @@ export function describeHolding(requirement: AuditedRequirement): string[] {
   ].filter((line) => typeof line === 'string');
 }
 
-export function describeBooking({ isOwnStaff, acceptedAt, cancelledAt }: AuditedWorker): string {
+export const describePart = ({ notAskedFor }: Pick<AuditedWorker, 'notAskedFor'>) =>
+  notAskedFor.length > 0 && `Their part doesn't need ${notAskedFor.join(', ')}.`;
+
+export function describeBooking(worker: AuditedWorker): string {
+  const { isOwnStaff, acceptedAt, cancelledAt } = worker;
   const [began, ended] = isOwnStaff ? ['Own staff, added', 'Taken off'] : ['Accepted', 'Cancelled'];
-  const start = acceptedAt ? `${began} ${formatInstant(acceptedAt)}.` : `${began}, date not recorded.`;
-  return cancelledAt ? `${start} ${ended} ${formatInstant(cancelledAt)}.` : start;
+  return [
+    acceptedAt ? `${began} ${formatInstant(acceptedAt)}.` : `${began}, date not recorded.`,
+    describePart(worker),
+    cancelledAt && `${ended} ${formatInstant(cancelledAt)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** By the latest record that was taken. It goes beside the verdict, which is only about the first day. */
+export function describeLapses({ records, cancelledAt }: AuditedWorker): string[] {
+  const latest = records.filter(({ requirements }) => requirements.length > 0).at(-1);
+  const leftOn = cancelledAt && londonDay(Date.parse(cancelledAt));
+  return (latest?.requirements ?? []).flatMap(({ label, expiresOn, lapsesBeforeJobEnds }) =>
+    lapsesBeforeJobEnds && expiresOn && !(leftOn && leftOn <= expiresOn)
+      ? `${label}: due to run out on ${formatDay(expiresOn)}, before the job ends.`
+      : [],
+  );
 }
 
 export const momentOf = ({ moment }: AuditRecord, { isOwnStaff }: AuditedWorker) =>
@@ -114,10 +134,14 @@ export function caveatsOn({ workers }: Pick<Audit, 'workers'>): string[] {
   const checked = held.filter(({ check }) => check && !check.undoneAt).length;
   const lapsing = held.filter(({ lapsesBeforeJobEnds }) => lapsesBeforeJobEnds).length;
   const cancelled = started.filter(({ cancelledAt }) => cancelledAt).length;
+  const excused = workers.filter(({ notAskedFor }) => notAskedFor.length > 0).length;
+  const unasked = workers.filter((worker) => verdictOn(worker) === 'nothingRequired').length;
   return [
     held.length > 0 && `Certificates checked: ${checked} of ${held.length}.`,
     lapsing > 0 && `Due to run out before the job's end: ${lapsing}.`,
     cancelled > 0 && `Bookings cancelled on or after the first day: ${cancelled}.`,
+    excused > 0 && `Own staff whose part doesn't need all of the job's tickets: ${excused}.`,
+    unasked > 0 && started.length > 0 && `Not counted, since no tickets were asked of them: ${unasked}.`,
     workers.some(({ isOwnStaff }) => isOwnStaff) && 'Own staff are not asked for insurance of their own.',
   ].filter((line) => typeof line === 'string');
 }
@@ -128,17 +152,16 @@ export function summarise(
   unit: 'worker' | 'booking' = 'worker',
 ): { verdict: Verdict; sentence: string } {
   const booked: Verdict[] = workers.map(verdictOn).filter((verdict) => verdict !== 'cancelled');
+  // Counted in, someone who needed no tickets would read as someone who lacked them.
+  const judged = booked.filter((verdict) => verdict !== 'nothingRequired');
   const among = (verdict: Verdict) =>
-    `${booked.filter((one) => one === verdict).length} of ${plural(booked.length, unit)}`;
+    `${judged.filter((one) => one === verdict).length} of ${plural(judged.length, unit)}`;
   const worstFirst: [Verdict, string][] = [
     ['short', `${among('short')} did not hold everything required on their first day.`],
     ['noRecord', `There is no first-day record for ${among('noRecord')}.`],
     ['notYet', `The first day is still to come for ${among('notYet')}.`],
     ['held', `${among('held')} held everything required on their first day.`],
-    [
-      'nothingRequired',
-      unit === 'worker' ? 'This job required no tickets.' : 'These jobs required no tickets.',
-    ],
+    ['nothingRequired', 'No tickets were asked of anyone.'],
   ];
   const [verdict, sentence] = worstFirst.find(([one]) => booked.includes(one)) ?? [
     'cancelled',

@@ -1,5 +1,5 @@
 import type { Audit } from '@treejobs/domain/audits/contract';
-import { AUDIT_EXPLAINED, caveatsOn, summarise } from '@treejobs/domain/audits/wording';
+import { caveatsOn, summarise } from '@treejobs/domain/audits/wording';
 import { formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,12 +9,12 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Awaiting, shownData } from '@/ui/loaded';
-import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { ExportFooter } from './export-footer';
-import { VERDICT_TONES, WorkerCard } from './worker-card';
+import { Finding } from './finding';
+import { WorkerCard } from './worker-card';
 
 function OwnStaffLink({ audit: { jobId, workers } }: { audit: Audit }) {
   const names = workers.flatMap(
@@ -34,7 +34,7 @@ function OwnStaffLink({ audit: { jobId, workers } }: { audit: Audit }) {
 
 function Record({ audit }: { audit: Audit }) {
   const { jobId, title, businessName, postcode, startDate, endDate, workers } = audit;
-  const { verdict, sentence } = summarise(audit);
+  const isOver = hasEnded(audit, today());
   return (
     <>
       <Column>
@@ -46,11 +46,7 @@ function Record({ audit }: { audit: Audit }) {
         </Text>
       </Column>
       {workers.length > 0 ? (
-        <Notice
-          tone={VERDICT_TONES[verdict]}
-          title={sentence}
-          message={[...caveatsOn(audit), AUDIT_EXPLAINED].join('\n')}
-        />
+        <Finding {...summarise(audit)} caveats={caveatsOn(audit)} />
       ) : (
         <EmptyState
           icon="survey"
@@ -60,9 +56,9 @@ function Record({ audit }: { audit: Audit }) {
           <Button kind="primary" label="See applicants" href={`/my-jobs/${jobId}/applicants`} />
         </EmptyState>
       )}
-      {!hasEnded(audit, today()) && <OwnStaffLink audit={audit} />}
+      {!isOver && <OwnStaffLink audit={audit} />}
       {workers.map((worker) => (
-        <WorkerCard key={worker.id} worker={worker} />
+        <WorkerCard key={worker.id} worker={worker} isOver={isOver} />
       ))}
     </>
   );

@@ -1,5 +1,5 @@
 import type { AuditPeriod, PeriodAudit } from '@treejobs/domain/audits/contract';
-import { AUDIT_EXPLAINED, VERDICTS } from '@treejobs/domain/audits/wording';
+import { VERDICTS } from '@treejobs/domain/audits/wording';
 import { formatDay, formatDayRange } from '@treejobs/domain/dates/calendar-day';
 import { parseTypedDay } from '@treejobs/domain/dates/typed-day';
 import { plural } from '@treejobs/domain/text/plural';
@@ -12,18 +12,18 @@ import { today } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Awaiting, shownData } from '@/ui/loaded';
-import { Notice } from '@/ui/notice';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { ExportFooter } from './export-footer';
+import { Finding } from './finding';
 import { lastMonths, PeriodPicker } from './period-picker';
 import { VERDICT_TONES } from './worker-card';
 
 const AT_A_TIME = 40;
 
-function Findings({ found: { verdict, sentence, caveats, jobs } }: { found: PeriodAudit }) {
+function Findings({ found: { jobs, ...finding } }: { found: PeriodAudit }) {
   const [limit, setLimit] = useState(AT_A_TIME);
   if (jobs.length === 0) {
     return (
@@ -43,11 +43,7 @@ function Findings({ found: { verdict, sentence, caveats, jobs } }: { found: Peri
   ];
   return (
     <>
-      <Notice
-        tone={VERDICT_TONES[verdict]}
-        title={sentence}
-        message={[...caveats, AUDIT_EXPLAINED].join('\n')}
-      />
+      <Finding {...finding} />
       <Section title={plural(jobs.length, 'job')}>
         <RowGroup>
           {shortFirst.slice(0, limit).map((job) => (

@@ -1,6 +1,8 @@
 import type { Audit, StaffMember } from '@treejobs/domain/audits/contract';
+import { describePart } from '@treejobs/domain/audits/wording';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useApiQuery } from '@/platform/api';
 import { today } from '@/platform/today';
 import { ActionButton } from '@/ui/action-button';
@@ -9,37 +11,55 @@ import { Loaded } from '@/ui/loaded';
 import { Body, Screen } from '@/ui/screen';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { WriteButton } from '@/ui/write-button';
+import { AddStaffSheet } from './add-staff-sheet';
 
-function StaffRow({ audit, member }: { audit: Audit; member: StaffMember }) {
-  const { id: userId, displayName, isOnJob, lacks } = member;
-  const params = { id: audit.jobId, userId };
-  const label = isOnJob ? 'Take off' : 'Add';
+function TakeOffButton({
+  audit,
+  member: { id: userId, displayName },
+}: {
+  audit: Audit;
+  member: StaffMember;
+}) {
   const question = {
-    title: isOnJob ? `Take ${displayName} off this job?` : `Add ${displayName} from today?`,
-    message: isOnJob
-      ? 'The job has started, so the audit keeps their record and says when they were taken off.'
-      : "The job has started, so their tickets are recorded now. That record can't be removed.",
-    yes: label,
+    title: `Take ${displayName} off this job?`,
+    message: 'The job has started, so the audit keeps their record and says when they were taken off.',
+    yes: 'Take off',
   };
   return (
-    <ListRow
-      icon={isOnJob ? 'check' : 'people'}
-      title={displayName}
-      details={[
-        isOnJob && 'On this job',
-        lacks.length > 0 ? `Lacks ${lacks.join(', ')}` : 'Holds all required',
-      ]}
-      status={
-        <ActionButton
-          label={label}
-          aria-label={`${label} ${displayName}`}
-          question={audit.startDate <= today() ? question : undefined}
-          write={(api) =>
-            api(isOnJob ? 'DELETE /jobs/{id}/staff/{userId}' : 'PUT /jobs/{id}/staff/{userId}', { params })
-          }
-        />
-      }
+    <ActionButton
+      label="Take off"
+      aria-label={`Take off ${displayName}`}
+      question={audit.startDate <= today() ? question : undefined}
+      write={(api) => api('DELETE /jobs/{id}/staff/{userId}', { params: { id: audit.jobId, userId } })}
     />
+  );
+}
+
+function StaffRow({ audit, member }: { audit: Audit; member: StaffMember }) {
+  const [isAdding, setAdding] = useState(false);
+  const { displayName, isOnJob, tickets, lacks, notAskedFor } = member;
+  const holding = lacks.length > 0 ? `Lacks ${lacks.join(', ')}` : 'Holds all required';
+  return (
+    <>
+      <ListRow
+        icon={isOnJob ? 'check' : 'people'}
+        title={displayName}
+        details={[
+          isOnJob && 'On this job',
+          tickets.length > notAskedFor.length && holding,
+          describePart(member),
+        ]}
+        status={
+          isOnJob ? (
+            <TakeOffButton audit={audit} member={member} />
+          ) : (
+            <WriteButton label="Add" aria-label={`Add ${displayName}`} onPress={() => setAdding(true)} />
+          )
+        }
+      />
+      {isAdding && <AddStaffSheet audit={audit} member={member} onClose={() => setAdding(false)} />}
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import {
   describeAuditedCheck,
   describeBooking,
   describeHolding,
+  describeLapses,
   GAPS,
   headingOf,
   VERDICTS,
@@ -11,6 +12,7 @@ import {
   verdictOn,
 } from '@treejobs/domain/audits/wording';
 import { REQUIREMENT_STATES } from '@treejobs/domain/credentials/kinds';
+import { Button } from '@/ui/button';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
@@ -65,8 +67,21 @@ function Moment({ record, worker }: { record: AuditRecord; worker: AuditedWorker
   );
 }
 
+/** Leads to where their certificates are marked as checked. */
+function TicketsLink({ worker: { name, workerId, applicationId, cancelledAt } }: { worker: AuditedWorker }) {
+  if (!workerId || cancelledAt) return null;
+  return (
+    <Button
+      icon="checked"
+      label="Check their tickets"
+      aria-label={`Check their tickets: ${name}`}
+      href={applicationId ? `/my-jobs/applicant/${applicationId}` : `/people/${workerId}`}
+    />
+  );
+}
+
 /** The moments sit side by side where there is room. */
-export function WorkerCard({ worker }: { worker: AuditedWorker }) {
+export function WorkerCard({ worker, isOver }: { worker: AuditedWorker; isOver: boolean }) {
   const name = worker.name ?? DELETED_ACCOUNT;
   const verdict = verdictOn(worker);
   return (
@@ -79,12 +94,18 @@ export function WorkerCard({ worker }: { worker: AuditedWorker }) {
           <Tag tone={VERDICT_TONES[verdict]} label={VERDICTS[verdict]} />
         </Row>
         <Text variant="detail">{describeBooking(worker)}</Text>
+        {describeLapses(worker).map((lapse) => (
+          <Text key={lapse} variant="detail" colour="warn">
+            {lapse}
+          </Text>
+        ))}
       </Column>
       <Row wrap gap="xl" style={{ alignItems: 'flex-start' }}>
         {worker.records.map((record) => (
           <Moment key={`${record.moment} ${record.day}`} record={record} worker={worker} />
         ))}
       </Row>
+      {!isOver && <TicketsLink worker={worker} />}
     </Card>
   );
 }

@@ -284,7 +284,7 @@ test('the CSV and the PDF say what the page does', async () => {
   const { text } = await extractText(new Uint8Array(pdf.bytes), { mergePages: true });
   const words = text.replace(/\s+/g, ' ');
   expect(words).toContain('2 of 2 workers did not hold everything required');
-  expect(words).toContain('Siân Tŷ');
+  expect(words).toContain('Siân Tŷ. First day, 12 Jul 2027');
   expect(words).toContain('Reference FA-123 Expired 10 Jul 2027');
   expect(words).toContain('Checked by Test Owner on 2 Jul 2027 at 09:00, after acceptance');
   expect(words).toContain('Expires 10 Jul 2027, before the job ends');
@@ -322,6 +322,9 @@ test("a period has the business's jobs that ran in it with someone booked, on th
   ]);
   const { text } = await extractText(new Uint8Array((await file('pdf')).bytes), { mergePages: true });
   expect(text.replace(/\s+/g, ' ')).toMatch(/Audit of 2 jobs.*Later, 20 Jul 2027.*Siân Tŷ.*Not all held/);
+  expect(text.replace(/\s+/g, ' ')).toMatch(
+    /All held on the first day EFAW.*: due to run out on 13 Jul 2027/,
+  );
   const backwards = owner.api('GET /audits', { query: { from: query.to, to: query.from } });
   expect(await refusalOf(backwards)).toMatchObject({ errors: [{ field: 'to' }] });
 });

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import { hasEnded } from '@treejobs/domain/jobs/rules';
-import { toFlag } from '../../platform/database/columns';
+import type { JsonText } from '../../platform/database/columns';
 import { type Db, lockRow, type Row } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { bookings } from './bookings';
@@ -23,13 +23,10 @@ export function currentHeading(db: Db, jobId: string) {
 
 const firstDayOf = (startDate: CalendarDay, today: CalendarDay) => (startDate < today ? today : startDate);
 
-/** With no application, it is for one of the business's own team. */
-export async function openEntry(
-  services: Needs,
-  jobId: string,
-  workerId: string,
-  applicationId: string | null,
-) {
+/** Someone whose application was accepted, or one of the business's own team. */
+type Standing = { applicationId: string } | { isOwnStaff: 1; excusedTypes: JsonText };
+
+export async function openEntry(services: Needs, jobId: string, workerId: string, standing: Standing) {
   const { db, clock } = services;
   const today = clock.today();
   // An edit to a credential then falls either before the record, or after it with an alert.
@@ -45,8 +42,8 @@ export async function openEntry(
   await db
     .insertInto('auditEntries')
     .values({
-      ...{ id, jobId, applicationId, workerId },
-      isOwnStaff: toFlag(applicationId === null),
+      ...{ id, jobId, workerId },
+      ...standing,
       firstDay: firstDayOf(heading.startDate, today),
       acceptedAt: clock.now(),
       hasAcceptanceRecord: 1,
@@ -65,7 +62,7 @@ export async function recordAcceptance(services: Needs, applicationId: string): 
     .select(['jobId', 'applicantId'])
     .where('id', '=', applicationId)
     .executeTakeFirstOrThrow();
-  await openEntry(services, jobId, applicantId, applicationId);
+  await openEntry(services, jobId, applicantId, { applicationId });
 }
 
 /** What is undone leaves no trace, unless a first day had come. What is cancelled always stays, marked. */

@@ -1,4 +1,4 @@
-import { credentialType } from '@treejobs/domain/credentials/catalogue';
+import { credentialType, shortName } from '@treejobs/domain/credentials/catalogue';
 import type { Credential } from '@treejobs/domain/credentials/contract';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Db } from '../../platform/database/database';
@@ -10,7 +10,7 @@ export function bookings(db: Db) {
   return db
     .selectFrom('auditEntries as entry')
     .innerJoin('jobs', 'jobs.id', 'entry.jobId')
-    .select(['entry.id', 'entry.jobId', 'entry.applicationId', 'entry.isOwnStaff'])
+    .select(['entry.id', 'entry.jobId', 'entry.applicationId', 'entry.isOwnStaff', 'entry.excusedTypes'])
     .select(['entry.acceptedAt', 'entry.firstDay'])
     .select(['jobs.businessId', 'jobs.title', 'jobs.endDate'])
     .select(['jobs.requiredCertTypes', 'jobs.minPublicLiabilityPence'])
@@ -28,11 +28,20 @@ export function bookingsRunningOn(db: Db, day: CalendarDay) {
     .where(isNotOverBy(day));
 }
 
-type Asked = Parameters<typeof jobCompliance>[0] & Pick<Booking, 'isOwnStaff'>;
+export const excusedFrom = ({ excusedTypes }: Pick<Booking, 'excusedTypes'>): string[] =>
+  JSON.parse(excusedTypes);
+
+export const shortNamesOf = (types: string[]) =>
+  types.flatMap((id) => credentialType(id) ?? []).map(shortName);
+
+type Asked = Parameters<typeof jobCompliance>[0] & Pick<Booking, 'isOwnStaff' | 'excusedTypes'>;
 
 /** What the job asks of this person, against what they hold. Own staff work under the business's insurance. */
 export function requirementsFor(booking: Asked, held: readonly Credential[], day: CalendarDay) {
-  return jobCompliance(booking, held, day).requirements.filter(
-    ({ type }) => !booking.isOwnStaff || credentialType(type)?.category !== 'insurance',
+  const { requirements } = jobCompliance(booking, held, day);
+  if (!booking.isOwnStaff) return requirements;
+  const excused = excusedFrom(booking);
+  return requirements.filter(
+    ({ type }) => credentialType(type)?.category !== 'insurance' && !excused.includes(type),
   );
 }

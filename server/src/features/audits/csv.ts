@@ -27,7 +27,7 @@ const REQUIREMENT_COLUMNS: Record<string, (requirement: AuditedRequirement) => C
 function rowsOf({ businessName, title, postcode, workers }: Audit): Cell[][] {
   const columns = Object.values(REQUIREMENT_COLUMNS);
   return workers.flatMap((worker) => {
-    const { name, acceptedAt, cancelledAt, isOwnStaff } = worker;
+    const { name, acceptedAt, cancelledAt, isOwnStaff, notAskedFor } = worker;
     const booking = [
       businessName,
       title,
@@ -48,6 +48,7 @@ function rowsOf({ businessName, title, postcode, workers }: Audit): Cell[][] {
         day,
         ...cells,
         isOwnStaff ? 'Yes' : 'No',
+        notAskedFor.join(', ') || null,
       ]);
     });
   });
@@ -55,6 +56,6 @@ function rowsOf({ businessName, title, postcode, workers }: Audit): Cell[][] {
 
 export function auditCsv(fileName: string, audits: Audit[]): Download {
   const lead = ['Business', 'Job', 'Postcode', 'Worker', 'Accepted', 'Cancelled', 'Record', 'Date'];
-  const headings = [...lead, ...Object.keys(REQUIREMENT_COLUMNS), 'Note', 'Own staff'];
+  const headings = [...lead, ...Object.keys(REQUIREMENT_COLUMNS), 'Note', 'Own staff', 'Not asked for'];
   return csvDownload(fileName, [headings, ...audits.flatMap(rowsOf)]);
 }

@@ -1,3 +1,4 @@
+import { caveatsOn, describeBooking, summarise } from '@treejobs/domain/audits/wording';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { amend, hold } from '../../testing/crew';
@@ -20,7 +21,7 @@ async function scene(expiresOn = '2028-01-01') {
   const ticket = await hold(member, 'efaw', { expiresOn, reference: 'FA-123' });
   const job = await postJob(owner, { requiredCertTypes: ['efaw', 'public_liability'] });
   const seat = (userId = member.id, id = job.id) => ({ params: { id, userId } });
-  const add = (...who) => owner.api('PUT /jobs/{id}/staff/{userId}', seat(...who));
+  const add = (...who) => owner.api('PUT /jobs/{id}/staff/{userId}', { ...seat(...who), body: {} });
   const drop = () => owner.api('DELETE /jobs/{id}/staff/{userId}', seat());
   const workers = async () => (await owner.api('GET /jobs/{id}/audit', { params: { id: job.id } })).workers;
   const onFirstDay = async () => (await workers())[0].records.at(-1);
@@ -49,6 +50,40 @@ test('own staff are recorded once, by their tickets alone, with no references an
     { Record: 'When added', Reference: '', 'Own staff': 'Yes' },
     { Record: 'First day', Reference: '', 'Own staff': 'Yes' },
   ]);
+});
+
+test('a groundie is judged on the tickets that their part needs, and the audit says what was left out', async () => {
+  const { owner, member } = await scene();
+  const job = await postJob(owner, { requiredCertTypes: ['cs38', 'efaw', 'public_liability'] });
+  const params = { id: job.id };
+  const add = ({ id: userId }, ...excused: string[]) =>
+    owner.api('PUT /jobs/{id}/staff/{userId}', { params: { ...params, userId }, body: { excused } });
+  expect(await refusalOf(add(member, 'cs39'))).toMatchObject({ errors: [{ field: 'excused' }] });
+  await Promise.all([add(member, 'cs38'), add(member, 'cs38', 'cs38')]);
+  await add(owner, 'efaw', 'cs38');
+  expect((await refusalOf(add(member))).detail).toMatch(/^They are already on this job/);
+  const { items } = await owner.api('GET /jobs/{id}/staff', { params });
+  expect(items.find(({ id }) => id === member.id)).toMatchObject({ lacks: [], notAskedFor: ['CS38'] });
+
+  onJuly(12);
+  const audit = await owner.api('GET /jobs/{id}/audit', { params });
+  expect(summarise(audit).sentence).toBe('1 of 1 worker held everything required on their first day.');
+  expect(caveatsOn(audit)).toContain("Own staff whose part doesn't need all of the job's tickets: 2.");
+  expect(caveatsOn(audit)).toContain('Not counted, since no tickets were asked of them: 1.');
+  expect(audit.workers.map(describeBooking).join()).toContain("Their part doesn't need CS38, EFAW.");
+  const csv = await download(server, `/api/v1/jobs/${job.id}/audit.csv`, owner);
+  const leftOut = parse(csv.bytes, { columns: true, bom: true }).map((row) => row['Not asked for']);
+  expect(leftOut.sort()).toEqual(['CS38', 'CS38', 'CS38, EFAW', 'CS38, EFAW']);
+});
+
+test("adding someone again with less asked of them can't clear a first day's shortfall", async () => {
+  const { owner, member, job, add, drop } = await scene('2027-07-10');
+  onJuly(12);
+  await add();
+  await drop();
+  const params = { id: job.id, userId: member.id };
+  await owner.api('PUT /jobs/{id}/staff/{userId}', { params, body: { excused: ['efaw'] } });
+  expect(summarise(await owner.api('GET /jobs/{id}/audit', { params })).verdict).toBe('short');
 });
 
 test('only the team can be added, and only to a published job that has not ended', async () => {

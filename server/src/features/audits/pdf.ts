@@ -6,6 +6,7 @@ import {
   describeAuditedCheck,
   describeBooking,
   describeHolding,
+  describeLapses,
   GAPS,
   headingOf,
   summarise,
@@ -24,10 +25,12 @@ const TONES: Partial<Record<keyof typeof VERDICTS, Tone>> = { held: 'good', shor
 
 function recordBlock(record: AuditRecord, worker: AuditedWorker): Block {
   const { gap, requirements } = record;
+  // Named each time, since a record may start on a page that has no other word of whose it is.
+  const heading = `${worker.name ?? DELETED_ACCOUNT}. ${headingOf(record, worker)}`;
   if (requirements.length === 0)
-    return { paragraph: `${headingOf(record, worker)}: ${gap ? GAPS[gap] : VERDICTS.nothingRequired}` };
+    return { paragraph: `${heading}: ${gap ? GAPS[gap] : VERDICTS.nothingRequired}` };
   const columns = [
-    { heading: headingOf(record, worker), share: 4 },
+    { heading, share: 5 },
     { heading: 'State', share: 3 },
     { heading: 'Check', share: 4 },
   ];
@@ -59,7 +62,7 @@ function overviewOf({ workers }: Audit): Block {
     return [
       worker.name ?? DELETED_ACCOUNT,
       describeBooking(worker),
-      { text: VERDICTS[verdict], tone: TONES[verdict] },
+      { text: VERDICTS[verdict], tone: TONES[verdict], note: describeLapses(worker).join('\n') },
     ];
   });
   return { table: { columns: columnsOf('Worker', 'Booking', 'Finding'), rows } };

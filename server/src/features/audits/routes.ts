@@ -27,8 +27,8 @@ export function auditHandlers(services: Services): Handlers<typeof auditContract
       periodPdf(await within(caller, query), query, clock.today()),
 
     'GET /jobs/{id}/staff': async ({ params }) => ({ items: await listStaff(services, params.id) }),
-    'PUT /jobs/{id}/staff/{userId}': ({ caller, params: { id, userId } }) =>
-      putOnJob(services, id, { businessId: businessOf(caller), userId }),
+    'PUT /jobs/{id}/staff/{userId}': ({ caller, params: { id, userId }, body }) =>
+      putOnJob(services, id, { businessId: businessOf(caller), userId }, body.excused ?? []),
     'DELETE /jobs/{id}/staff/{userId}': ({ caller, params: { id, userId } }) =>
       takeOffJob(services, id, { businessId: businessOf(caller), userId }),
   };

@@ -5,6 +5,7 @@ import { toIso } from '../../platform/clock';
 import type { Db, Row } from '../../platform/database/database';
 import type { Services } from '../../services';
 import { currentHeading } from './booking-changes';
+import { excusedFrom, shortNamesOf } from './bookings';
 import { takeFirstDayRecords } from './first-day';
 
 type Entry = Row<'auditEntries'> & { name: string | null };
@@ -47,7 +48,7 @@ async function unrecordedWorkers(db: Db, jobIds: string[]) {
     .selectFrom('applications')
     .innerJoin('users', 'users.id', 'applications.applicantId')
     .leftJoin('auditEntries as entry', 'entry.applicationId', 'applications.id')
-    .select(['applications.id', 'applications.jobId', 'users.displayName as name'])
+    .select(['applications.id', 'applications.jobId', 'users.id as workerId', 'users.displayName as name'])
     .where('applications.jobId', 'in', jobIds)
     .where('applications.status', '=', 'accepted')
     .where('entry.id', 'is', null)
@@ -58,7 +59,9 @@ async function unrecordedWorkers(db: Db, jobIds: string[]) {
   );
   return accepted.map((worker) => ({
     ...worker,
+    applicationId: worker.id,
     isOwnStaff: false,
+    notAskedFor: [],
     acceptedAt: null,
     cancelledAt: null,
     records,
@@ -92,7 +95,7 @@ function firstDayGap({ firstDayRecord, firstDay, cancelledAt, workerId }: Entry)
 }
 
 function toWorker(entry: Entry, stored: Stored[]): AuditedWorker {
-  const { id, name, firstDay, hasAcceptanceRecord } = entry;
+  const { id, name, workerId, applicationId, firstDay, hasAcceptanceRecord } = entry;
   const atAcceptance = stored.filter(({ moment }) => moment === 'acceptance');
   const onFirstDays = stored.filter(({ moment }) => moment === 'firstDay');
   const on = (day: string) => onFirstDays.filter((record) => record.day === day).map(toRequirement);
@@ -100,7 +103,10 @@ function toWorker(entry: Entry, stored: Stored[]): AuditedWorker {
   return {
     id,
     name,
+    workerId,
+    applicationId,
     isOwnStaff: entry.isOwnStaff === 1,
+    notAskedFor: shortNamesOf(excusedFrom(entry)),
     acceptedAt: hasAcceptanceRecord ? toIso(entry.acceptedAt) : null,
     cancelledAt: toIso(entry.cancelledAt),
     records: [

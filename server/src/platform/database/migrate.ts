@@ -27,6 +27,7 @@ import * as ownStaff from './migrations/0025-own-staff';
 import * as jobCards from './migrations/0026-job-cards';
 import * as countingIndexes from './migrations/0027-counting-indexes';
 import * as jobDates from './migrations/0028-job-dates';
+import * as staffParts from './migrations/0029-staff-parts';
 
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS = {
@@ -58,6 +59,7 @@ const MIGRATIONS = {
   '0026-job-cards': jobCards,
   '0027-counting-indexes': countingIndexes,
   '0028-job-dates': jobDates,
+  '0029-staff-parts': staffParts,
 };
 
 const LATEST = Object.keys(MIGRATIONS).at(-1) ?? '';

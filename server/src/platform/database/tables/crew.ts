@@ -2,7 +2,7 @@ import type { RequirementState } from '@treejobs/domain/credentials/kinds';
 import type { Sharing } from '@treejobs/domain/crew/rules';
 import type { CalendarDay } from '@treejobs/domain/dates/calendar-day';
 import type { Generated } from 'kysely';
-import type { Flag, Instant } from '../columns';
+import type { Flag, Instant, JsonText } from '../columns';
 
 export interface CrewTables {
   regulars: { id: string; businessId: string; userId: string; sharing: Sharing; createdAt: Instant };
@@ -31,6 +31,8 @@ export interface CrewTables {
     workerId: string | null;
     /** One of the business's team, who has no application. They were accepted when they were added. */
     isOwnStaff: Generated<Flag>;
+    /** The job's tickets that their part in it doesn't need. Only own staff have any. */
+    excusedTypes: Generated<JsonText>;
     acceptedAt: Instant;
     hasAcceptanceRecord: Flag;
     /** The job's start, or the day of acceptance if that came later. */

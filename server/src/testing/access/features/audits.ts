@@ -28,7 +28,7 @@ export const cases: AccessCases<typeof auditContract> = {
   'GET /audits.pdf': overPeriod,
   'GET /jobs/{id}/staff': reading,
   'PUT /jobs/{id}/staff/{userId}': {
-    request: staffing,
+    request: async (cast) => ({ ...(await staffing(cast)), body: {} }),
     allowed: ['owner', 'manager'],
     refused: { not_permitted: ['poster'], plan_required: ['lapsedOwner'] },
   },
