@@ -61,6 +61,7 @@ test('a check is refused after an edit behind the question, and then stays on th
   await button(page, /^Mark as checked/).click();
   await confirm.click();
   await expect(shown(page, 'Checked by us')).toBeVisible();
+  await expect(page.locator('main :focus')).toContainText('Checked by us');
 
   await hirer.api('PATCH /applications/{id}', {
     params: { id: application.id },
@@ -78,7 +79,8 @@ test('a check is refused after an edit behind the question, and then stays on th
 
   await link(page, /^Own staff on this job/).click();
   await button(page, 'Add Olwen Owner').click();
-  await button(page, 'Add').click();
+  await expect(page.getByRole('checkbox', { name: /^CS38.*Not held/ })).toBeChecked();
+  await button(page, 'Add to the job').click();
   await expect(button(page, 'Take off Olwen Owner')).toBeVisible();
   await page.goto('/business/audits');
   await expect(link(page, /^Ash dismantle/)).toContainText('Not all held');

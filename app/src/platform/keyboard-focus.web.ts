@@ -1,7 +1,22 @@
 import { useFocusEffect } from 'expo-router';
-import { type KeyboardEvent, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type KeyboardEvent,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 const focus = (element: HTMLElement | null | undefined) => element?.focus({ preventScroll: true });
+
+/** Somewhere for Tab to go on from. It does nothing itself, so it shows no ring. */
+function makeLandingPlace(element: HTMLElement): void {
+  element.tabIndex = -1;
+  element.style.outline = 'none';
+}
 
 /** A screen that opens takes the focus at its title. One that is come back to has it where it was left. */
 export function useFocusOnArrival(title: RefObject<HTMLElement | null>): void {
@@ -14,8 +29,7 @@ export function useFocusOnArrival(title: RefObject<HTMLElement | null>): void {
       const isSettled = () =>
         screen.contains(document.activeElement) || document.activeElement?.closest('[aria-modal]');
 
-      heading.tabIndex = -1;
-      heading.style.outline = 'none';
+      makeLandingPlace(heading);
       if (!isSettled()) focus(lastUsed.current);
       if (!isSettled()) focus(heading);
 
@@ -59,13 +73,20 @@ export const DETAIL_PANE = {
   },
 };
 
-/** A browser takes the focus from a button that is disabled, as one is while its change is saved. */
+/** Once the page has changed, a focus that was lost goes back to this button or to whatever is left around it. */
+function keepFocusNear(button: HTMLElement | null | undefined): void {
+  const outwards: HTMLElement[] = [];
+  for (let at = button; at && at.tagName !== 'MAIN'; at = at.parentElement) outwards.push(at);
+  queueMicrotask(() => {
+    const nearest = outwards.find(({ isConnected }) => isConnected);
+    if (document.activeElement !== document.body || !nearest?.closest('main')) return;
+    if (nearest !== button && !nearest.hasAttribute('tabindex')) makeLandingPlace(nearest);
+    focus(nearest);
+  });
+}
+
+/** A browser takes the focus from a button that is disabled while its change is saved, or that the change removes. */
 export function useFocusKeptWhile(isBusy: boolean | undefined): void {
   const pressed = useMemo(() => (isBusy ? document.activeElement?.closest('button') : null), [isBusy]);
-  useEffect(
-    () => () => {
-      if (document.activeElement === document.body) focus(pressed);
-    },
-    [pressed],
-  );
+  useLayoutEffect(() => () => keepFocusNear(pressed ?? document.activeElement?.closest('button')), [pressed]);
 }
