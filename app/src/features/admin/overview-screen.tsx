@@ -18,7 +18,10 @@ function Figures({ figures }: { figures: Record<string, number> }) {
   return (
     <Row wrap style={{ alignItems: 'stretch' }}>
       {Object.entries(figures).map(([name, figure]) => (
-        <Card key={name} style={{ gap: 0, flexGrow: 1, minWidth: isThreeAbreast ? '30%' : '45%' }}>
+        <Card
+          key={name}
+          style={[{ gap: 0, flexGrow: 1 }, isThreeAbreast ? { flexBasis: '30%' } : { minWidth: '45%' }]}
+        >
           <Text variant="title" colour="brand">
             {figure.toLocaleString('en-GB')}
           </Text>

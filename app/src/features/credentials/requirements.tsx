@@ -109,20 +109,18 @@ export function ComplianceBadge({ compliance: { ok, requirements } }: { complian
 }
 
 /** Why the badge says no, and what runs out during the job even if it says yes. */
-export function ComplianceReasons({ compliance }: { compliance: Compliance }) {
-  const reasons = compliance.requirements.flatMap((requirement) => {
+export function problemsWith({ requirements }: Compliance) {
+  return requirements.flatMap((requirement) => {
     const problem = problemWith(requirement);
-    return problem
-      ? [
-          <Text
-            key={requirement.type}
-            variant="detail"
-            colour={requirement.state === 'held' ? 'warn' : 'bad'}
-          >
-            {requirement.label}: {problem}
-          </Text>,
-        ]
-      : [];
+    return problem ? { words: `${requirement.label}: ${problem}`, isHeld: requirement.state === 'held' } : [];
   });
+}
+
+export function ComplianceReasons({ compliance }: { compliance: Compliance }) {
+  const reasons = problemsWith(compliance).map(({ words, isHeld }) => (
+    <Text key={words} variant="detail" colour={isHeld ? 'warn' : 'bad'}>
+      {words}
+    </Text>
+  ));
   return reasons.length > 0 && <Column gap="xs">{reasons}</Column>;
 }

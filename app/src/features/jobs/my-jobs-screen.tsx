@@ -46,11 +46,12 @@ const SHELVES: { id: JobStatus; label: string; none: string; why: string }[] = [
 
 function Counts({ job }: { job: OwnJob }) {
   if (job.status === 'draft') return <JobStatusTag job={job} />;
+  const isOpen = takesApplications(job, today());
   return (
     <>
-      {!takesApplications(job, today()) && <JobStatusTag job={job} />}
+      {!isOpen && <JobStatusTag job={job} />}
       <Tag tone="neutral" icon="people" label={plural(job.applicantCount, 'applicant')} />
-      {job.newCount > 0 && <Tag tone="info" icon="clock" label={`${job.newCount} new`} />}
+      {isOpen && job.newCount > 0 && <Tag tone="info" icon="clock" label={`${job.newCount} new`} />}
       {job.acceptedCount > 0 && <Tag tone="good" label={describePlaces(job)} />}
     </>
   );

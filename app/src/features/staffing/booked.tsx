@@ -1,6 +1,8 @@
 import type { FullJob } from '@treejobs/domain/jobs/contract';
-import { ComplianceBadge } from '@/features/credentials/requirements';
+import { hasEnded } from '@treejobs/domain/jobs/rules';
+import { ComplianceBadge, problemsWith } from '@/features/credentials/requirements';
 import { useApiQuery } from '@/platform/api';
+import { today } from '@/platform/today';
 import { shownData } from '@/ui/loaded';
 import { ListRow, RowGroup, Section } from '@/ui/section';
 import { useMayHire } from './queries';
@@ -9,7 +11,8 @@ import { useMayHire } from './queries';
 const EVERY_PLACE = 100;
 
 /** Who is coming, on a job of ours. Each leads to where they are messaged, checked or cancelled. */
-export function Booked({ job: { id, acceptedCount } }: { job: FullJob }) {
+export function Booked({ job }: { job: FullJob }) {
+  const { id, acceptedCount } = job;
   const enabled = useMayHire() && !!acceptedCount;
   const query = useApiQuery(
     'GET /jobs/{id}/applications',
@@ -18,6 +21,8 @@ export function Booked({ job: { id, acceptedCount } }: { job: FullJob }) {
   );
   const booked = shownData(query)?.items;
   if (!enabled || !booked?.length) return null;
+  // The badge is about today. Once the job is over, its audit says what they held then.
+  const isOver = hasEnded(job, today());
   return (
     <Section title="Booked">
       <RowGroup>
@@ -25,8 +30,15 @@ export function Booked({ job: { id, acceptedCount } }: { job: FullJob }) {
           <ListRow
             key={applicationId}
             title={applicant.displayName}
-            details={[needsReconfirming && 'Yet to reconfirm']}
-            status={<ComplianceBadge compliance={compliance} />}
+            details={
+              isOver
+                ? []
+                : [
+                    needsReconfirming && 'Yet to reconfirm',
+                    ...problemsWith(compliance).map(({ words }) => words),
+                  ]
+            }
+            status={!isOver && <ComplianceBadge compliance={compliance} />}
             href={`/my-jobs/applicant/${applicationId}`}
           />
         ))}

@@ -92,7 +92,8 @@ export function TeamList({
         ))}
         {members.length + invitations.length === 1 && (
           <Text variant="detail">
-            It's just you so far. Invite the office or a foreman to post jobs and deal with applicants.
+            It's just you so far. Invite your crew to follow their tickets and put them on audits, and the
+            office to post jobs and deal with applicants.
           </Text>
         )}
       </Section>
