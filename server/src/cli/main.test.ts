@@ -75,9 +75,12 @@ test('a busy port gets a clear message and no stack trace', async () => {
   expect(output).not.toMatch(/^\s+at /m);
 });
 
-test('admin names the settings, and makes no empty server, when it is pointed at the wrong folder', async () => {
-  const TREEJOBS_DATA = await scratchFolder();
-  const { status, output } = await treejobs(['admin', 'me@example.com'], { TREEJOBS_DATA }).ended;
-  expect([status, output]).toEqual([1, expect.stringContaining('Set TREEJOBS_DATA')]);
-  expect(readdirSync(TREEJOBS_DATA)).toEqual([]);
-});
+test.each(['admin me@example.com', 'tip-sites import sites.csv'])(
+  '%s names the settings, and makes no empty server, when it is pointed at the wrong folder',
+  async (command) => {
+    const TREEJOBS_DATA = await scratchFolder();
+    const { status, output } = await treejobs(command.split(' '), { TREEJOBS_DATA }).ended;
+    expect([status, output]).toEqual([1, expect.stringContaining('Set TREEJOBS_DATA')]);
+    expect(readdirSync(TREEJOBS_DATA)).toEqual([]);
+  },
+);

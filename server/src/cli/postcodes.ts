@@ -6,7 +6,7 @@ import { readConfig } from '../platform/config';
 
 const AREAS_IN_GREAT_BRITAIN = 120;
 
-function summarise(report: ImportReport): string {
+function summarise(report: ImportReport, dataDir: string): string {
   const { postcodes, areas, terminated, unlocated, withoutDistrictName } = report;
   const lines = [
     `Imported ${plural(postcodes, 'postcode')} in ${plural(areas, 'area')} from ${report.products.join(' and ')}.`,
@@ -17,7 +17,7 @@ function summarise(report: ImportReport): string {
       'No list of district names was found (Codelist.xlsx, or the ONS names and codes file). Import a current download whole to get them.',
     areas < AREAS_IN_GREAT_BRITAIN &&
       `Warning: Great Britain has ${AREAS_IN_GREAT_BRITAIN} areas. Postcodes in the rest will be refused until you import the whole download.`,
-    'Restart the server to use the new data.',
+    `Saved in ${dataDir}. Start or restart the server to use them.`,
   ];
   return lines.filter(Boolean).join('\n');
 }
@@ -33,7 +33,7 @@ async function runImport(file: string, { allowSmaller = false }): Promise<void> 
     allowSmaller,
     onProgress: (done) => bar.update(done),
   }).finally(() => bar.stop());
-  console.log(summarise(report));
+  console.log(summarise(report, dataDir));
 }
 
 export function postcodesCommand(): Command {

@@ -31,10 +31,13 @@ function summarise({ added, updated, unchanged, problems, ignored }: ImportRepor
 }
 
 async function runImport(file: string): Promise<void> {
+  const { requireServerData } = await import('../platform/data-folder');
+  const config = readConfig(process.env);
+  requireServerData(config);
   const sheet = await readSpreadsheet(file);
   const { importSites } = await import('../features/tip-sites/import/import-sites');
   const { openServices } = await import('../services');
-  const services = await openServices(readConfig(process.env), createClock(), createLog(process.stderr));
+  const services = await openServices(config, createClock(), createLog(process.stderr));
   const report = await importSites(services, sheet).finally(() => services.db.destroy());
   for (const { line, message } of report.problems) console.error(`Line ${line}: ${message}`);
   console.log(summarise(report));

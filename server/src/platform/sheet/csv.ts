@@ -58,7 +58,7 @@ export async function readCsv(file: Buffer, rules: SheetRules): Promise<SheetRow
   const text = new TextDecoder().decode(file);
   if (/[\ufffd\0]/.test(text)) {
     throw new UnreadableSheet(
-      'That file is not UTF-8 text. Save it as "CSV UTF-8" or as an Excel workbook (.xlsx).',
+      'That file is not UTF-8 text, so its £ signs and accents would be misread. In Excel, use Save As, choose "CSV UTF-8" or "Excel Workbook (.xlsx)", and import the new file.',
     );
   }
   const lines = text.split(/\r\n?|\n/);
