@@ -1,11 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { isRefusal } from '@/platform/api';
 import { isWithheld } from '@/platform/query-cache';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { Column } from './layout';
 import { Body } from './screen';
 import { Skeleton } from './skeleton';
+import { Text } from './text';
+
+const SLOW_MS = 5000;
 
 export interface Loading<Data> {
   data: Data | undefined;
@@ -26,6 +30,21 @@ function TryAgain({ query }: { query: Loading<unknown> }) {
     void queries.refetchQueries({ type: 'active', predicate: ({ state }) => !!state.error });
   }
   return <Button icon="renew" label="Try again" onPress={retry} />;
+}
+
+/** A read on one bar of signal can take half a minute to give up. */
+function Waiting() {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Column gap="md">
+      {isSlow && <Text variant="detail">Still trying. Your signal may be weak.</Text>}
+      <Skeleton />
+    </Column>
+  );
 }
 
 /** What stands in for data that isn't here: a skeleton, or why not and what to do. */
@@ -50,7 +69,7 @@ export function Awaiting({ query }: { query: Loading<unknown> }) {
       />
     );
   }
-  if (!query.error) return <Skeleton />;
+  if (!query.error) return <Waiting />;
   return (
     <EmptyState icon="alert" title="That didn't load" message={query.error.message}>
       <TryAgain query={query} />

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { UnreachableError } from '@treejobs/domain/api/client';
-import type { Recipient } from '@treejobs/domain/messages/contract';
+import type { Recipient, ThreadSummary } from '@treejobs/domain/messages/contract';
 import { router } from 'expo-router';
 import { isRefusal, useWrite } from '@/platform/api';
 import { useIsOffline, useIsShowingSavedData } from '@/platform/online';
@@ -16,10 +16,20 @@ interface MessageButtonProps extends Pick<ButtonProps, 'kind' | 'grow'> {
   label?: string;
 }
 
+const PATIENCE_MS = 2000;
+
+function orSaved(answer: Promise<ThreadSummary>, saved: ThreadSummary | undefined) {
+  if (!saved) return answer;
+  return new Promise<ThreadSummary>((resolve, reject) => {
+    setTimeout(() => resolve(saved), PATIENCE_MS);
+    answer.then(resolve, (error) => (error instanceof UnreachableError ? resolve(saved) : reject(error)));
+  });
+}
+
 const show = ({ id }: { id: string }) => router.push(`/messages/${id}`);
 
 /**
- * The server decides what is locked, since an accepted worker needs no plan. When it can't be reached,
+ * The server decides what is locked, since an accepted worker needs no plan. When it is slow or out of reach,
  * a saved thread opens instead, where a message waits for a signal.
  */
 export function MessageButton({
@@ -31,11 +41,7 @@ export function MessageButton({
   const queries = useQueryClient();
   const [isOffline, isCutOff] = [useIsOffline(), useIsShowingSavedData()];
   const findSaved = () => savedThreadWith(queries, otherId);
-  const open = useWrite((api) =>
-    api('POST /threads', { body: to }).catch(
-      (error) => (error instanceof UnreachableError && findSaved()) || Promise.reject(error),
-    ),
-  );
+  const open = useWrite((api) => orSaved(api('POST /threads', { body: to }), findSaved()));
   const { error } = open;
   const saved = isCutOff ? findSaved() : undefined;
   return (
