@@ -90,6 +90,7 @@ test.describe('in the demo', () => {
     await button(hirer, 'Send rating').click();
     await expect(link(hirer, /^Directory/)).toBeVisible();
     await expect(link(hirer, /^Rate Marek/)).toHaveCount(0);
+    await expect(hirer.locator('main :focus')).toBeVisible();
     await link(hirer, /^Directory/).click();
     await hirer.getByRole('searchbox', { name: 'Search workers' }).fill('marek');
     await link(hirer, /Marek.*5\.0 from 1 rating/).click();

@@ -1,14 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import {
-  type KeyboardEvent,
-  type RefObject,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type KeyboardEvent, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 const focus = (element: HTMLElement | null | undefined) => element?.focus({ preventScroll: true });
 
@@ -16,6 +7,27 @@ const focus = (element: HTMLElement | null | undefined) => element?.focus({ prev
 function makeLandingPlace(element: HTMLElement): void {
   element.tabIndex = -1;
   element.style.outline = 'none';
+}
+
+/** When a change removes what had the focus, it goes to whatever is left around that. Gives the way to stop. */
+function keepFocusWithin(screen: HTMLElement): () => void {
+  let outwards: HTMLElement[] = [];
+  function trace({ target }: FocusEvent) {
+    outwards = [];
+    for (let at = target as HTMLElement | null; at && at !== screen; at = at.parentElement) outwards.push(at);
+  }
+  const removals = new MutationObserver(() => {
+    if (outwards[0]?.isConnected !== false || document.activeElement !== document.body) return;
+    const nearest = outwards.find(({ isConnected }) => isConnected);
+    if (nearest && !nearest.hasAttribute('tabindex')) makeLandingPlace(nearest);
+    focus(nearest);
+  });
+  screen.addEventListener('focusin', trace);
+  removals.observe(screen, { childList: true, subtree: true });
+  return () => {
+    screen.removeEventListener('focusin', trace);
+    removals.disconnect();
+  };
 }
 
 /** A screen that opens takes the focus at its title. One that is come back to has it where it was left. */
@@ -29,6 +41,7 @@ export function useFocusOnArrival(title: RefObject<HTMLElement | null>): void {
       const isSettled = () =>
         screen.contains(document.activeElement) || document.activeElement?.closest('[aria-modal]');
 
+      const stopKeeping = keepFocusWithin(screen);
       makeLandingPlace(heading);
       if (!isSettled()) focus(lastUsed.current);
       if (!isSettled()) focus(heading);
@@ -38,7 +51,10 @@ export function useFocusOnArrival(title: RefObject<HTMLElement | null>): void {
         lastUsed.current = (target as HTMLElement).closest('a, button');
       }
       screen.addEventListener('focusin', remember);
-      return () => screen.removeEventListener('focusin', remember);
+      return () => {
+        screen.removeEventListener('focusin', remember);
+        stopKeeping();
+      };
     }, [title]),
   );
 }
@@ -73,20 +89,13 @@ export const DETAIL_PANE = {
   },
 };
 
-/** Once the page has changed, a focus that was lost goes back to this button or to whatever is left around it. */
-function keepFocusNear(button: HTMLElement | null | undefined): void {
-  const outwards: HTMLElement[] = [];
-  for (let at = button; at && at.tagName !== 'MAIN'; at = at.parentElement) outwards.push(at);
-  queueMicrotask(() => {
-    const nearest = outwards.find(({ isConnected }) => isConnected);
-    if (document.activeElement !== document.body || !nearest?.closest('main')) return;
-    if (nearest !== button && !nearest.hasAttribute('tabindex')) makeLandingPlace(nearest);
-    focus(nearest);
-  });
-}
-
-/** A browser takes the focus from a button that is disabled while its change is saved, or that the change removes. */
+/** A browser takes the focus from a button that is disabled, as one is while its change is saved. */
 export function useFocusKeptWhile(isBusy: boolean | undefined): void {
   const pressed = useMemo(() => (isBusy ? document.activeElement?.closest('button') : null), [isBusy]);
-  useLayoutEffect(() => () => keepFocusNear(pressed ?? document.activeElement?.closest('button')), [pressed]);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) focus(pressed);
+    },
+    [pressed],
+  );
 }
