@@ -1,7 +1,9 @@
 import type { ApiClient } from '@treejobs/domain/api/client';
+import type { OwnerKind } from '@treejobs/domain/credentials/kinds';
 import { SHEET_LIMITS } from '@treejobs/domain/imports/limits';
 import { type Table, tablesOf } from '@treejobs/domain/imports/tables';
 import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@treejobs/domain/media/limits';
+import type { ComponentProps } from 'react';
 import { useWrite } from '@/platform/api';
 import { type PickedFile, pickFiles } from '@/platform/pickers';
 import { EmptyState } from '@/ui/empty-state';
@@ -19,7 +21,26 @@ async function readTables(api: ApiClient, file: PickedFile): Promise<Table[]> {
   return tables;
 }
 
-export function ChooseFile({ onRead }: { onRead: (tables: Table[]) => void }) {
+const SHEETS = {
+  user: [
+    { icon: 'ticket', title: 'Tickets, cards and insurance', details: ['Even “CS30/31/38” in one cell'] },
+    { icon: 'people', title: 'A training matrix', details: ['We ask which row is yours'] },
+  ],
+  business: [
+    {
+      icon: 'shield',
+      title: 'Insurance and accreditations',
+      details: ['Staff add their own tickets, and can import their row of your training matrix'],
+    },
+  ],
+} satisfies Record<OwnerKind, ComponentProps<typeof ListRow>[]>;
+
+interface Props {
+  ownerKind: OwnerKind;
+  onRead: (tables: Table[]) => void;
+}
+
+export function ChooseFile({ ownerKind, onRead }: Props) {
   const reading = useWrite(readTables);
   async function choose() {
     const [file] = await pickFiles('sheet', 1);
@@ -35,17 +56,14 @@ export function ChooseFile({ onRead }: { onRead: (tables: Table[]) => void }) {
           message={`Excel (.xlsx) or CSV, up to ${SHEET_LIMITS.maxRows.toLocaleString('en-GB')} rows, laid out your own way. You check everything before it is saved.`}
         />
         <RowGroup>
-          <ListRow
-            icon="ticket"
-            title="Tickets, cards and insurance"
-            details={['Even “CS30/31/38” in one cell']}
-          />
+          {SHEETS[ownerKind].map((sheet) => (
+            <ListRow key={sheet.title} {...sheet} />
+          ))}
           <ListRow
             icon="kit"
             title="A kit register"
             details={['Bring it again after each LOLER inspection']}
           />
-          <ListRow icon="people" title="A training matrix" details={['We ask which row is yours']} />
         </RowGroup>
       </Body>
       <Footer>

@@ -63,7 +63,7 @@ export function ImportScreen() {
 
   function step() {
     if (!mayEdit) return <EmptyState icon="lock" title="Not available" message={ASK_TO_EDIT} />;
-    if (tables.length === 0) return <ChooseFile onRead={setTables} />;
+    if (tables.length === 0) return <ChooseFile ownerKind={ownerKind} onRead={setTables} />;
     if (!table)
       return <ChooseTable tables={tables} imported={imported} onChoose={setChosen} onDone={leave} />;
     if (!held) return <Awaiting query={credentials} />;
