@@ -74,6 +74,7 @@ export const FullJob = ViewedJob.merge({
   locked: 'false',
   businessId: 'string',
   businessName: 'string',
+  postedBy: 'string',
   description: 'string',
   jobType: oneOf(JOB_TYPES),
   experience: oneOf(EXPERIENCE_LEVELS),

@@ -2,6 +2,7 @@ import type { Account, AccountSummary } from '@treejobs/domain/admin/contract';
 import type { Page, PageQuery } from '@treejobs/domain/api/paging';
 import type { Party } from '@treejobs/domain/moderation/contract';
 import { STAND_IN_PREFIX } from '@treejobs/domain/privacy/stand-in';
+import { fold } from '@treejobs/domain/text/fold';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import { toIso } from '../../platform/clock';
 import type { Db } from '../../platform/database/database';
@@ -55,34 +56,40 @@ function toSummary(kind: Kind, row: InferResult<ReturnType<typeof accounts>>[num
   };
 }
 
-function mentions(word: string) {
-  // As a subquery, it is lowered once and not for each row.
-  const pattern = sql`(select lower(${`%${word.replace(/[%_\\]/g, '\\$&')}%`})) escape '\\'`;
+/** Neither database can drop accents, so any name that has one is let through for `fold` to test. */
+function mayMention(word: string) {
+  const pattern = sql`${`%${word.replace(/[%_\\]/g, '\\$&')}%`} escape '\\'`;
   // Addresses are stored in lower case.
-  return sql<SqlBool>`(lower(account.name) like ${pattern} or account.email like ${pattern} or account.id = ${word})`;
+  return sql<SqlBool>`(replace(lower(account.name), '''', '') like ${pattern}
+    or replace(account.email, '''', '') like ${pattern} or account.id = ${word}
+    or octet_length(account.name) > length(account.name))`;
 }
 
-/** Any part of a name or an address matches, so they are all read. Only ids are taken, which an index holds. */
+/** Any part of a name or an address matches, so they are all read, from an index that holds them. */
 async function lookThrough(db: Db, kind: Kind, words: string[], paging: PageQuery): Promise<string[]> {
-  const page = accounts(db, kind)
+  const candidates = accounts(db, kind)
     .clearSelect()
-    .select('account.id')
-    .where((row) => row.and(words.map(mentions)))
-    .$call(pagedByCreation('account', 'desc', paging));
+    .select(['account.id', 'account.name', 'account.email'])
+    .where((row) => row.and(words.map(mayMention)))
+    .$call(pagedByCreation('account', 'desc', paging))
+    .clearLimit();
   const table = kind === 'person' ? 'users' : 'businesses';
-  const found = [];
+  const found: string[] = [];
   for await (const within of stretchesOf(db, table, 'createdAt', SEARCHED_AT_A_TIME, 'desc')) {
-    found.push(...(await page.where(within('account.createdAt')).execute()));
-    if (found.length > paging.limit) break;
+    for (const { id, name, email } of await candidates.where(within('account.createdAt')).execute()) {
+      const text = fold(`${name ?? ''} ${email}`);
+      if (words.every((word) => word === id || text.includes(word))) found.push(id);
+      if (found.length > paging.limit) return found;
+    }
   }
-  return found.map(({ id }) => id);
+  return found;
 }
 
 export async function findAccounts(
   db: Db,
   { kind, q, ...paging }: PageQuery & { kind: Kind; q: string },
 ): Promise<Page<AccountSummary>> {
-  const words = q.split(' ').filter(Boolean);
+  const words = fold(q).split(' ').filter(Boolean);
   const ids = words.length > 0 ? await lookThrough(db, kind, words, paging) : undefined;
   if (ids?.length === 0) return { items: [], nextCursor: null };
   const chosen = ids ? accounts(db, kind).where('account.id', 'in', ids) : accounts(db, kind);

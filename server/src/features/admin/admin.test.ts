@@ -67,7 +67,7 @@ test('accounts are found by words of a name, an email address or an id, and wild
   const [person, owner] = [await addMember(server, "Siân O'Neill"), await addOwner(server, '100% Trees')];
   const find = async (kind, q) =>
     (await admin.api('GET /admin/accounts', { query: { kind, q } })).items.map(({ id }) => id);
-  for (const q of [" o'neill  SIâN ", person.email.toUpperCase(), person.id]) {
+  for (const q of [" o'neill  SIâN ", 'sian oneill', 'SIÂN O’Neill', person.email.toUpperCase(), person.id]) {
     expect(await find('person', q)).toEqual([person.id]);
   }
   for (const q of ['%', owner.email]) expect(await find('business', q)).toEqual([owner.businessId]);

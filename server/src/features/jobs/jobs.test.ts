@@ -42,6 +42,7 @@ describe('posting', () => {
       kitProvided: true,
       places: 1,
       businessName: 'Oak & Ash',
+      postedBy: owner.id,
       applicantCount: 0,
       publishedAt: '2027-07-01T09:00:00.000Z',
     });

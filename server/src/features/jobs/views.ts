@@ -50,6 +50,7 @@ async function toFullJob(
     locked: false,
     businessId: job.businessId,
     businessName: job.businessName,
+    postedBy: job.postedBy,
     description: job.description,
     jobType: job.jobType,
     experience: job.experience,
