@@ -70,4 +70,12 @@ test('a pick list is typed into at once, takes its one match on Enter and hands 
   await page.keyboard.type('domes');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Sector: Domestic')).toBeFocused();
+
+  await button(page, /^Required certifications:/).press('Enter');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  for (const ticket of ['cs38', 'cs39']) {
+    await page.keyboard.type(ticket);
+    await page.keyboard.press('Enter');
+  }
+  await expect(button(page, 'Done (2)')).toBeVisible();
 });

@@ -44,6 +44,9 @@ interface RowProps extends Pick<TappableProps, 'href' | 'onPress' | 'disabled'> 
   isSelected?: boolean;
 }
 
+/** A group would clip a focus ring that was drawn outside its row. */
+const FOCUS_INSIDE = { outlineOffset: -3, marginHorizontal: -space.sm, paddingHorizontal: space.sm };
+
 export function ListRow({ icon, title, details = [], status, isSelected, ...tap }: RowProps) {
   const { brandTint } = useColours();
   const isTappable = Boolean(tap.href ?? tap.onPress);
@@ -70,7 +73,7 @@ export function ListRow({ icon, title, details = [], status, isSelected, ...tap 
   if (!isTappable) return content;
   const selected = { backgroundColor: brandTint, marginHorizontal: -space.lg, paddingHorizontal: space.lg };
   return (
-    <Tappable {...tap} aria-current={isSelected} style={isSelected && selected}>
+    <Tappable {...tap} aria-current={isSelected} style={[FOCUS_INSIDE, isSelected && selected]}>
       {content}
     </Tappable>
   );

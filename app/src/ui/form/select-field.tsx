@@ -52,7 +52,9 @@ export function SelectField<Values extends FieldValues>(props: Props<Values>) {
 
   const found = typed === undefined ? [] : matching(typed.trim());
   function pickOnlyMatch() {
-    if (found[0] && found.length === 1) pick(found[0].id);
+    if (!found[0] || found.length > 1) return;
+    pick(found[0].id);
+    if (isMultiple) setTyped('');
   }
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
